@@ -1,0 +1,14 @@
+import type { ComponentType } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+export interface ScannerViewProps {
+  /** Called repeatedly while a QR code is in view. */
+  onScan: (text: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface Scanner {
+  /** Returns whether the camera is allowed. */
+  requestPermission: () => Promise<boolean>;
+  ScannerView: ComponentType<ScannerViewProps>;
+}
