@@ -1,0 +1,31 @@
+import { type EpochMillis, getAgeMillis, MILLIS_PER_HOUR } from "@/domain/time/epoch";
+
+export const STALE_WIND_AGE_MILLIS = 3 * MILLIS_PER_HOUR;
+
+export type WindProblem = "loading" | "noForecast" | "unreachable" | "noSounding";
+
+export interface WindStatus {
+  /** The base of the wind inputs. `none` means that there is nothing to simulate with. */
+  source: "forecast" | "sample" | "manual" | "measured" | "none";
+  /** When the forecast was fetched, or when the sounding or measurement was taken. */
+  updatedAt: EpochMillis | null;
+  /** The time of the newest measurement among the inputs. */
+  measuredAt: EpochMillis | null;
+  warning: "stale" | "offline" | null;
+  /** Why the requested forecast or sounding is missing. */
+  problem: WindProblem | null;
+}
+
+export function getWindWarning(
+  updatedAt: EpochMillis | null,
+  now: EpochMillis,
+  isOffline: boolean
+): WindStatus["warning"] {
+  if (updatedAt === null) {
+    return null;
+  }
+  if (getAgeMillis(updatedAt, now) > STALE_WIND_AGE_MILLIS) {
+    return "stale";
+  }
+  return isOffline ? "offline" : null;
+}
