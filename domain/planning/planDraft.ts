@@ -1,0 +1,57 @@
+import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
+import type { EpochMillis } from "@/domain/time/epoch";
+import type { LaunchPoint } from "./launchSite";
+
+export type PlanWindSource = "forecast" | "manual";
+/** In a plan, `agl` is the height above the launch point. */
+export type AltitudeReference = "msl" | "agl";
+
+export const BRIEFING_ITEMS = ["airspace", "notams", "visibility", "rain", "storms"] as const;
+/** A subject that the app has no data for, and that the pilot confirms. */
+export type BriefingItem = (typeof BRIEFING_ITEMS)[number];
+
+export interface Occupant {
+  massKg: number;
+  name: string;
+}
+
+export interface PlanLoad {
+  /** The fuel or ballast at launch. Null is the profile's full amount. */
+  consumableKg: number | null;
+  equipmentKg: number;
+  /** The air temperature at launch. Null until the pilot enters it. */
+  launchTemperatureC: number | null;
+  /** The pilot, crew and passengers. */
+  occupants: Occupant[];
+}
+
+/** A plan as the pilot entered it. `resolvePlan` fills in what it leaves open. */
+export interface PlanDraft {
+  altitudeReference: AltitudeReference;
+  /** Ascending in time, starting at minute 0. */
+  altitudeSteps: AltitudeStep[];
+  confirmedItems: BriefingItem[];
+  durationMin: number;
+  launch: LaunchPoint | null;
+  /** Null is now. */
+  launchTime: EpochMillis | null;
+  load: PlanLoad;
+  /** Null is the first balloon that the pilot can fly. */
+  profileId: string | null;
+  /** The launch elevation when `altitudeSteps` were entered. AGL steps move with the launch point. */
+  stepsBaseElevationM: number;
+  windSource: PlanWindSource;
+}
+
+export const EMPTY_PLAN_DRAFT: PlanDraft = {
+  altitudeReference: "agl",
+  altitudeSteps: [{ altitudeM: 300, fromMin: 0 }],
+  confirmedItems: [],
+  durationMin: 60,
+  launch: null,
+  launchTime: null,
+  load: { consumableKg: null, equipmentKg: 0, launchTemperatureC: null, occupants: [] },
+  profileId: null,
+  stepsBaseElevationM: 0,
+  windSource: "forecast",
+};
