@@ -1,0 +1,56 @@
+import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
+import type { ConsumableEvent } from "@/domain/consumables/consumableEvent";
+import type { LatLon } from "@/domain/geo/position";
+import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
+import type { EpochMillis } from "@/domain/time/epoch";
+import type { WindLayer } from "@/domain/wind/windLayer";
+import type { TimedPosition } from "./trackPoint";
+
+/** The plan as it stood when the recording started. */
+export interface PlannedFlight {
+  altitudeSteps: AltitudeStep[];
+  durationMin: number;
+  track: TimedPosition[];
+}
+
+/** Everything about a flight except its track, which has a file of its own. */
+export interface Flight {
+  /** Added to every GPS altitude, so that the launch point reads its known elevation. */
+  altitudeOffsetM: number;
+  /** The touchdown, or the end of a recording that had none. Null while recording. */
+  endedAt: EpochMillis | null;
+  events: ConsumableEvent[];
+  id: string;
+  landing: LatLon | null;
+  measuredWinds: WindLayer[];
+  /** Empty when the pilot gave none. */
+  name: string;
+  notes: string;
+  plan: PlannedFlight | null;
+  /** A copy, so that editing or deleting the profile leaves the flight unchanged. */
+  profile: BalloonProfile | null;
+  source: "recorded" | "imported";
+  /** The start of the recording, which can include time on the ground. */
+  startedAt: EpochMillis;
+  state: "recording" | "landed" | "saved";
+  /** Null until a take-off is detected. */
+  takeoffAt: EpochMillis | null;
+}
+
+export function createFlight(fields: Pick<Flight, "id" | "startedAt"> & Partial<Flight>): Flight {
+  return {
+    altitudeOffsetM: 0,
+    endedAt: null,
+    events: [],
+    landing: null,
+    measuredWinds: [],
+    name: "",
+    notes: "",
+    plan: null,
+    profile: null,
+    source: "recorded",
+    state: "recording",
+    takeoffAt: null,
+    ...fields,
+  };
+}

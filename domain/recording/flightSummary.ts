@@ -1,0 +1,91 @@
+import type { BalloonType } from "@/domain/balloon/balloonProfile";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { LatLon } from "@/domain/geo/position";
+import type { EpochMillis } from "@/domain/time/epoch";
+import type { Flight } from "./flight";
+import type { TimedPosition } from "./trackPoint";
+
+/** What the logbook's list, totals and search need, without the track file. */
+export interface FlightSummary {
+  balloonName: string | null;
+  balloonType: BalloonType | null;
+  /** Along the track. A gap counts as a straight line. */
+  distanceM: number;
+  /** From `startedAt` to the touchdown. */
+  durationMillis: number;
+  id: string;
+  /** Null for a flight without fixes. */
+  maxAltitudeM: number | null;
+  name: string;
+  notes: string;
+  pointCount: number;
+  source: Flight["source"];
+  /** The take-off, or the start of a recording that had none. */
+  startedAt: EpochMillis;
+  /** At most 24 positions from launch to landing. Empty for a flight without fixes. */
+  thumbnail: LatLon[];
+}
+
+const THUMBNAIL_POINT_COUNT = 24;
+const THUMBNAIL_DECIMALS = 4;
+// Legs shorter than this in time or length mostly measure GPS jitter.
+const MIN_LEG_MILLIS = 20_000;
+const MIN_LEG_M = 20;
+
+export function getTrackDistanceM(points: readonly TimedPosition[]): number {
+  const lastPoint = points.at(-1);
+  if (!lastPoint) {
+    return 0;
+  }
+  let distanceM = 0;
+  let [legStart] = points;
+  let nextCheckAt = legStart.t + MIN_LEG_MILLIS;
+  for (const point of points) {
+    if (point.t < nextCheckAt) {
+      continue;
+    }
+    nextCheckAt = point.t + MIN_LEG_MILLIS;
+    const legM = getDistanceM(legStart, point);
+    if (legM >= MIN_LEG_M) {
+      distanceM += legM;
+      legStart = point;
+    }
+  }
+  return distanceM + getDistanceM(legStart, lastPoint);
+}
+
+function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
+  const length = Math.min(THUMBNAIL_POINT_COUNT, points.length);
+  const stride = (points.length - 1) / Math.max(1, length - 1);
+  return Array.from({ length }, (_, index) => {
+    const { lat, lon } = points[Math.round(index * stride)];
+    return {
+      lat: Number(lat.toFixed(THUMBNAIL_DECIMALS)),
+      lon: Number(lon.toFixed(THUMBNAIL_DECIMALS)),
+    };
+  });
+}
+
+/** Summarizes the part of `points` between the take-off and the touchdown. */
+export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]): FlightSummary {
+  const startedAt = flight.takeoffAt ?? flight.startedAt;
+  const endedAt = flight.endedAt ?? points.at(-1)?.t ?? startedAt;
+  const flownPoints = points.filter((point) => point.t >= startedAt && point.t <= endedAt);
+  return {
+    balloonName: flight.profile?.name ?? null,
+    balloonType: flight.profile?.type ?? null,
+    distanceM: Math.round(getTrackDistanceM(flownPoints)),
+    durationMillis: Math.max(0, endedAt - startedAt),
+    id: flight.id,
+    maxAltitudeM:
+      flownPoints.length > 0
+        ? flownPoints.reduce((max, { altM }) => (altM > max ? altM : max), flownPoints[0].altM)
+        : null,
+    name: flight.name,
+    notes: flight.notes,
+    pointCount: points.length,
+    source: flight.source,
+    startedAt,
+    thumbnail: createThumbnail(flownPoints),
+  };
+}
