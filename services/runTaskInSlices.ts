@@ -1,0 +1,25 @@
+import type { Task } from "@/domain/tasks/task";
+
+const SLICE_MILLIS = 20;
+
+/**
+ * Runs `task` and returns to the event loop between slices. Resolves to null once `signal` is
+ * aborted. Timers do not fire in a background task on Android: use `runTask` there.
+ */
+export async function runTaskInSlices<Result>(
+  task: Task<Result>,
+  signal?: AbortSignal
+): Promise<Result | null> {
+  let sliceEnd = performance.now() + SLICE_MILLIS;
+  while (!signal?.aborted) {
+    const step = task.next();
+    if (step.done) {
+      return step.value;
+    }
+    if (performance.now() >= sliceEnd) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceEnd = performance.now() + SLICE_MILLIS;
+    }
+  }
+  return null;
+}
