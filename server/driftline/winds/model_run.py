@@ -1,0 +1,143 @@
+"""Joins the files of one model run, and turns their fields into a `Forecast`."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import reduce
+
+import numpy as np
+import xarray as xr
+
+from driftline.winds.model_file import SURFACE_HEIGHTS_M, Field, ModelFile
+from driftline.winds.schemas import Forecast
+from driftline.winds.selection import FloatArray, Selection
+
+REQUIRED_FIELDS = ("u", "v", "altitude")
+OPTIONAL_FIELDS = ("gust", *(f"{axis}{height}" for height in SURFACE_HEIGHTS_M for axis in "uv"))
+
+
+@dataclass(frozen=True)
+class ModelRun:
+    """Files with the same model, issue time and grid. They may split times or variables."""
+
+    # From the oldest to the newest. The newest wins where two hold the same field and time.
+    files: list[ModelFile]
+    # The ascending epoch seconds that have every required field.
+    times: FloatArray
+
+    @property
+    def newest_file(self) -> ModelFile:
+        return self.files[-1]
+
+
+def group_model_runs(files: Iterable[ModelFile]) -> list[ModelRun]:
+    groups: dict[object, list[ModelFile]] = defaultdict(list)
+    for file in sorted(files, key=lambda file: file.modified_at):
+        key = (file.model_name, file.issued_at, file.lats.tobytes(), file.lons.tobytes())
+        groups[key].append(file)
+    return [ModelRun(group, _get_complete_times(group)) for group in groups.values()]
+
+
+def read_forecast(run: ModelRun, selection: Selection) -> Forecast | None:
+    """Return the selected winds, or None if a selected node has only missing values."""
+    try:
+        levels = xr.align(*(_read_field(run, name, selection) for name in REQUIRED_FIELDS))
+        u, v, altitudes = (
+            values.sortby("pressure", ascending=False).to_numpy() for values in levels
+        )
+        optional = {name: _read_field(run, name, selection).to_numpy() for name in OPTIONAL_FIELDS}
+        surface_elevations = _read_surface_elevations(run, selection)
+    finally:
+        for file in run.files:
+            file.store.close()  # type: ignore[no-untyped-call]
+
+    is_below_surface = altitudes < surface_elevations[..., np.newaxis]
+    level_lists = _create_level_lists(
+        u, v, np.where(is_below_surface, np.nan, altitudes), "altitude_m"
+    )
+    if not all(level_lists):
+        return None
+    surface_u, surface_v = (
+        np.stack([optional[f"{axis}{height}"] for height in SURFACE_HEIGHTS_M], axis=-1)
+        for axis in "uv"
+    )
+    surface_heights = np.broadcast_to(np.array(SURFACE_HEIGHTS_M, np.float64), surface_u.shape)
+    profiles = [
+        {
+            "levels": levels,
+            "surface_levels": surface,
+            "gust_ms": gust,
+            "surface_elevation_m": ground,
+        }
+        for levels, surface, gust, ground in zip(
+            level_lists,
+            _create_level_lists(surface_u, surface_v, surface_heights, "height_agl_m"),
+            _create_nullable_list(optional["gust"]),
+            _create_nullable_list(np.broadcast_to(surface_elevations, optional["gust"].shape)),
+            strict=True,
+        )
+    ]
+    issued_at = run.newest_file.issued_at
+    return Forecast(
+        model_name=run.newest_file.model_name,
+        is_sample=False,
+        issued_at=None if issued_at is None else round(issued_at * 1000),
+        times=[round(time * 1000) for time in selection.times],
+        lats=selection.lats.tolist(),
+        lons=selection.lons.tolist(),
+        profiles=np.array(profiles).reshape(u.shape[:3]).tolist(),
+    )
+
+
+def _get_fields(files: list[ModelFile], name: str) -> list[Field]:
+    return [field for file in files for field in file.fields if field.name == name]
+
+
+def _get_complete_times(files: list[ModelFile]) -> FloatArray:
+    times_by_field = [
+        np.concatenate([np.empty(0), *(field.times for field in _get_fields(files, name))])
+        for name in REQUIRED_FIELDS
+    ]
+    return reduce(np.intersect1d, times_by_field)
+
+
+def _read_field(run: ModelRun, name: str, selection: Selection) -> xr.DataArray:
+    """Return the field at every selected time, with NaN where no file has it."""
+    blocks = []
+    for field in _get_fields(run.files, name):
+        time_indices = np.flatnonzero(np.isin(field.times, selection.times))
+        if time_indices.size > 0:
+            blocks.append(field.read(selection, time_indices))
+    if not blocks:
+        shape = (selection.times.size, selection.lats.size, selection.lons.size)
+        return xr.DataArray(np.full(shape, np.nan))
+    joined = xr.concat(blocks, "time", join="outer").drop_duplicates("time", keep="last")
+    return joined.reindex(time=selection.times)
+
+
+def _read_surface_elevations(run: ModelRun, selection: Selection) -> FloatArray:
+    """Return the model's ground by latitude and longitude. It is the same at every time."""
+    fields = _get_fields(run.files, "surface_elevation")
+    if not fields:
+        return np.full((selection.lats.size, selection.lons.size), np.nan)
+    elevations: FloatArray = fields[-1].read(selection, np.array([0])).to_numpy()[0]
+    return elevations
+
+
+def _create_level_lists(
+    u: FloatArray, v: FloatArray, heights: FloatArray, height_key: str
+) -> list[list[dict[str, float]]]:
+    """Return one list of levels for each time and node, without the levels that have a NaN."""
+    directions = np.degrees(np.arctan2(-u, -v)).round(1) % 360
+    columns = np.stack([heights.round(1), directions.round(1), np.hypot(u, v).round(2)], axis=-1)
+    return [
+        [
+            {height_key: height, "direction_deg": direction, "speed_ms": speed}
+            for height, direction, speed in column[np.isfinite(column).all(axis=1)].tolist()
+        ]
+        for column in columns.reshape(-1, *columns.shape[-2:])
+    ]
+
+
+def _create_nullable_list(values: FloatArray) -> list[float | None]:
+    return [round(float(value), 1) if np.isfinite(value) else None for value in values.ravel()]
