@@ -1,8 +1,8 @@
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import type { EpochMillis } from "@/domain/time/epoch";
+import type { WindSourceChoice } from "@/domain/wind/windRequest";
 import type { LaunchPoint } from "./launchSite";
 
-export type PlanWindSource = "forecast" | "manual";
 /** In a plan, `agl` is the height above the launch point. */
 export type AltitudeReference = "msl" | "agl";
 
@@ -40,7 +40,7 @@ export interface PlanDraft {
   profileId: string | null;
   /** The launch elevation when `altitudeSteps` were entered. AGL steps move with the launch point. */
   stepsBaseElevationM: number;
-  windSource: PlanWindSource;
+  windSource: WindSourceChoice;
 }
 
 export const EMPTY_PLAN_DRAFT: PlanDraft = {
