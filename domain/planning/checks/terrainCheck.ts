@@ -41,11 +41,11 @@ export function checkTerrain(flight: SimulatedFlight): TerrainCheck {
   if (!isBelowTerrain && knownPoints.length < points.length) {
     return { kind: "terrain", lowestPoint: null, status: "unknown" };
   }
-  const point = findLowestPoint(knownPoints);
+  const lowest = findLowestPoint(knownPoints);
   const lowestPoint = {
-    clearanceM: point.altM - point.groundM,
-    minute: getElapsedMin(flight.track, point),
-    uncertaintyM: point.groundUncertaintyM ?? 0,
+    clearanceM: lowest.altM - lowest.groundM,
+    minute: getElapsedMin(flight.track, lowest),
+    uncertaintyM: lowest.groundUncertaintyM ?? 0,
   };
   if (isBelowTerrain) {
     return { kind: "terrain", lowestPoint, status: "fail" };
