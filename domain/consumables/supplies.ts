@@ -93,3 +93,15 @@ export function createSupplyEvent(
     },
   };
 }
+
+/** Returns the supplies that turned critical between `before` and `after`. */
+export function findNewlyCritical(before: readonly Supply[], after: readonly Supply[]): Supply[] {
+  const wasFuelAboveMinimum =
+    getTotalRemaining(before, "fuel") > CRITICAL_TOTAL_FUEL_KG + TOLERANCE;
+  const hasCrossedMinimum =
+    wasFuelAboveMinimum && getTotalRemaining(after, "fuel") <= CRITICAL_TOTAL_FUEL_KG + TOLERANCE;
+  return after.filter(
+    (supply, index) =>
+      supply.level === "critical" && (hasCrossedMinimum || before[index].level !== "critical")
+  );
+}

@@ -1,21 +1,40 @@
 import type { TimedPosition } from "./trackPoint";
 
-/** Fixes further apart than this have a gap between them, in which the path is unknown. */
-export const MAX_FIX_INTERVAL_MILLIS = 45_000;
+/** Fixes at least this far apart have a gap between them, in which the path is unknown. */
+const MIN_GAP_MILLIS = 60_000;
 
 export function isGap(previous: TimedPosition, next: TimedPosition): boolean {
-  return next.t - previous.t > MAX_FIX_INTERVAL_MILLIS;
+  return next.t - previous.t >= MIN_GAP_MILLIS;
 }
 
-/** Returns the runs of `points` that have no gap inside them. */
-export function splitAtGaps<Point extends TimedPosition>(points: readonly Point[]): Point[][] {
-  const segments: Point[][] = [];
-  let startIndex = 0;
-  for (let index = 1; index <= points.length; index += 1) {
-    if (index === points.length || isGap(points[index - 1], points[index])) {
-      segments.push(points.slice(startIndex, index));
-      startIndex = index;
+/** Returns the index of each point that starts the track or follows a gap. */
+export function findSegmentStartIndexes(points: readonly TimedPosition[]): number[] {
+  const startIndexes = points.length > 0 ? [0] : [];
+  for (let index = 1; index < points.length; index += 1) {
+    if (isGap(points[index - 1], points[index])) {
+      startIndexes.push(index);
     }
   }
-  return segments;
+  return startIndexes;
+}
+
+/**
+ * Returns the runs of `points` that have no gap inside them, thinned evenly to about
+ * `maxPointCount` points in all. Each run keeps both of its ends.
+ */
+export function splitAtGaps<Point extends TimedPosition>(
+  points: readonly Point[],
+  maxPointCount = Number.POSITIVE_INFINITY,
+  startIndexes: readonly number[] = findSegmentStartIndexes(points)
+): Point[][] {
+  const stride = Math.max(1, Math.ceil(points.length / maxPointCount));
+  return startIndexes.map((startIndex, segmentIndex) => {
+    const lastIndex = (startIndexes[segmentIndex + 1] ?? points.length) - 1;
+    const segment: Point[] = [];
+    for (let index = startIndex; index < lastIndex; index += stride) {
+      segment.push(points[index]);
+    }
+    segment.push(points[lastIndex]);
+    return segment;
+  });
 }

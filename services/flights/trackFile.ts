@@ -4,7 +4,10 @@
  */
 import type { Flight } from "@/domain/recording/flight";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
+import { findIndexAtTime } from "@/domain/recording/trackWindow";
+import type { Task } from "@/domain/tasks/task";
 import type { FileStore } from "@/services/files";
+import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { getTrackPath } from "./paths";
 
 export type TrackOwner = Pick<Flight, "id" | "altitudeOffsetM">;
@@ -25,8 +28,8 @@ type TrackRecord = [
   accuracyM: number | null,
 ];
 
-const POINTS_PER_SLICE = 5000;
-const CHARACTERS_PER_SLICE = 400_000;
+const POINTS_PER_STEP = 1000;
+const CHARACTERS_PER_STEP = 100_000;
 const DEFAULT_PAGE_BYTES = 16_384;
 
 function roundToScale(value: number | null, scale: number): number | null {
@@ -64,16 +67,53 @@ function decodePoints(text: string, altitudeOffsetM: number): TrackPoint[] {
   }));
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+function encodePoints(points: readonly TrackPoint[], altitudeOffsetM: number): string {
+  return points.map((point) => encodePoint(point, altitudeOffsetM)).join("");
 }
 
-export function appendTrackPoint(
+function* createEncodingTask(points: readonly TrackPoint[], altitudeOffsetM: number): Task<string> {
+  let text = "";
+  for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
+    text += encodePoints(points.slice(index, index + POINTS_PER_STEP), altitudeOffsetM);
+    yield;
+  }
+  return text;
+}
+
+function* createDecodingTask(text: string, altitudeOffsetM: number): Task<TrackPoint[]> {
+  const track: TrackPoint[] = [];
+  let lastTime = Number.NEGATIVE_INFINITY;
+  for (let offset = 0; offset < text.length; ) {
+    const lineBreakOffset = text.indexOf("\n", offset + CHARACTERS_PER_STEP);
+    const endOffset = lineBreakOffset < 0 ? text.length : lineBreakOffset;
+    for (const point of decodePoints(text.slice(offset, endOffset), altitudeOffsetM)) {
+      if (point.t > lastTime) {
+        track.push(point);
+        lastTime = point.t;
+      } else {
+        insertLatePoint(track, point);
+      }
+    }
+    offset = endOffset;
+    yield;
+  }
+  return track;
+}
+
+/** A late batch is stored out of order, and a write that was retried can repeat a record. */
+function insertLatePoint(track: TrackPoint[], point: TrackPoint): void {
+  const previousIndex = findIndexAtTime(track, point.t);
+  if (track[previousIndex]?.t !== point.t) {
+    track.splice(previousIndex + 1, 0, point);
+  }
+}
+
+export function appendTrackPoints(
   files: FileStore,
   flight: TrackOwner,
-  point: TrackPoint
+  points: readonly TrackPoint[]
 ): Promise<void> {
-  return files.appendText(getTrackPath(flight.id), encodePoint(point, flight.altitudeOffsetM));
+  return files.appendText(getTrackPath(flight.id), encodePoints(points, flight.altitudeOffsetM));
 }
 
 /** Replaces the whole track. `points` must be in time order. */
@@ -82,36 +122,14 @@ export async function writeTrack(
   flight: TrackOwner,
   points: readonly TrackPoint[]
 ): Promise<void> {
-  let text = "";
-  for (let startIndex = 0; startIndex < points.length; startIndex += POINTS_PER_SLICE) {
-    if (startIndex > 0) {
-      await yieldToEventLoop();
-    }
-    text += points
-      .slice(startIndex, startIndex + POINTS_PER_SLICE)
-      .map((point) => encodePoint(point, flight.altitudeOffsetM))
-      .join("");
-  }
-  await files.write(getTrackPath(flight.id), text);
+  const text = await runTaskInSlices(createEncodingTask(points, flight.altitudeOffsetM));
+  await files.write(getTrackPath(flight.id), text ?? "");
 }
 
-/** Returns every stored fix in time order. Decodes a long track in slices. */
+/** Returns every stored fix once, in time order. */
 export async function readTrack(files: FileStore, flight: TrackOwner): Promise<TrackPoint[]> {
   const text = (await files.readText(getTrackPath(flight.id))) ?? "";
-  let points: TrackPoint[] = [];
-  let offset = 0;
-  while (offset < text.length) {
-    if (offset > 0) {
-      await yieldToEventLoop();
-    }
-    const lineBreakOffset = text.indexOf("\n", offset + CHARACTERS_PER_SLICE);
-    const endOffset = lineBreakOffset < 0 ? text.length : lineBreakOffset;
-    points = points.concat(decodePoints(text.slice(offset, endOffset), flight.altitudeOffsetM));
-    offset = endOffset;
-  }
-  // Only a batch that the platform delivered late is stored out of order.
-  const isSorted = points.every((point, index) => index === 0 || points[index - 1].t <= point.t);
-  return isSorted ? points : points.sort((first, second) => first.t - second.t);
+  return (await runTaskInSlices(createDecodingTask(text, flight.altitudeOffsetM))) ?? [];
 }
 
 /** Returns the fixes stored after `cursor`, a byte offset that starts at 0, in stored order. */

@@ -1,0 +1,193 @@
+import { findInsertionIndex } from "@/domain/recording/fixFilter";
+import type { Flight } from "@/domain/recording/flight";
+import {
+  advancePhase,
+  dismissLanding,
+  type FlightPhase,
+  findTouchdown,
+  getPendingTouchdown,
+} from "@/domain/recording/flightPhase";
+import { findSegmentStartIndexes, isGap, splitAtGaps } from "@/domain/recording/trackGaps";
+import type { TrackPoint } from "@/domain/recording/trackPoint";
+import type { Terrain } from "@/domain/terrain/terrain";
+import type { EpochMillis } from "@/domain/time/epoch";
+import {
+  addTrackFix,
+  createTrackWinds,
+  getTrackWindLayers,
+  type TrackWinds,
+} from "@/domain/wind/field/trackWinds";
+import type { FileStore } from "@/services/files";
+import {
+  type ActiveFlight,
+  deleteActiveFlight,
+  readActiveFlight,
+  writeActiveFlight,
+} from "./activeFlightFile";
+import { deleteFlight, saveFlight } from "./savedFlights";
+import { appendTrackPoints, readTrack } from "./trackFile";
+
+const MAX_POINTS_PER_WRITE = 200;
+const MAX_PATH_POINT_COUNT = 600;
+/** Receivers can start with a cached fix from another place. */
+const MAX_AGE_AT_START_MILLIS = 5000;
+
+/**
+ * The flight in progress. Every change is on disk when its promise resolves, unless
+ * `hasUnsavedData` is true: then it is kept in memory and written with the next change.
+ * Calls must not overlap.
+ */
+export class FlightRecorder {
+  flight: Flight;
+  phase: FlightPhase;
+  /** In time order. It grows in place, so that a fix costs the same at any length. */
+  track: TrackPoint[];
+  trackWinds: TrackWinds;
+
+  private readonly files: FileStore;
+  private isFlightUnsaved = false;
+  private segmentStartIndexes: number[];
+  private unsavedPoints: TrackPoint[] = [];
+
+  private constructor(files: FileStore, { flight, phase }: ActiveFlight, track: TrackPoint[]) {
+    this.files = files;
+    this.flight = flight;
+    this.phase = phase;
+    this.track = track;
+    this.trackWinds = createTrackWinds(track);
+    this.segmentStartIndexes = findSegmentStartIndexes(track);
+  }
+
+  /** Rejects, and creates nothing, when the flight cannot be stored. */
+  static async start(files: FileStore, flight: Flight): Promise<FlightRecorder> {
+    const active: ActiveFlight = { flight, phase: { kind: "beforeTakeoff" } };
+    await writeActiveFlight(files, active);
+    return new FlightRecorder(files, active, []);
+  }
+
+  /** Returns the recorder of the flight that an earlier process left unfinished, or null. */
+  static async resume(files: FileStore): Promise<FlightRecorder | null> {
+    const active = await readActiveFlight(files);
+    return active && new FlightRecorder(files, active, await readTrack(files, active.flight));
+  }
+
+  get hasUnsavedData(): boolean {
+    return this.isFlightUnsaved || this.unsavedPoints.length > 0;
+  }
+
+  /** Returns the track thinned for drawing, with one line for each stretch between gaps. */
+  getPath(): TrackPoint[][] {
+    return splitAtGaps(this.track, MAX_PATH_POINT_COUNT, this.segmentStartIndexes);
+  }
+
+  /** Stores `point` unless a stored fix is within `intervalMillis` of it. */
+  async addPoint(point: TrackPoint, intervalMillis: number, terrain: Terrain | null) {
+    const index = findInsertionIndex(this.track, point.t, intervalMillis);
+    if (index === null || point.t < this.flight.startedAt - MAX_AGE_AT_START_MILLIS) {
+      return;
+    }
+    if (index < this.track.length) {
+      this.track.splice(index, 0, point);
+      this.segmentStartIndexes = findSegmentStartIndexes(this.track);
+    } else {
+      this.appendPoint(point, terrain);
+    }
+    this.unsavedPoints.push(point);
+    await this.flush();
+  }
+
+  updateFlight(changes: Partial<Flight>): Promise<void> {
+    this.flight = { ...this.flight, ...changes };
+    this.isFlightUnsaved = true;
+    return this.flush();
+  }
+
+  /** Shifts every altitude of the flight, past and future, by `shiftM`. */
+  shiftAltitudes(shiftM: number): Promise<void> {
+    const shiftPoint = (point: TrackPoint) => ({ ...point, altM: point.altM + shiftM });
+    this.track = this.track.map(shiftPoint);
+    this.unsavedPoints = this.unsavedPoints.map(shiftPoint);
+    this.trackWinds = createTrackWinds(this.track);
+    return this.updateFlight({ altitudeOffsetM: this.flight.altitudeOffsetM + shiftM });
+  }
+
+  dismissLanding(): Promise<void> {
+    this.setPhase(dismissLanding(this.phase));
+    return this.flush();
+  }
+
+  /** Ends the recording at the touchdown, or at `now` when no take-off was detected. */
+  markLanding(now: EpochMillis): Promise<void> {
+    const hasFlown = this.phase.kind !== "beforeTakeoff";
+    const touchdown = hasFlown
+      ? (getPendingTouchdown(this.phase) ?? findTouchdown(this.track))
+      : null;
+    const landing = touchdown ?? this.track.at(-1);
+    return this.updateFlight({
+      endedAt: touchdown?.t ?? now,
+      landing: landing ? { lat: landing.lat, lon: landing.lon } : null,
+      measuredWinds: hasFlown ? getTrackWindLayers(this.trackWinds) : [],
+      state: "landed",
+    });
+  }
+
+  /** Undoes `markLanding`. */
+  continueFlight(): Promise<void> {
+    this.setPhase(dismissLanding(this.phase));
+    return this.updateFlight({ endedAt: null, landing: null, state: "recording" });
+  }
+
+  /** Moves the landed flight to the logbook. After a rejection it is still the active flight. */
+  async save(): Promise<void> {
+    await this.writePoints();
+    await saveFlight(this.files, this.flight, this.track);
+    await deleteActiveFlight(this.files);
+  }
+
+  async discard(): Promise<void> {
+    await deleteActiveFlight(this.files);
+    await deleteFlight(this.files, this.flight.id);
+  }
+
+  private appendPoint(point: TrackPoint, terrain: Terrain | null): void {
+    const previous = this.track.at(-1);
+    if (!previous || isGap(previous, point)) {
+      this.segmentStartIndexes.push(this.track.length);
+    }
+    this.track.push(point);
+    const ground = terrain?.getElevation(point.lat, point.lon) ?? null;
+    this.setPhase(advancePhase(this.phase, this.track, ground));
+    // After the touchdown the phone measures the crew's movement, not the wind.
+    if (!getPendingTouchdown(this.phase)) {
+      this.trackWinds = addTrackFix(this.trackWinds, point);
+    }
+  }
+
+  private setPhase(phase: FlightPhase): void {
+    if (phase !== this.phase && phase.kind !== "beforeTakeoff") {
+      this.phase = phase;
+      this.flight = { ...this.flight, takeoffAt: phase.takeoffAt };
+      this.isFlightUnsaved = true;
+    }
+  }
+
+  private async writePoints(): Promise<void> {
+    while (this.unsavedPoints.length > 0) {
+      const points = this.unsavedPoints.slice(0, MAX_POINTS_PER_WRITE);
+      await appendTrackPoints(this.files, this.flight, points);
+      this.unsavedPoints.splice(0, points.length);
+    }
+  }
+
+  private async flush(): Promise<void> {
+    try {
+      await this.writePoints();
+      if (this.isFlightUnsaved) {
+        await writeActiveFlight(this.files, { flight: this.flight, phase: this.phase });
+        this.isFlightUnsaved = false;
+      }
+    } catch {
+      // `hasUnsavedData` reports the failure, and the instruments continue from memory.
+    }
+  }
+}
