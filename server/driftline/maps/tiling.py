@@ -14,6 +14,8 @@ THEMES: tuple[Theme, ...] = ("light", "dark")
 EQUATOR_LENGTH_M = 40_075_016.7
 METRES_PER_DEGREE = EQUATOR_LENGTH_M / 360
 MAX_LATITUDE = 85.0511287798
+# The highest zoom that the server builds or serves.
+MAX_ZOOM = 16
 # A map view shows a tile 256 points wide, so 768 pixels are sharp on a 3x screen.
 TILE_SIZE_POINTS = 256
 TILE_SIZE_PIXELS = 768

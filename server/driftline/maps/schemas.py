@@ -1,0 +1,69 @@
+from typing import Literal, Self
+
+from pydantic import Field, model_validator
+
+from driftline.maps.tiling import Bounds
+from driftline.schema import Schema
+
+TileLayer = Literal["light", "dark", "ground"]
+
+
+class MapBounds(Schema):
+    """Degrees. In a request, west > east crosses the antimeridian."""
+
+    west: float = Field(ge=-180, le=180)
+    south: float = Field(ge=-90, le=90)
+    east: float = Field(ge=-180, le=180)
+    north: float = Field(ge=-90, le=90)
+
+    @model_validator(mode="after")
+    def check_extent(self) -> Self:
+        if self.south >= self.north or self.west == self.east:
+            raise ValueError("south must be less than north, and west must differ from east")
+        return self
+
+    def split_at_antimeridian(self) -> list[Bounds]:
+        if self.west < self.east:
+            return [Bounds(self.west, self.south, self.east, self.north)]
+        return [
+            Bounds(self.west, self.south, 180, self.north),
+            Bounds(-180, self.south, self.east, self.north),
+        ]
+
+
+class MapRegion(Schema):
+    id: str
+    name: str
+    bounds: MapBounds
+    min_zoom: int
+    max_zoom: int
+    version: str = Field(description="Changes when the region's tiles change.")
+    attribution: str
+    has_ground: bool
+
+    def get_bounds(self) -> Bounds:
+        return Bounds(**self.bounds.model_dump())
+
+
+class MapRegionList(Schema):
+    tile_size: int = Field(description="The width and height of every map tile, in pixels.")
+    ground_zoom: int
+    regions: list[MapRegion]
+
+
+class MapAreaTile(Schema):
+    layer: TileLayer
+    z: int
+    x: int
+    y: int
+    byte_count: int
+
+
+class MapArea(Schema):
+    tiles: list[MapAreaTile]
+    byte_count: int
+    is_byte_count_exact: bool = Field(
+        description="False when the area has tiles that the server resamples or merges."
+    )
+    covered_fraction: float = Field(description="The part of the area inside a region, 0 to 1.")
+    regions: list[MapRegion]
