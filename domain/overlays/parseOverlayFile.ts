@@ -1,0 +1,149 @@
+import { kml } from "@tmcw/togeojson";
+import type { Document, Element } from "@xmldom/xmldom";
+import {
+  findElements,
+  findNamespaces,
+  findPlacemarkSpans,
+  getChildText,
+  parseKmlDocument,
+} from "./kml/kmlDocument";
+import { flattenGeometry, type GeometryFault, removeFaultyGeometries } from "./kml/kmlGeometry";
+import { classifyStyle, getStyleId, readStyleClasses, type StyleClasses } from "./kml/kmlStyles";
+import { readKmlText } from "./kml/kmlText";
+import { toPlainDescription, toPlainName } from "./kml/plainText";
+import { DEFAULT_ZONE_FLOOR, type OverlayFeature } from "./overlay";
+import { OverlayFileError } from "./overlayFileError";
+
+export const MAX_FEATURE_COUNT = 10_000;
+
+export type SkipReason =
+  | GeometryFault
+  | "noGeometry"
+  | "imageOverlay"
+  | "networkLink"
+  | "otherFile";
+
+export interface SkippedItem {
+  name: string;
+  reason: SkipReason;
+}
+
+export interface ParsedOverlay {
+  features: OverlayFeature[];
+  /** The document's own name, or "" without one. */
+  name: string;
+  skipped: SkippedItem[];
+}
+
+const SKIPPED_ELEMENTS: Record<string, SkipReason> = {
+  GroundOverlay: "imageOverlay",
+  NetworkLink: "networkLink",
+  PhotoOverlay: "imageOverlay",
+  ScreenOverlay: "imageOverlay",
+};
+
+function getName(element: Element): string {
+  return toPlainName(getChildText(element, "name"));
+}
+
+function checkFeatureCount(featureCount: number): void {
+  if (featureCount > MAX_FEATURE_COUNT) {
+    throw new OverlayFileError("tooComplex", {
+      message: `The file has more than ${MAX_FEATURE_COUNT} features.`,
+    });
+  }
+}
+
+/** `document` has one Placemark as its root. */
+function readPlacemark(document: Document, styleClasses: StyleClasses) {
+  const placemark = document.documentElement as Element;
+  const name = getName(placemark);
+  const reasons: SkipReason[] = removeFaultyGeometries(placemark);
+  const geometries = flattenGeometry(kml(document).features[0].geometry);
+  if (geometries.length === 0 && reasons.length === 0) {
+    reasons.push("noGeometry");
+  }
+  const zoneClass = classifyStyle(placemark) ?? styleClasses.get(getStyleId(placemark));
+  const description = toPlainDescription(getChildText(placemark, "description"));
+  const features = geometries.map(
+    (geometry): OverlayFeature => ({
+      geometry,
+      properties: {
+        description,
+        floor: DEFAULT_ZONE_FLOOR,
+        isClassAssumed: geometry.type === "Polygon" && !zoneClass,
+        name,
+        // A polygon of unknown class gets the stricter one.
+        zoneClass: zoneClass ?? (geometry.type === "Polygon" ? "noOverflight" : "unrestricted"),
+      },
+      type: "Feature",
+    })
+  );
+  return { features, skipped: reasons.map((reason) => ({ name, reason })) };
+}
+
+/** Reads everything but the placemarks, whose text has been cut out of `document`. */
+function readContainer(document: Document): ParsedOverlay {
+  const rootName = document.documentElement?.nodeName ?? "";
+  if (!["kml", "Document", "Folder"].includes(rootName)) {
+    throw new OverlayFileError("notKml", { message: `The root element is <${rootName}>.` });
+  }
+  const [container] = [...findElements(document, "Document"), ...findElements(document, "Folder")];
+  return {
+    features: [],
+    name: container ? getName(container) : "",
+    skipped: Object.entries(SKIPPED_ELEMENTS).flatMap(([tagName, reason]) =>
+      findElements(document, tagName).map((element) => ({ name: getName(element), reason }))
+    ),
+  };
+}
+
+/** `parseOverlayFile` in steps of one placemark. Each step yields the fraction that is done. */
+export function* parseOverlayFileInSteps(bytes: Uint8Array): Generator<number, ParsedOverlay> {
+  const { otherFileNames, text } = readKmlText(bytes);
+  const placemarkTexts: string[] = [];
+  let containerText = "";
+  let offset = 0;
+  for (const { end, start } of findPlacemarkSpans(text)) {
+    containerText += text.slice(offset, start);
+    offset = end;
+    placemarkTexts.push(text.slice(start, end));
+    checkFeatureCount(placemarkTexts.length);
+    yield 0;
+  }
+  containerText += text.slice(offset);
+
+  const container = parseKmlDocument(containerText, {});
+  const overlay = readContainer(container);
+  const namespaces = findNamespaces(containerText);
+  const styleClasses = readStyleClasses(container);
+  for (const [index, placemarkText] of placemarkTexts.entries()) {
+    yield index / placemarkTexts.length;
+    const placemark = readPlacemark(parseKmlDocument(placemarkText, namespaces), styleClasses);
+    checkFeatureCount(
+      overlay.features.length + placemark.features.length + placemark.skipped.length
+    );
+    overlay.features.push(...placemark.features);
+    overlay.skipped.push(...placemark.skipped);
+  }
+  for (const name of otherFileNames) {
+    overlay.skipped.push({ name, reason: "otherFile" });
+  }
+
+  if (overlay.features.every(({ geometry }) => geometry.type === "LineString")) {
+    throw new OverlayFileError("noFeatures", {
+      message: `The file has no valid polygon or point; ${overlay.skipped.length} items were skipped.`,
+    });
+  }
+  return overlay;
+}
+
+/** Reads a KML or KMZ file. Throws an `OverlayFileError` that names the cause of a refusal. */
+export function parseOverlayFile(bytes: Uint8Array): ParsedOverlay {
+  const steps = parseOverlayFileInSteps(bytes);
+  let step = steps.next();
+  while (!step.done) {
+    step = steps.next();
+  }
+  return step.value;
+}
