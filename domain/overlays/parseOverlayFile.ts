@@ -1,5 +1,6 @@
 import { kml } from "@tmcw/togeojson";
 import type { Document, Element } from "@xmldom/xmldom";
+import { runTask, type Task } from "@/domain/tasks/task";
 import {
   findElements,
   findNamespaces,
@@ -85,7 +86,7 @@ function readPlacemark(document: Document, styleClasses: StyleClasses) {
 /** Reads everything but the placemarks, whose text has been cut out of `document`. */
 function readContainer(document: Document): ParsedOverlay {
   const rootName = document.documentElement?.nodeName ?? "";
-  if (!["kml", "Document", "Folder"].includes(rootName)) {
+  if (!["kml", "Document", "Folder", "Placemark"].includes(rootName)) {
     throw new OverlayFileError("notKml", { message: `The root element is <${rootName}>.` });
   }
   const [container] = [...findElements(document, "Document"), ...findElements(document, "Folder")];
@@ -98,18 +99,19 @@ function readContainer(document: Document): ParsedOverlay {
   };
 }
 
-/** `parseOverlayFile` in steps of one placemark. Each step yields the fraction that is done. */
-export function* parseOverlayFileInSteps(bytes: Uint8Array): Generator<number, ParsedOverlay> {
+/** `parseOverlayFile` as a task that yields after each placemark. */
+export function* createOverlayParseTask(bytes: Uint8Array): Task<ParsedOverlay> {
   const { otherFileNames, text } = readKmlText(bytes);
   const placemarkTexts: string[] = [];
   let containerText = "";
   let offset = 0;
   for (const { end, start } of findPlacemarkSpans(text)) {
-    containerText += text.slice(offset, start);
+    // The first placemark leaves an empty one behind, because it can be the root element.
+    containerText += text.slice(offset, start) + (offset === 0 ? "<Placemark/>" : "");
     offset = end;
     placemarkTexts.push(text.slice(start, end));
     checkFeatureCount(placemarkTexts.length);
-    yield 0;
+    yield;
   }
   containerText += text.slice(offset);
 
@@ -117,8 +119,8 @@ export function* parseOverlayFileInSteps(bytes: Uint8Array): Generator<number, P
   const overlay = readContainer(container);
   const namespaces = findNamespaces(containerText);
   const styleClasses = readStyleClasses(container);
-  for (const [index, placemarkText] of placemarkTexts.entries()) {
-    yield index / placemarkTexts.length;
+  for (const placemarkText of placemarkTexts) {
+    yield;
     const placemark = readPlacemark(parseKmlDocument(placemarkText, namespaces), styleClasses);
     checkFeatureCount(
       overlay.features.length + placemark.features.length + placemark.skipped.length
@@ -140,10 +142,5 @@ export function* parseOverlayFileInSteps(bytes: Uint8Array): Generator<number, P
 
 /** Reads a KML or KMZ file. Throws an `OverlayFileError` that names the cause of a refusal. */
 export function parseOverlayFile(bytes: Uint8Array): ParsedOverlay {
-  const steps = parseOverlayFileInSteps(bytes);
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
+  return runTask(createOverlayParseTask(bytes));
 }
