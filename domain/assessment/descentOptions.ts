@@ -1,0 +1,61 @@
+import type { LandingPrediction } from "@/domain/landing/predictLanding";
+import { createTouchdownsTask, type Touchdown } from "@/domain/landing/touchdowns";
+import { getSunTimes } from "@/domain/planning/sun";
+import { type FlightRequest, MAX_FLIGHT_MIN } from "@/domain/simulation/flightRequest";
+import type { Task } from "@/domain/tasks/task";
+import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { getTimeZone } from "@/domain/time/timeZone";
+import type { LandingLimits } from "./landingConditions";
+
+const MAX_MIN_BEFORE_DESCENT = 60;
+const MAX_MIN_AFTER_DESCENT = 120;
+/** How far past the predicted descent to look while the endurance is unknown. */
+const DEFAULT_MIN_AFTER_DESCENT = 30;
+
+/** Minutes after the start of the request. Null when the limit is unknown or does not occur. */
+export interface TimeLimits {
+  enduranceMin: number | null;
+  reserveStartMin: number | null;
+  sunriseMin: number | null;
+  sunsetMin: number | null;
+}
+
+export interface DescentOptions {
+  timeLimits: TimeLimits;
+  /** For a descent at each minute around the predicted one, up to the first limit. Not empty. */
+  touchdowns: Touchdown[];
+}
+
+function getTimeLimits({ landing, track }: LandingPrediction, limits: LandingLimits): TimeLimits {
+  const toMinutes = (time: EpochMillis | null) =>
+    time === null ? null : (time - track[0].t) / MILLIS_PER_MINUTE;
+  const { sunrise, sunset } = getSunTimes(landing, landing.t, getTimeZone(landing));
+  const enduranceMin = toMinutes(limits.enduranceEndsAt);
+  return {
+    enduranceMin,
+    reserveStartMin: enduranceMin === null ? null : enduranceMin - limits.reserveMin,
+    sunriseMin: toMinutes(sunrise),
+    sunsetMin: toMinutes(sunset),
+  };
+}
+
+export function* createDescentOptionsTask(
+  request: FlightRequest,
+  prediction: LandingPrediction,
+  limits: LandingLimits
+): Task<DescentOptions> {
+  const { descentStartMin, durationMin } = prediction;
+  const timeLimits = getTimeLimits(prediction, limits);
+  const limitMin = Math.min(
+    timeLimits.enduranceMin ?? durationMin + DEFAULT_MIN_AFTER_DESCENT,
+    timeLimits.sunsetMin ?? Number.POSITIVE_INFINITY,
+    descentStartMin + MAX_MIN_AFTER_DESCENT
+  );
+  const descentMin = durationMin - descentStartMin;
+  const untilMin = Math.ceil(Math.max(descentStartMin, limitMin - descentMin));
+  const fromMin = Math.max(0, Math.floor(descentStartMin) - MAX_MIN_BEFORE_DESCENT);
+  return {
+    timeLimits,
+    touchdowns: yield* createTouchdownsTask(request, Math.min(untilMin, MAX_FLIGHT_MIN), fromMin),
+  };
+}

@@ -1,0 +1,69 @@
+import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
+import { getLight, getSunTimes, type Light } from "@/domain/planning/sun";
+import type { TimedPosition } from "@/domain/recording/trackPoint";
+import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { getTimeZone } from "@/domain/time/timeZone";
+import type { SurfaceWind } from "@/domain/wind/field/surfaceWind";
+import type { Level } from "./level";
+
+/** A wind above this fraction of the limit leaves little margin for a forecast error. */
+const WIND_CAUTION_FRACTION = 0.8;
+const SUNSET_MARGIN_MIN = 15;
+
+export interface LandingLimits {
+  consumable: "fuel" | "ballast";
+  /** When the fuel or ballast runs out. Null when it is unknown. */
+  enduranceEndsAt: EpochMillis | null;
+  reserveMin: number;
+  /** Null takes the default limit. */
+  surfaceWindLimitMs: number | null;
+}
+
+export type LandingCondition = { level: Level } & (
+  | { kind: "surfaceWind"; limitMs: number; wind: SurfaceWind }
+  /** `untilSunsetMin` is negative after sunset, and null on a day without one. */
+  | { kind: "daylight"; light: Light; untilSunsetMin: number | null }
+  /** `remainingMin` is negative when the supply runs out before the landing. */
+  | {
+      kind: "endurance";
+      consumable: LandingLimits["consumable"];
+      remainingMin: number | null;
+      reserveMin: number;
+    }
+);
+
+export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): LandingCondition {
+  const limitMs = limits.surfaceWindLimitMs ?? PROFILE_DEFAULTS.surfaceWindLimitMs;
+  let level: Level = wind.isEstimate ? "unknown" : "good";
+  if (wind.speedMs > limitMs) {
+    level = "poor";
+  } else if (wind.speedMs > limitMs * WIND_CAUTION_FRACTION || (wind.gustMs ?? 0) > limitMs) {
+    level = "caution";
+  }
+  return { kind: "surfaceWind", level, limitMs, wind };
+}
+
+export function assessDaylight(landing: TimedPosition): LandingCondition {
+  const light = getLight(landing, landing.t);
+  const { sunset } = getSunTimes(landing, landing.t, getTimeZone(landing));
+  const untilSunsetMin = sunset === null ? null : (sunset - landing.t) / MILLIS_PER_MINUTE;
+  const isNearSunset = untilSunsetMin !== null && Math.abs(untilSunsetMin) < SUNSET_MARGIN_MIN;
+  let level: Level = light === "twilight" || isNearSunset ? "caution" : "good";
+  if (light === "night") {
+    level = "poor";
+  }
+  return { kind: "daylight", level, light, untilSunsetMin };
+}
+
+export function assessEndurance(landingTime: EpochMillis, limits: LandingLimits): LandingCondition {
+  const { consumable, enduranceEndsAt, reserveMin } = limits;
+  if (enduranceEndsAt === null) {
+    return { kind: "endurance", level: "unknown", consumable, remainingMin: null, reserveMin };
+  }
+  const remainingMin = (enduranceEndsAt - landingTime) / MILLIS_PER_MINUTE;
+  let level: Level = remainingMin < reserveMin ? "caution" : "good";
+  if (remainingMin <= 0) {
+    level = "poor";
+  }
+  return { kind: "endurance", level, consumable, remainingMin, reserveMin };
+}

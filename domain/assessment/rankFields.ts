@@ -1,0 +1,181 @@
+import { reverseDirection } from "@/domain/geo/angles";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { LatLon } from "@/domain/geo/position";
+import { getEllipseRadiusM } from "@/domain/landing/ellipse";
+import type { LandingPrediction } from "@/domain/landing/predictLanding";
+import {
+  type DescentAdvice,
+  findDescentToTarget,
+  type Touchdown,
+} from "@/domain/landing/touchdowns";
+import { findZonesAt, type ZoneIndex } from "@/domain/overlays/zoneIndex";
+import type { Task } from "@/domain/tasks/task";
+import type { CandidateField, FieldKind, GroundData } from "@/domain/terrain/groundData";
+import type { DescentOptions, TimeLimits } from "./descentOptions";
+import { type FieldApproach, measureApproach } from "./fieldApproach";
+import { type FieldReason, listFieldReasons } from "./fieldReasons";
+import { findTouchingPlaces, overlapsZone } from "./fieldRestrictions";
+import { getWorstLevel, type Level, listKnownLevels } from "./level";
+import type { PilotPlace } from "./pilotPlace";
+import {
+  findReachableFields,
+  type ReachableField,
+  selectSearchTouchdowns,
+} from "./reachableFields";
+
+const RANKED_FIELD_COUNT = 5;
+/** Only this many fields have their approach measured. */
+const SHORTLIST_COUNT = 24;
+const MIN_SEPARATION_M = 200;
+/** Ranked fields are this fraction of the ellipse's radius apart, so that they are real alternatives. */
+const SEPARATION_FRACTION = 0.25;
+
+const REACH_POINTS = 50;
+const SIZE_POINTS = 15;
+const FULL_SIZE_M2 = 80_000;
+const ACCESS_POINTS = 10;
+const NO_ACCESS_DISTANCE_M = 300;
+const WELCOME_POINTS = 30;
+const POINTS_PER_SLOPE_PERCENT = -0.5;
+const POINTS_PER_HAZARD = -3;
+const KIND_POINTS: Record<FieldKind, number> = { meadow: 12, farmland: 8, unmapped: 0 };
+const LEVEL_POINTS: Record<Level, number> = { good: 0, unknown: 0, caution: -20, poor: -60 };
+
+export interface RankedField {
+  approach: FieldApproach;
+  /** When to start down, and how far from the field's centre that lands. */
+  descent: DescentAdvice;
+  field: CandidateField;
+  level: Level;
+  outline: LatLon[];
+  /** From 1. */
+  rank: number;
+  /** The most severe first. */
+  reasons: FieldReason[];
+}
+
+export interface RankingInput {
+  ground: GroundData;
+  places: readonly PilotPlace[];
+  prediction: LandingPrediction;
+  zones: ZoneIndex;
+}
+
+interface RankingContext extends RankingInput {
+  timeLimits: TimeLimits;
+  touchdowns: Touchdown[];
+}
+
+interface ScoredField extends Omit<RankedField, "rank"> {
+  score: number;
+}
+
+/** Scores what is known of a field without decoding its outline. */
+function getBaseScore({ field, reachScore }: ReachableField): number {
+  const accessDistanceM = field.access?.distanceM ?? NO_ACCESS_DISTANCE_M;
+  return (
+    REACH_POINTS * reachScore +
+    SIZE_POINTS * Math.sqrt(Math.min(1, field.areaM2 / FULL_SIZE_M2)) +
+    ACCESS_POINTS * Math.max(0, 1 - accessDistanceM / NO_ACCESS_DISTANCE_M) +
+    POINTS_PER_SLOPE_PERCENT * (field.slopePercent ?? 0) +
+    KIND_POINTS[field.kind]
+  );
+}
+
+/** Returns null for a field that overlaps a zone or a place to avoid. */
+function scoreField(
+  field: CandidateField,
+  baseScore: number,
+  context: RankingContext
+): ScoredField | null {
+  const { ground, prediction, timeLimits, touchdowns, zones } = context;
+  if (findZonesAt(zones, field).length > 0) {
+    return null;
+  }
+  const outline = field.getOutline();
+  const places = findTouchingPlaces(field, outline, context.places);
+  if (places.some(({ kind }) => kind === "avoid") || overlapsZone(outline, zones)) {
+    return null;
+  }
+  const { directionDeg, speedMs } = prediction.landingWind;
+  const approach = measureApproach(field, outline, reverseDirection(directionDeg), ground);
+  const descent = findDescentToTarget(touchdowns, field);
+  const reasons = listFieldReasons({
+    approach,
+    field,
+    landingMin: descent.landingMin,
+    timeLimits,
+    welcomePlaces: places,
+    windSpeedMs: speedMs,
+  });
+  const score =
+    reasons.reduce((sum, reason) => sum + LEVEL_POINTS[reason.level], baseScore) +
+    POINTS_PER_HAZARD * approach.hazards.length +
+    (places.length > 0 ? WELCOME_POINTS : 0);
+  const level = getWorstLevel([
+    field.kind === "unmapped" ? "unknown" : "good",
+    ...listKnownLevels(reasons),
+  ]);
+  return { approach, descent, field, level, outline, reasons, score };
+}
+
+/** Orders the fields in which to measure them: those near a welcome place first, then the best. */
+function orderCandidates(reachableFields: ReachableField[], context: RankingContext) {
+  const { landing, calibrated } = context.prediction;
+  const searchRadiusM = Math.max(
+    ...context.touchdowns.map((touchdown) => getDistanceM(landing, touchdown))
+  );
+  const welcomePlaces = context.places.filter(
+    (place) =>
+      place.kind === "welcome" &&
+      getDistanceM(landing, place) <=
+        searchRadiusM + calibrated.ellipse.semiMajorM + place.radiusM + MIN_SEPARATION_M
+  );
+  return reachableFields
+    .map((reachable) => {
+      const { field } = reachable;
+      const baseScore = getBaseScore(reachable);
+      const isNearWelcomePlace = welcomePlaces.some(
+        (place) => getDistanceM(field, place) <= place.radiusM + Math.sqrt(field.areaM2)
+      );
+      return { baseScore, field, priority: baseScore + (isNearWelcomePlace ? WELCOME_POINTS : 0) };
+    })
+    .sort((first, second) => second.priority - first.priority);
+}
+
+function selectSeparated(scoredFields: ScoredField[], separationM: number): RankedField[] {
+  const rankedFields: RankedField[] = [];
+  for (const { score: _score, ...candidate } of scoredFields) {
+    const isSeparate = rankedFields.every(
+      ({ field }) => getDistanceM(field, candidate.field) >= separationM
+    );
+    if (isSeparate && rankedFields.length < RANKED_FIELD_COUNT) {
+      rankedFields.push({ ...candidate, rank: rankedFields.length + 1 });
+    }
+  }
+  return rankedFields;
+}
+
+/** Returns the best fields that the balloon can reach, the best first. */
+export function* createRankingTask(
+  input: RankingInput,
+  options: DescentOptions
+): Task<RankedField[]> {
+  const { ground, prediction } = input;
+  const touchdowns = selectSearchTouchdowns(options.touchdowns, prediction);
+  const context = { ...input, timeLimits: options.timeLimits, touchdowns };
+  const reachableFields = yield* findReachableFields(touchdowns, prediction, ground);
+  const shortlist: ScoredField[] = [];
+  for (const { baseScore, field } of orderCandidates(reachableFields, context)) {
+    yield;
+    const scoredField = scoreField(field, baseScore, context);
+    if (scoredField && shortlist.push(scoredField) === SHORTLIST_COUNT) {
+      break;
+    }
+  }
+  const separationM = SEPARATION_FRACTION * getEllipseRadiusM(prediction.calibrated.ellipse);
+  return selectSeparated(
+    shortlist.sort((first, second) => second.score - first.score),
+    Math.max(MIN_SEPARATION_M, separationM)
+  );
+}
