@@ -45,13 +45,14 @@ export class FlightRecorder {
   trackWinds: TrackWinds;
 
   private readonly files: FileStore;
-  private isFlightUnsaved = false;
   private segmentStartIndexes: number[];
+  private storedFlight: Flight;
   private unsavedPoints: TrackPoint[] = [];
 
   private constructor(files: FileStore, { flight, phase }: ActiveFlight, track: TrackPoint[]) {
     this.files = files;
     this.flight = flight;
+    this.storedFlight = flight;
     this.phase = phase;
     this.track = track;
     this.trackWinds = createTrackWinds(track);
@@ -72,7 +73,7 @@ export class FlightRecorder {
   }
 
   get hasUnsavedData(): boolean {
-    return this.isFlightUnsaved || this.unsavedPoints.length > 0;
+    return this.flight !== this.storedFlight || this.unsavedPoints.length > 0;
   }
 
   /** Returns the track thinned for drawing, with one line for each stretch between gaps. */
@@ -98,7 +99,6 @@ export class FlightRecorder {
 
   updateFlight(changes: Partial<Flight>): Promise<void> {
     this.flight = { ...this.flight, ...changes };
-    this.isFlightUnsaved = true;
     return this.flush();
   }
 
@@ -167,7 +167,6 @@ export class FlightRecorder {
     if (phase !== this.phase && phase.kind !== "beforeTakeoff") {
       this.phase = phase;
       this.flight = { ...this.flight, takeoffAt: phase.takeoffAt };
-      this.isFlightUnsaved = true;
     }
   }
 
@@ -182,9 +181,9 @@ export class FlightRecorder {
   private async flush(): Promise<void> {
     try {
       await this.writePoints();
-      if (this.isFlightUnsaved) {
+      if (this.flight !== this.storedFlight) {
         await writeActiveFlight(this.files, { flight: this.flight, phase: this.phase });
-        this.isFlightUnsaved = false;
+        this.storedFlight = this.flight;
       }
     } catch {
       // `hasUnsavedData` reports the failure, and the instruments continue from memory.
