@@ -7,18 +7,23 @@ export type SupplyUnit = FuelUnit | "m³" | "ft³";
 const PROPANE_KG_PER_LITER = 0.503;
 const LITERS_PER_US_GALLON = 3.785_411_784;
 
+const FUEL_UNIT_SIZES_KG = {
+  gal: PROPANE_KG_PER_LITER * LITERS_PER_US_GALLON,
+  kg: 1,
+  L: PROPANE_KG_PER_LITER,
+  lb: convertToBaseUnit(1, "lb"),
+};
+
+export function getFuelUnitSizeKg(unit: Exclude<FuelUnit, "%">): number {
+  return FUEL_UNIT_SIZES_KG[unit];
+}
+
 /** Returns the size of `unit` in the supply's base unit. A percentage is of its capacity. */
-function getUnitSize(unit: SupplyUnit, { capacity }: Pick<Supply, "capacity">): number {
-  switch (unit) {
-    case "L":
-      return PROPANE_KG_PER_LITER;
-    case "gal":
-      return PROPANE_KG_PER_LITER * LITERS_PER_US_GALLON;
-    case "%":
-      return capacity / 100;
-    default:
-      return convertToBaseUnit(1, unit);
+function getUnitSize(unit: SupplyUnit, supply: Supply): number {
+  if (unit === "%") {
+    return supply.capacity / 100;
   }
+  return unit === "m³" || unit === "ft³" ? convertToBaseUnit(1, unit) : getFuelUnitSizeKg(unit);
 }
 
 export function convertToSupplyAmount(value: number, unit: SupplyUnit, supply: Supply): number {
