@@ -1,0 +1,70 @@
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { LatLon } from "@/domain/geo/position";
+import type { EpochMillis } from "@/domain/time/epoch";
+import type { WindLayer } from "./windLayer";
+import type { WindRequest } from "./windRequest";
+import { STALE_WIND_AGE_MILLIS } from "./windStatus";
+
+/** Low-level winds follow the terrain, so a measurement describes only its surroundings. */
+export const MEASUREMENT_RANGE_M = 30_000;
+/** A sounding is entered for a flying area, and the pilot chooses it as the plan's source. */
+export const SOUNDING_RANGE_M = 150_000;
+const MAX_LAYER_COUNT = 100;
+const MIN_LAYER_SPACING_M = 10;
+const LAYER_SPACING_FRACTION = 0.06;
+
+/** `reading` is typed in flight; `flight` is measured from the recorded track. */
+export type ObservationKind = "sounding" | "pibal" | "reading" | "flight";
+
+/** Winds that were entered or measured at one place and time. */
+export interface WindObservation {
+  id: string;
+  kind: ObservationKind;
+  position: LatLon;
+  observedAt: EpochMillis;
+  /** In ascending altitude. */
+  layers: WindLayer[];
+}
+
+export type ObservationUse = "used" | "tooFar" | "tooOld" | "notChosen";
+
+/** Returns the most recently saved sounding for `position`, from observations saved newest first. */
+export function findSounding(
+  observations: readonly WindObservation[],
+  position: LatLon
+): WindObservation | null {
+  const isInRange = (observation: WindObservation) =>
+    getDistanceM(observation.position, position) <= SOUNDING_RANGE_M;
+  return observations.find((each) => each.kind === "sounding" && isInRange(each)) ?? null;
+}
+
+/** Returns whether a pibal or an in-flight measurement applies to `request`, or why not. */
+export function getMeasurementUse(
+  observation: WindObservation,
+  request: Pick<WindRequest, "position" | "startAt">
+): ObservationUse {
+  if (getDistanceM(observation.position, request.position) > MEASUREMENT_RANGE_M) {
+    return "tooFar";
+  }
+  return Math.abs(request.startAt - observation.observedAt) > STALE_WIND_AGE_MILLIS
+    ? "tooOld"
+    : "used";
+}
+
+/** Thins a high-resolution sounding, keeping the layers densest near the ground. */
+export function thinLayers(layers: WindLayer[]): WindLayer[] {
+  if (layers.length <= MAX_LAYER_COUNT) {
+    return layers;
+  }
+  const baseM = layers[0].altitudeM;
+  const kept: WindLayer[] = [];
+  let nextAltitudeM = baseM;
+  for (const layer of layers) {
+    if (layer.altitudeM >= nextAltitudeM) {
+      kept.push(layer);
+      const spacingM = (layer.altitudeM - baseM) * LAYER_SPACING_FRACTION;
+      nextAltitudeM = layer.altitudeM + Math.max(MIN_LAYER_SPACING_M, spacingM);
+    }
+  }
+  return kept;
+}
