@@ -1,5 +1,91 @@
-"""Command-line entry points of the map builder."""
+"""Command-line entry points of the map builders.
+
+The builders are imported inside the commands, because the server needs neither matplotlib nor GDAL.
+"""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import Annotated
 
 import typer
 
+from driftline.maps.errors import MapFileError
+from driftline.maps.ground.commands import commands as ground_commands
+from driftline.maps.ground.tile_format import GROUND_TILE_ZOOM
+from driftline.maps.storage.region_file import REGION_SUFFIX
+from driftline.maps.tiling import MAX_ZOOM, Bounds
+
+CORE_COUNT = os.cpu_count() or 1
+
 commands = typer.Typer()
+commands.add_typer(ground_commands)
+
+WorkerCountOption = Annotated[int, typer.Option(min=1, help="The number of drawing processes")]
+
+
+@contextmanager
+def exit_on_file_error() -> Iterator[None]:
+    try:
+        yield
+    except (MapFileError, OSError) as error:
+        typer.echo(f"Error: {error}", err=True)
+        raise typer.Exit(1) from error
+
+
+@commands.command()
+def build_map(
+    osm: Annotated[Path, typer.Option(exists=True, dir_okay=False, help="A .osm.pbf extract")],
+    output: Annotated[Path, typer.Option(file_okay=False, help="The server's map directory")],
+    elevation: Annotated[
+        Path | None, typer.Option(exists=True, dir_okay=False, help="A GeoTIFF or SRTM .hgt grid")
+    ] = None,
+    elevation_credit: Annotated[
+        str | None, typer.Option(help="The elevation source, for the map's attribution")
+    ] = None,
+    name: Annotated[str | None, typer.Option(help="The region's name in the app")] = None,
+    bounds: Annotated[
+        tuple[float, float, float, float] | None,
+        typer.Option(metavar="WEST SOUTH EAST NORTH", help="Build only this part of the extract"),
+    ] = None,
+    max_zoom: Annotated[int, typer.Option(min=GROUND_TILE_ZOOM, max=MAX_ZOOM)] = 14,
+    workers: WorkerCountOption = CORE_COUNT,
+) -> None:
+    """Build a map region, with light and dark tiles and ground data, from OpenStreetMap."""
+    from driftline.maps.builder.region import build_region
+    from driftline.maps.sources.elevation import read_elevation_grid
+    from driftline.maps.sources.osm import read_osm_extract
+
+    stem = osm.name.removesuffix(".pbf").removesuffix(".osm")
+    output_path = output / f"{stem}{REGION_SUFFIX}"
+    with exit_on_file_error():
+        typer.echo(f"Reading {osm}")
+        extract = read_osm_extract(osm, Bounds(*bounds) if bounds else None)
+        build_region(
+            extract,
+            read_elevation_grid(elevation, extract.bounds) if elevation else None,
+            output_path,
+            name=name or stem.removesuffix("-latest").replace("_", " ").title(),
+            elevation_credit=elevation_credit,
+            max_zoom=max_zoom,
+            worker_count=workers,
+        )
+    typer.echo(f"Wrote {output_path} ({output_path.stat().st_size / 1e6:.1f} MB)")
+
+
+@commands.command()
+def build_overview(
+    sources: Annotated[
+        Path, typer.Option(exists=True, file_okay=False, help="The unpacked source packages")
+    ],
+    output: Annotated[Path, typer.Option(file_okay=False, help="The app's assets/map directory")],
+    workers: WorkerCountOption = CORE_COUNT,
+) -> None:
+    """Build the world overview and the Albuquerque area that ship with the app."""
+    from driftline.maps.builder.bundle import build_bundle
+
+    with exit_on_file_error():
+        typer.echo(f"Reading {sources}")
+        build_bundle(sources, output, workers)
+    typer.echo(f"Wrote {output}")

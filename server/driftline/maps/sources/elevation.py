@@ -2,7 +2,7 @@
 
 import math
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 
 import numpy as np
@@ -17,6 +17,7 @@ HGT_NAME_PATTERN = re.compile(r"([NS])(\d{2})([EW])(\d{3})", re.IGNORECASE)
 # Values outside this range are void markers, whether or not the file declares them.
 LOWEST_ELEVATION_M = -500
 HIGHEST_ELEVATION_M = 9000
+CROP_MARGIN_CELLS = 32
 GEOGRAPHIC_MODEL_TYPE = 2
 PIXEL_IS_POINT = 2
 FOOT_UNIT_CODES = {9002, 9003}
@@ -61,8 +62,26 @@ class ElevationGrid:
         return np.where(is_inside, samples, np.nan).astype(np.float64)
 
 
-def read_elevation_grid(path: Path) -> ElevationGrid:
+def crop_grid(grid: ElevationGrid, bounds: Bounds) -> ElevationGrid:
+    """Keep the cells inside `bounds`, and CROP_MARGIN_CELLS around them for interpolation."""
+    corners = grid.get_cell_coordinates([bounds.west, bounds.east], [bounds.north, bounds.south])
+    margins = np.array([-CROP_MARGIN_CELLS, CROP_MARGIN_CELLS + 1])
+    (top, bottom), (left, right) = np.maximum(corners.astype(int) + margins, 0).tolist()
+    return replace(
+        grid,
+        elevations_m=grid.elevations_m[top:bottom, left:right].copy(),
+        west=grid.west + left * grid.longitude_step,
+        north=grid.north - top * grid.latitude_step,
+    )
+
+
+def read_elevation_grid(path: Path, bounds: Bounds | None = None) -> ElevationGrid:
+    """Read the whole grid, or the part around `bounds`."""
     grid = read_hgt(path) if path.suffix.lower() == ".hgt" else read_geotiff(path)
+    if bounds:
+        if not grid.get_bounds().intersect(bounds):
+            raise MapFileError(f"{path} covers {grid.get_bounds()}, which is outside {bounds}.")
+        grid = crop_grid(grid, bounds)
     elevations_m = grid.elevations_m
     elevations_m[(elevations_m < LOWEST_ELEVATION_M) | (elevations_m > HIGHEST_ELEVATION_M)] = (
         np.nan
