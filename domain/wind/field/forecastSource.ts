@@ -1,6 +1,6 @@
 import { normalizeLongitude } from "@/domain/geo/angles";
 import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
-import type { ForecastProfile, WindForecast } from "@/domain/wind/forecast";
+import type { ForecastProfile, SurfaceLevel, WindForecast } from "@/domain/wind/forecast";
 import { FORECAST_VARIANCE, getDepartureVariance, type WindErrorModel } from "./windErrorModel";
 import type { WindQuery, WindReading, WindSource } from "./windSource";
 import { clampToLevels, convertToVector, interpolateLevels, type WindLevel } from "./windVector";
@@ -68,28 +68,52 @@ function locateCell(forecast: WindForecast, query: WindQuery) {
   };
 }
 
-/** Returns the surface levels placed on `groundM`, then the pressure levels above them. */
-function getLevelsAboveGround(profile: ForecastProfile, groundM: number): WindLevel[] {
-  const surfaceLevels = profile.surfaceLevels.map(({ directionDeg, heightAglM, speedMs }) => ({
-    altitudeM: groundM + heightAglM,
-    directionDeg,
-    speedMs,
-  }));
-  const floorM = surfaceLevels.at(-1)?.altitudeM ?? groundM;
-  const levels = [...surfaceLevels, ...profile.levels.filter((level) => level.altitudeM >= floorM)];
-  return levels.length > 0 ? levels : profile.levels.slice(-1);
+function convertSurfaceLevel(level: SurfaceLevel, groundM: number): WindLevel {
+  const { directionDeg, heightAglM, speedMs } = level;
+  return { altitudeM: groundM + heightAglM, directionDeg, speedMs };
 }
 
-/** Returns the levels that decide the wind at `query`, without copying them when it is aloft. */
-function getRelevantLevels(profile: ForecastProfile, { altM, groundM }: WindQuery): WindLevel[] {
+/** Pressure levels count only above the ground and above the surface levels. */
+function getPressureLevelFloorM({ surfaceLevels }: ForecastProfile, groundM: number): number {
+  return groundM + (surfaceLevels.at(-1)?.heightAglM ?? 0);
+}
+
+function getLevelAltitudes(profile: ForecastProfile, groundM: number): number[] {
+  const floorM = getPressureLevelFloorM(profile, groundM);
+  return [
+    ...profile.surfaceLevels.map((level) => groundM + level.heightAglM),
+    ...profile.levels.map((level) => level.altitudeM).filter((altitudeM) => altitudeM >= floorM),
+  ];
+}
+
+/** Returns the two levels around `altM`, or the nearest one, among the levels that `groundM` admits. */
+function getAdjacentLevels(profile: ForecastProfile, { altM, groundM }: WindQuery): WindLevel[] {
   const { levels, surfaceLevels } = profile;
-  const floorM = groundM + (surfaceLevels.at(-1)?.heightAglM ?? 0);
+  let surfaceIndex = 0;
+  while (
+    surfaceIndex < surfaceLevels.length &&
+    groundM + surfaceLevels[surfaceIndex].heightAglM < altM
+  ) {
+    surfaceIndex += 1;
+  }
+  const adjacent =
+    surfaceIndex > 0 ? [convertSurfaceLevel(surfaceLevels[surfaceIndex - 1], groundM)] : [];
+  if (surfaceIndex < surfaceLevels.length) {
+    adjacent.push(convertSurfaceLevel(surfaceLevels[surfaceIndex], groundM));
+    return adjacent;
+  }
+  const floorM = getPressureLevelFloorM(profile, groundM);
   let index = 0;
-  while (index < levels.length && levels[index].altitudeM < floorM) {
+  while (index < levels.length && levels[index].altitudeM < Math.max(floorM, altM)) {
     index += 1;
   }
-  const isAloft = index < levels.length && levels[index].altitudeM <= altM;
-  return isAloft ? levels : getLevelsAboveGround(profile, groundM);
+  if (index > 0 && levels[index - 1].altitudeM >= floorM) {
+    adjacent[0] = levels[index - 1];
+  }
+  if (index < levels.length) {
+    adjacent.push(levels[index]);
+  }
+  return adjacent.length > 0 ? adjacent : levels.slice(-1);
 }
 
 function getNearestProfile(forecast: WindForecast, query: WindQuery): ForecastProfile {
@@ -107,13 +131,13 @@ function readForecast(
   let northMs = 0;
   let dataOffsetM = 0;
   for (const { profile, weight } of corners) {
-    const levels = getRelevantLevels(profile, query);
+    const levels = getAdjacentLevels(profile, query);
     const vector = convertToVector(interpolateLevels(levels, query.altM));
     eastMs += weight * vector.eastMs;
     northMs += weight * vector.northMs;
     dataOffsetM += weight * (clampToLevels(levels, query.altM) - query.altM);
   }
-  const ageHours = excessHours + excessDeg * HOURS_PER_DEGREE;
+  const ageMillis = (excessHours + excessDeg * HOURS_PER_DEGREE) * MILLIS_PER_HOUR;
   return {
     dataAltitudeM: query.altM + dataOffsetM,
     eastMs,
@@ -121,7 +145,7 @@ function readForecast(
     northMs,
     source: "forecast",
     validAt: forecast.fetchedAt,
-    variance: FORECAST_VARIANCE + getDepartureVariance(model, Math.abs(dataOffsetM), ageHours),
+    variance: FORECAST_VARIANCE + getDepartureVariance(model, dataOffsetM, ageMillis),
   };
 }
 
@@ -141,9 +165,7 @@ export function getForecastGustMs(forecast: WindForecast, query: WindQuery): num
 export function createForecastSource(forecast: WindForecast, model: WindErrorModel): WindSource {
   return {
     getLevelAltitudes: (query) =>
-      getLevelsAboveGround(getNearestProfile(forecast, query), query.groundM).map(
-        (level) => level.altitudeM
-      ),
+      getLevelAltitudes(getNearestProfile(forecast, query), query.groundM),
     readWind: (query) => readForecast(forecast, model, query),
   };
 }

@@ -1,6 +1,11 @@
-import { MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { WindLayer, WindLayerSource } from "@/domain/wind/windLayer";
-import { FORECAST_VARIANCE, getDepartureVariance, type WindErrorModel } from "./windErrorModel";
+import {
+  FORECAST_VARIANCE,
+  getDepartureVariance,
+  INSTRUMENT_VARIANCE,
+  type WindErrorModel,
+} from "./windErrorModel";
 import type { WindSource } from "./windSource";
 import { clampToLevels, convertToVector, interpolateLevels } from "./windVector";
 
@@ -41,15 +46,15 @@ function createSoundingSource(sounding: WindLayer[], model: WindErrorModel): Win
   const [{ source, validAt }] = sounding;
   const levels = [...sounding].sort((first, second) => first.altitudeM - second.altitudeM);
   // A typed table is a forecast or a distant ascent, so it is no better than a forecast.
-  const baseVariance = source === "measured" ? model.baseVariance : FORECAST_VARIANCE;
+  const baseVariance =
+    source === "measured" ? model.baseVariance + INSTRUMENT_VARIANCE : FORECAST_VARIANCE;
   return {
     getLevelAltitudes: () => levels.map((level) => level.altitudeM),
     readWind: ({ altM, t }) => {
       const { eastMs, northMs } = convertToVector(interpolateLevels(levels, altM));
       const dataAltitudeM = clampToLevels(levels, altM);
-      const ageHours = Math.abs(t - validAt) / MILLIS_PER_HOUR;
       const variance =
-        baseVariance + getDepartureVariance(model, Math.abs(altM - dataAltitudeM), ageHours);
+        baseVariance + getDepartureVariance(model, altM - dataAltitudeM, t - validAt);
       return {
         dataAltitudeM,
         eastMs,

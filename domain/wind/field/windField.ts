@@ -72,7 +72,7 @@ export function createWindField(
   const forecast = inputs.forecast && isCompleteForecast(inputs.forecast) ? inputs.forecast : null;
   const sources = createSoundingSources(inputs.layers, model);
   if (trackWinds.samples.length > 0) {
-    sources.push(createTrackSource(trackWinds.samples, model));
+    sources.push(createTrackSource(trackWinds, model));
   }
   if (forecast) {
     sources.push(createForecastSource(forecast, model));
