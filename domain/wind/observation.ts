@@ -26,7 +26,7 @@ export interface WindObservation {
   layers: WindLayer[];
 }
 
-export type ObservationUse = "used" | "tooFar" | "tooOld" | "notChosen";
+export type MeasurementUse = "used" | "tooFar" | "tooOld";
 
 /** Returns the most recently saved sounding for `position`, from observations saved newest first. */
 export function findSounding(
@@ -42,7 +42,7 @@ export function findSounding(
 export function getMeasurementUse(
   observation: WindObservation,
   request: Pick<WindRequest, "position" | "startAt">
-): ObservationUse {
+): MeasurementUse {
   if (getDistanceM(observation.position, request.position) > MEASUREMENT_RANGE_M) {
     return "tooFar";
   }

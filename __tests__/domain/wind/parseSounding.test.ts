@@ -114,6 +114,11 @@ describe("errors", () => {
     ["two winds at one height", "300 250/4\n300 270/5", /^Line 2: an earlier line/],
     ["columns for two times", "Alt,Dir 6h,Speed 6h,Dir 7h,Speed 7h\n300,250,4,260,5", /^Line 1/],
     ["AGL without the ground", "300 m AGL 250/4", /^Line 1: .*groundM/],
+    [
+      "an ambiguous date",
+      "time,geopotential height_m,dir,speed\n03/05/1999,345,160,9",
+      /^Line 2: the time/,
+    ],
     ["prose", "Light winds today", /^Line 1: no row/],
     ["an empty text", "", /^Line 1: no row/],
     ["an oversize text", "300 250/4\n".repeat(100_001), /character limit/],

@@ -7,6 +7,7 @@ const PROBLEM_MESSAGES = {
   invalidHeight: "the height is not a number within the supported range",
   invalidDirection: "the direction is not a number from 0 to 360",
   invalidSpeed: "the speed is not a number within the supported range",
+  invalidTime: "the time is not in the form YYYY-MM-DD HH:MM",
   repeatedHeight: "an earlier line has another wind at this height",
   missingAltitudeUnit: "the height unit is not stated; pass altitudeUnit",
   missingSpeedUnit: "the speed unit is not stated; pass speedUnit",

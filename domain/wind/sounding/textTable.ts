@@ -176,10 +176,17 @@ function* splitTitles(lines: readonly TextLine[]) {
   return { body: [], header: null, titles: [] };
 }
 
+/** A date that a spreadsheet rewrote is refused: without it, an old ascent would pass as fresh. */
 function readLaunchTime(header: TableHeader, line: TextLine | undefined): EpochMillis | null {
   const cell = splitCells(line?.text ?? "", header.delimiter)[header.names.indexOf("time")];
-  const time = moment.utc(cell ?? "", moment.ISO_8601);
-  return time.isValid() ? time.valueOf() : null;
+  if (!(line && cell)) {
+    return null;
+  }
+  const time = moment.utc(cell, moment.ISO_8601);
+  if (!(cell.includes("-") && time.isValid())) {
+    throw new SoundingError("invalidTime", line.lineNumber, cell);
+  }
+  return time.valueOf();
 }
 
 /** Reads typed rows, spreadsheet columns, or a University of Wyoming CSV file. */
