@@ -1,32 +1,95 @@
 """The application factory."""
 
-from fastapi import FastAPI
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC
 
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from driftline.api import protected_router, public_router
+from driftline.body_limit import BodyLimitMiddleware
 from driftline.clock import Clock
+from driftline.database import Database, create_sqlite_engine
 from driftline.error_handlers import add_error_handlers
 from driftline.errors import ErrorBody
-from driftline.maps.router import router as maps_router
+from driftline.jobs import schedule_jobs
+from driftline.mail.mailer import Mailer
+from driftline.mail.queue import MailQueue
+from driftline.rate_limits import RateLimiter
+from driftline.realtime.connections import ConnectionRegistry
+from driftline.realtime.group_feed import GroupFeed
+from driftline.realtime.hub import Hub
+from driftline.realtime.update_queue import UpdateQueue
 from driftline.settings import Settings
-from driftline.winds.router import router as winds_router
+from driftline.subscriptions.verifier import ReceiptVerifier
+from driftline.transaction import Effects
 from driftline.winds.source import WindSource
 
 
-def create_app(*, settings: Settings, wind_source: WindSource, clock: Clock) -> FastAPI:
+def create_app(
+    *,
+    settings: Settings,
+    mailer: Mailer,
+    wind_source: WindSource,
+    receipt_verifier: ReceiptVerifier,
+    clock: Clock,
+) -> FastAPI:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    mail_queue = MailQueue(mailer, scheduler)
+    connections = ConnectionRegistry()
+    group_feed = GroupFeed()
+
+    def apply_effects(effects: Effects) -> None:
+        if effects.revoked_token_ids:
+            connections.close_revoked_connections(effects.revoked_token_ids)
+        for user_ids, event in effects.events:
+            connections.send_event(user_ids, event)
+        group_feed.request_refresh(effects.changed_group_ids)
+        for mail in effects.mails:
+            mail_queue.enqueue_mail(mail)
+
+    database = Database(create_sqlite_engine(settings.database_url), clock, apply_effects)
     app = FastAPI(
         title="Driftline",
         version="1.0.0",
+        docs_url=None,
+        redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
+        lifespan=run_background_work,
         responses={"4XX": {"model": ErrorBody}},
     )
     app.state.settings = settings
-    app.state.wind_source = wind_source
     app.state.clock = clock
+    app.state.wind_source = wind_source
+    app.state.receipt_verifier = receipt_verifier
+    app.state.database = database
+    app.state.scheduler = scheduler
+    app.state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
+    app.state.hub = Hub(connections, group_feed, UpdateQueue(database))
+
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     add_error_handlers(app)
-    app.include_router(maps_router)
-    app.include_router(winds_router)
-
-    @app.get("/health")
-    def get_health() -> dict[str, str]:
-        return {"status": "ok"}
-
+    app.include_router(public_router)
+    app.include_router(protected_router)
     return app
+
+
+@asynccontextmanager
+async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
+    state = app.state
+    schedule_jobs(state.scheduler, state.database, state.rate_limiter)
+    state.scheduler.start()
+    tasks = [
+        asyncio.create_task(state.hub.update_queue.run_forever()),
+        asyncio.create_task(state.hub.group_feed.run_forever(state.database)),
+    ]
+    yield
+    for task in tasks:
+        task.cancel()
+    await asyncio.wait(tasks)
+    state.scheduler.shutdown(wait=False)
+    state.database.engine.dispose()

@@ -23,3 +23,39 @@ class ApiError(Exception):
 
 class NotFoundError(ApiError):
     status = HTTPStatus.NOT_FOUND
+
+
+class UnauthorizedError(ApiError):
+    status = HTTPStatus.UNAUTHORIZED
+
+    def __init__(self) -> None:
+        super().__init__("unauthorized", "You are signed out. Sign in again to continue.")
+
+
+class ForbiddenError(ApiError):
+    status = HTTPStatus.FORBIDDEN
+
+
+class ConflictError(ApiError):
+    status = HTTPStatus.CONFLICT
+
+
+class TooLargeError(ApiError):
+    status = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InvalidInputError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class RateLimitError(ApiError):
+    status = HTTPStatus.TOO_MANY_REQUESTS
+
+
+class StorageError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+    def __init__(self) -> None:
+        super().__init__(
+            "storage_unavailable", "The server can't reach its storage. Try again in a moment."
+        )

@@ -1,0 +1,63 @@
+"""Revocable bearer tokens."""
+
+import jwt
+from sqlmodel import col, delete, select
+
+from driftline.auth.models import AccessToken
+from driftline.auth.schemas import SignInResult
+from driftline.clock import DAY_MILLIS, SECOND_MILLIS
+from driftline.errors import UnauthorizedError
+from driftline.settings import Settings
+from driftline.transaction import Transaction
+from driftline.users.service import describe_account, get_or_create_user
+
+ALGORITHM = "HS256"
+TOKEN_LIFETIME_MILLIS = 365 * DAY_MILLIS
+
+
+def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInResult:
+    """Issue a token for a verified address, registering its account on first use."""
+    user = get_or_create_user(transaction, email)
+    is_new_account = user.registered_at is None
+    if is_new_account:
+        user.registered_at = transaction.now
+    token = AccessToken(user_id=user.id, expires_at=transaction.now + TOKEN_LIFETIME_MILLIS)
+    transaction.session.add(token)
+    claims = {"sub": user.id, "jti": token.id, "exp": token.expires_at // SECOND_MILLIS}
+    return SignInResult(
+        token=jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM),
+        account=describe_account(user, transaction.now),
+        is_new_account=is_new_account,
+    )
+
+
+def decode_token_id(settings: Settings, encoded_token: str) -> str:
+    try:
+        claims = jwt.decode(
+            encoded_token,
+            settings.secret_key.get_secret_value(),
+            algorithms=[ALGORITHM],
+            # `get_valid_token` checks the expiry against the injected clock.
+            options={"require": ["jti"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError from error
+    return str(claims["jti"])
+
+
+def get_valid_token(transaction: Transaction, token_id: str) -> AccessToken:
+    token = transaction.session.get(AccessToken, token_id)
+    if token is None or token.expires_at <= transaction.now:
+        raise UnauthorizedError
+    return token
+
+
+def revoke_token(transaction: Transaction, token_id: str) -> None:
+    transaction.session.exec(delete(AccessToken).where(col(AccessToken.id) == token_id))
+    transaction.effects.revoked_token_ids.add(token_id)
+
+
+def revoke_expired_tokens(transaction: Transaction) -> None:
+    expired = select(AccessToken.id).where(AccessToken.expires_at <= transaction.now)
+    for token_id in transaction.session.exec(expired).all():
+        revoke_token(transaction, token_id)

@@ -1,0 +1,102 @@
+"""The life cycle of a chase link. A user is in at most one active link, in either role."""
+
+from collections.abc import Collection
+
+from driftline.chase.models import ChaseLink, EndReason
+from driftline.chase.schemas import ChaseLinkCreation, ChaseRequestEvent
+from driftline.chase.state import describe_link, list_open_links, publish_chase_states
+from driftline.errors import ConflictError, ForbiddenError, NotFoundError
+from driftline.groups.access import select_common_groups
+from driftline.groups.models import Group
+from driftline.realtime.retention import delete_unshared_live_data
+from driftline.subscriptions.entitlement import require_premium
+from driftline.transaction import Transaction
+from driftline.users.models import User
+
+
+def request_link(transaction: Transaction, pilot: User, creation: ChaseLinkCreation) -> None:
+    """Ask a driver. An unanswered request to another driver is cancelled."""
+    session = transaction.session
+    if existing := session.get(ChaseLink, creation.id):
+        if existing.pilot_id == pilot.id:
+            return
+        raise ConflictError("id_in_use", "This request already exists.")
+    require_premium(pilot, transaction.now)
+    common_groups = select_common_groups(pilot.id, creation.driver_id)
+    common_group = session.exec(common_groups.where(Group.expires_at > transaction.now)).first()
+    if common_group is None or creation.driver_id == pilot.id:
+        raise NotFoundError("driver_not_found", "Choose a driver from one of your active groups.")
+    require_no_active_link(transaction, pilot)
+    cancel_own_request(transaction, pilot)
+
+    link = ChaseLink(
+        id=creation.id,
+        pilot_id=pilot.id,
+        driver_id=creation.driver_id,
+        requested_at=transaction.now,
+    )
+    session.add(link)
+    publish_chase_states(transaction, link)
+    event = ChaseRequestEvent(link=describe_link(transaction, link))
+    transaction.publish_event([link.driver_id], event)
+
+
+def accept_link(transaction: Transaction, driver: User, link_id: str) -> None:
+    link = get_own_link(transaction, driver, link_id)
+    if link.driver_id != driver.id:
+        raise ForbiddenError("driver_required", "Only the driver can accept this request.")
+    if link.state == "ended":
+        raise ConflictError("link_ended", "This request is no longer open.")
+    if link.state == "active":
+        return
+    require_no_active_link(transaction, driver)
+    cancel_own_request(transaction, driver)
+    link.state = "active"
+    publish_chase_states(transaction, link)
+
+
+def end_link(transaction: Transaction, user: User, link_id: str, is_recovered: bool) -> None:
+    """Decline or cancel a request, or end an active link."""
+    link = get_own_link(transaction, user, link_id)
+    if link.state == "requested":
+        reason: EndReason = "cancelled" if user.id == link.pilot_id else "declined"
+        close_link(transaction, link, reason, user.id)
+    elif link.state == "active":
+        close_link(transaction, link, "recovered" if is_recovered else "ended", user.id)
+
+
+def end_links_without_common_group(transaction: Transaction, user_ids: Collection[str]) -> None:
+    """An expired group still counts, so that a crew does not lose its pilot at midnight."""
+    for link in list_open_links(transaction, user_ids):
+        common_groups = select_common_groups(link.pilot_id, link.driver_id)
+        if transaction.session.exec(common_groups).first() is None:
+            close_link(transaction, link, "leftGroup", None)
+
+
+def get_own_link(transaction: Transaction, user: User, link_id: str) -> ChaseLink:
+    link = transaction.session.get(ChaseLink, link_id)
+    if link is None or user.id not in (link.pilot_id, link.driver_id):
+        raise NotFoundError("link_not_found", "This chase no longer exists.")
+    return link
+
+
+def require_no_active_link(transaction: Transaction, user: User) -> None:
+    if any(link.state == "active" for link in list_open_links(transaction, [user.id])):
+        raise ConflictError("link_active", "End your current chase before you start another.")
+
+
+def cancel_own_request(transaction: Transaction, user: User) -> None:
+    for link in list_open_links(transaction, [user.id]):
+        if link.pilot_id == user.id:
+            close_link(transaction, link, "cancelled", user.id)
+
+
+def close_link(
+    transaction: Transaction, link: ChaseLink, reason: EndReason, ended_by: str | None
+) -> None:
+    link.state = "ended"
+    link.ended_at = transaction.now
+    link.ended_by = ended_by
+    link.end_reason = reason
+    delete_unshared_live_data(transaction, [link.pilot_id, link.driver_id])
+    publish_chase_states(transaction, link)
