@@ -1,11 +1,12 @@
 import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import { createTouchdownsTask, type Touchdown } from "@/domain/landing/touchdowns";
 import { getSunTimes } from "@/domain/planning/sun";
-import { type FlightRequest, MAX_FLIGHT_MIN } from "@/domain/simulation/flightRequest";
+import { MAX_FLIGHT_MIN } from "@/domain/simulation/flightRequest";
 import type { Task } from "@/domain/tasks/task";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getTimeZone } from "@/domain/time/timeZone";
 import type { LandingLimits } from "./landingConditions";
+import type { LandingSubject } from "./landingSubject";
 
 const MAX_MIN_BEFORE_DESCENT = 60;
 const MAX_MIN_AFTER_DESCENT = 120;
@@ -39,11 +40,11 @@ function getTimeLimits({ landing, track }: LandingPrediction, limits: LandingLim
   };
 }
 
-export function* createDescentOptionsTask(
-  request: FlightRequest,
-  prediction: LandingPrediction,
-  limits: LandingLimits
-): Task<DescentOptions> {
+export function* createDescentOptionsTask({
+  limits,
+  prediction,
+  request,
+}: LandingSubject): Task<DescentOptions> {
   const { descentStartMin, durationMin } = prediction;
   const timeLimits = getTimeLimits(prediction, limits);
   const limitMin = Math.min(

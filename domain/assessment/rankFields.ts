@@ -56,6 +56,8 @@ export interface RankedField {
 
 export interface RankingInput {
   ground: GroundData;
+  /** This field stays in the ranking for as long as it is within reach and unrestricted. */
+  intendedFieldId: string | null;
   places: readonly PilotPlace[];
   prediction: LandingPrediction;
   zones: ZoneIndex;
@@ -119,7 +121,7 @@ function scoreField(
   return { approach, descent, field, level, outline, reasons, score };
 }
 
-/** Orders the fields in which to measure them: those near a welcome place first, then the best. */
+/** Orders the fields in which to measure them: the intended one, then the most promising. */
 function orderCandidates(reachableFields: ReachableField[], context: RankingContext) {
   const { landing, calibrated } = context.prediction;
   const searchRadiusM = Math.max(
@@ -138,18 +140,23 @@ function orderCandidates(reachableFields: ReachableField[], context: RankingCont
       const isNearWelcomePlace = welcomePlaces.some(
         (place) => getDistanceM(field, place) <= place.radiusM + Math.sqrt(field.areaM2)
       );
-      return { baseScore, field, priority: baseScore + (isNearWelcomePlace ? WELCOME_POINTS : 0) };
+      const priority = baseScore + (isNearWelcomePlace ? WELCOME_POINTS : 0);
+      const isIntended = field.id === context.intendedFieldId;
+      return { baseScore, field, priority: isIntended ? Number.MAX_VALUE : priority };
     })
     .sort((first, second) => second.priority - first.priority);
 }
 
-function selectSeparated(scoredFields: ScoredField[], separationM: number): RankedField[] {
+function selectSeparated(scoredFields: ScoredField[], input: RankingInput): RankedField[] {
+  const radiusM = getEllipseRadiusM(input.prediction.calibrated.ellipse);
+  const separationM = Math.max(MIN_SEPARATION_M, SEPARATION_FRACTION * radiusM);
   const rankedFields: RankedField[] = [];
   for (const { score: _score, ...candidate } of scoredFields) {
     const isSeparate = rankedFields.every(
       ({ field }) => getDistanceM(field, candidate.field) >= separationM
     );
-    if (isSeparate && rankedFields.length < RANKED_FIELD_COUNT) {
+    const isIntended = candidate.field.id === input.intendedFieldId;
+    if (isIntended || (isSeparate && rankedFields.length < RANKED_FIELD_COUNT)) {
       rankedFields.push({ ...candidate, rank: rankedFields.length + 1 });
     }
   }
@@ -173,9 +180,6 @@ export function* createRankingTask(
       break;
     }
   }
-  const separationM = SEPARATION_FRACTION * getEllipseRadiusM(prediction.calibrated.ellipse);
-  return selectSeparated(
-    shortlist.sort((first, second) => second.score - first.score),
-    Math.max(MIN_SEPARATION_M, separationM)
-  );
+  shortlist.sort((first, second) => second.score - first.score);
+  return selectSeparated(shortlist, input);
 }
