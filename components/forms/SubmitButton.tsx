@@ -1,0 +1,16 @@
+import { useFormikContext } from "formik";
+import type { ReactNode } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { formText } from "@/i18n/common";
+
+/** Submits the enclosing form. It says so when a field, which may be out of view, has an error. */
+export function SubmitButton({ label }: { label: string }): ReactNode {
+  const { isSubmitting, isValid, submitCount, submitForm } = useFormikContext();
+  return (
+    <>
+      {submitCount > 0 && !isValid ? <AppText color="error" isCentered variant="caption">{formText.fixFields}</AppText> : null}
+      <Button isBusy={isSubmitting} label={label} onPress={submitForm} />
+    </>
+  );
+}

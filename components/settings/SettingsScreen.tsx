@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { openPaywall, usePremium } from "@/hooks/usePremium";
+import { commonText } from "@/i18n/common";
+import { formatTime } from "@/i18n/formatter";
+import { settingsText } from "@/i18n/settings";
+import { getPremiumUntil, useEntitlementStore } from "@/store/useEntitlementStore";
+import { type ThemePreference, updatePreferences, usePreferencesStore } from "@/store/usePreferencesStore";
+import { ModeChoice } from "./ModeChoice";
+import { UnitChoices } from "./UnitChoices";
+
+const THEMES: ThemePreference[] = ["system", "light", "dark"];
+
+function PremiumRow(): ReactNode {
+  const { isPremium } = usePremium();
+  const premiumUntil = useEntitlementStore(getPremiumUntil);
+  const { active, free, lapsed, title } = settingsText.premium;
+  const describeEnd = isPremium ? active : lapsed;
+  return (
+    <ListRow icon="star-four-points-outline" onPress={() => openPaywall()} subtitle={premiumUntil ? describeEnd(formatTime(premiumUntil, "date")) : free} title={title} tone="balloon" />
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const selectedTheme = usePreferencesStore((state) => state.theme);
+  return (
+    <Screen title={commonText.settings}>
+      <ListGroup>
+        <PremiumRow />
+      </ListGroup>
+      <Section title={settingsText.modeTitle}>
+        <ModeChoice />
+      </Section>
+      <Section title={settingsText.units}>
+        <UnitChoices />
+      </Section>
+      <Section title={settingsText.theme}>
+        <SegmentedControl
+          label={settingsText.theme}
+          onChange={(theme) => updatePreferences({ theme })}
+          options={THEMES.map((value) => ({ label: settingsText.themes[value], value }))}
+          value={selectedTheme}
+        />
+      </Section>
+      <Section title={settingsText.maps}>
+        <ListGroup>
+          <ListRow icon="download-outline" onPress={() => router.push("/offline-areas")} subtitle={settingsText.offlineAreas.body} title={settingsText.offlineAreas.title} />
+          <ListRow icon="layers-outline" onPress={() => router.push("/overlays")} subtitle={settingsText.overlays.body} title={settingsText.overlays.title} />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

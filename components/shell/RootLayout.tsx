@@ -1,0 +1,45 @@
+import { Stack, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
+import { useReducedMotion } from "react-native-reanimated";
+import { FeedbackHost } from "@/components/ui/FeedbackHost";
+import { createNavigationTheme, createPaperTheme } from "@/constants/themes";
+import { useAppReadiness } from "@/hooks/useAppReadiness";
+import { useColorScheme } from "@/hooks/useColors";
+import { QueryProvider } from "./QueryProvider";
+import { StartupTasks } from "./StartupTasks";
+
+export function RootLayout(): ReactNode {
+  const isReady = useAppReadiness();
+  const scheme = useColorScheme();
+  const isMotionReduced = useReducedMotion();
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <PaperThemeProvider theme={{ ...createPaperTheme(scheme), animation: { scale: isMotionReduced ? 0 : 1 } }}>
+        <ThemeProvider value={createNavigationTheme(scheme)}>
+          <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+<QueryProvider>
+          <Stack
+            screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
+            screenOptions={({ route }) => ({
+              animation: isMotionReduced ? "none" : "default",
+              headerShown: false,
+              // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
+              presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
+            })}
+          />
+          <StartupTasks />
+</QueryProvider>
+        </ThemeProvider>
+      </PaperThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,13 @@
+import { useChaseStartup } from "@/hooks/useChaseStartup";
+import { useDeviceStatus } from "@/hooks/useDeviceStatus";
+import { useMapStartup } from "@/hooks/useMapStartup";
+import { useRecordingStartup } from "@/hooks/useRecordingStartup";
+
+/** Runs the work that lasts as long as the app, once the stored data has been read. */
+export function StartupTasks(): null {
+  useDeviceStatus();
+  useRecordingStartup();
+  useMapStartup();
+  useChaseStartup();
+  return null;
+}

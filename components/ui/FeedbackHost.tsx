@@ -1,0 +1,92 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog, Portal, Snackbar } from "react-native-paper";
+import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
+import { useColors } from "@/hooks/useColors";
+import { commonText } from "@/i18n/common";
+import { flushPersistedStores, useStorageStatusStore } from "@/store/persistence";
+import { answerConfirmation, dismissToast, useFeedbackStore } from "@/store/useFeedbackStore";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+
+/** Keeps toasts clear of the tab bar and of a screen's primary action. */
+const TOAST_BOTTOM_OFFSET = 136;
+
+function ConfirmationDialog(): ReactNode {
+  const colors = useColors();
+  const confirmation = useFeedbackStore((state) => state.confirmation);
+  if (!confirmation) {
+    return null;
+  }
+  return (
+    <Dialog onDismiss={() => answerConfirmation(false)} style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.outline }]} visible>
+      <View aria-label={confirmation.title} role="alertdialog" style={styles.dialogBody}>
+        <ScrollView contentContainerStyle={styles.dialogContent}>
+          <AppText role="heading" variant="heading">{confirmation.title}</AppText>
+          <AppText color="secondaryText">{confirmation.body}</AppText>
+          <Button label={confirmation.confirmLabel} onPress={() => answerConfirmation(true)} style={styles.firstButton} variant={confirmation.isDestructive ? "danger" : "primary"} />
+          <Button label={confirmation.cancelLabel ?? commonText.cancel} onPress={() => answerConfirmation(false)} variant="secondary" />
+        </ScrollView>
+      </View>
+    </Dialog>
+  );
+}
+
+function ToastMessage(): ReactNode {
+  const toast = useFeedbackStore((state) => state.toast);
+  if (!toast) {
+    return null;
+  }
+  return (
+    <Snackbar action={toast.action} duration={toast.action ? 8000 : 4000} key={toast.id} onDismiss={dismissToast} style={styles.toast} visible wrapperStyle={styles.toastArea}>
+      {toast.message}
+    </Snackbar>
+  );
+}
+
+function StorageWarning(): ReactNode {
+  const { hasFailedWrite, hasUnreadableData } = useStorageStatusStore();
+  if (!(hasFailedWrite || hasUnreadableData)) {
+    return null;
+  }
+  return (
+    <Snackbar
+      action={{ label: hasFailedWrite ? commonText.retry : commonText.dismiss }}
+      duration={Number.POSITIVE_INFINITY}
+      onDismiss={hasFailedWrite ? flushPersistedStores : () => useStorageStatusStore.setState({ hasUnreadableData: false })}
+      style={styles.toast}
+      visible
+      wrapperStyle={styles.toastArea}
+    >
+      {hasFailedWrite ? commonText.storage.writeFailed : commonText.storage.unreadable}
+    </Snackbar>
+  );
+}
+
+/** Each screen has its own host, because a host at the root would lie under a native modal screen. */
+export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.fill}>
+      <Portal.Host>{children}</Portal.Host>
+      {isFocused ? (
+        <>
+          <StorageWarning />
+          <ToastMessage />
+          <ConfirmationDialog />
+        </>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: "center", borderRadius: Radius.sheet, borderWidth: 1, maxHeight: "90%", maxWidth: 400, width: "88%" },
+  dialogBody: { flexShrink: 1 },
+  dialogContent: { gap: Space.sm, padding: Space.xl, paddingTop: 0 },
+  fill: { flex: 1 },
+  firstButton: { marginTop: Space.md },
+  toast: { borderRadius: Radius.button },
+  toastArea: { alignSelf: "center", bottom: TOAST_BOTTOM_OFFSET, maxWidth: MAX_CONTENT_WIDTH },
+});

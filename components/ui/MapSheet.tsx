@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
+import { useColors } from "@/hooks/useColors";
+import { commonText } from "@/i18n/common";
+import { getFloatingStyle } from "./floatingStyle";
+import { Touchable } from "./Touchable";
+
+interface MapSheetProps {
+  /** Scrolls with the header, and is hidden while the sheet is collapsed. */
+  children?: ReactNode;
+  /** The primary action; always visible. */
+  footer?: ReactNode;
+  /** The answer; always visible. */
+  header: ReactNode;
+}
+
+/** The panel at the bottom of a map. Its handle collapses it to show more of the map. */
+export function MapSheet({ children, footer, header }: MapSheetProps): ReactNode {
+  const colors = useColors();
+  const [isExpanded, setIsExpanded] = useState(true);
+  return (
+    <View style={[styles.sheet, getFloatingStyle(colors)]}>
+      {children ? (
+        <Touchable
+          aria-expanded={isExpanded}
+          aria-label={isExpanded ? commonText.collapseSheet : commonText.expandSheet}
+          hitSlop={Space.md}
+          onPress={() => setIsExpanded(!isExpanded)}
+          style={styles.handleArea}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />
+        </Touchable>
+      ) : (
+        <View style={styles.topSpace} />
+      )}
+      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+        {header}
+        {isExpanded ? children : null}
+      </ScrollView>
+      {footer ? <View style={styles.content}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: Space.md, paddingBottom: Space.md, paddingHorizontal: Space.lg },
+  handle: { borderRadius: Radius.pill, height: 4, opacity: 0.5, width: 36 },
+  handleArea: { alignItems: "center", borderRadius: Radius.sheet, height: Space.xl, justifyContent: "center" },
+  sheet: {
+    alignSelf: "center", borderTopLeftRadius: Radius.sheet, borderTopRightRadius: Radius.sheet, flexShrink: 1,
+    maxWidth: MAX_CONTENT_WIDTH, width: "100%",
+  },
+  topSpace: { height: Space.lg },
+});

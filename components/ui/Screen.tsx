@@ -1,0 +1,66 @@
+import type { ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { type Edge, SafeAreaView } from "react-native-safe-area-context";
+import { MAX_CONTENT_WIDTH, Space, TouchTarget } from "@/constants/Layout";
+import { goBack } from "@/hooks/navigation";
+import { useColors } from "@/hooks/useColors";
+import { commonText } from "@/i18n/common";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+interface ScreenProps {
+  /** Icon buttons or a badge at the right of the title. */
+  actions?: ReactNode;
+  children: ReactNode;
+  /** Stays above the keyboard and the home bar, for the primary action. */
+  footer?: ReactNode;
+  /** Lifts the column's width limit, for instruments in landscape. */
+  isFullWidth?: boolean;
+  /** A `tab` has no back button. A `modal` has a close button. */
+  kind?: "tab" | "page" | "modal";
+  /** `none` leaves scrolling and padding to the child, such as a FlashList. */
+  scroll?: "auto" | "none";
+  /** Set to false while a chart is being dragged. */
+  scrollEnabled?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  title: string;
+}
+
+const TAB_EDGES: Edge[] = ["top", "left", "right"];
+
+/** The frame of every screen that is not a map: title, centred scrolling column and footer. */
+export function Screen({ actions, children, footer, isFullWidth = false, kind = "page", scroll = "auto", scrollEnabled = true, scrollRef, title }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const column = isFullWidth ? null : styles.column;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+      <SafeAreaView edges={kind === "tab" ? TAB_EDGES : undefined} style={styles.fill}>
+        <View style={[styles.header, column, kind === "tab" && styles.tabHeader]}>
+          {kind === "page" ? <IconButton icon="arrow-left" label={commonText.back} onPress={goBack} /> : null}
+          {kind === "modal" ? <IconButton icon="close" label={commonText.close} onPress={goBack} /> : null}
+          <AppText numberOfLines={2} role="heading" style={styles.fill} variant={kind === "tab" ? "title" : "heading"}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+        {scroll === "auto" ? (
+          <ScrollView contentContainerStyle={[styles.content, column]} keyboardShouldPersistTaps="handled" ref={scrollRef} scrollEnabled={scrollEnabled} tabIndex={0}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, column]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH, width: "100%" },
+  content: { flexGrow: 1, gap: Space.md, padding: Space.lg, paddingTop: Space.xs },
+  fill: { flex: 1 },
+  footer: { gap: Space.sm, paddingHorizontal: Space.lg, paddingVertical: Space.md },
+  header: { alignItems: "center", flexDirection: "row", gap: Space.xs, minHeight: TouchTarget.inFlight + Space.xs, paddingHorizontal: Space.sm },
+  tabHeader: { paddingLeft: Space.lg },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Space } from "@/constants/Layout";
+import { commonText } from "@/i18n/common";
+import { AppText, type ColorName } from "./AppText";
+
+interface StatProps {
+  color?: ColorName;
+  label: string;
+  /** Null is shown as a dash and announced as unknown. */
+  quantity: { unit?: string; value: string } | null;
+  size?: "figure" | "figureLarge" | "instrument";
+}
+
+/** A heavy numeral under a small label. */
+export function Stat({ color = "text", label, quantity, size = "figure" }: StatProps): ReactNode {
+  const spokenValue = quantity ? `${quantity.value} ${quantity.unit ?? ""}`.trim() : commonText.unknown;
+  return (
+    <View accessible aria-label={`${label}: ${spokenValue}`} role="group">
+      <AppText color="secondaryText" variant="label">{label}</AppText>
+      <View style={styles.figure}>
+        <AppText color={quantity ? color : "secondaryText"} variant={size}>{quantity?.value ?? "–"}</AppText>
+        {quantity?.unit ? <AppText color="secondaryText" variant="captionStrong">{quantity.unit}</AppText> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: "baseline", columnGap: Space.xs, flexDirection: "row", flexWrap: "wrap" },
+});

@@ -1,0 +1,36 @@
+export const settingsText = {
+  modeTitle: "I use Driftline as",
+  modes: {
+    hotAir: { title: "Hot air pilot", body: "Plan, fly and watch your fuel" },
+    gas: { title: "Gas pilot", body: "Ballast, gas and flights of up to 3 days" },
+    driver: { title: "Driver", body: "Follow your pilot to the landing field" },
+  },
+  units: "Units",
+  unitSystems: { metric: "Metric", imperial: "Imperial" },
+  altitudeUnit: "Altitude",
+  speedUnit: "Wind and ground speed",
+  theme: "Appearance",
+  themes: { system: "System", light: "Light", dark: "Dark" },
+  maps: "Maps",
+  offlineAreas: { title: "Offline maps", body: "Download an area before you fly" },
+  overlays: { title: "Overlays", body: "Prohibited zones and KML files" },
+  premium: {
+    title: "Driftline Premium",
+    free: "Landing areas, planning tools and groups",
+    active: (date: string): string => `Active until ${date}`,
+    lapsed: (date: string): string => `Ended on ${date}. Your saved data is kept.`,
+  },
+};
+
+export const onboardingText = {
+  step: (number: number, count: number): string => `Step ${number} of ${count}`,
+  next: "Continue",
+  mode: { title: "Know where you’ll land", body: "Driftline predicts your landing area from the winds, shows what’s on the ground there, and works without signal." },
+  units: { title: "Your units", body: "Mix them the way you fly. You can change them later in Settings." },
+  location: {
+    title: "Your position",
+    body: "Driftline uses it to show you on the map and to record flights, also while the screen is locked. Others see it only when you share it.",
+    allow: "Allow location",
+    skip: "Not now",
+  },
+};

@@ -1,0 +1,12 @@
+import { Camera, CameraView } from "expo-camera";
+import type { ReactNode } from "react";
+import type { Scanner, ScannerViewProps } from "@/services/scanner";
+
+function ScannerView({ onScan, style }: ScannerViewProps): ReactNode {
+  return <CameraView barcodeScannerSettings={{ barcodeTypes: ["qr"] }} onBarcodeScanned={({ data }) => onScan(data)} style={style} />;
+}
+
+export const deviceScanner: Scanner = {
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  ScannerView,
+};
