@@ -41,7 +41,15 @@ const config: ExpoConfig = {
     "expo-font",
     "expo-localization",
     ["react-native-maps", { androidGoogleMapsApiKey }],
-    ["expo-splash-screen", { backgroundColor: "#ffffff", dark: { backgroundColor: "#0b131b" }, image: "./assets/images/splash.png", imageWidth: 160 }],
+    [
+      "expo-splash-screen",
+      {
+        backgroundColor: "#ffffff",
+        dark: { backgroundColor: "#0b131b" },
+        image: "./assets/images/splash.png",
+        imageWidth: 160,
+      },
+    ],
     [
       "expo-location",
       {
@@ -52,10 +60,33 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PURPOSE,
       },
     ],
-    ["expo-notifications", { color: BRAND_COLOR, icon: "./assets/images/notification-icon.png", sounds: ["./assets/sounds/alert.wav"] }],
-    ["expo-camera", { cameraPermission: "Driftline uses the camera to scan a group’s invite code.", microphonePermission: false, recordAudioAndroid: false }],
-    ["expo-image-picker", { microphonePermission: false, photosPermission: "Driftline uses the photo you choose as your group’s picture." }],
-    ["expo-audio", { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      "expo-notifications",
+      {
+        color: BRAND_COLOR,
+        icon: "./assets/images/notification-icon.png",
+        sounds: ["./assets/sounds/alert.wav"],
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Driftline uses the camera to scan a group’s invite code.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        microphonePermission: false,
+        photosPermission: "Driftline uses the photo you choose as your group’s picture.",
+      },
+    ],
+    [
+      "expo-audio",
+      { enableBackgroundPlayback: false, microphonePermission: false, recordAudioAndroid: false },
+    ],
   ],
 };
 

@@ -1,5 +1,5 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
-const modulePathIgnorePatterns = ["<rootDir>/build/", "<rootDir>/server/"];
+const modulePathIgnorePatterns = ["<rootDir>/build/", "<rootDir>/dev/build/", "<rootDir>/server/"];
 
 // These packages are published as ES modules or as uncompiled React Native source.
 const compiledPackages = [
@@ -19,6 +19,11 @@ const compiledPackages = [
   "yocto-queue",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${compiledPackages.join("|")})`];
+
+const transform = {
+  "\\.[jt]sx?$": "babel-jest",
+  "\\.zip$": "<rootDir>/__tests__/support/assetTransform.js",
+};
 
 const sharedOptions = { moduleNameMapper, modulePathIgnorePatterns, transformIgnorePatterns };
 
@@ -41,6 +46,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: "logic",
+      transform,
       testMatch: ["<rootDir>/__tests__/**/*.test.ts"],
       testPathIgnorePatterns: ["/__tests__/reference/", "/__tests__/services/device/"],
     },
@@ -49,6 +55,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: "reference",
+      transform,
       testMatch: ["<rootDir>/__tests__/reference/**/*.test.ts"],
     },
   ],

@@ -1,3 +1,1 @@
-import { NotFoundScreen } from "@/components/shell/NotFoundScreen";
-
-export default NotFoundScreen;
+export { NotFoundScreen as default } from "@/components/shell/NotFoundScreen";

@@ -1,7 +1,8 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { CrashScreen } from "@/components/shell/CrashScreen";
-import { RootLayout } from "@/components/shell/RootLayout";
+
+export { RootLayout as default } from "@/components/shell/RootLayout";
 
 /** A screen that is opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -9,5 +10,3 @@ export const unstable_settings = { anchor: "(tabs)" };
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return <CrashScreen onRetry={retry} />;
 }
-
-export default RootLayout;

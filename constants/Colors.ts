@@ -67,5 +67,10 @@ export function getToneColors(colors: Palette, tone: Tone): { container: string;
 
 /** Returns the six-digit hex `color` with `opacity` in [0, 1]. */
 export function addOpacity(color: string, opacity: number): string {
-  return color + Math.round(opacity * 255).toString(16).padStart(2, "0");
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, "0")
+  );
 }

@@ -19,7 +19,13 @@ export const Typography = {
   body: { fontFamily: FontFamily.regular, fontSize: 15, lineHeight: 21 },
   captionStrong: { fontFamily: FontFamily.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FontFamily.regular, fontSize: 13, lineHeight: 18 },
-  label: { fontFamily: FontFamily.semiBold, fontSize: 11, lineHeight: 16, letterSpacing: 0.7, textTransform: "uppercase" },
+  label: {
+    fontFamily: FontFamily.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.7,
+    textTransform: "uppercase",
+  },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof Typography;

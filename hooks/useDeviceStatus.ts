@@ -16,7 +16,10 @@ export function useDeviceStatus(): void {
 
   useEffect(() => network.subscribe(setConnected), [network]);
 
-  useEffect(() => alerts.subscribeToNotificationTaps((route) => router.navigate(route as Href)), [alerts]);
+  useEffect(
+    () => alerts.subscribeToNotificationTaps((route) => router.navigate(route as Href)),
+    [alerts]
+  );
 
   useEffect(() => {
     const refreshStatus = (isForeground: boolean): void => {
@@ -36,7 +39,9 @@ export function useDeviceStatus(): void {
       return;
     }
     // The watch is rejected while the phone's location services are off; the position stays unknown.
-    const watch = location.watchPosition((fix) => useLocationStore.setState({ fix })).catch(() => null);
+    const watch = location
+      .watchPosition((fix) => useLocationStore.setState({ fix }))
+      .catch(() => null);
     return () => {
       watch.then((unsubscribe) => unsubscribe?.());
     };

@@ -18,9 +18,12 @@ export function openPaywall(feature?: PremiumFeature): void {
 export function usePremium(): Premium {
   const { clock } = useServices();
   const now = useNow(MILLIS_PER_MINUTE);
-  const isPremium = useEntitlementStore((state) => hasPremium(Math.max(now, clock.getTime()), state));
+  const isPremium = useEntitlementStore((state) =>
+    hasPremium(Math.max(now, clock.getTime()), state)
+  );
   return {
     isPremium,
-    requirePremium: (feature, action) => (hasPremium(clock.getTime()) ? action() : openPaywall(feature)),
+    requirePremium: (feature, action) =>
+      hasPremium(clock.getTime()) ? action() : openPaywall(feature),
   };
 }

@@ -21,7 +21,12 @@ interface Purchase {
 /** Drives the Paywall, and closes it when premium becomes active. */
 export function usePurchase(): Purchase {
   const { alerts, billing, clock } = useServices();
-  const plans = useQuery({ gcTime: 0, queryFn: billing.getPlans, queryKey: ["billingPlans"], retry: false });
+  const plans = useQuery({
+    gcTime: 0,
+    queryFn: billing.getPlans,
+    queryKey: ["billingPlans"],
+    retry: false,
+  });
 
   function activatePremium(entitlement: Entitlement): void {
     savePurchase(entitlement);

@@ -13,7 +13,16 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const isSaved = useRef<boolean>(false);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     const { title, body, confirm, cancel } = formText.discard;
-    if (isSaved.current || (await requestConfirmation({ title, body, confirmLabel: confirm, cancelLabel: cancel, isDestructive: true }))) {
+    if (
+      isSaved.current ||
+      (await requestConfirmation({
+        title,
+        body,
+        confirmLabel: confirm,
+        cancelLabel: cancel,
+        isDestructive: true,
+      }))
+    ) {
       navigation.dispatch(data.action);
     }
   });

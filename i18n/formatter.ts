@@ -1,7 +1,18 @@
 import moment from "moment-timezone";
 import { normalizeBearing } from "@/domain/geo/angles";
-import { type EpochMillis, MILLIS_PER_DAY, MILLIS_PER_HOUR, MILLIS_PER_MINUTE, MILLIS_PER_SECOND } from "@/domain/time/epoch";
-import { convertFromBaseUnit, convertFromCelsius, type DisplayUnits, type Unit } from "@/domain/units/units";
+import {
+  type EpochMillis,
+  MILLIS_PER_DAY,
+  MILLIS_PER_HOUR,
+  MILLIS_PER_MINUTE,
+  MILLIS_PER_SECOND,
+} from "@/domain/time/epoch";
+import {
+  convertFromBaseUnit,
+  convertFromCelsius,
+  type DisplayUnits,
+  type Unit,
+} from "@/domain/units/units";
 
 /** A figure and its unit, apart for instruments and joined as `text` for sentences. */
 export interface Quantity {
@@ -13,16 +24,23 @@ export interface Quantity {
 type FractionDigits = 0 | 1 | 2;
 
 const NUMBER_FORMATS = [0, 1, 2].map(
-  (digits) => new Intl.NumberFormat("en-US", { minimumFractionDigits: digits, maximumFractionDigits: digits })
+  (digits) =>
+    new Intl.NumberFormat("en-US", { minimumFractionDigits: digits, maximumFractionDigits: digits })
 );
 const NEGATIVE_ZERO = /^-(0(\.0+)?)$/;
 
 export function formatNumber(value: number, fractionDigits: FractionDigits = 0): string {
-  return NUMBER_FORMATS[fractionDigits].format(value).replace(NEGATIVE_ZERO, "$1").replace("-", "−");
+  return NUMBER_FORMATS[fractionDigits]
+    .format(value)
+    .replace(NEGATIVE_ZERO, "$1")
+    .replace("-", "−");
 }
 
 /** Returns a number for a text field: without digit groups or trailing zeros. */
-export function formatInputNumber(value: number | null, fractionDigits: FractionDigits = 1): string {
+export function formatInputNumber(
+  value: number | null,
+  fractionDigits: FractionDigits = 1
+): string {
   return value === null ? "" : String(Number(value.toFixed(fractionDigits)));
 }
 
@@ -30,7 +48,11 @@ function createQuantity(value: string, unit: string): Quantity {
   return { text: `${value} ${unit}`, unit, value };
 }
 
-export function formatQuantity(baseValue: number, unit: Unit, fractionDigits: FractionDigits = 0): Quantity {
+export function formatQuantity(
+  baseValue: number,
+  unit: Unit,
+  fractionDigits: FractionDigits = 0
+): Quantity {
   return createQuantity(formatNumber(convertFromBaseUnit(baseValue, unit), fractionDigits), unit);
 }
 
@@ -47,7 +69,9 @@ export function formatDuration(durationMin: number): string {
   if (hours <= 0) {
     return `${totalMin} min`;
   }
-  return minutes === 0 ? `${formatNumber(hours)} h` : `${formatNumber(hours)} h ${String(minutes).padStart(2, "0")} min`;
+  return minutes === 0
+    ? `${formatNumber(hours)} h`
+    : `${formatNumber(hours)} h ${String(minutes).padStart(2, "0")} min`;
 }
 
 /** Returns a stopwatch reading, such as "0:42:10". */
@@ -75,7 +99,11 @@ const TIME_PATTERNS = {
 };
 
 /** Formats `time` in `timeZone`, or in the phone's time zone when that is omitted. */
-export function formatTime(time: EpochMillis, style: keyof typeof TIME_PATTERNS, timeZone?: string): string {
+export function formatTime(
+  time: EpochMillis,
+  style: keyof typeof TIME_PATTERNS,
+  timeZone?: string
+): string {
   return (timeZone ? moment.tz(time, timeZone) : moment(time)).format(TIME_PATTERNS[style]);
 }
 
@@ -83,7 +111,9 @@ export function formatByteCount(byteCount: number): string {
   if (byteCount < 1e6) {
     return `${formatNumber(Math.ceil(byteCount / 1e3))} kB`;
   }
-  return byteCount < 1e9 ? `${formatNumber(byteCount / 1e6, 1)} MB` : `${formatNumber(byteCount / 1e9, 1)} GB`;
+  return byteCount < 1e9
+    ? `${formatNumber(byteCount / 1e6, 1)} MB`
+    : `${formatNumber(byteCount / 1e9, 1)} GB`;
 }
 
 /** Returns "1 flight" or "2 flights". */
@@ -114,13 +144,21 @@ export function createFormatter(units: DisplayUnits): Formatter {
     area: (areaM2) => formatQuantity(areaM2, units.area, 1),
     distance: (distanceM) =>
       distanceM < shortDistanceLimitM
-        ? createQuantity(formatNumber(Math.round(convertFromBaseUnit(distanceM, units.length) / 10) * 10), units.length)
+        ? createQuantity(
+            formatNumber(Math.round(convertFromBaseUnit(distanceM, units.length) / 10) * 10),
+            units.length
+          )
         : formatQuantity(distanceM, units.distance, distanceM < 100_000 ? 1 : 0),
     length: (lengthM) => formatQuantity(lengthM, units.length),
     mass: (massKg) => formatQuantity(massKg, units.mass),
     speed: (speedMs) => formatQuantity(speedMs, units.speed, units.speed === "m/s" ? 1 : 0),
-    temperature: (celsius) => createQuantity(formatNumber(convertFromCelsius(celsius, units.temperature)), units.temperature),
-    verticalSpeed: (speedMs) => formatQuantity(speedMs, units.verticalSpeed, units.verticalSpeed === "m/s" ? 1 : 0),
+    temperature: (celsius) =>
+      createQuantity(
+        formatNumber(convertFromCelsius(celsius, units.temperature)),
+        units.temperature
+      ),
+    verticalSpeed: (speedMs) =>
+      formatQuantity(speedMs, units.verticalSpeed, units.verticalSpeed === "m/s" ? 1 : 0),
     volume: (volumeM3) => formatQuantity(volumeM3, units.volume),
   };
 }

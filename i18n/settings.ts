@@ -25,8 +25,14 @@ export const settingsText = {
 export const onboardingText = {
   step: (number: number, count: number): string => `Step ${number} of ${count}`,
   next: "Continue",
-  mode: { title: "Know where you’ll land", body: "Driftline predicts your landing area from the winds, shows what’s on the ground there, and works without signal." },
-  units: { title: "Your units", body: "Mix them the way you fly. You can change them later in Settings." },
+  mode: {
+    title: "Know where you’ll land",
+    body: "Driftline predicts your landing area from the winds, shows what’s on the ground there, and works without signal.",
+  },
+  units: {
+    title: "Your units",
+    body: "Mix them the way you fly. You can change them later in Settings.",
+  },
   location: {
     title: "Your position",
     body: "Driftline uses it to show you on the map and to record flights, also while the screen is locked. Others see it only when you share it.",

@@ -1,5 +1,10 @@
 import { create, type StateCreator, type StoreApi, type UseBoundStore } from "zustand";
-import { type PersistOptions, type PersistStorage, persist, type StorageValue } from "zustand/middleware";
+import {
+  type PersistOptions,
+  type PersistStorage,
+  persist,
+  type StorageValue,
+} from "zustand/middleware";
 import type { KeyValueStorage } from "@/services/storage";
 
 const KEY_PREFIX = "store/";

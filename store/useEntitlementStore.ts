@@ -9,10 +9,13 @@ export interface EntitlementState {
   purchase: Entitlement | null;
 }
 
-export const useEntitlementStore = createPersistedStore<EntitlementState>({ name: "entitlement", version: 1 }, () => ({
-  accountPremiumUntil: null,
-  purchase: null,
-}));
+export const useEntitlementStore = createPersistedStore<EntitlementState>(
+  { name: "entitlement", version: 1 },
+  () => ({
+    accountPremiumUntil: null,
+    purchase: null,
+  })
+);
 
 /** Returns the end of the latest subscription, current or lapsed, or null when there never was one. */
 export function getPremiumUntil(state: EntitlementState): EpochMillis | null {
@@ -20,7 +23,10 @@ export function getPremiumUntil(state: EntitlementState): EpochMillis | null {
 }
 
 /** The one entitlement check behind every premium action. */
-export function hasPremium(now: EpochMillis, state: EntitlementState = useEntitlementStore.getState()): boolean {
+export function hasPremium(
+  now: EpochMillis,
+  state: EntitlementState = useEntitlementStore.getState()
+): boolean {
   return (getPremiumUntil(state) ?? 0) > now;
 }
 

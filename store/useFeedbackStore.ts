@@ -21,7 +21,9 @@ interface FeedbackState {
 export const useFeedbackStore = create<FeedbackState>(() => ({ confirmation: null, toast: null }));
 
 export function showToast(message: string, action?: Toast["action"]): void {
-  useFeedbackStore.setState(({ toast }) => ({ toast: { action, id: (toast?.id ?? 0) + 1, message } }));
+  useFeedbackStore.setState(({ toast }) => ({
+    toast: { action, id: (toast?.id ?? 0) + 1, message },
+  }));
 }
 
 export function dismissToast(): void {

@@ -16,7 +16,9 @@ export async function refreshLocationPermission(location: LocationService): Prom
 }
 
 /** Asks the user where the system still allows that, and returns the resulting permission. */
-export async function requestLocationPermission(location: LocationService): Promise<LocationPermission> {
+export async function requestLocationPermission(
+  location: LocationService
+): Promise<LocationPermission> {
   const permission = await location.requestPermission();
   useLocationStore.setState({ permission });
   return permission;

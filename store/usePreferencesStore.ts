@@ -12,15 +12,18 @@ export interface Preferences extends UnitPreferences {
   theme: ThemePreference;
 }
 
-export const usePreferencesStore = createPersistedStore<Preferences>({ name: "preferences", version: 1 }, () => ({
-  altitudeUnit: null,
-  hasCompletedOnboarding: false,
-  isTelemetryEnabled: false,
-  mode: "hotAir",
-  speedUnit: null,
-  theme: "system",
-  unitSystem: "metric",
-}));
+export const usePreferencesStore = createPersistedStore<Preferences>(
+  { name: "preferences", version: 1 },
+  () => ({
+    altitudeUnit: null,
+    hasCompletedOnboarding: false,
+    isTelemetryEnabled: false,
+    mode: "hotAir",
+    speedUnit: null,
+    theme: "system",
+    unitSystem: "metric",
+  })
+);
 
 export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferencesStore.setState(changes);

@@ -27,7 +27,9 @@ export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps):
         key={scheme}
         markedDates={{ [value]: { selected: true } }}
         onDayPress={(day) => onChange(day.dateString)}
-        renderArrow={(direction) => <Icon color={colors.primary} name={`chevron-${direction}`} size={28} />}
+        renderArrow={(direction) => (
+          <Icon color={colors.primary} name={`chevron-${direction}`} size={28} />
+        )}
         theme={{
           calendarBackground: colors.surface,
           dayTextColor: colors.text,

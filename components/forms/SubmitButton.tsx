@@ -9,7 +9,11 @@ export function SubmitButton({ label }: { label: string }): ReactNode {
   const { isSubmitting, isValid, submitCount, submitForm } = useFormikContext();
   return (
     <>
-      {submitCount > 0 && !isValid ? <AppText color="error" isCentered variant="caption">{formText.fixFields}</AppText> : null}
+      {submitCount > 0 && !isValid ? (
+        <AppText color="error" isCentered variant="caption">
+          {formText.fixFields}
+        </AppText>
+      ) : null}
       <Button isBusy={isSubmitting} label={label} onPress={submitForm} />
     </>
   );

@@ -16,14 +16,36 @@ export interface TextBoxProps extends TextInputProps {
 }
 
 /** A labelled text input with its unit, hint and error. `TextField` binds it to a form. */
-export function TextBox({ error, hint, isLabelHidden = false, label, onBlur, onFocus, style, unit, ...inputProps }: TextBoxProps): ReactNode {
+export function TextBox({
+  error,
+  hint,
+  isLabelHidden = false,
+  label,
+  onBlur,
+  onFocus,
+  style,
+  unit,
+  ...inputProps
+}: TextBoxProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.outlineStrong;
   return (
     <Column gap="xs">
-      {isLabelHidden ? null : <AppText aria-hidden color="secondaryText" variant="captionStrong">{label}</AppText>}
-      <View style={[styles.box, { backgroundColor: colors.background, borderColor: error ? colors.error : idleBorderColor }]}>
+      {isLabelHidden ? null : (
+        <AppText aria-hidden color="secondaryText" variant="captionStrong">
+          {label}
+        </AppText>
+      )}
+      <View
+        style={[
+          styles.box,
+          {
+            backgroundColor: colors.background,
+            borderColor: error ? colors.error : idleBorderColor,
+          },
+        ]}
+      >
         <TextInput
           aria-label={unit ? `${label}, ${unit}` : label}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
@@ -36,13 +58,30 @@ export function TextBox({ error, hint, isLabelHidden = false, label, onBlur, onF
             onFocus?.(event);
           }}
           placeholderTextColor={colors.secondaryText}
-          style={[styles.input, inputProps.multiline ? styles.multiline : null, { color: colors.text }, style]}
+          style={[
+            styles.input,
+            inputProps.multiline ? styles.multiline : null,
+            { color: colors.text },
+            style,
+          ]}
           {...inputProps}
         />
-        {unit ? <AppText aria-hidden color="secondaryText" style={styles.unit} variant="captionStrong">{unit}</AppText> : null}
+        {unit ? (
+          <AppText aria-hidden color="secondaryText" style={styles.unit} variant="captionStrong">
+            {unit}
+          </AppText>
+        ) : null}
       </View>
-      {error ? <AppText color="error" role="alert" variant="caption">{error}</AppText> : null}
-      {hint && !error ? <AppText color="secondaryText" variant="caption">{hint}</AppText> : null}
+      {error ? (
+        <AppText color="error" role="alert" variant="caption">
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText color="secondaryText" variant="caption">
+          {hint}
+        </AppText>
+      ) : null}
     </Column>
   );
 }
@@ -50,8 +89,15 @@ export function TextBox({ error, hint, isLabelHidden = false, label, onBlur, onF
 const styles = StyleSheet.create({
   box: { alignItems: "center", borderRadius: Radius.button, borderWidth: 1, flexDirection: "row" },
   input: {
-    flex: 1, fontFamily: FontFamily.regular, fontSize: 16, minHeight: TouchTarget.standard, minWidth: 0, outlineStyle: "solid", outlineWidth: 0,
-    paddingHorizontal: Space.md, paddingVertical: Space.sm,
+    flex: 1,
+    fontFamily: FontFamily.regular,
+    fontSize: 16,
+    minHeight: TouchTarget.standard,
+    minWidth: 0,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    paddingHorizontal: Space.md,
+    paddingVertical: Space.sm,
   },
   multiline: { minHeight: 120, paddingVertical: Space.md, textAlignVertical: "top" },
   unit: { paddingRight: Space.md },

@@ -25,6 +25,16 @@ export function TextField({ name, ...boxProps }: TextFieldProps): ReactNode {
 const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 /** Holds the typed text. Validate it with `createNumberSchema`, whose `cast` gives the number. */
-export function NumberField({ isSigned = false, ...fieldProps }: TextFieldProps & { isSigned?: boolean }): ReactNode {
-  return <TextField autoCorrect={false} keyboardType={isSigned ? SIGNED_KEYBOARD : "decimal-pad"} selectTextOnFocus {...fieldProps} />;
+export function NumberField({
+  isSigned = false,
+  ...fieldProps
+}: TextFieldProps & { isSigned?: boolean }): ReactNode {
+  return (
+    <TextField
+      autoCorrect={false}
+      keyboardType={isSigned ? SIGNED_KEYBOARD : "decimal-pad"}
+      selectTextOnFocus
+      {...fieldProps}
+    />
+  );
 }

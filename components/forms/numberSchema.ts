@@ -31,7 +31,8 @@ function formatLimit(limit: number, round: (value: number) => number): string {
 
 /** Validates typed text and casts it to a number. Empty text casts to null. */
 export function createOptionalNumberSchema(rules: NumberRules): NumberSchema<number | null> {
-  const parseText = (text: unknown): DecimalResult => resolveAmbiguity(parseDecimal(String(text ?? "")), rules);
+  const parseText = (text: unknown): DecimalResult =>
+    resolveAmbiguity(parseDecimal(String(text ?? "")), rules);
   const rangeMessage = formText.outOfRange(
     formatLimit(rules.min, Math.ceil),
     `${formatLimit(rules.max, Math.floor)} ${rules.unit ?? ""}`.trim()
@@ -49,12 +50,14 @@ export function createOptionalNumberSchema(rules: NumberRules): NumberSchema<num
     })
     .typeError(({ originalValue }) => {
       const result = parseText(originalValue);
-      return result.kind === "ambiguous" ? formText.ambiguousNumber(result.asGrouped, result.asDecimal) : formText.notNumber;
+      return result.kind === "ambiguous"
+        ? formText.ambiguousNumber(result.asGrouped, result.asDecimal)
+        : formText.notNumber;
     })
     .min(rules.min, rangeMessage)
     .max(rules.max, rangeMessage)
     .nullable()
-    .default(null) as NumberSchema<number | null>;
+    .defined();
 }
 
 export function createNumberSchema(rules: NumberRules): NumberSchema<number> {

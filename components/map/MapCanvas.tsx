@@ -20,7 +20,13 @@ export interface MapCanvasProps {
 }
 
 /** The map itself, filling its parent. */
-export function MapCanvas({ children, focusBounds, focusPadding, onLongPress, onPress }: MapCanvasProps): ReactNode {
+export function MapCanvas({
+  children,
+  focusBounds,
+  focusPadding,
+  onLongPress,
+  onPress,
+}: MapCanvasProps): ReactNode {
   const { map } = useServices();
   const mapRef = useRef<MapHandle>(null);
   const [isReady, setIsReady] = useState(false);
@@ -29,8 +35,14 @@ export function MapCanvas({ children, focusBounds, focusPadding, onLongPress, on
   useEffect(() => {
     const [bounds, edgePadding]: [Bounds | null, EdgePadding | null] = JSON.parse(focusKey);
     if (isReady && bounds) {
-      const corners = [{ lat: bounds.south, lon: bounds.west }, { lat: bounds.north, lon: bounds.east }];
-      mapRef.current?.fitToCoordinates(corners.map(convertToLatLng), { animated: false, edgePadding: edgePadding ?? undefined });
+      const corners = [
+        { lat: bounds.south, lon: bounds.west },
+        { lat: bounds.north, lon: bounds.east },
+      ];
+      mapRef.current?.fitToCoordinates(corners.map(convertToLatLng), {
+        animated: false,
+        edgePadding: edgePadding ?? undefined,
+      });
     }
   }, [focusKey, isReady]);
 

@@ -19,7 +19,15 @@ interface MapMarkerProps {
   zIndex?: number;
 }
 
-export function MapMarker({ appearanceKey = "", children, label, onPress, position, testID, zIndex }: MapMarkerProps): ReactNode {
+export function MapMarker({
+  appearanceKey = "",
+  children,
+  label,
+  onPress,
+  position,
+  testID,
+  zIndex,
+}: MapMarkerProps): ReactNode {
   const { Marker } = useMapComponents();
   const [settledKey, setSettledKey] = useState<string | number | null>(null);
 
@@ -30,7 +38,15 @@ export function MapMarker({ appearanceKey = "", children, label, onPress, positi
   }, [appearanceKey]);
 
   return (
-    <Marker accessibilityLabel={label} anchor={CENTER} coordinate={convertToLatLng(position)} onPress={onPress} testID={testID} tracksViewChanges={settledKey !== appearanceKey} zIndex={zIndex}>
+    <Marker
+      accessibilityLabel={label}
+      anchor={CENTER}
+      coordinate={convertToLatLng(position)}
+      onPress={onPress}
+      testID={testID}
+      tracksViewChanges={settledKey !== appearanceKey}
+      zIndex={zIndex}
+    >
       <View>{children}</View>
     </Marker>
   );

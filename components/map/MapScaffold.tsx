@@ -22,7 +22,13 @@ interface MapScaffoldProps extends Omit<MapCanvasProps, "focusPadding"> {
 }
 
 /** A full-screen map with its controls and bottom sheet. */
-export function MapScaffold({ backLabel, focusBounds, sheet, status, ...canvasProps }: MapScaffoldProps): ReactNode {
+export function MapScaffold({
+  backLabel,
+  focusBounds,
+  sheet,
+  status,
+  ...canvasProps
+}: MapScaffoldProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
   const fix = useLocationStore((state) => state.fix);
@@ -31,24 +37,54 @@ export function MapScaffold({ backLabel, focusBounds, sheet, status, ...canvasPr
     <View style={styles.screen}>
       <MapCanvas
         focusBounds={focusBounds ?? (fix && expandBounds(getBounds([fix]), 3000))}
-        focusPadding={{ bottom: sheetHeight + Space.xl, left: Space.xl, right: controlSize, top: insets.top + controlSize }}
+        focusPadding={{
+          bottom: sheetHeight + Space.xl,
+          left: Space.xl,
+          right: controlSize,
+          top: insets.top + controlSize,
+        }}
         {...canvasProps}
       />
       <View style={[styles.controls, { paddingTop: insets.top + Space.md }]}>
         <View style={styles.status}>
-          {backLabel ? <FloatingChip accessibilityLabel={`${commonText.back}, ${backLabel}`} icon="arrow-left" label={backLabel} onPress={goBack} /> : null}
+          {backLabel ? (
+            <FloatingChip
+              accessibilityLabel={`${commonText.back}, ${backLabel}`}
+              icon="arrow-left"
+              label={backLabel}
+              onPress={goBack}
+            />
+          ) : null}
           {status}
           {backLabel ? null : <LocationNotice />}
         </View>
-        {backLabel ? null : <IconButton icon="cog-outline" isFloating label={commonText.settings} onPress={() => router.push("/settings")} />}
+        {backLabel ? null : (
+          <IconButton
+            icon="cog-outline"
+            isFloating
+            label={commonText.settings}
+            onPress={() => router.push("/settings")}
+          />
+        )}
       </View>
-      <View onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)} style={styles.sheet}>{sheet}</View>
+      <View
+        onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
+        style={styles.sheet}
+      >
+        {sheet}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { alignItems: "flex-start", flexDirection: "row", gap: Space.md, paddingHorizontal: Space.lg, pointerEvents: "box-none" },
+  controls: {
+    alignItems: "flex-start",
+    flexDirection: "row",
+    gap: Space.md,
+    paddingHorizontal: Space.lg,
+    pointerEvents: "box-none",
+  },
   screen: { flex: 1, justifyContent: "space-between" },
   sheet: { maxHeight: "55%", pointerEvents: "box-none" },
   status: { flex: 1, gap: Space.sm, pointerEvents: "box-none" },

@@ -33,9 +33,20 @@ function finishOnboarding(): void {
 function StepDots({ stepIndex }: { stepIndex: number }): ReactNode {
   const colors = useColors();
   return (
-    <Row accessible aria-label={onboardingText.step(stepIndex + 1, STEPS.length)} gap="xs" role="img">
+    <Row
+      accessible
+      aria-label={onboardingText.step(stepIndex + 1, STEPS.length)}
+      gap="xs"
+      role="img"
+    >
       {STEPS.map(({ name }, index) => (
-        <View key={name} style={[styles.dot, { backgroundColor: index <= stepIndex ? colors.primary : colors.outline }]} />
+        <View
+          key={name}
+          style={[
+            styles.dot,
+            { backgroundColor: index <= stepIndex ? colors.primary : colors.outline },
+          ]}
+        />
       ))}
     </Row>
   );
@@ -48,31 +59,51 @@ export function OnboardingScreen(): ReactNode {
   const { content, icon, name } = STEPS[stepIndex];
   const isImperialLocale = measurementSystem ? measurementSystem === "us" : regionCode === "US";
 
-  useEffect(() => updatePreferences({ unitSystem: isImperialLocale ? "imperial" : "metric" }), [isImperialLocale]);
+  useEffect(
+    () => updatePreferences({ unitSystem: isImperialLocale ? "imperial" : "metric" }),
+    [isImperialLocale]
+  );
 
   return (
     <SafeAreaView style={styles.screen}>
       <Row isSpread style={styles.header}>
         {stepIndex > 0 ? (
-          <IconButton icon="arrow-left" label={commonText.back} onPress={() => setStepIndex(stepIndex - 1)} />
+          <IconButton
+            icon="arrow-left"
+            label={commonText.back}
+            onPress={() => setStepIndex(stepIndex - 1)}
+          />
         ) : (
-          <AppText color="primary" style={styles.brand} variant="subheading">{commonText.appName}</AppText>
+          <AppText color="primary" style={styles.brand} variant="subheading">
+            {commonText.appName}
+          </AppText>
         )}
         <StepDots stepIndex={stepIndex} />
       </Row>
       <ScrollView contentContainerStyle={styles.content} key={name} tabIndex={0}>
         <Illustration icon={icon} width={288} />
         <Column gap="sm">
-          <AppText isCentered role="heading" variant="title">{onboardingText[name].title}</AppText>
-          <AppText color="secondaryText" isCentered>{onboardingText[name].body}</AppText>
+          <AppText isCentered role="heading" variant="title">
+            {onboardingText[name].title}
+          </AppText>
+          <AppText color="secondaryText" isCentered>
+            {onboardingText[name].body}
+          </AppText>
         </Column>
         {content}
       </ScrollView>
       <Column gap="xs" style={styles.footer}>
         {name === "location" ? (
           <>
-            <Button label={onboardingText.location.allow} onPress={() => requestLocationPermission(location).finally(finishOnboarding)} />
-            <Button label={onboardingText.location.skip} onPress={finishOnboarding} variant="text" />
+            <Button
+              label={onboardingText.location.allow}
+              onPress={() => requestLocationPermission(location).finally(finishOnboarding)}
+            />
+            <Button
+              label={onboardingText.location.skip}
+              onPress={finishOnboarding}
+              variant="text"
+            />
           </>
         ) : (
           <Button label={onboardingText.next} onPress={() => setStepIndex(stepIndex + 1)} />

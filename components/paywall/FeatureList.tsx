@@ -22,7 +22,12 @@ export function FeatureList(): ReactNode {
     <Section footnote={paywallText.alwaysFree} title={paywallText.included}>
       <ListGroup>
         {FEATURES.map((feature) => (
-          <ListRow icon={FEATURE_ICONS[feature]} key={feature} subtitle={paywallText.features[feature].body} title={paywallText.features[feature].title} />
+          <ListRow
+            icon={FEATURE_ICONS[feature]}
+            key={feature}
+            subtitle={paywallText.features[feature].body}
+            title={paywallText.features[feature].title}
+          />
         ))}
       </ListGroup>
     </Section>

@@ -19,7 +19,11 @@ import { PlanChoice } from "./PlanChoice";
 
 function SubscribedScreen({ endDate }: { endDate: string }): ReactNode {
   return (
-    <Screen footer={<Button label={commonText.done} onPress={goBack} />} kind="modal" title={paywallText.title}>
+    <Screen
+      footer={<Button label={commonText.done} onPress={goBack} />}
+      kind="modal"
+      title={paywallText.title}
+    >
       <Illustration icon="check" />
       <Notice title={paywallText.active(endDate)} tone="success" />
       <FeatureList />
@@ -27,8 +31,23 @@ function SubscribedScreen({ endDate }: { endDate: string }): ReactNode {
   );
 }
 
-function OfferScreen({ endDate, requestedFeature }: { endDate: string | null; requestedFeature?: string }): ReactNode {
-  const { errorMessage, hasPlanError, isPurchasing, isRestoring, plans, purchasePlan, reloadPlans, restorePurchase } = usePurchase();
+function OfferScreen({
+  endDate,
+  requestedFeature,
+}: {
+  endDate: string | null;
+  requestedFeature?: string;
+}): ReactNode {
+  const {
+    errorMessage,
+    hasPlanError,
+    isPurchasing,
+    isRestoring,
+    plans,
+    purchasePlan,
+    reloadPlans,
+    restorePurchase,
+  } = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
   const planId = chosenPlanId ?? plans?.[0]?.id;
   const feature = FEATURES.find((candidate) => candidate === requestedFeature);
@@ -36,8 +55,19 @@ function OfferScreen({ endDate, requestedFeature }: { endDate: string | null; re
   const footer = planId ? (
     <>
       {errorMessage ? <Notice body={errorMessage} tone="error" /> : null}
-      <Button isBusy={isPurchasing} isDisabled={isRestoring} label={paywallText.subscribe} onPress={() => purchasePlan(planId)} />
-      <Button isBusy={isRestoring} isDisabled={isPurchasing} label={paywallText.restore} onPress={restorePurchase} variant="text" />
+      <Button
+        isBusy={isPurchasing}
+        isDisabled={isRestoring}
+        label={paywallText.subscribe}
+        onPress={() => purchasePlan(planId)}
+      />
+      <Button
+        isBusy={isRestoring}
+        isDisabled={isPurchasing}
+        label={paywallText.restore}
+        onPress={restorePurchase}
+        variant="text"
+      />
     </>
   ) : null;
 
@@ -45,17 +75,36 @@ function OfferScreen({ endDate, requestedFeature }: { endDate: string | null; re
     <Screen footer={footer} kind="modal" title={paywallText.title}>
       <Illustration icon={feature && FEATURE_ICONS[feature]} />
       <Column gap="xs">
-        <AppText isCentered role="heading" variant="title">{feature ? paywallText.features[feature].title : paywallText.headline}</AppText>
-        {feature ? <AppText color="secondaryText" isCentered>{paywallText.features[feature].body}</AppText> : null}
+        <AppText isCentered role="heading" variant="title">
+          {feature ? paywallText.features[feature].title : paywallText.headline}
+        </AppText>
+        {feature ? (
+          <AppText color="secondaryText" isCentered>
+            {paywallText.features[feature].body}
+          </AppText>
+        ) : null}
       </Column>
       {endDate ? <Notice body={paywallText.lapsed(endDate)} /> : null}
-      {hasPlanError ? <Notice action={{ label: commonText.retry, onPress: reloadPlans }} tone="warning" {...paywallText.plansFailed} /> : null}
+      {hasPlanError ? (
+        <Notice
+          action={{ label: commonText.retry, onPress: reloadPlans }}
+          tone="warning"
+          {...paywallText.plansFailed}
+        />
+      ) : null}
       {plans || hasPlanError ? null : <LoadingState label={paywallText.loadingPlans} />}
-      {plans?.length === 0 ? <Notice action={{ label: paywallText.signIn, onPress: () => router.replace("/account") }} {...paywallText.noPlans} /> : null}
+      {plans?.length === 0 ? (
+        <Notice
+          action={{ label: paywallText.signIn, onPress: () => router.replace("/account") }}
+          {...paywallText.noPlans}
+        />
+      ) : null}
       {plans && planId ? (
         <>
           <PlanChoice onSelect={setChosenPlanId} plans={plans} selectedPlanId={planId} />
-          <AppText color="secondaryText" isCentered variant="caption">{paywallText.renewal}</AppText>
+          <AppText color="secondaryText" isCentered variant="caption">
+            {paywallText.renewal}
+          </AppText>
         </>
       ) : null}
       <FeatureList />
@@ -67,5 +116,9 @@ export function PaywallScreen({ requestedFeature }: { requestedFeature?: string 
   const { isPremium } = usePremium();
   const premiumUntil = useEntitlementStore(getPremiumUntil);
   const endDate = premiumUntil ? formatTime(premiumUntil, "date") : null;
-  return isPremium && endDate ? <SubscribedScreen endDate={endDate} /> : <OfferScreen endDate={endDate} requestedFeature={requestedFeature} />;
+  return isPremium && endDate ? (
+    <SubscribedScreen endDate={endDate} />
+  ) : (
+    <OfferScreen endDate={endDate} requestedFeature={requestedFeature} />
+  );
 }

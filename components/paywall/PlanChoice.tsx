@@ -14,7 +14,9 @@ interface PlanChoiceProps {
 
 function getSavingPercent(plan: BillingPlan, plans: BillingPlan[]): number {
   const monthlyPlan = plans.find(({ period }) => period === "month");
-  return plan.period === "year" && monthlyPlan ? Math.floor(100 * (1 - plan.price / (12 * monthlyPlan.price))) : 0;
+  return plan.period === "year" && monthlyPlan
+    ? Math.floor(100 * (1 - plan.price / (12 * monthlyPlan.price)))
+    : 0;
 }
 
 export function PlanChoice({ onSelect, plans, selectedPlanId }: PlanChoiceProps): ReactNode {
@@ -22,7 +24,10 @@ export function PlanChoice({ onSelect, plans, selectedPlanId }: PlanChoiceProps)
     <View aria-label={paywallText.title} role="radiogroup">
       <ListGroup>
         {plans.map((plan) => {
-          const price = new Intl.NumberFormat(undefined, { currency: plan.currencyCode, style: "currency" }).format(plan.price);
+          const price = new Intl.NumberFormat(undefined, {
+            currency: plan.currencyCode,
+            style: "currency",
+          }).format(plan.price);
           const savingPercent = getSavingPercent(plan, plans);
           return (
             <ChoiceRow
@@ -31,7 +36,11 @@ export function PlanChoice({ onSelect, plans, selectedPlanId }: PlanChoiceProps)
               onPress={() => onSelect(plan.id)}
               subtitle={paywallText.price(price, plan.period)}
               title={paywallText.periods[plan.period]}
-              trailing={savingPercent > 0 ? <Badge label={paywallText.saving(savingPercent)} tone="success" /> : null}
+              trailing={
+                savingPercent > 0 ? (
+                  <Badge label={paywallText.saving(savingPercent)} tone="success" />
+                ) : null
+              }
             />
           );
         })}

@@ -33,7 +33,14 @@ export function ModeChoice(): ReactNode {
           const { body, title } = settingsText.modes[mode];
           const isLocked = mode === "gas" && !isPremium;
           return (
-            <ChoiceRow icon={icon} isSelected={mode === selectedMode} key={mode} onPress={() => selectMode(mode)} subtitle={isLocked ? `${commonText.premium} · ${body}` : body} title={title} />
+            <ChoiceRow
+              icon={icon}
+              isSelected={mode === selectedMode}
+              key={mode}
+              onPress={() => selectMode(mode)}
+              subtitle={isLocked ? `${commonText.premium} · ${body}` : body}
+              title={title}
+            />
           );
         })}
       </ListGroup>

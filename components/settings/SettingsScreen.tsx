@@ -10,7 +10,11 @@ import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
 import { settingsText } from "@/i18n/settings";
 import { getPremiumUntil, useEntitlementStore } from "@/store/useEntitlementStore";
-import { type ThemePreference, updatePreferences, usePreferencesStore } from "@/store/usePreferencesStore";
+import {
+  type ThemePreference,
+  updatePreferences,
+  usePreferencesStore,
+} from "@/store/usePreferencesStore";
 import { ModeChoice } from "./ModeChoice";
 import { UnitChoices } from "./UnitChoices";
 
@@ -22,7 +26,13 @@ function PremiumRow(): ReactNode {
   const { active, free, lapsed, title } = settingsText.premium;
   const describeEnd = isPremium ? active : lapsed;
   return (
-    <ListRow icon="star-four-points-outline" onPress={() => openPaywall()} subtitle={premiumUntil ? describeEnd(formatTime(premiumUntil, "date")) : free} title={title} tone="balloon" />
+    <ListRow
+      icon="star-four-points-outline"
+      onPress={() => openPaywall()}
+      subtitle={premiumUntil ? describeEnd(formatTime(premiumUntil, "date")) : free}
+      title={title}
+      tone="balloon"
+    />
   );
 }
 
@@ -49,8 +59,18 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title={settingsText.maps}>
         <ListGroup>
-          <ListRow icon="download-outline" onPress={() => router.push("/offline-areas")} subtitle={settingsText.offlineAreas.body} title={settingsText.offlineAreas.title} />
-          <ListRow icon="layers-outline" onPress={() => router.push("/overlays")} subtitle={settingsText.overlays.body} title={settingsText.overlays.title} />
+          <ListRow
+            icon="download-outline"
+            onPress={() => router.push("/offline-areas")}
+            subtitle={settingsText.offlineAreas.body}
+            title={settingsText.offlineAreas.title}
+          />
+          <ListRow
+            icon="layers-outline"
+            onPress={() => router.push("/overlays")}
+            subtitle={settingsText.overlays.body}
+            title={settingsText.overlays.title}
+          />
         </ListGroup>
       </Section>
     </Screen>

@@ -23,7 +23,9 @@ export function UnitChoices(): ReactNode {
         value={selectedSystem}
       />
       <Column gap="xs">
-        <AppText color="secondaryText" variant="captionStrong">{settingsText.altitudeUnit}</AppText>
+        <AppText color="secondaryText" variant="captionStrong">
+          {settingsText.altitudeUnit}
+        </AppText>
         <SegmentedControl
           label={settingsText.altitudeUnit}
           onChange={(altitudeUnit) => updatePreferences({ altitudeUnit })}
@@ -32,7 +34,9 @@ export function UnitChoices(): ReactNode {
         />
       </Column>
       <Column gap="xs">
-        <AppText color="secondaryText" variant="captionStrong">{settingsText.speedUnit}</AppText>
+        <AppText color="secondaryText" variant="captionStrong">
+          {settingsText.speedUnit}
+        </AppText>
         <SegmentedControl
           label={settingsText.speedUnit}
           onChange={(speedUnit) => updatePreferences({ speedUnit })}

@@ -12,9 +12,20 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   useEffect(() => hideSplashScreen(), []);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <Text role="heading" style={[Typography.heading, styles.text, { color: colors.text }]}>{commonText.crash.title}</Text>
-      <Text style={[Typography.body, styles.text, { color: colors.secondaryText }]}>{commonText.crash.body}</Text>
-      <Pressable onPress={onRetry} role="button" style={({ pressed }) => [styles.button, { backgroundColor: colors.primary, opacity: pressed ? 0.7 : 1 }]}>
+      <Text role="heading" style={[Typography.heading, styles.text, { color: colors.text }]}>
+        {commonText.crash.title}
+      </Text>
+      <Text style={[Typography.body, styles.text, { color: colors.secondaryText }]}>
+        {commonText.crash.body}
+      </Text>
+      <Pressable
+        onPress={onRetry}
+        role="button"
+        style={({ pressed }) => [
+          styles.button,
+          { backgroundColor: colors.primary, opacity: pressed ? 0.7 : 1 },
+        ]}
+      >
         <Text style={[Typography.subheading, { color: colors.onAccent }]}>{commonText.retry}</Text>
       </Pressable>
     </View>
@@ -22,7 +33,19 @@ export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: Radius.button, justifyContent: "center", marginTop: Space.md, minHeight: TouchTarget.inFlight, paddingHorizontal: Space.xxl },
-  screen: { alignItems: "center", flex: 1, gap: Space.md, justifyContent: "center", padding: Space.xxl },
+  button: {
+    borderRadius: Radius.button,
+    justifyContent: "center",
+    marginTop: Space.md,
+    minHeight: TouchTarget.inFlight,
+    paddingHorizontal: Space.xxl,
+  },
+  screen: {
+    alignItems: "center",
+    flex: 1,
+    gap: Space.md,
+    justifyContent: "center",
+    padding: Space.xxl,
+  },
   text: { textAlign: "center" },
 });

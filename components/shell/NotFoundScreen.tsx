@@ -8,7 +8,12 @@ export function NotFoundScreen(): ReactNode {
   const { action, body, title } = commonText.notFound;
   return (
     <Screen title={commonText.appName}>
-      <EmptyState action={{ label: action, onPress: () => router.replace("/") }} body={body} icon="link-off" title={title} />
+      <EmptyState
+        action={{ label: action, onPress: () => router.replace("/") }}
+        body={body}
+        icon="link-off"
+        title={title}
+      />
     </Screen>
   );
 }

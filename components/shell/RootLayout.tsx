@@ -21,21 +21,23 @@ export function RootLayout(): ReactNode {
   }
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperThemeProvider theme={{ ...createPaperTheme(scheme), animation: { scale: isMotionReduced ? 0 : 1 } }}>
+      <PaperThemeProvider
+        theme={{ ...createPaperTheme(scheme), animation: { scale: isMotionReduced ? 0 : 1 } }}
+      >
         <ThemeProvider value={createNavigationTheme(scheme)}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-<QueryProvider>
-          <Stack
-            screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
-            screenOptions={({ route }) => ({
-              animation: isMotionReduced ? "none" : "default",
-              headerShown: false,
-              // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
-              presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
-            })}
-          />
-          <StartupTasks />
-</QueryProvider>
+          <QueryProvider>
+            <Stack
+              screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
+              screenOptions={({ route }) => ({
+                animation: isMotionReduced ? "none" : "default",
+                headerShown: false,
+                // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
+                presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
+              })}
+            />
+            <StartupTasks />
+          </QueryProvider>
         </ThemeProvider>
       </PaperThemeProvider>
     </GestureHandlerRootView>

@@ -43,7 +43,12 @@ export function TabLayout(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontFamily: FontFamily.semiBold, fontSize: 11, fontWeight: "normal", lineHeight: 14 },
+        tabBarLabelStyle: {
+          fontFamily: FontFamily.semiBold,
+          fontSize: 11,
+          fontWeight: "normal",
+          lineHeight: 14,
+        },
         tabBarStyle: { height: TouchTarget.inFlight + insets.bottom, paddingTop: Space.xs },
       }}
     >
@@ -53,7 +58,9 @@ export function TabLayout(): ReactNode {
           name={name}
           options={{
             href: audience === role ? undefined : null,
-            tabBarIcon: ({ focused }) => <Icon color={focused ? colors.primary : colors.secondaryText} name={icon} size={24} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon color={focused ? colors.primary : colors.secondaryText} name={icon} size={24} />
+            ),
             title,
           }}
         />

@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 import type { TextProps } from "react-native";
 import { Text } from "react-native-paper";
 import type { Palette } from "@/constants/Colors";
-import { LARGE_FONT_SIZE, MAX_FONT_SCALE, type TextVariant, Typography } from "@/constants/Typography";
+import {
+  LARGE_FONT_SIZE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  Typography,
+} from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 
 export type ColorName = Exclude<keyof Palette, "series">;
@@ -14,12 +19,20 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
 }
 
-export function AppText({ color = "text", isCentered = false, style, variant = "body", ...textProps }: AppTextProps): ReactNode {
+export function AppText({
+  color = "text",
+  isCentered = false,
+  style,
+  variant = "body",
+  ...textProps
+}: AppTextProps): ReactNode {
   const colors = useColors();
   const typography = Typography[variant];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE[typography.fontSize >= LARGE_FONT_SIZE ? "large" : "body"]}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALE[typography.fontSize >= LARGE_FONT_SIZE ? "large" : "body"]
+      }
       style={[typography, { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...textProps}
     />

@@ -18,7 +18,12 @@ export function Badge({ icon, label, tone = "primary" }: BadgeProps): ReactNode 
   return (
     <View style={[styles.badge, { backgroundColor: container }]}>
       {icon ? <Icon color={content} name={icon} size={15} /> : null}
-      <AppText maxFontSizeMultiplier={MAX_FONT_SCALE.large} style={[styles.label, { color: content }]} testID="compact-text" variant="captionStrong">
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+        style={[styles.label, { color: content }]}
+        testID="compact-text"
+        variant="captionStrong"
+      >
         {label}
       </AppText>
     </View>
@@ -27,8 +32,13 @@ export function Badge({ icon, label, tone = "primary" }: BadgeProps): ReactNode 
 
 const styles = StyleSheet.create({
   badge: {
-    alignItems: "center", borderRadius: Radius.card, flexDirection: "row", gap: Space.xs, maxWidth: "100%",
-    paddingHorizontal: Space.md, paddingVertical: Space.xs,
+    alignItems: "center",
+    borderRadius: Radius.card,
+    flexDirection: "row",
+    gap: Space.xs,
+    maxWidth: "100%",
+    paddingHorizontal: Space.md,
+    paddingVertical: Space.xs,
   },
   label: { flexShrink: 1 },
 });

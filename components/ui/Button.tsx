@@ -15,7 +15,10 @@ const VARIANTS = {
   tonal: { fill: "primaryContainer", border: "primaryContainer", content: "primary" },
   danger: { fill: "errorContainer", border: "errorContainer", content: "error" },
   text: { fill: null, border: null, content: "primary" },
-} satisfies Record<string, { fill: ColorName | null; border: ColorName | null; content: ColorName }>;
+} satisfies Record<
+  string,
+  { fill: ColorName | null; border: ColorName | null; content: ColorName }
+>;
 
 interface ButtonProps {
   accessibilityLabel?: string;
@@ -30,7 +33,17 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
 }
 
-export function Button({ accessibilityLabel, icon, isBusy = false, isDisabled = false, isLarge = false, label, onPress, style, variant = "primary" }: ButtonProps): ReactNode {
+export function Button({
+  accessibilityLabel,
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  isLarge = false,
+  label,
+  onPress,
+  style,
+  variant = "primary",
+}: ButtonProps): ReactNode {
   const colors = useColors();
   const { alerts } = useServices();
   const { fill, border, content } = VARIANTS[variant];
@@ -50,15 +63,24 @@ export function Button({ accessibilityLabel, icon, isBusy = false, isDisabled = 
       onPress={handlePress}
       style={[
         styles.button,
-        fill && border ? [styles.filled, { backgroundColor: colors[fill], borderColor: colors[border] }] : null,
+        fill && border
+          ? [styles.filled, { backgroundColor: colors[fill], borderColor: colors[border] }]
+          : null,
         isLarge && styles.large,
         isDisabled && styles.disabled,
         style,
       ]}
     >
-      {isBusy ? <ActivityIndicator aria-label={commonText.loading} color={colors[content]} size={18} /> : null}
+      {isBusy ? (
+        <ActivityIndicator aria-label={commonText.loading} color={colors[content]} size={18} />
+      ) : null}
       {icon && !isBusy ? <Icon color={colors[content]} name={icon} size={20} /> : null}
-      <AppText color={content} isCentered style={styles.label} variant={isLarge ? "subheading" : "bodyStrong"}>
+      <AppText
+        color={content}
+        isCentered
+        style={styles.label}
+        variant={isLarge ? "subheading" : "bodyStrong"}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -67,11 +89,21 @@ export function Button({ accessibilityLabel, icon, isBusy = false, isDisabled = 
 
 const styles = StyleSheet.create({
   button: {
-    alignItems: "center", borderRadius: Radius.button, flexDirection: "row", gap: Space.sm, justifyContent: "center",
-    minHeight: TouchTarget.standard, paddingHorizontal: Space.sm, paddingVertical: Space.sm,
+    alignItems: "center",
+    borderRadius: Radius.button,
+    flexDirection: "row",
+    gap: Space.sm,
+    justifyContent: "center",
+    minHeight: TouchTarget.standard,
+    paddingHorizontal: Space.sm,
+    paddingVertical: Space.sm,
   },
   disabled: { opacity: 0.45 },
-  filled: { borderWidth: 1, minHeight: TouchTarget.standard + Space.xs, paddingHorizontal: Space.lg },
+  filled: {
+    borderWidth: 1,
+    minHeight: TouchTarget.standard + Space.xs,
+    paddingHorizontal: Space.lg,
+  },
   label: { flexShrink: 1 },
   large: { minHeight: TouchTarget.inFlight },
 });

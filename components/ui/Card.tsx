@@ -14,10 +14,15 @@ interface CardProps extends ViewProps {
 export function Card({ children, style, title, trailing, ...viewProps }: CardProps): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }, style]} {...viewProps}>
+    <View
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }, style]}
+      {...viewProps}
+    >
       {title ? (
         <Row gap="xs" isSpread isWrapping>
-          <AppText role="heading" variant="bodyStrong">{title}</AppText>
+          <AppText role="heading" variant="bodyStrong">
+            {title}
+          </AppText>
           {trailing}
         </Row>
       ) : null}

@@ -8,7 +8,12 @@ import { Row } from "./Stacks";
 import { Touchable } from "./Touchable";
 
 /** One choice among many options, as wrapping chips. */
-export function ChoiceChips<Value extends string | number>({ label, onChange, options, value }: ChoiceProps<Value>): ReactNode {
+export function ChoiceChips<Value extends string | number>({
+  label,
+  onChange,
+  options,
+  value,
+}: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   return (
     <Row aria-label={label} gap="sm" isWrapping role="radiogroup">
@@ -18,8 +23,16 @@ export function ChoiceChips<Value extends string | number>({ label, onChange, op
           ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.outline };
         return (
-          <Touchable aria-checked={isSelected} key={option.value} onPress={() => onChange(option.value)} role="radio" style={[styles.chip, fill]}>
-            <AppText color={isSelected ? "primary" : "text"} isCentered variant="bodyStrong">{option.label}</AppText>
+          <Touchable
+            aria-checked={isSelected}
+            key={option.value}
+            onPress={() => onChange(option.value)}
+            role="radio"
+            style={[styles.chip, fill]}
+          >
+            <AppText color={isSelected ? "primary" : "text"} isCentered variant="bodyStrong">
+              {option.label}
+            </AppText>
           </Touchable>
         );
       })}
@@ -29,7 +42,12 @@ export function ChoiceChips<Value extends string | number>({ label, onChange, op
 
 const styles = StyleSheet.create({
   chip: {
-    borderRadius: TouchTarget.standard / 2, borderWidth: 1, justifyContent: "center", maxWidth: "100%",
-    minHeight: TouchTarget.standard, minWidth: TouchTarget.standard, paddingHorizontal: Space.lg,
+    borderRadius: TouchTarget.standard / 2,
+    borderWidth: 1,
+    justifyContent: "center",
+    maxWidth: "100%",
+    minHeight: TouchTarget.standard,
+    minWidth: TouchTarget.standard,
+    paddingHorizontal: Space.lg,
   },
 });

@@ -24,8 +24,12 @@ export function EmptyState({ action, body, children, icon, title }: EmptyStatePr
     <Column gap="xl" style={styles.container}>
       <Illustration icon={icon} />
       <Column gap="sm">
-        <AppText isCentered role="heading" variant="heading">{title}</AppText>
-        <AppText color="secondaryText" isCentered>{body}</AppText>
+        <AppText isCentered role="heading" variant="heading">
+          {title}
+        </AppText>
+        <AppText color="secondaryText" isCentered>
+          {body}
+        </AppText>
       </Column>
       <Column gap="sm">
         {action ? <Button label={action.label} onPress={action.onPress} /> : null}
@@ -39,11 +43,20 @@ export function LoadingState({ label = commonText.loading }: { label?: string })
   return (
     <Column style={styles.container}>
       <ActivityIndicator aria-label={label} />
-      <AppText color="secondaryText" isCentered>{label}</AppText>
+      <AppText color="secondaryText" isCentered>
+        {label}
+      </AppText>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: "center", flexGrow: 1, justifyContent: "center", maxWidth: 360, paddingVertical: Space.xl, width: "100%" },
+  container: {
+    alignSelf: "center",
+    flexGrow: 1,
+    justifyContent: "center",
+    maxWidth: 360,
+    paddingVertical: Space.xl,
+    width: "100%",
+  },
 });

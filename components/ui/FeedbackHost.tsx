@@ -20,13 +20,28 @@ function ConfirmationDialog(): ReactNode {
     return null;
   }
   return (
-    <Dialog onDismiss={() => answerConfirmation(false)} style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.outline }]} visible>
+    <Dialog
+      onDismiss={() => answerConfirmation(false)}
+      style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.outline }]}
+      visible
+    >
       <View aria-label={confirmation.title} role="alertdialog" style={styles.dialogBody}>
         <ScrollView contentContainerStyle={styles.dialogContent}>
-          <AppText role="heading" variant="heading">{confirmation.title}</AppText>
+          <AppText role="heading" variant="heading">
+            {confirmation.title}
+          </AppText>
           <AppText color="secondaryText">{confirmation.body}</AppText>
-          <Button label={confirmation.confirmLabel} onPress={() => answerConfirmation(true)} style={styles.firstButton} variant={confirmation.isDestructive ? "danger" : "primary"} />
-          <Button label={confirmation.cancelLabel ?? commonText.cancel} onPress={() => answerConfirmation(false)} variant="secondary" />
+          <Button
+            label={confirmation.confirmLabel}
+            onPress={() => answerConfirmation(true)}
+            style={styles.firstButton}
+            variant={confirmation.isDestructive ? "danger" : "primary"}
+          />
+          <Button
+            label={confirmation.cancelLabel ?? commonText.cancel}
+            onPress={() => answerConfirmation(false)}
+            variant="secondary"
+          />
         </ScrollView>
       </View>
     </Dialog>
@@ -39,7 +54,15 @@ function ToastMessage(): ReactNode {
     return null;
   }
   return (
-    <Snackbar action={toast.action} duration={toast.action ? 8000 : 4000} key={toast.id} onDismiss={dismissToast} style={styles.toast} visible wrapperStyle={styles.toastArea}>
+    <Snackbar
+      action={toast.action}
+      duration={toast.action ? 8000 : 4000}
+      key={toast.id}
+      onDismiss={dismissToast}
+      style={styles.toast}
+      visible
+      wrapperStyle={styles.toastArea}
+    >
       {toast.message}
     </Snackbar>
   );
@@ -54,7 +77,11 @@ function StorageWarning(): ReactNode {
     <Snackbar
       action={{ label: hasFailedWrite ? commonText.retry : commonText.dismiss }}
       duration={Number.POSITIVE_INFINITY}
-      onDismiss={hasFailedWrite ? flushPersistedStores : () => useStorageStatusStore.setState({ hasUnreadableData: false })}
+      onDismiss={
+        hasFailedWrite
+          ? flushPersistedStores
+          : () => useStorageStatusStore.setState({ hasUnreadableData: false })
+      }
       style={styles.toast}
       visible
       wrapperStyle={styles.toastArea}
@@ -82,7 +109,14 @@ export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: "center", borderRadius: Radius.sheet, borderWidth: 1, maxHeight: "90%", maxWidth: 400, width: "88%" },
+  dialog: {
+    alignSelf: "center",
+    borderRadius: Radius.sheet,
+    borderWidth: 1,
+    maxHeight: "90%",
+    maxWidth: 400,
+    width: "88%",
+  },
   dialogBody: { flexShrink: 1 },
   dialogContent: { gap: Space.sm, padding: Space.xl, paddingTop: 0 },
   fill: { flex: 1 },

@@ -17,17 +17,27 @@ interface FloatingChipProps {
 }
 
 /** A status or a back button over the map. */
-export function FloatingChip({ accessibilityLabel, icon, label, onPress, tone = "primary" }: FloatingChipProps): ReactNode {
+export function FloatingChip({
+  accessibilityLabel,
+  icon,
+  label,
+  onPress,
+  tone = "primary",
+}: FloatingChipProps): ReactNode {
   const colors = useColors();
   const style = [styles.chip, getFloatingStyle(colors)];
   const content = (
     <>
       <Icon color={getToneColors(colors, tone).content} name={icon} size={20} />
-      <AppText style={styles.label} variant="captionStrong">{label}</AppText>
+      <AppText style={styles.label} variant="captionStrong">
+        {label}
+      </AppText>
     </>
   );
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>{content}</Touchable>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
   ) : (
     <View style={style}>{content}</View>
   );
@@ -35,8 +45,15 @@ export function FloatingChip({ accessibilityLabel, icon, label, onPress, tone = 
 
 const styles = StyleSheet.create({
   chip: {
-    alignItems: "center", alignSelf: "flex-start", borderRadius: TouchTarget.standard / 2, flexDirection: "row", gap: Space.sm,
-    maxWidth: "100%", minHeight: TouchTarget.standard, paddingHorizontal: Space.lg, paddingVertical: Space.xs,
+    alignItems: "center",
+    alignSelf: "flex-start",
+    borderRadius: TouchTarget.standard / 2,
+    flexDirection: "row",
+    gap: Space.sm,
+    maxWidth: "100%",
+    minHeight: TouchTarget.standard,
+    paddingHorizontal: Space.lg,
+    paddingVertical: Space.xs,
   },
   label: { flexShrink: 1 },
 });

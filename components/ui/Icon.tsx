@@ -17,7 +17,15 @@ interface IconProps {
 /** A decorative icon. The control or the text beside it carries the label. */
 export function Icon({ color, name, size = 22 }: IconProps): ReactNode {
   const colors = useColors();
-  return <MaterialCommunityIcons allowFontScaling={false} aria-hidden color={color ?? colors.secondaryText} name={name} size={size} />;
+  return (
+    <MaterialCommunityIcons
+      allowFontScaling={false}
+      aria-hidden
+      color={color ?? colors.secondaryText}
+      name={name}
+      size={size}
+    />
+  );
 }
 
 export function IconTile({ name, tone = "primary" }: { name: IconName; tone?: Tone }): ReactNode {
@@ -30,5 +38,11 @@ export function IconTile({ name, tone = "primary" }: { name: IconName; tone?: To
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", borderRadius: Radius.icon, height: 38, justifyContent: "center", width: 38 },
+  tile: {
+    alignItems: "center",
+    borderRadius: Radius.icon,
+    height: 38,
+    justifyContent: "center",
+    width: 38,
+  },
 });

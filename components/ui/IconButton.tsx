@@ -18,7 +18,15 @@ interface IconButtonProps {
   onPress: () => void;
 }
 
-export function IconButton({ color = "text", icon, isDisabled = false, isFloating = false, isLarge = false, label, onPress }: IconButtonProps): ReactNode {
+export function IconButton({
+  color = "text",
+  icon,
+  isDisabled = false,
+  isFloating = false,
+  isLarge = false,
+  label,
+  onPress,
+}: IconButtonProps): ReactNode {
   const colors = useColors();
   const size = isLarge ? TouchTarget.inFlight : TouchTarget.standard;
   return (
@@ -26,7 +34,12 @@ export function IconButton({ color = "text", icon, isDisabled = false, isFloatin
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { height: size, width: size }, isFloating && getFloatingStyle(colors), isDisabled && styles.disabled]}
+      style={[
+        styles.button,
+        { height: size, width: size },
+        isFloating && getFloatingStyle(colors),
+        isDisabled && styles.disabled,
+      ]}
     >
       <Icon color={colors[color]} name={icon} size={size / 2} />
     </Touchable>

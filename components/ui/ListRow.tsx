@@ -24,7 +24,11 @@ function RowContent({ icon, leading, subtitle, title, tone }: RowContentProps): 
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Fill>
         <AppText variant="bodyStrong">{title}</AppText>
-        {subtitle ? <AppText color="secondaryText" variant="caption">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText color="secondaryText" variant="caption">
+            {subtitle}
+          </AppText>
+        ) : null}
       </Fill>
     </>
   );
@@ -39,11 +43,21 @@ interface ListRowProps extends RowContentProps {
   trailing?: ReactNode;
 }
 
-export function ListRow({ accessibilityLabel, actions, onPress, trailing, ...content }: ListRowProps): ReactNode {
+export function ListRow({
+  accessibilityLabel,
+  actions,
+  onPress,
+  trailing,
+  ...content
+}: ListRowProps): ReactNode {
   return (
     <View style={styles.container}>
       {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.row, styles.grow]}>
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          style={[styles.row, styles.grow]}
+        >
           <RowContent {...content} />
           {trailing}
           {actions ? null : <Icon name="chevron-right" />}
@@ -65,11 +79,22 @@ interface SwitchRowProps extends RowContentProps {
   value: boolean;
 }
 
-export function SwitchRow({ isDisabled = false, onChange, value, ...content }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  isDisabled = false,
+  onChange,
+  value,
+  ...content
+}: SwitchRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <RowContent {...content} />
-      <Switch aria-label={content.title} disabled={isDisabled} hitSlop={Space.md} onValueChange={onChange} value={value} />
+      <Switch
+        aria-label={content.title}
+        disabled={isDisabled}
+        hitSlop={Space.md}
+        onValueChange={onChange}
+        value={value}
+      />
     </View>
   );
 }
@@ -86,13 +111,23 @@ const CHOICE_ICONS = {
   checkbox: { selected: "checkbox-marked", unselected: "checkbox-blank-outline" },
 } as const;
 
-export function ChoiceRow({ isSelected, onPress, role = "radio", trailing, ...content }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({
+  isSelected,
+  onPress,
+  role = "radio",
+  trailing,
+  ...content
+}: ChoiceRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-checked={isSelected} onPress={onPress} role={role} style={styles.row}>
       <RowContent {...content} />
       {trailing}
-      <Icon color={isSelected ? colors.primary : colors.outlineStrong} name={CHOICE_ICONS[role][isSelected ? "selected" : "unselected"]} size={24} />
+      <Icon
+        color={isSelected ? colors.primary : colors.outlineStrong}
+        name={CHOICE_ICONS[role][isSelected ? "selected" : "unselected"]}
+        size={24}
+      />
     </Touchable>
   );
 }
@@ -102,7 +137,11 @@ const styles = StyleSheet.create({
   container: { flexDirection: "row" },
   grow: { flex: 1 },
   row: {
-    alignItems: "center", flexDirection: "row", gap: Space.md, minHeight: TouchTarget.inFlight,
-    paddingHorizontal: Space.lg, paddingVertical: Space.md,
+    alignItems: "center",
+    flexDirection: "row",
+    gap: Space.md,
+    minHeight: TouchTarget.inFlight,
+    paddingHorizontal: Space.lg,
+    paddingVertical: Space.md,
   },
 });

@@ -12,6 +12,17 @@ export function LocationNotice(): ReactNode {
     return null;
   }
   const { title, body, action } = commonText.location[permission];
-  const onPress = permission === "undetermined" ? () => requestLocationPermission(location) : links.openAppSettings;
-  return <Notice action={{ label: action, onPress }} body={body} icon="map-marker-off-outline" title={title} tone="warning" />;
+  const onPress =
+    permission === "undetermined"
+      ? () => requestLocationPermission(location)
+      : links.openAppSettings;
+  return (
+    <Notice
+      action={{ label: action, onPress }}
+      body={body}
+      icon="map-marker-off-outline"
+      title={title}
+      tone="warning"
+    />
+  );
 }

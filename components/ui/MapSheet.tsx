@@ -46,10 +46,19 @@ export function MapSheet({ children, footer, header }: MapSheetProps): ReactNode
 const styles = StyleSheet.create({
   content: { gap: Space.md, paddingBottom: Space.md, paddingHorizontal: Space.lg },
   handle: { borderRadius: Radius.pill, height: 4, opacity: 0.5, width: 36 },
-  handleArea: { alignItems: "center", borderRadius: Radius.sheet, height: Space.xl, justifyContent: "center" },
+  handleArea: {
+    alignItems: "center",
+    borderRadius: Radius.sheet,
+    height: Space.xl,
+    justifyContent: "center",
+  },
   sheet: {
-    alignSelf: "center", borderTopLeftRadius: Radius.sheet, borderTopRightRadius: Radius.sheet, flexShrink: 1,
-    maxWidth: MAX_CONTENT_WIDTH, width: "100%",
+    alignSelf: "center",
+    borderTopLeftRadius: Radius.sheet,
+    borderTopRightRadius: Radius.sheet,
+    flexShrink: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    width: "100%",
   },
   topSpace: { height: Space.lg },
 });

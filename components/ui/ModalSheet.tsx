@@ -28,14 +28,37 @@ export function ModalSheet({ children, isVisible, onClose, title }: ModalSheetPr
   }
   return (
     <Portal>
-      <Modal contentContainerStyle={styles.surface} onDismiss={onClose} overlayAccessibilityLabel={commonText.dismiss} style={styles.modal} visible>
+      <Modal
+        contentContainerStyle={styles.surface}
+        onDismiss={onClose}
+        overlayAccessibilityLabel={commonText.dismiss}
+        style={styles.modal}
+        visible
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-          <View aria-label={title} role="dialog" style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.outline, marginTop: insets.top + Space.xl }]}>
+          <View
+            aria-label={title}
+            role="dialog"
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.outline,
+                marginTop: insets.top + Space.xl,
+              },
+            ]}
+          >
             <Row style={styles.header}>
-              <AppText role="heading" style={styles.title} variant="heading">{title}</AppText>
+              <AppText role="heading" style={styles.title} variant="heading">
+                {title}
+              </AppText>
               <IconButton icon="close" label={commonText.close} onPress={onClose} />
             </Row>
-            <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Space.lg }]} keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <ScrollView
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Space.lg }]}
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+            >
               {children}
             </ScrollView>
           </View>
@@ -52,8 +75,13 @@ const styles = StyleSheet.create({
   keyboardArea: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   modal: { marginBottom: 0, marginTop: 0 },
   sheet: {
-    alignSelf: "center", borderTopLeftRadius: Radius.sheet, borderTopRightRadius: Radius.sheet, borderTopWidth: 1, flexShrink: 1,
-    maxWidth: MAX_CONTENT_WIDTH, width: "100%",
+    alignSelf: "center",
+    borderTopLeftRadius: Radius.sheet,
+    borderTopRightRadius: Radius.sheet,
+    borderTopWidth: 1,
+    flexShrink: 1,
+    maxWidth: MAX_CONTENT_WIDTH,
+    width: "100%",
   },
   surface: { flex: 1, pointerEvents: "box-none" },
   title: { flex: 1 },

@@ -30,14 +30,19 @@ export function Notice({ action, body, icon, title, tone = "primary" }: NoticePr
   const { container, content } = getToneColors(useColors(), tone);
   const isUrgent = tone === "error" || tone === "warning";
   return (
-    <View role={isUrgent ? "alert" : undefined} style={[styles.notice, { backgroundColor: container }]}>
+    <View
+      role={isUrgent ? "alert" : undefined}
+      style={[styles.notice, { backgroundColor: container }]}
+    >
       <Icon color={content} name={icon ?? TONE_ICONS[tone]} size={20} />
       <Fill>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         {body ? <AppText variant="caption">{body}</AppText> : null}
         {action ? (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText style={{ color: content }} variant="bodyStrong">{action.label}</AppText>
+            <AppText style={{ color: content }} variant="bodyStrong">
+              {action.label}
+            </AppText>
           </Touchable>
         ) : null}
       </Fill>
@@ -47,8 +52,14 @@ export function Notice({ action, body, icon, title, tone = "primary" }: NoticePr
 
 const styles = StyleSheet.create({
   action: {
-    alignSelf: "flex-start", borderRadius: Radius.icon, justifyContent: "center", marginBottom: -Space.md,
-    marginLeft: -Space.sm, marginTop: -Space.xs, minHeight: TouchTarget.standard, paddingHorizontal: Space.sm,
+    alignSelf: "flex-start",
+    borderRadius: Radius.icon,
+    justifyContent: "center",
+    marginBottom: -Space.md,
+    marginLeft: -Space.sm,
+    marginTop: -Space.xs,
+    minHeight: TouchTarget.standard,
+    paddingHorizontal: Space.sm,
   },
   notice: { borderRadius: Radius.button, flexDirection: "row", gap: Space.md, padding: Space.md },
 });

@@ -15,7 +15,13 @@ export function PremiumLock({ feature }: { feature: PremiumFeature }): ReactNode
   const { title, body } = paywallText.features[feature];
   return (
     <ListGroup>
-      <ListRow icon="lock-outline" onPress={() => openPaywall(feature)} subtitle={body} title={paywallText.lockedTitle(title)} tone="balloon" />
+      <ListRow
+        icon="lock-outline"
+        onPress={() => openPaywall(feature)}
+        subtitle={body}
+        title={paywallText.lockedTitle(title)}
+        tone="balloon"
+      />
     </ListGroup>
   );
 }

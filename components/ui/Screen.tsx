@@ -29,22 +29,50 @@ interface ScreenProps {
 const TAB_EDGES: Edge[] = ["top", "left", "right"];
 
 /** The frame of every screen that is not a map: title, centred scrolling column and footer. */
-export function Screen({ actions, children, footer, isFullWidth = false, kind = "page", scroll = "auto", scrollEnabled = true, scrollRef, title }: ScreenProps): ReactNode {
+export function Screen({
+  actions,
+  children,
+  footer,
+  isFullWidth = false,
+  kind = "page",
+  scroll = "auto",
+  scrollEnabled = true,
+  scrollRef,
+  title,
+}: ScreenProps): ReactNode {
   const colors = useColors();
   const column = isFullWidth ? null : styles.column;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
       <SafeAreaView edges={kind === "tab" ? TAB_EDGES : undefined} style={styles.fill}>
         <View style={[styles.header, column, kind === "tab" && styles.tabHeader]}>
-          {kind === "page" ? <IconButton icon="arrow-left" label={commonText.back} onPress={goBack} /> : null}
-          {kind === "modal" ? <IconButton icon="close" label={commonText.close} onPress={goBack} /> : null}
-          <AppText numberOfLines={2} role="heading" style={styles.fill} variant={kind === "tab" ? "title" : "heading"}>
+          {kind === "page" ? (
+            <IconButton icon="arrow-left" label={commonText.back} onPress={goBack} />
+          ) : null}
+          {kind === "modal" ? (
+            <IconButton icon="close" label={commonText.close} onPress={goBack} />
+          ) : null}
+          <AppText
+            numberOfLines={2}
+            role="heading"
+            style={styles.fill}
+            variant={kind === "tab" ? "title" : "heading"}
+          >
             {title}
           </AppText>
           {actions}
         </View>
         {scroll === "auto" ? (
-          <ScrollView contentContainerStyle={[styles.content, column]} keyboardShouldPersistTaps="handled" ref={scrollRef} scrollEnabled={scrollEnabled} tabIndex={0}>
+          <ScrollView
+            contentContainerStyle={[styles.content, column]}
+            keyboardShouldPersistTaps="handled"
+            ref={scrollRef}
+            scrollEnabled={scrollEnabled}
+            tabIndex={0}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -61,6 +89,12 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: Space.md, padding: Space.lg, paddingTop: Space.xs },
   fill: { flex: 1 },
   footer: { gap: Space.sm, paddingHorizontal: Space.lg, paddingVertical: Space.md },
-  header: { alignItems: "center", flexDirection: "row", gap: Space.xs, minHeight: TouchTarget.inFlight + Space.xs, paddingHorizontal: Space.sm },
+  header: {
+    alignItems: "center",
+    flexDirection: "row",
+    gap: Space.xs,
+    minHeight: TouchTarget.inFlight + Space.xs,
+    paddingHorizontal: Space.sm,
+  },
   tabHeader: { paddingLeft: Space.lg },
 });

@@ -16,11 +16,17 @@ export function Section({ children, footnote, title, trailing }: SectionProps): 
   return (
     <Column gap="sm" style={styles.section}>
       <Row gap="xs" isSpread isWrapping>
-        <AppText role="heading" variant="subheading">{title}</AppText>
+        <AppText role="heading" variant="subheading">
+          {title}
+        </AppText>
         {trailing}
       </Row>
       {children}
-      {footnote ? <AppText color="secondaryText" variant="caption">{footnote}</AppText> : null}
+      {footnote ? (
+        <AppText color="secondaryText" variant="caption">
+          {footnote}
+        </AppText>
+      ) : null}
     </Column>
   );
 }

@@ -15,11 +15,20 @@ export interface ChoiceProps<Value> {
 }
 
 /** One choice among two to four short options. The options wrap when the text is large. */
-export function SegmentedControl<Value extends string | number>({ label, onChange, options, value }: ChoiceProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  onChange,
+  options,
+  value,
+}: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
   const { alerts } = useServices();
   return (
-    <View aria-label={label} role="radiogroup" style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+    <View
+      aria-label={label}
+      role="radiogroup"
+      style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +43,13 @@ export function SegmentedControl<Value extends string | number>({ label, onChang
             role="radio"
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
-            <AppText color={isSelected ? "onAccent" : "secondaryText"} isCentered variant="bodyStrong">{option.label}</AppText>
+            <AppText
+              color={isSelected ? "onAccent" : "secondaryText"}
+              isCentered
+              variant="bodyStrong"
+            >
+              {option.label}
+            </AppText>
           </Touchable>
         );
       })}
@@ -44,8 +59,19 @@ export function SegmentedControl<Value extends string | number>({ label, onChang
 
 const styles = StyleSheet.create({
   segment: {
-    borderRadius: Radius.icon, flexGrow: 1, justifyContent: "center", maxWidth: "100%", minHeight: TouchTarget.standard - Space.sm,
-    minWidth: TouchTarget.standard, paddingHorizontal: Space.sm,
+    borderRadius: Radius.icon,
+    flexGrow: 1,
+    justifyContent: "center",
+    maxWidth: "100%",
+    minHeight: TouchTarget.standard - Space.sm,
+    minWidth: TouchTarget.standard,
+    paddingHorizontal: Space.sm,
   },
-  track: { borderRadius: Radius.button, borderWidth: 1, flexDirection: "row", flexWrap: "wrap", padding: Space.xs },
+  track: {
+    borderRadius: Radius.button,
+    borderWidth: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    padding: Space.xs,
+  },
 });

@@ -15,7 +15,15 @@ interface SliderProps {
   valueText: string;
 }
 
-export function Slider({ label, max, min, onChange, step, value, valueText }: SliderProps): ReactNode {
+export function Slider({
+  label,
+  max,
+  min,
+  onChange,
+  step,
+  value,
+  valueText,
+}: SliderProps): ReactNode {
   const colors = useColors();
   return (
     <NativeSlider
@@ -38,4 +46,6 @@ export function Slider({ label, max, min, onChange, step, value, valueText }: Sl
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexGrow: 0, flexBasis: "auto", height: TouchTarget.standard, width: "100%" } });
+const styles = StyleSheet.create({
+  slider: { flexGrow: 0, flexBasis: "auto", height: TouchTarget.standard, width: "100%" },
+});

@@ -17,8 +17,25 @@ interface RowProps extends StackProps {
   isWrapping?: boolean;
 }
 
-export function Row({ gap = "md", isSpread = false, isWrapping = false, style, ...viewProps }: RowProps): ReactNode {
-  return <View style={[styles.row, { gap: Space[gap] }, isSpread && styles.spread, isWrapping && styles.wrapping, style]} {...viewProps} />;
+export function Row({
+  gap = "md",
+  isSpread = false,
+  isWrapping = false,
+  style,
+  ...viewProps
+}: RowProps): ReactNode {
+  return (
+    <View
+      style={[
+        styles.row,
+        { gap: Space[gap] },
+        isSpread && styles.spread,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
+      {...viewProps}
+    />
+  );
 }
 
 /** Takes the remaining width of a `Row`. */

@@ -14,13 +14,23 @@ interface StatProps {
 
 /** A heavy numeral under a small label. */
 export function Stat({ color = "text", label, quantity, size = "figure" }: StatProps): ReactNode {
-  const spokenValue = quantity ? `${quantity.value} ${quantity.unit ?? ""}`.trim() : commonText.unknown;
+  const spokenValue = quantity
+    ? `${quantity.value} ${quantity.unit ?? ""}`.trim()
+    : commonText.unknown;
   return (
     <View accessible aria-label={`${label}: ${spokenValue}`} role="group">
-      <AppText color="secondaryText" variant="label">{label}</AppText>
+      <AppText color="secondaryText" variant="label">
+        {label}
+      </AppText>
       <View style={styles.figure}>
-        <AppText color={quantity ? color : "secondaryText"} variant={size}>{quantity?.value ?? "–"}</AppText>
-        {quantity?.unit ? <AppText color="secondaryText" variant="captionStrong">{quantity.unit}</AppText> : null}
+        <AppText color={quantity ? color : "secondaryText"} variant={size}>
+          {quantity?.value ?? "–"}
+        </AppText>
+        {quantity?.unit ? (
+          <AppText color="secondaryText" variant="captionStrong">
+            {quantity.unit}
+          </AppText>
+        ) : null}
       </View>
     </View>
   );

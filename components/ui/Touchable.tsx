@@ -1,7 +1,9 @@
 import type { ComponentProps, ReactNode } from "react";
 import { TouchableRipple } from "react-native-paper";
 
-type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, "children"> & { children: ReactNode };
+type TouchableProps = Omit<ComponentProps<typeof TouchableRipple>, "children"> & {
+  children: ReactNode;
+};
 
 /** The base of every tappable part: a button by default, with the platform's press feedback. */
 export function Touchable({ children, ...props }: TouchableProps): ReactNode {

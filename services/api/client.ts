@@ -12,12 +12,17 @@ interface ClientOptions {
   token?: string;
 }
 
-export function createApiClient(network: Network, { timeoutMillis = 20_000, token }: ClientOptions = {}): ApiClient {
+export function createApiClient(
+  network: Network,
+  { timeoutMillis = 20_000, token }: ClientOptions = {}
+): ApiClient {
   return createClient<paths>({
     baseUrl: network.serverUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : undefined,
     fetch: (request) =>
-      network.fetch(request, { signal: AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMillis)]) }),
+      network.fetch(request, {
+        signal: AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMillis)]),
+      }),
   });
 }
 

@@ -36,7 +36,12 @@ export function createDeviceAlerts(): Alerts {
   // Without a handler, a notification is discarded while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: () =>
-      Promise.resolve({ shouldPlaySound: true, shouldSetBadge: false, shouldShowBanner: true, shouldShowList: true }),
+      Promise.resolve({
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+        shouldShowBanner: true,
+        shouldShowList: true,
+      }),
   });
 
   return {
@@ -63,11 +68,20 @@ export function createDeviceAlerts(): Alerts {
       await createChannels();
       const isDue = time < Date.now() + MIN_SCHEDULE_DELAY_MILLIS;
       await Notifications.scheduleNotificationAsync({
-        content: { body, data: { route }, sound: priority === "alert" ? ALERT_SOUND_NAME : true, title },
+        content: {
+          body,
+          data: { route },
+          sound: priority === "alert" ? ALERT_SOUND_NAME : true,
+          title,
+        },
         identifier: id,
         trigger: isDue
           ? { channelId: priority }
-          : { channelId: priority, date: time, type: Notifications.SchedulableTriggerInputTypes.DATE },
+          : {
+              channelId: priority,
+              date: time,
+              type: Notifications.SchedulableTriggerInputTypes.DATE,
+            },
       });
     },
 

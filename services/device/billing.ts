@@ -4,6 +4,9 @@ import type { Billing } from "@/services/billing";
 export const unavailableBilling: Billing = {
   entitlement: () => Promise.resolve(null),
   getPlans: () => Promise.resolve([]),
-  purchase: (planId) => Promise.reject(new Error(`Cannot purchase planId "${planId}": this build has no store adapter.`)),
+  purchase: (planId) =>
+    Promise.reject(
+      new Error(`Cannot purchase planId "${planId}": this build has no store adapter.`)
+    ),
   restore: () => Promise.resolve(null),
 };

@@ -20,7 +20,7 @@ interface BuildSettings {
 }
 
 export function createDeviceServices(): Services {
-  const { hasAndroidMapKey, serverUrl } = Constants.expoConfig?.extra as BuildSettings;
+  const { hasAndroidMapKey, serverUrl } = (Constants.expoConfig?.extra ?? {}) as BuildSettings;
   return {
     alerts: createDeviceAlerts(),
     billing: unavailableBilling,

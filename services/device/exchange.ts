@@ -26,8 +26,14 @@ export const devicePickers: Pickers = {
     return assets ? describeFile(assets[0].uri, assets[0].name, assets[0].mimeType) : null;
   },
   async pickImage() {
-    const { assets } = await launchImageLibraryAsync({ allowsEditing: true, aspect: [1, 1], quality: 0.6 });
-    return assets ? describeFile(assets[0].uri, assets[0].fileName ?? "image", assets[0].mimeType) : null;
+    const { assets } = await launchImageLibraryAsync({
+      allowsEditing: true,
+      aspect: [1, 1],
+      quality: 0.6,
+    });
+    return assets
+      ? describeFile(assets[0].uri, assets[0].fileName ?? "image", assets[0].mimeType)
+      : null;
   },
 };
 
@@ -59,6 +65,8 @@ export const deviceLinks: Links = {
   openAppSettings: () => openSettings(),
   async openDirections({ lat, lon }) {
     const position = `${lat.toFixed(6)},${lon.toFixed(6)}`;
-    await openURL(Platform.OS === "ios" ? `maps://?daddr=${position}&dirflg=d` : `geo:0,0?q=${position}`);
+    await openURL(
+      Platform.OS === "ios" ? `maps://?daddr=${position}&dirflg=d` : `geo:0,0?q=${position}`
+    );
   },
 };

@@ -14,7 +14,9 @@ export const deviceLifecycle: AppLifecycle = {
     };
   },
   subscribe(listener) {
-    const subscription = AppState.addEventListener("change", (state) => listener(state === "active"));
+    const subscription = AppState.addEventListener("change", (state) =>
+      listener(state === "active")
+    );
     return () => subscription.remove();
   },
 };

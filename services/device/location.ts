@@ -17,12 +17,18 @@ function getKnownValue(value: number | null): number | null {
   return Platform.OS === "ios" && value === 0 ? 0 : getPositive(value);
 }
 
-function getAltitudeM({ altitude, altitudeAccuracy }: Location.LocationObjectCoords): number | null {
+function getAltitudeM({
+  altitude,
+  altitudeAccuracy,
+}: Location.LocationObjectCoords): number | null {
   const isUnknown = Platform.OS === "ios" ? (altitudeAccuracy ?? 0) < 0 : altitude === 0;
   return isUnknown ? null : altitude;
 }
 
-function convertFix({ coords, timestamp }: Location.LocationObject, altitudeDatum: LocationFix["altitudeDatum"]): LocationFix {
+function convertFix(
+  { coords, timestamp }: Location.LocationObject,
+  altitudeDatum: LocationFix["altitudeDatum"]
+): LocationFix {
   const speedMs = getKnownValue(coords.speed);
   return {
     accuracyM: getPositive(coords.accuracy),
@@ -41,7 +47,8 @@ function convertPermission(response: Location.LocationPermissionResponse): Locat
   if (!response.granted) {
     return response.status === Location.PermissionStatus.UNDETERMINED ? "undetermined" : "denied";
   }
-  const isApproximate = response.android?.accuracy === "coarse" || response.ios?.accuracy === "reduced";
+  const isApproximate =
+    response.android?.accuracy === "coarse" || response.ios?.accuracy === "reduced";
   return isApproximate ? "approximate" : "granted";
 }
 
@@ -60,12 +67,16 @@ export const deviceLocation: LocationService = {
 
   isTracking: () => Location.hasStartedLocationUpdatesAsync(TASK_NAME),
 
-  requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
+  requestPermission: async () =>
+    convertPermission(await Location.requestForegroundPermissionsAsync()),
 
   startTracking: (purpose) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {
       accuracy: Location.Accuracy.BestForNavigation,
-      activityType: purpose === "flight" ? Location.ActivityType.Airborne : Location.ActivityType.AutomotiveNavigation,
+      activityType:
+        purpose === "flight"
+          ? Location.ActivityType.Airborne
+          : Location.ActivityType.AutomotiveNavigation,
       // A distance filter would hide the fixes that show that the balloon has stopped.
       distanceInterval: 0,
       foregroundService: {

@@ -7,5 +7,12 @@ export function getDeviceMap(hasAndroidMapKey: boolean): MapComponents | null {
   if (Platform.OS === "android" && !hasAndroidMapKey) {
     return null;
   }
-  return { Circle, MapView: MapView as MapComponents["MapView"], Marker, Polygon, Polyline, UrlTile };
+  return {
+    Circle,
+    MapView: MapView as MapComponents["MapView"],
+    Marker,
+    Polygon,
+    Polyline,
+    UrlTile,
+  };
 }

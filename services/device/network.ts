@@ -6,17 +6,25 @@ const UPLOAD_TIMEOUT_MILLIS = 300_000;
 const TRAILING_SLASHES = /\/+$/;
 
 /** React Native's constructor takes headers, which the DOM's type does not declare. */
-type NativeWebSocketConstructor = new (url: string, protocols: null, options: { headers: Record<string, string> }) => WebSocket;
+type NativeWebSocketConstructor = new (
+  url: string,
+  protocols: null,
+  options: { headers: Record<string, string> }
+) => WebSocket;
 
 export function createDeviceNetwork(serverUrl: string): Network {
   return {
     createSocket: (url, token) =>
-      new (WebSocket as unknown as NativeWebSocketConstructor)(url, null, { headers: { Authorization: `Bearer ${token}` } }),
+      new (WebSocket as unknown as NativeWebSocketConstructor)(url, null, {
+        headers: { Authorization: `Bearer ${token}` },
+      }),
     fetch: (input, init) => fetch(input, init),
     isConnected: async () => (await getNetworkStateAsync()).isConnected !== false,
     serverUrl: serverUrl.replace(TRAILING_SLASHES, ""),
     subscribe(listener) {
-      const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+      const subscription = addNetworkStateListener((state) =>
+        listener(state.isConnected !== false)
+      );
       return () => subscription.remove();
     },
     uploadFile: ({ filePath, headers, mimeType, url }) =>

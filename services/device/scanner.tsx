@@ -3,7 +3,13 @@ import type { ReactNode } from "react";
 import type { Scanner, ScannerViewProps } from "@/services/scanner";
 
 function ScannerView({ onScan, style }: ScannerViewProps): ReactNode {
-  return <CameraView barcodeScannerSettings={{ barcodeTypes: ["qr"] }} onBarcodeScanned={({ data }) => onScan(data)} style={style} />;
+  return (
+    <CameraView
+      barcodeScannerSettings={{ barcodeTypes: ["qr"] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+      style={style}
+    />
+  );
 }
 
 export const deviceScanner: Scanner = {

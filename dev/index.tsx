@@ -1,0 +1,33 @@
+import "./preview.css";
+import { registerRootComponent } from "expo";
+import { type ReactNode, use } from "react";
+import { App } from "@/App";
+import { handleTrackedFixes } from "@/store/tracking";
+import { createDevelopmentServices } from "./createDevelopmentServices";
+import { ControlPanel } from "./panel/ControlPanel";
+import { runCommand } from "./runCommand";
+import { loadBrowserFiles } from "./standIns/browserFiles";
+import { startSimulatedReceiver } from "./standIns/location";
+
+const services = createDevelopmentServices();
+
+const startup = loadBrowserFiles().then(() => {
+  startSimulatedReceiver((fixes) => handleTrackedFixes(services, fixes));
+  Object.assign(window, {
+    runCommand: (name: string, argument: unknown) => runCommand(services, name, argument),
+  });
+});
+
+function Preview(): ReactNode {
+  use(startup);
+  return (
+    <div className="preview">
+      <main className="phone">
+        <App services={services} />
+      </main>
+      <ControlPanel services={services} />
+    </div>
+  );
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,39 @@
+import { test as base, expect as baseExpect, type Page } from "@playwright/test";
+import { Phone } from "./phone";
+
+/** The browser logs every refused or failed request, which the app handles as part of its job. */
+const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to/;
+
+function preparePage(page: Page, problems: string[]) {
+  page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
+  page.on("console", (message) => {
+    if (message.type() === "error" && !NETWORK_LOG.test(message.text())) {
+      problems.push(message.text());
+    }
+  });
+  page.on("request", (request) => {
+    const { hostname, protocol } = new URL(request.url());
+    if (protocol.startsWith("http") && hostname !== "localhost") {
+      problems.push(`Request to an external host: ${request.url()}`);
+    }
+  });
+  return new Phone(page);
+}
+
+export const expect = baseExpect;
+
+/** `phone` and `secondPhone` are separate installs. A console error or a crash on either fails the test. */
+export const test = base.extend<{ phone: Phone; secondPhone: Phone }>({
+  phone: async ({ page }, use) => {
+    const problems: string[] = [];
+    await use(preparePage(page, problems));
+    expect(problems).toEqual([]);
+  },
+  secondPhone: async ({ browser }, use) => {
+    const problems: string[] = [];
+    const context = await browser.newContext();
+    await use(preparePage(await context.newPage(), problems));
+    await context.close();
+    expect(problems).toEqual([]);
+  },
+});
