@@ -21,7 +21,7 @@ const compiledPackages = [
 const transformIgnorePatterns = [`/node_modules/(?!${compiledPackages.join("|")})`];
 
 const transform = {
-  "\\.[jt]sx?$": "babel-jest",
+  "\\.m?[jt]sx?$": "babel-jest",
   "\\.zip$": "<rootDir>/__tests__/support/assetTransform.js",
 };
 
@@ -31,6 +31,8 @@ function createPhoneProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
+    // Jest merges this with the preset's own transforms.
+    transform: { "\\.mjs$": "babel-jest" },
     preset: `jest-expo/${platform}`,
     resolver: "react-native-worklets/jest/resolver.js",
     setupFilesAfterEnv: ["<rootDir>/__tests__/support/phoneSetup.js"],

@@ -65,6 +65,7 @@ async function auditAccessibility(phone: Phone, name: string) {
 export async function captureScreen(phone: Phone, name: string) {
   const { page } = phone;
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(",");
+  await page.mouse.move(0, 0);
   const originalSize = page.viewportSize();
   for (const variant of VARIANTS.filter(
     (candidate) => selectedNames?.includes(candidate.name) ?? true
