@@ -6,7 +6,7 @@ import { isPreciseElevation, type Terrain } from "@/domain/terrain/terrain";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { getTimeZone } from "@/domain/time/timeZone";
 import type { LaunchPoint } from "./launchSite";
-import type { BriefingItem, PlanDraft, PlanLoad } from "./planDraft";
+import { type BriefingItem, type PlanDraft, type PlanLoad, readLaunchEntry } from "./planDraft";
 
 /** `estimate` is coarse terrain. With `unknown`, the elevation is taken as sea level. */
 export type ElevationSource = "pilot" | "terrain" | "estimate" | "unknown";
@@ -60,6 +60,7 @@ export function resolvePlan(draft: PlanDraft, environment: PlanEnvironment): Fli
   }
   const { isPremium, now, profile, terrain } = environment;
   const launch = resolveLaunch(draft.launch, terrain);
+  const launchTime = draft.launchTime ?? now;
   const durationMin = Math.min(draft.durationMin, MAX_DURATION_MIN[profile?.type ?? "hotAir"]);
   const shiftM =
     draft.altitudeReference === "agl" ? launch.elevationM - draft.stepsBaseElevationM : 0;
@@ -70,11 +71,11 @@ export function resolvePlan(draft: PlanDraft, environment: PlanEnvironment): Fli
       .filter((step) => step.fromMin < durationMin)
       .map((step) => ({ altitudeM: step.altitudeM + shiftM, fromMin: step.fromMin })),
     climbRateMs,
-    confirmedItems: draft.confirmedItems,
+    confirmedItems: readLaunchEntry(draft.confirmedItems, launchTime) ?? [],
     descentRateMs,
     durationMin,
     launch,
-    launchTime: draft.launchTime ?? now,
+    launchTime,
     load: draft.load,
     profile,
     timeZone: getTimeZone(launch),

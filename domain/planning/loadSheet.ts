@@ -2,13 +2,13 @@ import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { getGasLiftKg, getPressureHeightM } from "@/domain/balloon/gasLift";
 import { getHotAirLift, type HotAirLift } from "@/domain/balloon/hotAirLift";
 import type { FlightPlan } from "./flightPlan";
-import type { PlanLoad } from "./planDraft";
+import { type PlanLoad, readLaunchEntry } from "./planDraft";
 
 export type MissingLoadFigure = "emptyMass" | "occupants" | "temperature";
 
 /** Hot-air lift is taken at the highest altitude. Gas lift is taken at launch, with all ballast aboard. */
 export type Lift =
-  | ({ type: "hotAir" } & HotAirLift)
+  | ({ type: "hotAir"; launchTemperatureC: number } & HotAirLift)
   | { type: "gas"; liftKg: number; pressureHeightM: number };
 
 export interface LoadSheet {
@@ -53,13 +53,14 @@ function getLift(plan: FlightPlan, profile: BalloonProfile): Lift | null {
       type: "gas",
     };
   }
-  const { launchTemperatureC } = plan.load;
+  const launchTemperatureC = readLaunchEntry(plan.load.launchTemperatureC, plan.launchTime);
   if (launchTemperatureC === null) {
     return null;
   }
   const altitudeM = getMaxPlannedAltitudeM(plan);
   return {
     ...getHotAirLift(profile, { altitudeM, launchElevationM, launchTemperatureC }),
+    launchTemperatureC,
     type: "hotAir",
   };
 }

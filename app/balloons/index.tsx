@@ -1,0 +1,1 @@
+export { BalloonsScreen as default } from "@/components/balloons/BalloonsScreen";

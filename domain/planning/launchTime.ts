@@ -1,0 +1,78 @@
+import moment from "moment-timezone";
+import { type EpochMillis, MILLIS_PER_DAY, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { getLocalMoment } from "@/domain/time/timeZone";
+import type { FlightPlan } from "./flightPlan";
+import { getSunTimes } from "./sun";
+
+const CLOCK_FORMATS = ["H:mm", "HH:mm", "Hmm", "HHmm", "H", "HH", "h:mma", "hh:mma", "ha"];
+const SUGGESTION_STEP_MILLIS = 5 * MILLIS_PER_MINUTE;
+const SUGGESTION_COUNT = 4;
+/** An evening flight lands this long before sunset. */
+const SUNSET_MARGIN_MIN = 30;
+
+export interface SuggestedLaunch {
+  kind: "sunrise" | "evening";
+  time: EpochMillis;
+}
+
+/** Returns the time as HH:mm, or null. Reads "6:45", "06.45", "0645", "6h45" and "6:45 pm". */
+export function parseClockTime(text: string): string | null {
+  const compactText = text
+    .toLowerCase()
+    .replace(/\s/g, "")
+    .replace(/[.,h](?=\d)/, ":");
+  const time = moment.utc(compactText, CLOCK_FORMATS, true);
+  return time.isValid() ? time.format("HH:mm") : null;
+}
+
+/** Returns the instant of a YYYY-MM-DD date and an HH:mm time, or null when a clock change skips it. */
+export function getZonedTime(
+  date: string,
+  clockTime: string,
+  timeZone: string
+): EpochMillis | null {
+  const time = moment.tz(`${date} ${clockTime}`, timeZone);
+  return time.format("HH:mm") === clockTime ? time.valueOf() : null;
+}
+
+/** Returns the next launches at sunrise and in the evening, in time order. */
+export function suggestLaunchTimes(plan: FlightPlan, now: EpochMillis): SuggestedLaunch[] {
+  const leadMillis = (plan.durationMin + SUNSET_MARGIN_MIN) * MILLIS_PER_MINUTE;
+  const suggestions: SuggestedLaunch[] = [];
+  for (const dayOffset of [0, 1, 2]) {
+    const { sunrise, sunset } = getSunTimes(
+      plan.launch,
+      now + dayOffset * MILLIS_PER_DAY,
+      plan.timeZone
+    );
+    if (sunrise !== null) {
+      suggestions.push({
+        kind: "sunrise",
+        time: Math.ceil(sunrise / SUGGESTION_STEP_MILLIS) * SUGGESTION_STEP_MILLIS,
+      });
+    }
+    if (sunrise !== null && sunset !== null && sunset - leadMillis > (sunrise + sunset) / 2) {
+      suggestions.push({
+        kind: "evening",
+        time: Math.floor((sunset - leadMillis) / SUGGESTION_STEP_MILLIS) * SUGGESTION_STEP_MILLIS,
+      });
+    }
+  }
+  return suggestions.filter(({ time }) => time > now).slice(0, SUGGESTION_COUNT);
+}
+
+/** Returns `launchTime` while it lies ahead, and otherwise the next time with the same local clock reading. */
+export function getNextLaunchTime(
+  launchTime: EpochMillis,
+  timeZone: string,
+  now: EpochMillis
+): EpochMillis {
+  if (launchTime >= now) {
+    return launchTime;
+  }
+  const original = getLocalMoment(launchTime, timeZone);
+  const next = getLocalMoment(now, timeZone)
+    .startOf("minute")
+    .set({ hour: original.hour(), minute: original.minute() });
+  return (next.valueOf() < now ? next.add(1, "day") : next).valueOf();
+}
