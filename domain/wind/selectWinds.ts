@@ -79,6 +79,6 @@ export function getWindStatus(
   if (sounding) {
     return createStatus("manual", sounding.observedAt, null);
   }
-  const problem = source === "manual" ? "noSounding" : forecastProblem;
-  return createStatus(measuredAt === null ? "none" : "measured", measuredAt, problem);
+  const missingBase = source === "manual" ? "noSounding" : forecastProblem;
+  return createStatus(measuredAt === null ? "none" : "measured", measuredAt, missingBase);
 }
