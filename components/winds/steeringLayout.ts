@@ -86,7 +86,9 @@ export function layOutSteeringChart(
   speedUnit: string,
   { height, width }: { width: number; height: number }
 ): SteeringLayout {
-  const offsets = vectors.map(({ bearingDeg, speed }) => movePoint({ x: 0, y: 0 }, bearingDeg, speed));
+  const offsets = vectors.map(({ bearingDeg, speed }) =>
+    movePoint({ x: 0, y: 0 }, bearingDeg, speed)
+  );
   const xs = [0, ...offsets.map((offset) => offset.x)];
   const ys = [0, ...offsets.map((offset) => offset.y)];
   const [left, right] = [Math.min(...xs), Math.max(...xs)];
@@ -108,7 +110,9 @@ export function layOutSteeringChart(
   const placeLabel = createLabelPlacer(width, height, linePoints);
   const rays = vectors.map(({ bearingDeg, label, speed }) => {
     const tip = movePoint(origin, bearingDeg, speed * scale);
-    const candidates = CANDIDATE_TURNS_DEG.map((turn) => placeBeside(tip, bearingDeg + turn, label));
+    const candidates = CANDIDATE_TURNS_DEG.map((turn) =>
+      placeBeside(tip, bearingDeg + turn, label)
+    );
     return { label: placeLabel(candidates), tip };
   });
   const maxSpeed = Math.max(1, ...vectors.map((vector) => vector.speed));

@@ -18,7 +18,7 @@ export interface WindStatusContext {
   isOffline: boolean;
   source: WindRequest["source"];
   /** Why there is no forecast, if there is none. */
-  forecastProblem: WindProblem;
+  forecastProblem: WindProblem | null;
 }
 
 export function selectWinds(

@@ -1,0 +1,164 @@
+import { type EpochMillis, getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { applyDirectionSense, type DirectionSense } from "@/domain/wind/conventions";
+import type { Wind } from "@/domain/wind/windLayer";
+import type { WindStatus } from "@/domain/wind/windStatus";
+import { CALM_SPEED_MS } from "@/domain/wind/windTable";
+import { type Formatter, formatAge, formatBearing, formatCount } from "./formatter";
+
+export const windsText = {
+  title: "Winds",
+  add: "Add winds",
+  refresh: "Update the forecast",
+  updated: "Forecast updated",
+  calm: "Calm",
+  source: {
+    forecast: "Forecast",
+    sample: "Sample winds",
+    manual: "Sounding",
+    measured: "Measured",
+    track: "Measured",
+    none: "No winds",
+  },
+  problem: {
+    loading: { title: "Getting the forecast", body: "This takes a few seconds." },
+    noForecast: {
+      title: "No forecast for this place and time",
+      body: "Choose another launch time, or enter the winds from your own briefing.",
+    },
+    unreachable: {
+      title: "Can’t get the forecast",
+      body: "Check your connection and try again, or enter the winds yourself.",
+    },
+    noSounding: {
+      title: "No sounding for this area",
+      body: "Type the winds from your briefing, or paste a table. It works without a connection.",
+    },
+  },
+  shortProblem: {
+    loading: "Getting forecast…",
+    noForecast: "No forecast",
+    unreachable: "Forecast unavailable",
+    noSounding: "No sounding",
+  },
+  offline: "Offline",
+  stale: "Out of date",
+  warning: {
+    stale: {
+      title: "These winds are more than 3 hours old",
+      body: "Get newer ones, or measure with a pibal before you launch.",
+    },
+    offline: {
+      title: "You’re offline",
+      body: "These are the last winds you had. They won’t update until you’re connected.",
+    },
+  },
+  sampleNotice: "These are sample winds, not real weather. Never fly on them.",
+  noPlace: {
+    title: "Where will you launch?",
+    body: "Winds belong to a place. Set a launch point on the map, or allow location access.",
+    action: "Open the map",
+  },
+  currentPosition: "Your position",
+  launchPoint: "Launch point",
+  ground: (altitude: string): string => `ground ${altitude} MSL`,
+  estimatedGround: (altitude: string): string => `ground about ${altitude} MSL`,
+  unknownGround: "ground elevation unknown",
+  modelRun: (model: string, time: string): string => `${model} run of ${time}`,
+  view: "Wind source",
+  useInPlan: { forecast: "Plan with the forecast", manual: "Plan with this sounding" },
+  notInPlan: { forecast: "Your plan uses your sounding.", manual: "Your plan uses the forecast." },
+  steering: {
+    title: "Steering",
+    range: (degrees: number, height: string): string => `${degrees}° of turn below ${height}`,
+    north: "N",
+    describe: (time: string, rays: string): string => `Steering chart for ${time}. ${rays}`,
+  },
+  table: {
+    title: "By hour",
+    height: "AGL",
+    earlier: "Earlier hours",
+    later: "Later hours",
+    gust: "Gusts",
+    unknown: "–",
+    showHigher: "Show higher levels",
+    hideHigher: "Hide higher levels",
+    legend: (unit: string): string => `Speeds in ${unit}. Arrows show where you drift.`,
+    measuredLegend: "Outlined cells are measured.",
+    estimateLegend: "Grey cells have no layer nearby and repeat the closest one.",
+    describeHour: (time: string, winds: string): string => `${time}: ${winds}`,
+  },
+  layers: {
+    title: (time: string): string => `At ${time}`,
+    sense: "Directions",
+    estimate: (source: string): string => `Estimate · ${source}`,
+    showAll: (count: number): string => `Show all ${count} layers`,
+    showFewer: "Show fewer",
+  },
+  sense: { from: "From", to: "To" },
+  agl: (height: string): string => `${height} AGL`,
+  msl: (altitude: string): string => `${altitude} MSL`,
+  planned: {
+    title: (height: string): string => `At ${height} AGL`,
+    speed: "Speed",
+  },
+  observations: {
+    soundings: "Your soundings",
+    kind: {
+      sounding: "Sounding",
+      pibal: "Pibal",
+      reading: "In-flight reading",
+      flight: "Flight track",
+    },
+    summary: (layerCount: number, age: string): string =>
+      `${formatCount(layerCount, "layer")} · ${age}`,
+    use: {
+      used: "In use",
+      replaced: "Replaced",
+      tooFar: "Too far away",
+      tooOld: "Not near launch time",
+    },
+    useAgain: "Use this sounding",
+    edit: "Edit",
+    delete: "Delete",
+    deleted: "Winds deleted",
+    rule: (distance: string): string =>
+      `A measurement overrides other winds at its heights, fading with age. It counts within ${distance} and 3 hours of the launch.`,
+    empty: {
+      title: "Nothing measured yet",
+      body: "Release a pibal to see the real wind at the field. Recorded flights add their winds here by themselves.",
+    },
+  },
+  entry: {
+    pibal: { title: "Track a pibal", subtitle: "Azimuth and elevation, with a timer" },
+    sounding: { title: "Type a sounding", subtitle: "Direction and speed for each height" },
+    import: { title: "Paste or open winds", subtitle: "Tables, Wyoming soundings, FB bulletins" },
+    reading: {
+      title: "Add an in-flight reading",
+      subtitle: "Yours, or another pilot’s over the radio",
+    },
+  },
+};
+
+export function describeWindAge(time: EpochMillis, now: EpochMillis): string {
+  const ageMillis = getAgeMillis(time, now);
+  return ageMillis < MILLIS_PER_MINUTE ? "just now" : `${formatAge(ageMillis)} old`;
+}
+
+/** Returns the source and age, such as "Forecast · 24 min old", or what is missing. */
+export function describeWindStatus(status: WindStatus, now: EpochMillis): string {
+  const { measuredAt, problem, source, updatedAt } = status;
+  if (updatedAt === null) {
+    return problem ? windsText.shortProblem[problem] : windsText.source.none;
+  }
+  const addition = measuredAt === null || source === "measured" ? "" : " + measured";
+  return `${windsText.source[source]}${addition} · ${describeWindAge(updatedAt, now)}`;
+}
+
+/** Returns "From 270° · 10 kt" or "To 090° · 10 kt". */
+export function describeWind(wind: Wind, sense: DirectionSense, format: Formatter): string {
+  if (wind.speedMs < CALM_SPEED_MS) {
+    return windsText.calm;
+  }
+  const bearing = formatBearing(applyDirectionSense(wind.directionDeg, sense));
+  return `${windsText.sense[sense]} ${bearing} · ${format.speed(wind.speedMs).text}`;
+}

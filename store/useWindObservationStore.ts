@@ -1,0 +1,59 @@
+import type { LatLon } from "@/domain/geo/position";
+import { thinLayers, type WindObservation } from "@/domain/wind/observation";
+import type { WindLayer } from "@/domain/wind/windLayer";
+import { createPersistedStore } from "./persistence";
+
+const MAX_OBSERVATIONS_PER_KIND = 20;
+
+interface FlightWinds {
+  flightId: string;
+  position: LatLon;
+  layers: readonly WindLayer[];
+}
+
+interface WindObservationState {
+  /** The most recently saved first. */
+  observations: WindObservation[];
+  /** Replaces an observation with the same id. */
+  addObservation: (observation: WindObservation) => void;
+  /** Replaces the winds that were published for the same flight. */
+  publishFlightWinds: (winds: FlightWinds) => void;
+  removeObservation: (id: string) => void;
+}
+
+export const useWindObservationStore = createPersistedStore<WindObservationState>(
+  { name: "windObservations", partialize: ({ observations }) => ({ observations }), version: 1 },
+  (set, get) => ({
+    observations: [],
+    addObservation: (observation) => {
+      const others = get().observations.filter((other) => other.id !== observation.id);
+      const evicted = others
+        .filter((other) => other.kind === observation.kind)
+        .slice(MAX_OBSERVATIONS_PER_KIND - 1);
+      const layers = [...observation.layers].sort(
+        (first, second) => first.altitudeM - second.altitudeM
+      );
+      const { lat, lon } = observation.position;
+      set({
+        observations: [
+          { ...observation, layers: thinLayers(layers), position: { lat, lon } },
+          ...others.filter((other) => !evicted.includes(other)),
+        ],
+      });
+    },
+    publishFlightWinds: ({ flightId, layers, position }) => {
+      if (layers.length > 0) {
+        const observedAt = Math.max(...layers.map((layer) => layer.validAt));
+        get().addObservation({
+          id: flightId,
+          kind: "flight",
+          layers: [...layers],
+          observedAt,
+          position,
+        });
+      }
+    },
+    removeObservation: (id) =>
+      set({ observations: get().observations.filter((observation) => observation.id !== id) }),
+  })
+);
