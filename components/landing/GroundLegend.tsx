@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
+import type { TimelineKind } from "@/domain/assessment/landingTimeline";
+import { useGroundColors } from "@/hooks/useGroundColors";
+
+export function GroundLegend({
+  items,
+}: {
+  items: readonly { kind: TimelineKind; label: string }[];
+}): ReactNode {
+  const groundColors = useGroundColors();
+  return (
+    <Row isWrapping style={styles.legend}>
+      {items.map(({ kind, label }) => (
+        <Row gap="xs" key={kind}>
+          <View style={[styles.swatch, { backgroundColor: groundColors[kind] }]} />
+          <AppText color="secondaryText" variant="caption">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: Space.md, rowGap: 0 },
+  swatch: { borderRadius: 4, height: 8, width: 8 },
+});

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { Column, Row } from "@/components/ui/Stacks";
+import { getToneColors } from "@/constants/Colors";
+import { Radius } from "@/constants/Layout";
+import type { AreaAssessment } from "@/domain/assessment/assessLandingArea";
+import type { Reason } from "@/domain/assessment/verdict";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useGroundColors } from "@/hooks/useGroundColors";
+import {
+  coverLabels,
+  describeReason,
+  describeVerdict,
+  formatShare,
+  levelLabels,
+  listCoverShares,
+} from "@/i18n/assessment";
+import { landingText } from "@/i18n/landing";
+import { GroundLegend } from "./GroundLegend";
+import { LEVEL_ICONS, LEVEL_TONES } from "./levelAppearance";
+
+function MainConcern({ reason }: { reason: Reason }): ReactNode {
+  const format = useFormatter();
+  const { content } = getToneColors(useColors(), LEVEL_TONES[reason.level]);
+  return (
+    <Row gap="xs">
+      <Icon color={content} name={LEVEL_ICONS[reason.level]} size={16} />
+      <AppText style={[styles.shrink, { color: content }]} variant="captionStrong">
+        {describeReason(reason, format).title}
+      </AppText>
+    </Row>
+  );
+}
+
+/** The verdict, the shares of the ground under the runs, and the most severe reason. */
+export function VerdictSummary({ assessment }: { assessment: AreaAssessment }): ReactNode {
+  const groundColors = useGroundColors();
+  const { shares, verdict } = assessment;
+  const coverShares = listCoverShares(shares);
+  const concern = verdict.reasons.find(({ level }) => level === "poor" || level === "caution");
+  return (
+    <Column gap="sm">
+      <Row gap="xs" isSpread isWrapping>
+        <AppText role="heading" variant="heading">
+          {describeVerdict(verdict)}
+        </AppText>
+        {verdict.level === "unknown" ? null : (
+          <Badge
+            icon={LEVEL_ICONS[verdict.level]}
+            label={
+              verdict.level === "good"
+                ? landingText.openShare(shares.cover.open)
+                : levelLabels[verdict.level]
+            }
+            tone={LEVEL_TONES[verdict.level]}
+          />
+        )}
+      </Row>
+      <View style={styles.bar}>
+        {coverShares.map(({ kind, share }) => (
+          <View
+            key={kind}
+            style={[styles.share, { backgroundColor: groundColors[kind], flexGrow: share }]}
+          />
+        ))}
+      </View>
+      <GroundLegend
+        items={coverShares.map(({ kind, share }) => ({
+          kind,
+          label: `${coverLabels[kind]} ${formatShare(share)}`,
+        }))}
+      />
+      {concern ? <MainConcern reason={concern} /> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: Radius.pill, flexDirection: "row", gap: 2, height: 10, overflow: "hidden" },
+  share: { flexBasis: 2 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,152 @@
+import type { HazardKind } from "@/domain/assessment/fieldApproach";
+import type { FieldReason } from "@/domain/assessment/fieldReasons";
+import type { RankedField } from "@/domain/assessment/rankFields";
+import type { AccessPoint, CandidateField, FieldKind } from "@/domain/terrain/groundData";
+import type { ReasonText } from "./assessment";
+import { type Formatter, formatDuration } from "./formatter";
+
+const FIELD_NAMES: Record<FieldKind, string> = {
+  meadow: "Meadow",
+  farmland: "Farmland",
+  unmapped: "Unmapped land",
+};
+
+const HAZARD_NAMES: Record<HazardKind, string> = {
+  powerLine: "Power line",
+  mast: "Mast",
+  windTurbine: "Wind turbine",
+  treeRow: "Trees or a hedge",
+  forest: "Trees",
+  water: "Water",
+  builtUp: "Built-up land",
+};
+
+const FIXED_REASONS = {
+  noObstacleMapped: {
+    title: "No obstacle mapped in line with the wind",
+    detail: "The map misses small power lines and fences. Look for poles.",
+  },
+  unmappedField: {
+    title: "Nothing is mapped here",
+    detail: "Usually farmland, but check the surface from the air",
+  },
+  inReserve: { title: "Lands in your reserve", detail: "An earlier field keeps the reserve" },
+  pastEndurance: { title: "Beyond your endurance", detail: "Fuel or ballast runs out before it" },
+  outsideDaylight: { title: "Lands with the sun down", detail: "Wires are hard to see" },
+} satisfies Partial<Record<FieldReason["kind"], ReasonText>>;
+
+/** A descent this close is announced as "now". */
+const IMMEDIATE_DESCENT_MIN = 0.5;
+
+/** Returns "Meadow, 6.2 ha". */
+export function describeField(
+  { areaM2, kind }: Pick<CandidateField, "areaM2" | "kind">,
+  format: Formatter
+): string {
+  return `${FIELD_NAMES[kind]}, ${format.area(areaM2).text}`;
+}
+
+/** A plan counts its minutes from the launch, and a flight from now. */
+export function describeDescent(descentStartMin: number, isInFlight: boolean): string {
+  if (!isInFlight) {
+    return `Descend at ${formatDuration(descentStartMin)}`;
+  }
+  return descentStartMin < IMMEDIATE_DESCENT_MIN
+    ? "Descend now"
+    : `Descend in ${formatDuration(descentStartMin)}`;
+}
+
+export function describeAccess(access: AccessPoint | null, format: Formatter): ReasonText {
+  if (!access) {
+    return { title: "No road or track mapped nearby", detail: "Expect a long carry" };
+  }
+  const isTrack = access.kind === "track";
+  const distance =
+    access.distanceM < 20 ? "at the edge" : `${format.distance(access.distanceM).text} away`;
+  return {
+    title: `${isTrack ? "Track" : "Road"} ${distance}`,
+    detail: isTrack
+      ? "The crew’s access point. A farm track may need permission."
+      : "The crew’s access point",
+  };
+}
+
+function describeSlope(slopePercent: number | null, isGood: boolean): ReasonText {
+  if (slopePercent === null) {
+    return { title: "Slope unknown", detail: "The map here has no fine elevation" };
+  }
+  const gentleTitle = slopePercent < 3 ? "Level ground" : "Gentle slope";
+  return {
+    title: isGood ? gentleTitle : "Steep slope",
+    detail: `About ${slopePercent}% across the field`,
+  };
+}
+
+export function describeFieldReason(reason: FieldReason, format: Formatter): ReasonText {
+  switch (reason.kind) {
+    case "clearLength": {
+      const clear = format.distance(reason.clearLengthM).text;
+      return {
+        title:
+          reason.level === "good"
+            ? `${clear} clear along the wind`
+            : `Only ${clear} along the wind`,
+        detail: `About ${format.distance(reason.neededLengthM).text} suits this wind and approach`,
+      };
+    }
+    case "hazard": {
+      const { distanceM, kind, side } = reason.hazard;
+      const distance = format.distance(distanceM).text;
+      return side === "downwind"
+        ? {
+            title: `${HAZARD_NAMES[kind]} ${distance} downwind`,
+            detail: "Past the far edge, if you overshoot",
+          }
+        : {
+            title: `${HAZARD_NAMES[kind]} on the approach`,
+            detail: `${distance} before the field`,
+          };
+    }
+    case "powerLineBeside":
+      return {
+        title: `Power line ${format.distance(reason.distanceM).text} to the side`,
+        detail: "A wind shift could put it in your way",
+      };
+    case "slope":
+      return describeSlope(reason.slopePercent, reason.level === "good");
+    case "access":
+      return describeAccess(reason.access, format);
+    case "welcomePlace":
+      return {
+        title: `Welcome: ${reason.place.name}`,
+        detail: reason.place.notes || "One of your places",
+      };
+    default:
+      return FIXED_REASONS[reason.kind];
+  }
+}
+
+/** Returns when to start down, and the field's main concern or else its main advantage. */
+export function summarizeField(
+  { descent, field, reasons }: RankedField,
+  isInFlight: boolean,
+  format: Formatter
+): string {
+  const mainReason = reasons.find(
+    ({ kind, level }) => level === "poor" || level === "caution" || kind === "welcomePlace"
+  );
+  const { title } = mainReason
+    ? describeFieldReason(mainReason, format)
+    : describeAccess(field.access, format);
+  return `${describeDescent(descent.descentStartMin, isInFlight)} · ${title}`;
+}
+
+export function describeReach({ descent, field }: RankedField, format: Formatter): ReasonText {
+  const isOnTrack = descent.missM <= Math.sqrt(field.areaM2) / 2;
+  return {
+    title: isOnTrack
+      ? "On the predicted track"
+      : `${format.distance(descent.missM).text} off the predicted track`,
+    detail: `The wind could shift your landing by ${format.distance(descent.radiusM).text}`,
+  };
+}

@@ -1,0 +1,127 @@
+import type { LandingWindow, TimelineKind } from "@/domain/assessment/landingTimeline";
+import type { Level } from "@/domain/assessment/level";
+import { coverLabels, formatShare } from "./assessment";
+import { formatDuration } from "./formatter";
+
+const MAX_SHORT_RANGE_MIN = 180;
+
+export const timelineLabels: Record<TimelineKind, string> = {
+  ...coverLabels,
+  powerLine: "Power line",
+  zone: "Prohibited zone",
+};
+
+/** Returns "54 min", and "70 h 10 min" on a long flight. */
+export function formatMinute(minute: number): string {
+  return minute <= MAX_SHORT_RANGE_MIN ? `${Math.round(minute)} min` : formatDuration(minute);
+}
+
+/** Returns 54 "min", and 70:10 "h" on a long flight. */
+export function formatMinuteFigure(minute: number): { unit: string; value: string } {
+  const wholeMin = Math.round(minute);
+  return minute <= MAX_SHORT_RANGE_MIN
+    ? { unit: "min", value: String(wholeMin) }
+    : {
+        unit: "h",
+        value: `${Math.floor(wholeMin / 60)}:${String(wholeMin % 60).padStart(2, "0")}`,
+      };
+}
+
+export function formatMinuteRange({
+  fromMin,
+  toMin,
+}: Pick<LandingWindow, "fromMin" | "toMin">): string {
+  const from = toMin <= MAX_SHORT_RANGE_MIN ? Math.round(fromMin) : formatDuration(fromMin);
+  return `${from}–${formatMinute(toMin)}`;
+}
+
+export const landingText = {
+  title: "Landing area",
+  assessing: "Assessing the ground",
+  openShare: (share: number): string => `${formatShare(share)} open`,
+  ellipses: { nominal: "If the wind holds", calibrated: "If the wind shifts" },
+  views: { label: "Show", fields: "Fields", timeline: "Timeline", reasons: "Reasons" },
+  noPlan: {
+    title: "No landing to assess yet",
+    body: "Set a launch point, and Driftline shows where you’d come down and what’s on the ground there.",
+    action: "Plan a flight",
+  },
+  noFlight: {
+    title: "No landing predicted yet",
+    body: "The prediction starts once you’re recording and airborne.",
+    action: "Open Fly",
+  },
+  locked: {
+    title: "See what’s on the ground",
+    body: "Premium shows your landing area, how much of it is open land, the power lines in it, and the best fields with access for your crew.",
+  },
+  fields: {
+    marker: (rank: number, name: string): string => `Field ${rank}: ${name}`,
+    row: (rank: number, name: string, level: string, summary: string): string =>
+      `Field ${rank}: ${name}. ${level}. ${summary}`,
+    none: {
+      title: "No field found within reach",
+      body: "The timeline shows where the ground opens up, earlier or later.",
+    },
+    notAssessed: {
+      title: "No detailed map here",
+      body: "Fields and power lines aren’t assessed. Zones, wind, daylight and fuel are, under Reasons.",
+      action: "Check offline maps",
+    },
+    places: "Your places",
+    placesHint: "Hold the map to mark where you’re welcome, or not",
+    footnote:
+      "From the map alone. Crops, livestock and small wires aren’t on it: the choice is yours.",
+  },
+  field: {
+    back: "Back to all fields",
+    planLabels: { descent: "Descend at", landing: "Land at" },
+    flightLabels: { descent: "Descend in", landing: "Land in" },
+    levels: {
+      good: "Nothing mapped speaks against it",
+      unknown: "Check it from the air",
+      caution: "Needs care",
+      poor: "Poor choice",
+    } satisfies Record<Level, string>,
+    clearLength: "Clear length",
+    access: "Crew access point",
+    copyAccess: "Copy access point",
+    accessCopied: "Access point copied",
+    savePlace: "Save as a place",
+  },
+  intended: {
+    status: "Your intended field",
+    marker: "Intended field",
+    choose: (rank: number): string => `Aim for field ${rank}`,
+    clear: "Clear intended field",
+    cleared: "Intended field cleared",
+    outOfReach: {
+      title: "Your intended field isn’t among these",
+      body: "It’s out of reach of this landing, or touches a zone or a place you avoid.",
+    },
+  },
+  timeline: {
+    captionPlan: "The ground you’d land on, by minutes after launch",
+    captionFlight: "The ground you’d land on, by minutes from now",
+    chart: (segments: string[]): string => `Landing timeline. ${segments.join(". ")}`,
+    predicted: "Landing",
+    limits: {
+      sunriseMin: "Sunrise",
+      reserveStartMin: "Reserve",
+      enduranceMin: "Empty",
+      sunsetMin: "Sunset",
+    },
+    window: (range: string, isInFlight: boolean): string =>
+      `Land ${isInFlight ? "in" : "at"} ${range}`,
+    windowOpen: "Open land",
+    windowUnmapped: "Partly unmapped",
+    noWindow: {
+      title: "No clear stretch on this track",
+      body: "None is mapped within your daylight and reserve. Another altitude gives another track.",
+    },
+  },
+  method: {
+    title: "How this is worked out",
+    body: "Driftline flies your descent 500 times with varied winds and looks up the ground under each landing in OpenStreetMap. The dashed ellipse holds nine in ten of them, and assumes you don’t steer.",
+  },
+};
