@@ -1,5 +1,6 @@
 import { normalizeBearing } from "@/domain/geo/angles";
-import { containsPosition, getLongitudeSpanDeg } from "@/domain/geo/bounds";
+import { containsPosition, getBoundsCenter, getLongitudeSpanDeg } from "@/domain/geo/bounds";
+import { getDistanceM } from "@/domain/geo/geodesy";
 import type { Bounds, LatLon } from "@/domain/geo/position";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { MapRegion } from "./mapRegion";
@@ -103,4 +104,18 @@ export function getOfflineCoverage(
     return "stored";
   }
   return cellResults.some(Boolean) ? "partial" : "missing";
+}
+
+/** Allows for the rounding in the server's `coveredFraction`. */
+export function isFullCoverage(coveredFraction: number): boolean {
+  return coveredFraction > 0.995;
+}
+
+export function findNearestRegion(
+  regions: readonly MapRegion[],
+  position: LatLon
+): MapRegion | undefined {
+  const getRegionDistanceM = ({ bounds }: MapRegion): number =>
+    getDistanceM(position, getBoundsCenter(bounds));
+  return [...regions].sort((a, b) => getRegionDistanceM(a) - getRegionDistanceM(b))[0];
 }
