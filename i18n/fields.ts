@@ -16,6 +16,8 @@ const HAZARD_NAMES: Record<HazardKind, string> = {
   mast: "Mast",
   windTurbine: "Wind turbine",
   treeRow: "Trees or a hedge",
+  railway: "Railway",
+  motorway: "Motorway",
   forest: "Trees",
   water: "Water",
   builtUp: "Built-up land",

@@ -60,8 +60,8 @@ beforeAll(() => {
 }, BUILD_TIMEOUT_MILLIS);
 
 describe.each(Object.keys(LANDINGS))("landings in %s", (region) => {
-  const landings = [];
-  const expected = [];
+  const landings: ReturnType<typeof assessLanding>[] = [];
+  const expected: { overlaps: string[]; shares: Record<string, number> }[] = [];
 
   beforeAll(() => {
     landings.push(

@@ -31,6 +31,8 @@ const CORRIDORS: Record<ObstacleKind, { halfWidthM: number; lengthM: number }> =
   mast: { halfWidthM: 60, lengthM: 250 },
   windTurbine: { halfWidthM: 120, lengthM: 400 },
   treeRow: { halfWidthM: 20, lengthM: 60 },
+  railway: { halfWidthM: 20, lengthM: 120 },
+  motorway: { halfWidthM: 20, lengthM: 120 },
 };
 const COVER_SAMPLE_DISTANCES_M = [15, 30, 45, 60, 80, 100];
 

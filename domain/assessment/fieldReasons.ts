@@ -37,7 +37,13 @@ const LANDING_RUN_SECONDS = 25;
 const APPROACH_SHADOW_M = 80;
 const SLOPE_THRESHOLDS = { caution: 10, poor: STEEP_SLOPE_PERCENT };
 const MAX_CARRY_DISTANCE_M = 150;
-const TALL_HAZARDS = new Set<HazardKind>(["powerLine", "mast", "windTurbine"]);
+const SERIOUS_HAZARDS = new Set<HazardKind>([
+  "powerLine",
+  "mast",
+  "windTurbine",
+  "railway",
+  "motorway",
+]);
 
 function assessClearLength({ approach, windSpeedMs }: FieldFacts): FieldReason {
   const shadowsM = approach.hazards
@@ -52,7 +58,7 @@ function assessClearLength({ approach, windSpeedMs }: FieldFacts): FieldReason {
 
 function assessObstacles({ approach, field }: FieldFacts, isLongEnough: boolean): FieldReason[] {
   const reasons = approach.hazards.map((hazard): FieldReason => {
-    const isConcern = TALL_HAZARDS.has(hazard.kind) || !isLongEnough;
+    const isConcern = SERIOUS_HAZARDS.has(hazard.kind) || !isLongEnough;
     return { kind: "hazard", level: isConcern ? "caution" : "good", hazard };
   });
   const distanceM = field.powerLineDistanceM;

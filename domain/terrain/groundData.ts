@@ -5,7 +5,13 @@ import type { Terrain } from "./terrain";
 export type LandCover = "open" | "forest" | "water" | "builtUp" | "unmapped";
 export type FieldKind = "meadow" | "farmland" | "unmapped";
 export type RoadKind = "road" | "track";
-export type ObstacleKind = "powerLine" | "mast" | "windTurbine" | "treeRow";
+export type ObstacleKind =
+  | "powerLine"
+  | "mast"
+  | "windTurbine"
+  | "treeRow"
+  | "railway"
+  | "motorway";
 
 /** The nearest point on a road or track that a chase vehicle can use. */
 export interface AccessPoint extends LatLon {

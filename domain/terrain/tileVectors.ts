@@ -20,7 +20,14 @@ import {
 
 const FIELD_KINDS: FieldKind[] = ["unmapped", "meadow", "farmland"];
 const ROAD_KINDS: RoadKind[] = ["road", "track"];
-const OBSTACLE_KINDS: ObstacleKind[] = ["powerLine", "mast", "windTurbine", "treeRow"];
+const OBSTACLE_KINDS: ObstacleKind[] = [
+  "powerLine",
+  "mast",
+  "windTurbine",
+  "treeRow",
+  "railway",
+  "motorway",
+];
 const AREA_UNIT_M2 = 100;
 const NO_VALUE = -1;
 /** A tile holds the obstacles and roads up to this far beyond its edges. In tile units. */

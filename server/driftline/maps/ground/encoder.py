@@ -40,6 +40,8 @@ def encode_ground_tile(extract: OsmExtract, elevation: ElevationGrid | None, til
         ObstacleKind.MAST: get_standalone_masts(features),
         ObstacleKind.WIND_TURBINE: features.wind_turbines,
         ObstacleKind.TREE_ROW: features.tree_rows,
+        ObstacleKind.RAILWAY: merge_lines(features.railways),
+        ObstacleKind.MOTORWAY: merge_lines(features.motorways),
     }
     roads = {
         RoadKind.ROAD: merge_lines(features.public_roads),

@@ -51,6 +51,8 @@ class ObstacleKind(IntEnum):
     MAST = 1
     WIND_TURBINE = 2
     TREE_ROW = 3
+    RAILWAY = 4
+    MOTORWAY = 5
 
 
 @dataclass(frozen=True)

@@ -174,6 +174,18 @@ def test_motorway_gives_no_access():
     assert values[6] == NO_VALUE
 
 
+def test_railway_is_an_obstacle_and_a_pylon_on_its_line_is_not():
+    scene = [
+        (Kind.RAILWAY, shapely.LineString([(0, 400), (1500, 400)])),
+        (Kind.POWER_LINE, shapely.LineString([(0, 900), (1500, 900)])),
+        (Kind.PYLON, shapely.Point(700, 900)),
+    ]
+    *_, obstacle_count, _, _ = HEADER.unpack_from(
+        encode_ground_tile(create_extract(scene), None, TILE)
+    )
+    assert obstacle_count == 2
+
+
 def test_slope_is_measured_on_a_fine_grid():
     outline = shapely.box(500, 3500, 900, 3800)
     slope_percent = measure_slope_percent(outline, outline.centroid, create_hillside(), FRAME)
