@@ -53,4 +53,4 @@ async def verify_code(
 
 @router.post("/sign-out", status_code=204)
 def sign_out(transaction: TransactionDependency, token: CurrentToken) -> None:
-    tokens.revoke_token(transaction, token.id)
+    tokens.sign_out(transaction, token)

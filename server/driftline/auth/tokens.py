@@ -7,6 +7,8 @@ from driftline.auth.models import AccessToken
 from driftline.auth.schemas import SignInResult
 from driftline.clock import DAY_MILLIS, SECOND_MILLIS
 from driftline.errors import UnauthorizedError
+from driftline.realtime.models import LiveShare
+from driftline.realtime.sharing import stop_live_shares
 from driftline.settings import Settings
 from driftline.transaction import Transaction
 from driftline.users.service import describe_account, get_or_create_user
@@ -29,6 +31,12 @@ def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInR
         account=describe_account(user, transaction.now),
         is_new_account=is_new_account,
     )
+
+
+def sign_out(transaction: Transaction, token: AccessToken) -> None:
+    """Revoke the token, and stop showing the user to groups. A chase link stays."""
+    revoke_token(transaction, token.id)
+    stop_live_shares(transaction, col(LiveShare.user_id) == token.user_id)
 
 
 def decode_token_id(settings: Settings, encoded_token: str) -> str:

@@ -81,10 +81,11 @@ def can_read_media(transaction: Transaction, user: User, media: Media) -> bool:
 
 
 def delete_unused_media(transaction: Transaction) -> None:
+    """Delete old files that no group shows. An unshared flight goes with its track."""
     transaction.session.exec(
         delete(Media).where(
             col(Media.created_at) < transaction.now - UNUSED_MEDIA_RETENTION_MILLIS,
-            ~select(Flight).where(Flight.track_id == Media.id).exists(),
+            ~select(Flight).join(FlightShare).where(Flight.track_id == Media.id).exists(),
             ~select(Group).where(Group.image_id == Media.id).exists(),
         )
     )
