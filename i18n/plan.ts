@@ -30,7 +30,6 @@ export const planText = {
     view: "See the winds",
     type: "Type winds",
     paste: "Paste or open winds",
-    useForecast: "Use the forecast",
   },
   result: {
     flight: "Flight",
@@ -51,7 +50,6 @@ export const planText = {
     changeAltitudes: "Change duration or altitude",
     changeTime: "Change the launch time",
     openLoadSheet: "Open the load sheet",
-    findWindow: "Find a better launch time",
     measureWind: "Measure with a pibal",
     openOverlays: "See the overlays",
   },
@@ -73,8 +71,6 @@ export const planText = {
     balloon: "Balloon",
     landingPoint: "Expected landing",
     timeMark: (time: string): string => `After ${time}`,
-    nominal: "If the wind holds",
-    calibrated: "If the wind shifts",
   },
   scrubber: {
     label: "Time into the flight",
@@ -99,9 +95,7 @@ export const altitudeText = {
   axis: (unit: string, reference: AltitudeReference): string =>
     reference === "agl" ? `${unit} AGL at launch` : `${unit} MSL`,
   driftAxis: (unit: string): string => `Drift, ${unit}`,
-  chart: "Planned altitude over the terrain",
   altitude: "Altitude",
-  step: (number: number): string => `Step ${number}`,
   stepStart: (number: number): string => `Step ${number} from`,
   stepAltitude: (number: number): string => `Step ${number} altitude`,
   removeStep: (number: number): string => `Remove step ${number}`,
@@ -217,6 +211,10 @@ export function describeLaunchDay({ launchTime, timeZone }: FlightPlan): string 
   const localTime = getLocalMoment(launchTime, timeZone);
   const dayPart = DAY_PARTS.find(({ fromHour }) => localTime.hour() >= fromHour);
   return `${localTime.format("dddd")} ${dayPart?.name ?? "before dawn"}`;
+}
+
+export function describePlanName(plan: FlightPlan): string {
+  return [plan.launch.name, describeLaunchDay(plan)].filter(Boolean).join(", ");
 }
 
 /** Returns a line such as "06:45 launch · 22 min after sunrise". */

@@ -1,4 +1,4 @@
-import { Formik, type FormikValues, setNestedObjectValues, useFormikContext } from "formik";
+import { FormikProvider, type FormikValues, setNestedObjectValues, useFormik } from "formik";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import type { Schema } from "yup";
 
@@ -12,13 +12,22 @@ interface LiveFormProps<Values, Parsed> {
   schema: Schema<Parsed>;
 }
 
-function ChangeReporter<Parsed>({
+/** A form whose values take effect as they are typed. */
+export function LiveForm<Values extends FormikValues, Parsed>({
+  children,
+  initialValues,
   onChange,
+  onDone,
   schema,
-}: Pick<LiveFormProps<unknown, Parsed>, "onChange" | "schema">): ReactNode {
-  const { errors, setTouched, values } = useFormikContext();
+}: LiveFormProps<Values, Parsed>): ReactNode {
+  const form = useFormik({
+    initialValues,
+    onSubmit: async () => onDone(),
+    validationSchema: schema,
+  });
+  const { errors, setTouched, values } = form;
   const reportedValues = useRef(values);
-  const reportValues = useEffectEvent((changedValues: unknown) => {
+  const reportValues = useEffectEvent((changedValues: Values) => {
     if (schema.isValidSync(changedValues)) {
       onChange(schema.cast(changedValues));
     }
@@ -33,23 +42,5 @@ function ChangeReporter<Parsed>({
   useEffect(() => {
     setTouched(setNestedObjectValues(errors, true), false);
   }, [errors, setTouched]);
-  return null;
-}
-
-/** A form whose values take effect as they are typed. */
-export function LiveForm<Values extends FormikValues, Parsed>({
-  children,
-  initialValues,
-  onChange,
-  onDone,
-  schema,
-}: LiveFormProps<Values, Parsed>): ReactNode {
-  return (
-    <Formik initialValues={initialValues} onSubmit={async () => onDone()} validationSchema={schema}>
-      <>
-        <ChangeReporter onChange={onChange} schema={schema} />
-        {children}
-      </>
-    </Formik>
-  );
+  return <FormikProvider value={form}>{children}</FormikProvider>;
 }

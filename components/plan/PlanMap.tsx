@@ -1,7 +1,62 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { MapScaffold } from "@/components/map/MapScaffold";
+import { WindStatusChip } from "@/components/winds/WindStatusChip";
+import type { LatLon } from "@/domain/geo/position";
+import { usePlanResult } from "@/hooks/usePlanResult";
+import { usePremium } from "@/hooks/usePremium";
+import { useScrubbedPoint } from "@/hooks/useScrubbedPoint";
+import { useServices } from "@/hooks/useServices";
+import { commonText } from "@/i18n/common";
+import { planText } from "@/i18n/plan";
+import { showToast } from "@/store/useFeedbackStore";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { PlanSheet } from "./PlanSheet";
+import { PredictionLayer } from "./PredictionLayer";
+import { BalloonMarker } from "./TrackMarkers";
+
+function ScrubbedBalloon({ track }: { track: readonly LatLon[] }): ReactNode {
+  const point = useScrubbedPoint(track);
+  const label = point === track[0] ? planText.launchPoint : planText.map.balloon;
+  return <BalloonMarker label={label} position={point} testID="planned-balloon" />;
+}
 
 /** The home map of a pilot on the ground. `children` are further map layers. */
 export function PlanMap({ children }: { children: ReactNode }): ReactNode {
-  return <MapScaffold>{children}</MapScaffold>;
+  const { alerts } = useServices();
+  const { bounds, isUpdating, outcome, plan, windStatus } = usePlanResult();
+  const { isPremium } = usePremium();
+  const [focusBounds, setFocusBounds] = useState(bounds);
+  // The camera waits for the new track, so that it moves once for each edit.
+  const isSettled = !isUpdating && windStatus.problem !== "loading";
+  if (isSettled && JSON.stringify(bounds) !== JSON.stringify(focusBounds)) {
+    setFocusBounds(bounds);
+  }
+
+  function moveLaunch(position: LatLon): void {
+    const { draft, setLaunch, updateDraft } = usePlanDraftStore.getState();
+    alerts.playHaptic("action");
+    setLaunch(position);
+    if (draft.launch) {
+      showToast(planText.map.launchMoved, {
+        label: commonText.undo,
+        onPress: () => updateDraft(draft),
+      });
+    }
+  }
+
+  const prediction = outcome?.prediction;
+  return (
+    <MapScaffold
+      focusBounds={focusBounds}
+      onLongPress={moveLaunch}
+      sheet={<PlanSheet />}
+      status={plan ? <WindStatusChip floating status={windStatus} /> : null}
+    >
+      {children}
+      {prediction ? (
+        <PredictionLayer prediction={isPremium ? prediction : null} track={prediction.track} />
+      ) : null}
+      {plan ? <ScrubbedBalloon track={prediction?.track ?? [plan.launch]} /> : null}
+    </MapScaffold>
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { convertToLatLng } from "@/components/map/coordinates";
-import type { LandingPrediction } from "@/domain/landing/predictLanding";
+import type { LandingSpread } from "@/domain/landing/predictLanding";
 import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { useColors } from "@/hooks/useColors";
@@ -14,7 +14,10 @@ const MAX_DRAWN_POINT_COUNT = 240;
 /** A run's radius, as a fraction of the calibrated ellipse, which the camera usually frames. */
 const RUN_RADIUS_FRACTION = 0.018;
 
-type LandingSpreads = Pick<LandingPrediction, "calibrated" | "nominal">;
+interface LandingSpreads {
+  calibrated: Pick<LandingSpread, "ellipse">;
+  nominal: LandingSpread;
+}
 
 function SpreadLayer({ calibrated, nominal }: LandingSpreads): ReactNode {
   const { Circle } = useMapComponents();

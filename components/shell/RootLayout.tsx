@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
+import { PlanResultProvider } from "@/components/plan/PlanResultProvider";
 import { FeedbackHost } from "@/components/ui/FeedbackHost";
 import { createNavigationTheme, createPaperTheme } from "@/constants/themes";
 import { useAppReadiness } from "@/hooks/useAppReadiness";
@@ -27,16 +28,18 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={createNavigationTheme(scheme)}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
           <QueryProvider>
-            <Stack
-              screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
-              screenOptions={({ route }) => ({
-                animation: isMotionReduced ? "none" : "default",
-                headerShown: false,
-                // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
-                presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
-              })}
-            />
-            <StartupTasks />
+            <PlanResultProvider>
+              <Stack
+                screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
+                screenOptions={({ route }) => ({
+                  animation: isMotionReduced ? "none" : "default",
+                  headerShown: false,
+                  // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
+                  presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
+                })}
+              />
+              <StartupTasks />
+            </PlanResultProvider>{" "}
           </QueryProvider>
         </ThemeProvider>
       </PaperThemeProvider>

@@ -5,6 +5,7 @@ import type { FlightPlan } from "./flightPlan";
 import { getSunTimes } from "./sun";
 
 const CLOCK_FORMATS = ["H:mm", "HH:mm", "Hmm", "HHmm", "H", "HH", "h:mma", "hh:mma", "ha"];
+const HOUR_SEPARATOR = /[.,h](?=\d)/;
 const SUGGESTION_STEP_MILLIS = 5 * MILLIS_PER_MINUTE;
 const SUGGESTION_COUNT = 4;
 /** An evening flight lands this long before sunset. */
@@ -17,10 +18,7 @@ export interface SuggestedLaunch {
 
 /** Returns the time as HH:mm, or null. Reads "6:45", "06.45", "0645", "6h45" and "6:45 pm". */
 export function parseClockTime(text: string): string | null {
-  const compactText = text
-    .toLowerCase()
-    .replace(/\s/g, "")
-    .replace(/[.,h](?=\d)/, ":");
+  const compactText = text.toLowerCase().replace(/\s/g, "").replace(HOUR_SEPARATOR, ":");
   const time = moment.utc(compactText, CLOCK_FORMATS, true);
   return time.isValid() ? time.format("HH:mm") : null;
 }

@@ -1,0 +1,1 @@
+export { LaunchPointScreen as default } from "@/components/plan/launch/LaunchPointScreen";

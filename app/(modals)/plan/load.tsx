@@ -1,0 +1,1 @@
+export { LoadSheetScreen as default } from "@/components/plan/load/LoadSheetScreen";

@@ -1,0 +1,1 @@
+export { LaunchTimeScreen as default } from "@/components/plan/launch/LaunchTimeScreen";

@@ -1,0 +1,1 @@
+export { SavedPlansScreen as default } from "@/components/plan/saved/SavedPlansScreen";

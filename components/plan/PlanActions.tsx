@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Stacks";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
+import type { PlanOutcome } from "@/domain/planning/planOutcome";
+import type { PlanRecord } from "@/domain/planning/planRecord";
+import { usePlanResult } from "@/hooks/usePlanResult";
+import { usePremium } from "@/hooks/usePremium";
+import { useServices } from "@/hooks/useServices";
+import { briefingText } from "@/i18n/briefing";
+import { describePlanName } from "@/i18n/plan";
+import { savedPlanText } from "@/i18n/savedPlans";
+import { recordPlan } from "@/store/planRecords";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { shareBriefing } from "./briefing/shareBriefing";
+import { SavePlanSheet } from "./saved/SavePlanSheet";
+
+/** Saves the plan, or shares its briefing. */
+export function PlanActions({
+  outcome,
+  plan,
+}: {
+  outcome: PlanOutcome;
+  plan: FlightPlan;
+}): ReactNode {
+  const { clock, sharing } = useServices();
+  const { isUpdating, windStatus } = usePlanResult();
+  const { isPremium, requirePremium } = usePremium();
+  const draft = usePlanDraftStore((state) => state.draft);
+  const [recordToSave, setRecordToSave] = useState<PlanRecord | null>(null);
+  const createRecord = (): PlanRecord =>
+    recordPlan({ draft, outcome, plan, windStatus }, clock.getTime());
+  return (
+    <Row gap="sm" isWrapping>
+      <Button
+        icon={isPremium ? "bookmark-plus-outline" : "lock-outline"}
+        isDisabled={isUpdating}
+        label={savedPlanText.save}
+        onPress={() => requirePremium("savedPlans", () => setRecordToSave(createRecord()))}
+        style={styles.action}
+        variant="secondary"
+      />
+      <Button
+        icon="file-document-outline"
+        isDisabled={isUpdating}
+        label={briefingText.share}
+        onPress={() =>
+          shareBriefing(sharing, {
+            hasEllipses: isPremium,
+            name: describePlanName(plan),
+            record: createRecord(),
+          })
+        }
+        style={styles.action}
+        variant="secondary"
+      />
+      {recordToSave ? (
+        <SavePlanSheet onClose={() => setRecordToSave(null)} record={recordToSave} />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

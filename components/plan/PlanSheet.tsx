@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/Icon";
+import { MapSheet } from "@/components/ui/MapSheet";
+import { Column, Fill, Row } from "@/components/ui/Stacks";
+import { Touchable } from "@/components/ui/Touchable";
+import { TouchTarget } from "@/constants/Layout";
+import { usePlanResult } from "@/hooks/usePlanResult";
+import { usePremium } from "@/hooks/usePremium";
+import { describeLaunchDay, describeLaunchTime, planText } from "@/i18n/plan";
+import { CheckSummaryBadge } from "./checks/CheckSummaryBadge";
+import { FlightStats } from "./FlightStats";
+import { MissingWindNotice } from "./MissingWindNotice";
+import { TimeScrubber } from "./TimeScrubber";
+
+function LaunchHint(): ReactNode {
+  return (
+    <Row>
+      <IconTile name="gesture-tap-hold" />
+      <Fill>
+        <AppText role="heading" variant="subheading">
+          {planText.map.hintTitle}
+        </AppText>
+        <AppText color="secondaryText" variant="caption">
+          {planText.map.hint}
+        </AppText>
+      </Fill>
+    </Row>
+  );
+}
+
+/** The summary of the plan at the bottom of the map. */
+export function PlanSheet(): ReactNode {
+  const { checks, outcome, plan } = usePlanResult();
+  const { isPremium, requirePremium } = usePremium();
+  if (!plan) {
+    return <MapSheet header={<LaunchHint />} />;
+  }
+  const title = (
+    <Touchable
+      accessibilityHint={planText.map.openPlan}
+      onPress={() => router.navigate("/plan")}
+      style={styles.title}
+    >
+      <Row gap="sm" isSpread>
+        <AppText style={styles.day} variant="heading">
+          {describeLaunchDay(plan)}
+        </AppText>
+        <CheckSummaryBadge checks={checks} />
+      </Row>
+      <AppText color="secondaryText" variant="caption">
+        {describeLaunchTime(plan)}
+      </AppText>
+    </Touchable>
+  );
+  if (!outcome) {
+    return (
+      <MapSheet header={title}>
+        <MissingWindNotice />
+      </MapSheet>
+    );
+  }
+  return (
+    <MapSheet
+      footer={
+        <Button
+          icon={isPremium ? undefined : "lock-outline"}
+          label={planText.result.assess}
+          onPress={() => requirePremium("landing", () => router.push("/landing"))}
+        />
+      }
+      header={
+        <Column gap="sm">
+          {title}
+          <FlightStats flight={outcome.prediction} />
+        </Column>
+      }
+    >
+      <TimeScrubber
+        durationMin={plan.durationMin}
+        timeZone={plan.timeZone}
+        track={outcome.prediction.track}
+      />
+    </MapSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { flexShrink: 1 },
+  title: { justifyContent: "center", minHeight: TouchTarget.standard },
+});

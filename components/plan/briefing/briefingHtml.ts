@@ -1,0 +1,177 @@
+import { Colors } from "@/constants/Colors";
+import { formatCoordinates } from "@/domain/geo/coordinates";
+import { checkBallast, checkFuel } from "@/domain/planning/checks/consumableChecks";
+import { getLoadSheet } from "@/domain/planning/loadSheet";
+import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
+import { getSunTimes } from "@/domain/planning/sun";
+import type { TimedPosition } from "@/domain/recording/trackPoint";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { briefingText as text } from "@/i18n/briefing";
+import { type Formatter, formatDuration, formatTime } from "@/i18n/formatter";
+import { describeDisplacement, describeElevation, describeTimeZone, loadText } from "@/i18n/plan";
+import { CHECK_STATUS_TEXT } from "@/i18n/planChecks";
+import {
+  describeLiftBasis,
+  describeSurfaceWindFigure,
+  type Figure,
+  listBallastFigures,
+  listFuelFigures,
+  listLiftFigures,
+  listMassFigures,
+  listSunFigures,
+} from "@/i18n/planFigures";
+import { describeWind, describeWindStatus } from "@/i18n/winds";
+import { html, type Markup } from "./markup";
+import { drawRouteSketch } from "./routeSketch";
+
+const colors = Colors.light;
+
+const STYLE = html`<style>
+  @page { margin: 11mm; }
+  body { margin: 0; color: ${colors.text}; font: 8.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+  header { border-bottom: 2pt solid ${colors.primary}; margin-bottom: 8pt; padding-bottom: 5pt; }
+  h1 { font-size: 17pt; margin: 0; }
+  h2 { color: ${colors.primary}; font-size: 8pt; letter-spacing: 0.06em; margin: 0 0 2pt; text-transform: uppercase; }
+  p { color: ${colors.secondaryText}; font-size: 7.5pt; margin: 2pt 0 0; }
+  header p { font-size: 10pt; }
+  section { break-inside: avoid; margin-bottom: 8pt; }
+  .columns { display: flex; gap: 14pt; }
+  .columns > * { flex: 1; min-width: 0; }
+  svg { border: 0.5pt solid ${colors.outlineStrong}; border-radius: 6pt; font-size: 9px; width: 100%; }
+  table { border-collapse: collapse; width: 100%; }
+  td { border-bottom: 0.5pt solid ${colors.outline}; padding: 1.2pt 0; vertical-align: top; }
+  .figures td + td { padding-left: 6pt; text-align: right; }
+  .total { font-weight: 700; }
+  .status { font-weight: 700; width: 62pt; }
+  .pass { color: ${colors.success}; } .caution { color: ${colors.warning}; } .fail { color: ${colors.error}; }
+</style>`;
+
+export interface Briefing {
+  hasEllipses: boolean;
+  name: string;
+  record: PlanRecord;
+}
+
+function renderFigures(title: string, figures: readonly Figure[], note?: string): Markup {
+  const rows = figures.map(
+    ({ isTotal, label, value }) =>
+      html`<tr class="${isTotal ? "total" : ""}"><td>${label}</td><td>${value}</td></tr>`
+  );
+  return html`<section><h2>${title}</h2><table class="figures">${rows}</table>${note ? html`<p>${note}</p>` : null}</section>`;
+}
+
+function listPointFigures(point: TimedPosition, timeZone: string): Figure[] {
+  return [
+    { label: text.time, value: formatTime(point.t, "weekdayTime", timeZone) },
+    { isTotal: true, label: text.position, value: formatCoordinates(point) },
+    { label: "", value: formatCoordinates(point, "degreesMinutes") },
+  ];
+}
+
+function renderEndpoints(record: PlanRecord, format: Formatter): Markup[] {
+  const { landingWind, plan, track } = record;
+  const landing = getRecordedLanding(record);
+  return [
+    renderFigures(text.launch, [
+      ...listPointFigures(track[0], plan.timeZone),
+      { label: text.elevation, value: describeElevation(plan.launch, format) },
+    ]),
+    renderFigures(text.landing, [
+      ...listPointFigures(landing, plan.timeZone),
+      { label: text.fromLaunch, value: describeDisplacement(plan.launch, landing, format) },
+      { label: text.surfaceWind, value: describeSurfaceWindFigure(landingWind, "from", format) },
+    ]),
+  ];
+}
+
+function renderWindsAndSteps(
+  { plan, recordedAt, winds, windStatus }: PlanRecord,
+  format: Formatter
+): Markup[] {
+  const formatAltitude = (altitudeM: number): string => `${format.altitude(altitudeM).text} MSL`;
+  const timeStyle = plan.profile?.type === "gas" ? "weekdayTime" : "time";
+  const windFigures = [...winds]
+    .reverse()
+    .map((wind) => ({
+      label: formatAltitude(wind.altitudeM),
+      value: describeWind(wind, "from", format),
+    }));
+  const stepFigures = plan.altitudeSteps.map(({ altitudeM, fromMin }) => ({
+    label: text.stepStart(
+      formatTime(plan.launchTime + fromMin * MILLIS_PER_MINUTE, timeStyle, plan.timeZone)
+    ),
+    value: formatAltitude(altitudeM),
+  }));
+  return [
+    renderFigures(text.winds, windFigures, describeWindStatus(windStatus, recordedAt)),
+    renderFigures(text.altitudes, stepFigures),
+  ];
+}
+
+function renderLoad({ plan }: PlanRecord, format: Formatter): Markup | null {
+  const { load, profile } = plan;
+  if (!profile) {
+    return null;
+  }
+  const sheet = getLoadSheet(plan, profile);
+  const people = load.occupants.map(
+    ({ massKg, name }, index) => `${name || loadText.name(index + 1)} ${format.mass(massKg).text}`
+  );
+  return html`<div>
+    ${renderFigures(text.load, listMassFigures(sheet, profile.type === "gas", format), people.join(" · "))}
+    ${renderFigures(loadText.lift, listLiftFigures(sheet, profile.maxTakeoffMassKg, format), describeLiftBasis(profile, format))}
+  </div>`;
+}
+
+function renderConsumables({ plan, track }: PlanRecord, format: Formatter): Markup | null {
+  const { profile } = plan;
+  if (profile?.type === "gas") {
+    return renderFigures(
+      text.ballast,
+      listBallastFigures(checkBallast(plan, profile, track), format)
+    );
+  }
+  return profile && renderFigures(text.fuel, listFuelFigures(checkFuel(plan, profile), format));
+}
+
+function renderChecks({ checkNotes }: PlanRecord): Markup {
+  const rows = checkNotes.map(
+    ({ detail, status, title }) =>
+      html`<tr><td class="status ${status}">${CHECK_STATUS_TEXT[status]}</td><td><b>${title}.</b> ${detail}</td></tr>`
+  );
+  return html`<section><h2>${text.checks}</h2><table>${rows}</table></section>`;
+}
+
+/** Returns a self-contained page that fits one sheet of A4 or US Letter. */
+export function createBriefingHtml(
+  { hasEllipses, name, record }: Briefing,
+  format: Formatter
+): string {
+  const { distanceM, plan, recordedAt } = record;
+  const { durationMin, launch, launchTime, profile, timeZone } = plan;
+  const facts = [
+    formatTime(launchTime, "dateTime", timeZone),
+    profile?.name,
+    formatDuration(durationMin),
+    format.distance(distanceM).text,
+  ];
+  const sunFigures = listSunFigures(getSunTimes(launch, launchTime, timeZone), timeZone);
+  return html`<!DOCTYPE html>
+<html lang="en">
+<head><meta charset="utf-8"><title>${text.title}: ${name}</title>${STYLE}</head>
+<body>
+  <header><h2>${text.title}</h2><h1>${name}</h1><p>${facts.filter(Boolean).join(" · ")}</p></header>
+  <div class="columns">
+    <section>${drawRouteSketch(record, hasEllipses, format)}${hasEllipses ? html`<p>${text.ellipses}</p>` : null}</section>
+    <div>${renderEndpoints(record, format)}</div>
+  </div>
+  <div class="columns">
+    <div>${renderWindsAndSteps(record, format)}</div>
+    ${renderLoad(record, format)}
+    <div>${renderConsumables(record, format)}${renderFigures(text.sun, sunFigures)}</div>
+  </div>
+  ${renderChecks(record)}
+  <p>${text.footer(formatTime(recordedAt, "dateTime", timeZone), describeTimeZone(plan))}</p>
+</body>
+</html>`.source;
+}

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Icon } from "@/components/ui/Icon";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import { getToneColors } from "@/constants/Colors";
+import type { PlanCheck } from "@/domain/planning/checks/planChecks";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useNow } from "@/hooks/useNow";
+import { usePlanResult } from "@/hooks/usePlanResult";
+import { planText } from "@/i18n/plan";
+import { CHECK_STATUS_TEXT, describeCheck } from "@/i18n/planChecks";
+import { CheckDetails } from "./CheckDetails";
+import { CheckSummaryBadge } from "./CheckSummaryBadge";
+import { CHECK_ICONS, CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "./checkAppearance";
+import { getCheckHref } from "./checkFixes";
+
+export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
+  const { bounds, checks } = usePlanResult();
+  const colors = useColors();
+  const context = {
+    format: useFormatter(),
+    now: useNow(MILLIS_PER_MINUTE),
+    timeZone: plan.timeZone,
+  };
+  const [openKind, setOpenKind] = useState<PlanCheck["kind"] | null>(null);
+  const openCheck = checks.find(({ kind }) => kind === openKind);
+
+  function showCheck(check: PlanCheck): void {
+    const href = getCheckHref(check, bounds, plan.launch.name);
+    if (href) {
+      router.push(href);
+    } else {
+      setOpenKind(check.kind);
+    }
+  }
+
+  return (
+    <Section title={planText.checks.title} trailing={<CheckSummaryBadge checks={checks} />}>
+      <ListGroup>
+        {checks.map((check) => {
+          const { detail, title } = describeCheck(check, context);
+          const tone = CHECK_STATUS_TONES[check.status];
+          return (
+            <ListRow
+              accessibilityLabel={`${CHECK_STATUS_TEXT[check.status]}: ${title}. ${detail}`}
+              icon={CHECK_ICONS[check.kind]}
+              key={check.kind}
+              onPress={() => showCheck(check)}
+              subtitle={
+                check.status === "fail" || check.status === "caution"
+                  ? `${CHECK_STATUS_TEXT[check.status]}: ${detail}`
+                  : detail
+              }
+              title={title}
+              tone={tone}
+              trailing={
+                <Icon
+                  color={getToneColors(colors, tone).content}
+                  name={CHECK_STATUS_ICONS[check.status]}
+                  size={18}
+                />
+              }
+            />
+          );
+        })}
+      </ListGroup>
+      {openCheck ? (
+        <CheckDetails
+          check={openCheck}
+          context={context}
+          onClose={() => setOpenKind(null)}
+          plan={plan}
+        />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,117 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { Radius, Space } from "@/constants/Layout";
+import type { SavedPlanSummary } from "@/domain/planning/planRecord";
+import { useFormatter } from "@/hooks/useFormatter";
+import { openPaywall, usePremium } from "@/hooks/usePremium";
+import { useSavedPlanList } from "@/hooks/useSavedPlans";
+import { commonText } from "@/i18n/common";
+import { describeSavedPlan, savedPlanText as text } from "@/i18n/savedPlans";
+import { SavedPlanMenu } from "./SavedPlanMenu";
+
+function SavedPlanRow({
+  onOpenMenu,
+  summary,
+}: {
+  onOpenMenu: () => void;
+  summary: SavedPlanSummary;
+}): ReactNode {
+  const format = useFormatter();
+  const { ellipse, id, name, thumbnail } = summary;
+  return (
+    <View style={styles.item}>
+      <ListGroup>
+        <ListRow
+          actions={
+            <IconButton
+              color="secondaryText"
+              icon="dots-vertical"
+              label={text.options(name)}
+              onPress={onOpenMenu}
+            />
+          }
+          leading={
+            <View style={styles.thumbnail} />
+          }
+          onPress={() => router.push({ params: { id }, pathname: "/plan/saved/[id]" })}
+          subtitle={describeSavedPlan(summary, format)}
+          title={name}
+        />
+      </ListGroup>
+    </View>
+  );
+}
+
+function NoSavedPlans(): ReactNode {
+  const { isPremium } = usePremium();
+  const { action, body, title } = text.empty;
+  const nextStep = isPremium
+    ? { label: action, onPress: () => router.dismissTo("/plan") }
+    : { label: commonText.seePremium, onPress: () => openPaywall("savedPlans") };
+  return <EmptyState action={nextStep} body={body} icon="bookmark-outline" title={title} />;
+}
+
+export function SavedPlansScreen(): ReactNode {
+  const { data, isError, refetch } = useSavedPlanList();
+  const [menuSummary, setMenuSummary] = useState<SavedPlanSummary | null>(null);
+  if (!data) {
+    return (
+      <Screen title={text.title}>
+        {isError ? (
+          <EmptyState
+            {...text.listFailed}
+            action={{ label: commonText.retry, onPress: refetch }}
+            icon="alert-outline"
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
+  }
+  const notice =
+    data.unreadableCount > 0 ? (
+      <View style={styles.item}>
+        <Notice body={text.unreadable(data.unreadableCount)} tone="warning" />
+      </View>
+    ) : null;
+  if (data.summaries.length === 0) {
+    return (
+      <Screen title={text.title}>
+        {notice}
+        <NoSavedPlans />
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll="none" title={text.title}>
+      <FlashList
+        contentContainerStyle={styles.list}
+        data={data.summaries}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={notice}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <SavedPlanRow onOpenMenu={() => setMenuSummary(item)} summary={item} />
+        )}
+      />
+      {menuSummary ? (
+        <SavedPlanMenu onClose={() => setMenuSummary(null)} summary={menuSummary} />
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: Space.md },
+  list: { paddingHorizontal: Space.lg, paddingVertical: Space.sm },
+  thumbnail: { borderRadius: Radius.icon, height: 76, width: 76 },
+});

@@ -1,0 +1,91 @@
+import { getSimulatedTime } from "@/dev/simulator";
+import type { BalloonProfile, GasProfile, HotAirProfile } from "@/domain/balloon/balloonProfile";
+import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
+import type { LaunchSite } from "@/domain/planning/launchSite";
+import { EMPTY_PLAN_DRAFT, type PlanDraft } from "@/domain/planning/planDraft";
+import { getLocalMoment, getTimeZone } from "@/domain/time/timeZone";
+import type { Services } from "@/services/services";
+import { useBalloonStore } from "@/store/useBalloonStore";
+import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+
+const { envelopeTemperatureC, ...COMMON_DEFAULTS } = PROFILE_DEFAULTS;
+
+const SAMPLE_HOT_AIR_BALLOON: HotAirProfile = {
+  ...COMMON_DEFAULTS,
+  burnKgPerHour: 38,
+  emptyMassKg: 290,
+  envelopeTemperatureC,
+  envelopeVolumeM3: 2974,
+  id: "sample-hot-air",
+  maxTakeoffMassKg: 952,
+  name: "Blue Heron",
+  tanks: ["a", "b", "c"].map((letter) => ({ capacityKg: 30, id: `tank-${letter}` })),
+  type: "hotAir",
+};
+
+const SAMPLE_GAS_BALLOON: GasProfile = {
+  ...COMMON_DEFAULTS,
+  ballastKg: 650,
+  emptyMassKg: 230,
+  envelopeVolumeM3: 1000,
+  gasM3: 1000,
+  gasType: "hydrogen",
+  id: "sample-gas",
+  maxTakeoffMassKg: null,
+  name: "Night Owl",
+  type: "gas",
+};
+
+const SAMPLE_SITE: LaunchSite = {
+  elevationM: 60,
+  id: "sample-site",
+  lat: 53.515,
+  lon: 13.175,
+  name: "West meadow",
+};
+/** In daylight at the sample site on every day of the year. */
+const SAMPLE_LAUNCH_HOUR = 9;
+
+/** Adds and selects a sample balloon. `changes.type` chooses hot air or gas. */
+export function addSampleBalloon(_services: Services, changes: Partial<BalloonProfile> = {}): void {
+  const sample = changes.type === "gas" ? SAMPLE_GAS_BALLOON : SAMPLE_HOT_AIR_BALLOON;
+  const profile = { ...sample, ...changes } as BalloonProfile;
+  useBalloonStore.getState().saveProfile(profile);
+  usePlanDraftStore.getState().selectProfile(profile.id);
+}
+
+/** Adds the hot-air sample balloon and a plan for tomorrow morning in the demo region. */
+export function addSamplePlan(services: Services, changes: Partial<PlanDraft> = {}): void {
+  const { id: _id, ...sampleLaunch } = SAMPLE_SITE;
+  const launch = changes.launch ?? sampleLaunch;
+  const tomorrow = getLocalMoment(getSimulatedTime(), getTimeZone(launch))
+    .add(1, "day")
+    .startOf("day");
+  const launchTime = changes.launchTime ?? tomorrow.hour(SAMPLE_LAUNCH_HOUR).valueOf();
+  const occupants = [82, 68, 91].map((massKg) => ({ massKg, name: "" }));
+  usePlanDraftStore.getState().updateDraft({
+    ...EMPTY_PLAN_DRAFT,
+    altitudeSteps: [
+      { altitudeM: 150, fromMin: 0 },
+      { altitudeM: 500, fromMin: 15 },
+      { altitudeM: 200, fromMin: 30 },
+    ],
+    durationMin: 45,
+    launch,
+    launchTime,
+    load: {
+      consumableKg: null,
+      equipmentKg: 15,
+      launchTemperatureC: { launchTime, value: 14 },
+      occupants,
+    },
+    ...changes,
+  });
+  useLaunchSiteStore.getState().saveSite(SAMPLE_SITE);
+  addSampleBalloon(services);
+}
+
+export function updatePlanDraft(_services: Services, changes: Partial<PlanDraft>): void {
+  usePlanDraftStore.getState().updateDraft(changes);
+}

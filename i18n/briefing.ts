@@ -1,0 +1,28 @@
+export const briefingText = {
+  share: "Share briefing",
+  shareFailed: "The briefing couldn’t be shared. Try again.",
+  title: "Flight briefing",
+  fileName: (date: string): string => `Driftline briefing ${date}.pdf`,
+  route: "Route",
+  north: "N",
+  ellipses:
+    "Solid: if the wind holds. Dashed: if the wind shifts. Each holds 9 in 10 simulated landings.",
+  launch: "Launch",
+  landing: "Expected landing",
+  landingMark: "Landing",
+  time: "Time",
+  position: "Position",
+  elevation: "Elevation",
+  fromLaunch: "From the launch",
+  surfaceWind: "Surface wind",
+  altitudes: "Altitudes",
+  stepStart: (time: string): string => `From ${time}`,
+  winds: "Winds over the launch, true",
+  load: "Load sheet",
+  fuel: "Fuel",
+  ballast: "Ballast",
+  sun: "Sun",
+  checks: "Before you fly",
+  footer: (time: string, timeZone: string): string =>
+    `Made with Driftline on ${time}. Times are in ${timeZone}. A prediction, not a weather briefing or a clearance.`,
+};
