@@ -1,5 +1,31 @@
+import { useEffect } from "react";
+import { refreshLivePrediction } from "@/store/recording/livePrediction";
+import { resumeTracking } from "@/store/tracking";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
 import { useServices } from "./useServices";
 
+/** Resumes a stored flight, and keeps the screen awake on every tab while one is recording. */
 export function useRecordingStartup(): void {
-  useServices();
+  const services = useServices();
+  const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
+
+  useEffect(() => {
+    resumeTracking(services);
+    return services.lifecycle.subscribe((isForeground) => {
+      if (isForeground) {
+        resumeTracking(services);
+      }
+    });
+  }, [services]);
+
+  useEffect(
+    () => (isRecording ? services.lifecycle.keepScreenAwake() : undefined),
+    [isRecording, services]
+  );
+
+  useEffect(
+    () => useIntendedFieldStore.subscribe(() => refreshLivePrediction(services)),
+    [services]
+  );
 }

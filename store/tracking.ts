@@ -1,9 +1,47 @@
+import pLimit from "p-limit";
+import { sortFixes } from "@/domain/recording/fixFilter";
 import type { LocationFix } from "@/domain/recording/locationFix";
 import type { Services } from "@/services/services";
 import { shareTrackedFixes } from "./liveSharing";
 import { loadPersistedStores } from "./persistence";
+import { scheduleReserveAlert } from "./recording/flightAlerts";
+import { refreshLivePredictionIfDue } from "./recording/livePrediction";
+import { recordFixes } from "./recording/recordFixes";
+import { updateSession, updateSlot } from "./recording/session";
+import { setTrackingReason } from "./trackingReasons";
 
+// Sharing has a queue of its own, so that a slow network never delays the next write to disk.
+const shareExclusively = pLimit(1);
+
+/** Handles one batch from the location task. It needs no React tree, and calls can overlap. */
 export async function handleTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
-  await loadPersistedStores(services.storage);
-  await shareTrackedFixes(services, fixes);
+  const sortedFixes = sortFixes(fixes, services.clock.getTime());
+  // The recorder needs no persisted store, so a failure to read them must not cost a fix.
+  await Promise.allSettled([loadPersistedStores(services.storage)]);
+  try {
+    await updateSession(services, (session) => recordFixes(services, session, sortedFixes));
+  } finally {
+    await Promise.all([
+      shareExclusively(() => shareTrackedFixes(services, sortedFixes)),
+      refreshLivePredictionIfDue(services),
+    ]);
+  }
+}
+
+/** Resumes a stored flight and restarts tracking. Call it whenever the app enters the foreground. */
+export async function resumeTracking(services: Services): Promise<void> {
+  // `useRecordingStore.loadStatus` reports a flight that cannot be read.
+  await Promise.allSettled([
+    updateSlot(services, async ({ session }) => {
+      await setTrackingReason(
+        services,
+        "recording",
+        session?.recorder.flight.state === "recording"
+      );
+      if (session) {
+        await scheduleReserveAlert(services, session);
+      }
+    }),
+  ]);
+  await refreshLivePredictionIfDue(services);
 }

@@ -1,11 +1,21 @@
 import type { ReactNode } from "react";
+import { FlightMap } from "@/components/fly/map/FlightMap";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { PlanMap } from "@/components/plan/PlanMap";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
 import { CrewLayers } from "./CrewLayers";
 
 export function HomeScreen(): ReactNode {
   const isDriver = usePreferencesStore((state) => state.mode === "driver");
+  const flight = useRecordingStore((state) => state.flight);
+  if (flight?.state === "recording") {
+    return (
+      <FlightMap flight={flight}>
+        <CrewLayers />
+      </FlightMap>
+    );
+  }
   const HomeMap = isDriver ? MapScaffold : PlanMap;
   return (
     <HomeMap>

@@ -42,6 +42,10 @@ export function getTotalRemaining(supplies: readonly Supply[], kind: ConsumableK
   return supplies.reduce((sum, supply) => (supply.kind === kind ? sum + supply.remaining : sum), 0);
 }
 
+export function getSupplyId(event: ConsumableEvent): string {
+  return event.tankId ?? event.kind;
+}
+
 function createSupply(
   id: string,
   kind: ConsumableKind,
@@ -49,7 +53,7 @@ function createSupply(
   events: readonly ConsumableEvent[]
 ): Supply {
   const used = events
-    .filter((event) => (event.tankId ?? event.kind) === id)
+    .filter((event) => getSupplyId(event) === id)
     .reduce((sum, event) => sum + event.amount, 0);
   const remaining = Math.max(0, capacity - used);
   return { capacity, id, kind, level: getSupplyLevel(remaining, capacity), remaining };
@@ -103,5 +107,37 @@ export function findNewlyCritical(before: readonly Supply[], after: readonly Sup
   return after.filter(
     (supply, index) =>
       supply.level === "critical" && (hasCrossedMinimum || before[index].level !== "critical")
+  );
+}
+
+/** Returns the events that bring full tanks or full ballast down to `launchKg`, shared evenly. */
+export function createLaunchEvents(
+  profile: BalloonProfile,
+  launchKg: number,
+  t: EpochMillis
+): ConsumableEvent[] {
+  const supplies = getSupplies(profile, []).filter(({ kind }) => kind !== "gas");
+  const fraction = launchKg / supplies.reduce((sum, { capacity }) => sum + capacity, 0);
+  return supplies.flatMap((supply) => {
+    const result = createSupplyEvent(
+      supply,
+      { mode: "used", value: supply.capacity * (1 - fraction) },
+      t
+    );
+    return result.status === "accepted" ? [result.event] : [];
+  });
+}
+
+/** Returns the supply that the next entry is most likely for. `supplies` must be non-empty. */
+export function findSupplyInUse(
+  supplies: readonly Supply[],
+  events: readonly ConsumableEvent[]
+): Supply {
+  const usable = supplies.filter(({ kind, level }) => kind !== "gas" && level !== "critical");
+  return (
+    usable.find(({ id }) => id === events.at(-1)?.tankId) ??
+    usable[0] ??
+    supplies.find(({ remaining }) => remaining > 0) ??
+    supplies[0]
   );
 }

@@ -1,10 +1,15 @@
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import type { ConsumableEvent } from "@/domain/consumables/consumableEvent";
 import type { LatLon } from "@/domain/geo/position";
+import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { WindLayer } from "@/domain/wind/windLayer";
 import type { TimedPosition } from "./trackPoint";
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 4000;
+const MAX_PLANNED_POINT_COUNT = 400;
 
 /** The plan as it stood when the recording started. */
 export interface PlannedFlight {
@@ -21,6 +26,8 @@ export interface Flight {
   endedAt: EpochMillis | null;
   events: ConsumableEvent[];
   id: string;
+  /** Whether premium was active at the start. A lapse does not affect a flight in progress. */
+  isPremium: boolean;
   landing: LatLon | null;
   measuredWinds: WindLayer[];
   /** Empty when the pilot gave none. */
@@ -37,11 +44,21 @@ export interface Flight {
   takeoffAt: EpochMillis | null;
 }
 
+export function createPlannedFlight(
+  { altitudeSteps, durationMin }: Omit<PlannedFlight, "track">,
+  simulatedTrack: readonly TimedPosition[]
+): PlannedFlight {
+  const points = sampleTrack(simulatedTrack, MAX_PLANNED_POINT_COUNT);
+  const track = points.map(({ altM, lat, lon, t }) => ({ altM, lat, lon, t }));
+  return { altitudeSteps, durationMin, track };
+}
+
 export function createFlight(fields: Pick<Flight, "id" | "startedAt"> & Partial<Flight>): Flight {
   return {
     altitudeOffsetM: 0,
     endedAt: null,
     events: [],
+    isPremium: false,
     landing: null,
     measuredWinds: [],
     name: "",

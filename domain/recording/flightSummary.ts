@@ -1,6 +1,7 @@
 import type { BalloonType } from "@/domain/balloon/balloonProfile";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
+import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { Flight } from "./flight";
 import type { TimedPosition } from "./trackPoint";
@@ -55,15 +56,10 @@ export function getTrackDistanceM(points: readonly TimedPosition[]): number {
 }
 
 function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
-  const length = Math.min(THUMBNAIL_POINT_COUNT, points.length);
-  const stride = (points.length - 1) / Math.max(1, length - 1);
-  return Array.from({ length }, (_, index) => {
-    const { lat, lon } = points[Math.round(index * stride)];
-    return {
-      lat: Number(lat.toFixed(THUMBNAIL_DECIMALS)),
-      lon: Number(lon.toFixed(THUMBNAIL_DECIMALS)),
-    };
-  });
+  return sampleTrack(points, THUMBNAIL_POINT_COUNT).map(({ lat, lon }) => ({
+    lat: Number(lat.toFixed(THUMBNAIL_DECIMALS)),
+    lon: Number(lon.toFixed(THUMBNAIL_DECIMALS)),
+  }));
 }
 
 /** Summarizes the part of `points` between the take-off and the touchdown. */

@@ -1,4 +1,5 @@
 import { getBearingDeg } from "@/domain/geo/geodesy";
+import type { ElevationSample } from "@/domain/terrain/terrain";
 import { type EpochMillis, getAgeMillis, MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import type { TimedPosition, TrackPoint } from "./trackPoint";
 import { getEndpoints, getMeanSpeedMs, getWindow } from "./trackWindow";
@@ -14,6 +15,7 @@ export interface InstrumentReading extends TimedPosition {
 
 const SMOOTHING_MILLIS = 8000;
 const MIN_HEADING_SPEED_MS = 0.3;
+const MIN_MOVING_SPEED_MS = 1;
 const STALE_AFTER_MILLIS = 12_000;
 
 /** Fits a line to the altitudes. Unlike a moving average, its end does not lag a steady descent. */
@@ -57,18 +59,30 @@ export function readInstruments(track: readonly TrackPoint[]): InstrumentReading
   const { first, last } = getEndpoints(points);
   const { altM, slopeMs } = fitAltitude(points);
   const groundSpeedMs = getGroundSpeedMs(points);
-  const isMoving = groundSpeedMs !== null && groundSpeedMs >= MIN_HEADING_SPEED_MS;
+  const hasHeading = groundSpeedMs !== null && groundSpeedMs >= MIN_HEADING_SPEED_MS;
   const headingDeg = last.headingDeg ?? (last.t > first.t ? getBearingDeg(first, last) : null);
   return {
     accuracyM: last.accuracyM,
     altM,
     groundSpeedMs,
-    headingDeg: isMoving ? headingDeg : null,
+    headingDeg: hasHeading ? headingDeg : null,
     lat: last.lat,
     lon: last.lon,
     t: last.t,
     verticalSpeedMs: slopeMs,
   };
+}
+
+export function isMoving({ groundSpeedMs, verticalSpeedMs }: InstrumentReading): boolean {
+  return Math.hypot(groundSpeedMs ?? 0, verticalSpeedMs ?? 0) >= MIN_MOVING_SPEED_MS;
+}
+
+/** Returns null where the ground is unknown. A height below zero is an error of GPS or terrain. */
+export function getHeightAboveGroundM(
+  position: TimedPosition,
+  ground: ElevationSample | null
+): number | null {
+  return ground && Math.max(0, position.altM - ground.elevationM);
 }
 
 export function isReadingStale(reading: TimedPosition, now: EpochMillis): boolean {

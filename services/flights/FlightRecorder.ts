@@ -76,6 +76,11 @@ export class FlightRecorder {
     return this.flight !== this.storedFlight || this.unsavedPoints.length > 0;
   }
 
+  get isAirborne(): boolean {
+    const { state, takeoffAt } = this.flight;
+    return state === "recording" && takeoffAt !== null && !getPendingTouchdown(this.phase);
+  }
+
   /** Returns the track thinned for drawing, with one line for each stretch between gaps. */
   getPath(): TrackPoint[][] {
     return splitAtGaps(this.track, MAX_PATH_POINT_COUNT, this.segmentStartIndexes);

@@ -28,6 +28,12 @@ type TrackRecord = [
   accuracyM: number | null,
 ];
 
+const NUMBER = "-?(?:0|[1-9]\\d*)(?:\\.\\d+)?";
+/** Matches only valid JSON, so a damaged record is skipped and costs no other. */
+const COMPLETE_RECORD = new RegExp(
+  `\\[${NUMBER}(?:,${NUMBER}){3}(?:,(?:null|${NUMBER})){3}\\]`,
+  "g"
+);
 const POINTS_PER_STEP = 1000;
 const CHARACTERS_PER_STEP = 100_000;
 const DEFAULT_PAGE_BYTES = 16_384;
@@ -48,12 +54,8 @@ function encodePoint(point: TrackPoint, altitudeOffsetM: number): string {
   ])}`;
 }
 
-function isCompleteRecord(line: string): boolean {
-  return line.startsWith("[") && line.endsWith("]");
-}
-
 function decodePoints(text: string, altitudeOffsetM: number): TrackPoint[] {
-  const lines = text.split("\n").filter(isCompleteRecord);
+  const lines = text.match(COMPLETE_RECORD) ?? [];
   const records: TrackRecord[] = JSON.parse(`[${lines.join(",")}]`);
   // Indexing is several times faster than array destructuring without a JIT.
   return records.map((record) => ({

@@ -1,0 +1,131 @@
+import { router } from "expo-router";
+import { Formik } from "formik";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { TextField } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { Row } from "@/components/ui/Stacks";
+import { Stat } from "@/components/ui/Stat";
+import { Radius } from "@/constants/Layout";
+import { type Flight, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@/domain/recording/flight";
+import type { FlightSummary } from "@/domain/recording/flightSummary";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useServices } from "@/hooks/useServices";
+import { commonText } from "@/i18n/common";
+import { flyText } from "@/i18n/fly";
+import { formatDuration, formatTime } from "@/i18n/formatter";
+import {
+  continueRecording,
+  discardRecording,
+  type FlightDetails,
+  saveRecording,
+} from "@/store/recording/flightActions";
+import { requestConfirmation, showToast } from "@/store/useFeedbackStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
+
+const text = flyText.landed;
+
+function SummaryCard({ summary }: { summary: FlightSummary }): ReactNode {
+  const format = useFormatter();
+  const { balloonName, distanceM, durationMillis, maxAltitudeM, startedAt } = summary;
+  const times = text.times(
+    formatTime(startedAt, "weekdayTime"),
+    formatTime(startedAt + durationMillis, "time")
+  );
+  return (
+    <Card>
+      <AppText color="secondaryText" variant="caption">
+        {balloonName ? `${times} · ${balloonName}` : times}
+      </AppText>
+      <Row isSpread isWrapping>
+        <Stat
+          label={text.duration}
+          quantity={{ value: formatDuration(durationMillis / MILLIS_PER_MINUTE) }}
+        />
+        <Stat label={text.distance} quantity={format.distance(distanceM)} />
+        <Stat
+          label={text.highest}
+          quantity={maxAltitudeM === null ? null : format.altitude(maxAltitudeM)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+/** The flight after its recording has ended, until it is saved, discarded or continued. */
+export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
+  const services = useServices();
+  const summary = useRecordingStore((state) => state.summary);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+
+  function handleSave({ name, notes }: FlightDetails): Promise<void> {
+    return saveRecording(services, { name: name.trim(), notes: notes.trim() }).then(
+      () => {
+        services.alerts.playHaptic("success");
+        router.push(`/logbook/${flight.id}`);
+      },
+      () => setHasSaveFailed(true)
+    );
+  }
+
+  async function handleDiscard(): Promise<void> {
+    if (await requestConfirmation({ ...text.discardQuestion, isDestructive: true })) {
+      await discardRecording(services).catch(() => showToast(commonText.unexpectedError));
+    }
+  }
+
+  return (
+    <Formik<FlightDetails>
+      initialValues={{ name: flight.name, notes: flight.notes }}
+      onSubmit={handleSave}
+    >
+      {({ isSubmitting, submitForm, values }) => (
+        <Screen
+          footer={
+            <>
+              {hasSaveFailed ? <Notice tone="error" {...text.saveFailed} /> : null}
+              <Button isBusy={isSubmitting} isLarge label={text.save} onPress={submitForm} />
+            </>
+          }
+          kind="tab"
+          title={flight.takeoffAt === null ? flyText.titles.stopped : flyText.titles.landed}
+        >
+          {summary ? <SummaryCard summary={summary} /> : null}
+          <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />
+          <TextField
+            label={text.notes}
+            maxLength={MAX_NOTES_LENGTH}
+            multiline
+            name="notes"
+            style={styles.notes}
+          />
+          <Row isWrapping>
+            <Button
+              label={text.continue}
+              onPress={() => continueRecording(services, values)}
+              style={styles.action}
+              variant="secondary"
+            />
+            <Button
+              label={text.discard}
+              onPress={handleDiscard}
+              style={styles.action}
+              variant="danger"
+            />
+          </Row>
+        </Screen>
+      )}
+    </Formik>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  map: { borderRadius: Radius.icon, height: 150, width: "100%" },
+  notes: { minHeight: 72 },
+});

@@ -1,0 +1,96 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Illustration } from "@/components/ui/Illustration";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow, SwitchRow } from "@/components/ui/ListRow";
+import { LocationNotice } from "@/components/ui/LocationNotice";
+import { Notice } from "@/components/ui/Notice";
+import { Screen } from "@/components/ui/Screen";
+import { Column } from "@/components/ui/Stacks";
+import { useFlightSetup } from "@/hooks/useFlightSetup";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useServices } from "@/hooks/useServices";
+import { flyText } from "@/i18n/fly";
+import { formatDuration } from "@/i18n/formatter";
+import { type StartResult, startRecording } from "@/store/recording/flightActions";
+import { useLocationStore } from "@/store/useLocationStore";
+import { BalloonRow, GpsRow } from "./PreflightRows";
+
+const text = flyText.preflight;
+
+export function PreflightScreen(): ReactNode {
+  const services = useServices();
+  const format = useFormatter();
+  const { planOffer, setIsPlanUsed, setup } = useFlightSetup();
+  const hasPermission = useLocationStore((state) => state.permission === "granted");
+  const [status, setStatus] = useState<StartResult | "idle" | "starting">("idle");
+
+  async function handleStart(): Promise<void> {
+    setStatus("starting");
+    setStatus(await startRecording(services, setup));
+  }
+
+  const hasFailed =
+    status === "trackingFailed" ||
+    status === "storageFailed" ||
+    (status === "noPermission" && !hasPermission);
+  const footer = (
+    <>
+      {hasFailed ? <Notice tone="error" {...flyText.startFailed[status]} /> : null}
+      <Button
+        icon="record-circle-outline"
+        isBusy={status === "starting"}
+        isLarge
+        label={text.start}
+        onPress={handleStart}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer} kind="tab" title={flyText.titles.preflight}>
+      <LocationNotice />
+      {hasPermission ? (
+        <Column gap="sm">
+          <Illustration />
+          <AppText isCentered role="heading" variant="heading">
+            {text.title}
+          </AppText>
+          <AppText color="secondaryText" isCentered>
+            {text.body}
+          </AppText>
+        </Column>
+      ) : null}
+      <ListGroup>
+        <GpsRow />
+        <BalloonRow launchKg={setup.launchKg} profile={setup.profile} />
+        {planOffer ? (
+          <SwitchRow
+            icon="vector-polyline"
+            onChange={setIsPlanUsed}
+            subtitle={
+              planOffer.remoteDistanceM === null
+                ? text.planSummary(
+                    formatDuration(planOffer.durationMin),
+                    format.distance(planOffer.distanceM).text
+                  )
+                : text.planElsewhere(format.distance(planOffer.remoteDistanceM).text)
+            }
+            title={text.usePlan}
+            value={setup.plan !== null}
+          />
+        ) : (
+          <ListRow
+            icon="vector-polyline"
+            onPress={() => router.navigate("/plan")}
+            subtitle={text.noPlanBody}
+            title={text.noPlan}
+            tone="neutral"
+          />
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Stacks";
+import { Stat } from "@/components/ui/Stat";
+import { Space } from "@/constants/Layout";
+import { useColors } from "@/hooks/useColors";
+import { type Instruments, useInstruments } from "@/hooks/useInstruments";
+import { flyText } from "@/i18n/fly";
+import { HeadingArrow } from "./HeadingArrow";
+
+const text = flyText.instruments;
+const LEVEL_FLIGHT_MS = 0.2;
+const FAST_DESCENT_MS = -3;
+
+function HeightLine({
+  instruments: { color, isHeightEstimate, values },
+}: {
+  instruments: Instruments;
+}): ReactNode {
+  if (!values.height) {
+    return <AppText color="secondaryText">{text.unknownGround}</AppText>;
+  }
+  return (
+    <AppText color="secondaryText">
+      <AppText color={color} variant="subheading">
+        {isHeightEstimate ? text.estimate(values.height.text) : values.height.text}
+      </AppText>
+      {` ${isHeightEstimate ? text.coarseGround : text.aboveGround}`}
+    </AppText>
+  );
+}
+
+function TrendArrow({ verticalSpeedMs }: { verticalSpeedMs: number | null }): ReactNode {
+  const colors = useColors();
+  if (verticalSpeedMs === null || Math.abs(verticalSpeedMs) < LEVEL_FLIGHT_MS) {
+    return <Icon name="minus-thick" size={24} />;
+  }
+  const color = verticalSpeedMs < FAST_DESCENT_MS ? colors.warning : colors.primary;
+  return (
+    <Icon
+      color={color}
+      name={verticalSpeedMs > 0 ? "arrow-up-bold" : "arrow-down-bold"}
+      size={24}
+    />
+  );
+}
+
+export function InstrumentCards(): ReactNode {
+  const instruments = useInstruments();
+  const { color, isStale, reading, values } = instruments;
+  const current = isStale ? null : reading;
+  return (
+    <>
+      <Card style={styles.altitudeCard}>
+        <Row gap="xs" isSpread isWrapping>
+          <Stat color={color} label={text.altitude} quantity={values.altitude} size="instrument" />
+          <View style={styles.vertical}>
+            <TrendArrow verticalSpeedMs={current?.verticalSpeedMs ?? null} />
+            <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
+          </View>
+        </Row>
+        <HeightLine instruments={instruments} />
+      </Card>
+      <Row isWrapping style={styles.pair}>
+        <Card style={styles.half}>
+          <Stat
+            color={color}
+            label={text.groundSpeed}
+            quantity={values.groundSpeed}
+            size="figureLarge"
+          />
+        </Card>
+        <Card style={styles.half}>
+          <Row gap="xs" isSpread>
+            <Stat color={color} label={text.heading} quantity={values.heading} size="figureLarge" />
+            {current && current.headingDeg !== null ? (
+              <HeadingArrow headingDeg={current.headingDeg} />
+            ) : null}
+          </Row>
+        </Card>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  altitudeCard: { gap: 0, paddingVertical: Space.md },
+  half: {
+    flexBasis: 0,
+    flexGrow: 1,
+    minWidth: 136,
+    paddingRight: Space.sm,
+    paddingVertical: Space.md,
+  },
+  pair: { alignItems: "stretch" },
+  vertical: { alignItems: "flex-start" },
+});

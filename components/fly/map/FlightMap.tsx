@@ -1,0 +1,73 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { FlightNotices } from "@/components/fly/FlightNotices";
+import { FieldMarkers } from "@/components/landing/FieldMarkers";
+import { IntendedFieldLayer } from "@/components/landing/IntendedFieldLayer";
+import { MapScaffold } from "@/components/map/MapScaffold";
+import { PredictionLayer } from "@/components/plan/PredictionLayer";
+import { BalloonMarker } from "@/components/plan/TrackMarkers";
+import { FloatingChip } from "@/components/ui/FloatingChip";
+import type { Flight } from "@/domain/recording/flight";
+import { useFlightBounds } from "@/hooks/useFlightBounds";
+import { useRecordingLabel } from "@/hooks/useInstruments";
+import { flyText } from "@/i18n/fly";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { useLivePredictionStore } from "@/store/useLivePredictionStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
+import { FlightSheet, openAssessment } from "./FlightSheet";
+import { FlownTrackLayer, PlannedTrackLayer } from "./FlightTrackLayers";
+
+function RecordingChip({ flight }: { flight: Flight }): ReactNode {
+  return (
+    <FloatingChip
+      icon="record"
+      label={useRecordingLabel(flight)}
+      onPress={() => router.navigate("/fly")}
+      tone="error"
+    />
+  );
+}
+
+/** The home map while a flight is recording. `children` are further layers. */
+export function FlightMap({
+  children,
+  flight,
+}: {
+  children: ReactNode;
+  flight: Flight;
+}): ReactNode {
+  const path = useRecordingStore((state) => state.path);
+  const reading = useRecordingStore((state) => state.reading);
+  const landing = useLivePredictionStore((state) => state.landing);
+  const field = useIntendedFieldStore((state) => state.field);
+  const focusBounds = useFlightBounds();
+  return (
+    <MapScaffold
+      focusBounds={focusBounds}
+      sheet={<FlightSheet flight={flight} />}
+      status={
+        <>
+          <RecordingChip flight={flight} />
+          <FlightNotices />
+        </>
+      }
+    >
+      {flight.plan ? <PlannedTrackLayer track={flight.plan.track} /> : null}
+      {landing ? (
+        <PredictionLayer
+          prediction={landing.assessment ? landing.prediction : null}
+          track={landing.prediction.track}
+        />
+      ) : null}
+      <FlownTrackLayer path={path} />
+      {field ? <IntendedFieldLayer field={field} /> : null}
+      {landing?.assessment ? (
+        <FieldMarkers fields={landing.assessment.fields} onSelect={openAssessment} />
+      ) : null}
+      {reading ? (
+        <BalloonMarker label={flyText.map.balloon} position={reading} testID="own-balloon" />
+      ) : null}
+      {children}
+    </MapScaffold>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Tone } from "@/constants/Colors";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { LiveLanding } from "@/domain/recording/liveLanding";
+import { describeVerdict } from "@/i18n/assessment";
+import { flyText } from "@/i18n/fly";
+import { type Formatter, formatDuration } from "@/i18n/formatter";
+
+export interface RowSummary {
+  subtitle: string;
+  title: string;
+  tone: Tone;
+}
+
+const text = flyText.prediction;
+/** Altitude differences below this are within what a pilot can hold. */
+const HOLD_TOLERANCE_M = 30;
+const ALTITUDE_ROUNDING_M = 10;
+const MIN_REACH_M = 200;
+const VERDICT_TONES = {
+  caution: "warning",
+  good: "primary",
+  poor: "error",
+  unknown: "primary",
+} as const;
+
+export function summarizePrediction(
+  landing: LiveLanding | null,
+  status: { hasTakenOff: boolean; isStale: boolean },
+  format: Formatter
+): RowSummary {
+  if (!status.hasTakenOff) {
+    return { subtitle: text.beforeTakeoffBody, title: text.beforeTakeoff, tone: "neutral" };
+  }
+  if (status.isStale) {
+    return { subtitle: text.staleBody, title: text.stale, tone: "neutral" };
+  }
+  if (!landing) {
+    return { subtitle: text.measuringBody, title: text.measuring, tone: "neutral" };
+  }
+  const { assessment, prediction, request } = landing;
+  const duration = formatDuration(Math.max(1, prediction.durationMin));
+  const ahead = text.ahead(format.distance(getDistanceM(request.start, prediction.landing)).text);
+  return {
+    subtitle: assessment
+      ? `${ahead} · ${describeVerdict(assessment.verdict).toLowerCase()}`
+      : ahead,
+    title:
+      prediction.descentStartMin < 0.5
+        ? text.descendNow(duration)
+        : text.descendLater(formatDuration(prediction.descentStartMin), duration),
+    tone: VERDICT_TONES[assessment?.verdict.groundLevel ?? "unknown"],
+  };
+}
+
+export function summarizeSteering(
+  { request, steering }: LiveLanding,
+  format: Formatter
+): RowSummary | null {
+  if (!steering) {
+    return null;
+  }
+  const words = flyText.steering;
+  const miss = format.distance(steering.missM).text;
+  if (steering.missM > Math.max(MIN_REACH_M, steering.radiusM)) {
+    return { subtitle: words.unreachableBody(miss), title: words.unreachable, tone: "warning" };
+  }
+  if (steering.descentStartMin < 0.5) {
+    return { subtitle: words.missOnly(miss), title: words.startNow, tone: "success" };
+  }
+  const climbM = steering.altitudeM - request.start.altM;
+  const change = climbM > 0 ? "climb" : "descend";
+  const altitudeM = Math.round(steering.altitudeM / ALTITUDE_ROUNDING_M) * ALTITUDE_ROUNDING_M;
+  return {
+    subtitle: `${words.startLater(formatDuration(steering.descentStartMin))} · ${words.miss(miss)}`,
+    title: words[Math.abs(climbM) < HOLD_TOLERANCE_M ? "hold" : change](
+      format.altitude(altitudeM).text
+    ),
+    tone: "success",
+  };
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
+import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
+import { type Endurance, getEndurance } from "@/domain/consumables/endurance";
+import type { Supply } from "@/domain/consumables/supplies";
+import type { Flight } from "@/domain/recording/flight";
+import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useInstruments } from "@/hooks/useInstruments";
+import { useSupplyUnit } from "@/hooks/useSupplyUnit";
+import { formatDuration, formatTime } from "@/i18n/formatter";
+import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
+import { SupplyGauge } from "./SupplyGauge";
+
+interface SupplyCardProps {
+  flight: Flight;
+  onSelect: (supplyId: string) => void;
+  profile: BalloonProfile;
+  supplies: Supply[];
+}
+
+function formatTimeLeft(time: EpochMillis, now: EpochMillis): string {
+  return formatDuration(Math.max(0, (time - now) / MILLIS_PER_MINUTE));
+}
+
+function describeReserve(
+  { profile, flight }: SupplyCardProps,
+  endurance: Endurance | null,
+  now: EpochMillis
+): string {
+  if (!endurance) {
+    return supplyText.enduranceUnknown;
+  }
+  const { latestLandingAt } = endurance;
+  if (flight.takeoffAt === null) {
+    return latestLandingAt > now
+      ? supplyText.reserveNote(profile.reserveMin)
+      : supplyText.belowReserve(profile.reserveMin);
+  }
+  if (latestLandingAt <= now) {
+    return supplyText.inReserve(profile.reserveMin);
+  }
+  return profile.type === "gas"
+    ? supplyText.averageUse(formatTime(latestLandingAt, "weekdayTime"))
+    : supplyText.landBy(
+        formatTime(latestLandingAt, "time"),
+        formatTimeLeft(latestLandingAt, now),
+        profile.reserveMin
+      );
+}
+
+export function SupplyCard(props: SupplyCardProps): ReactNode {
+  const { flight, onSelect, profile, supplies } = props;
+  const { now } = useInstruments();
+  const getUnit = useSupplyUnit();
+  const endurance = getEndurance(flight, now);
+  const isInReserve = endurance !== null && endurance.latestLandingAt <= now;
+  const timeLeft = endurance && (
+    <AppText color="secondaryText" variant="caption">
+      <AppText color={isInReserve ? "error" : "text"} variant="bodyStrong">
+        {formatTimeLeft(endurance.endsAt, now)}
+      </AppText>
+      {` ${supplyText.left}`}
+    </AppText>
+  );
+  return (
+    <Card style={styles.card} title={supplyText.cardTitles[profile.type]} trailing={timeLeft}>
+      <Row gap="xs" isWrapping style={styles.gauges}>
+        {supplies.map((supply) => (
+          <SupplyGauge
+            amount={formatSupplyAmount(supply.remaining, getUnit(supply), supply)}
+            key={supply.id}
+            name={getSupplyName(supply, supplies)}
+            onPress={() => onSelect(supply.id)}
+            supply={supply}
+          />
+        ))}
+      </Row>
+      <AppText
+        color={isInReserve ? "error" : "secondaryText"}
+        isCentered
+        variant={isInReserve ? "captionStrong" : "caption"}
+      >
+        {describeReserve(props, endurance, now)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: Space.sm, paddingVertical: Space.md },
+  gauges: { alignItems: "flex-start", marginHorizontal: -Space.sm },
+});

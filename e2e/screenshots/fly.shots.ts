@@ -1,0 +1,81 @@
+import { captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { flyBalloon, landBalloon, startRecording } from "../support/flight";
+
+test("hot-air flight", async ({ phone }) => {
+  await phone.start({ isPremium: true, route: "/fly" });
+  await captureScreen(phone, "fly-first-use");
+  await phone.run("addSamplePlan");
+  await expect(phone.getText("Fly the plan")).toBeVisible();
+  await captureScreen(phone, "fly-preflight");
+  await startRecording(phone);
+  await flyBalloon(phone, 0, 2);
+  await captureScreen(phone, "fly-before-takeoff");
+  await phone.tap(/Set field elevation/);
+  await captureScreen(phone, "fly-field-elevation");
+  await phone.tap("Close");
+
+  await flyBalloon(phone, 150, 6);
+  await flyBalloon(phone, 600, 12);
+  await phone.tap("Log fuel");
+  await phone.getField("Other amount used").fill("25");
+  await phone.tap("Log this amount");
+  await phone.tap(/^Tank 2/);
+  await captureScreen(phone, "fly-log-fuel");
+  await phone.tap("Log 10 kg used");
+  await flyBalloon(phone, 300, 1);
+  await expect(phone.getButton("Undo")).toBeHidden();
+  await captureScreen(phone, "fly-instruments");
+  await phone.page.setViewportSize({ width: 700, height: 390 });
+  await captureScreen(phone, "fly-landscape");
+  await phone.page.setViewportSize({ width: 390, height: 844 });
+
+  await flyBalloon(phone, 300, 4);
+  await phone.openTab("Map");
+  await phone.tap("Start down in 5 min");
+  await captureScreen(phone, "fly-map");
+  await landBalloon(phone);
+  await captureScreen(phone, "fly-map-landing-prompt");
+  await phone.openTab("Fly");
+  await captureScreen(phone, "fly-landing-prompt");
+  await phone.tap("Confirm landing");
+  await captureScreen(phone, "fly-landed");
+});
+
+test("warnings on the free tier", async ({ phone }) => {
+  const position = { altitudeM: 1547, lat: 35.2, lon: -106.6 };
+  await phone.start({
+    preferences: { unitSystem: "imperial" },
+    route: "/fly",
+    simulator: { permission: "denied", position },
+  });
+  await phone.run("addSampleBalloon", { tanks: [{ capacityKg: 20, id: "tank" }] });
+  await phone.tap("Start recording");
+  await captureScreen(phone, "fly-location-denied");
+  await phone.setSimulator({ permission: "granted" });
+  await startRecording(phone);
+  await flyBalloon(phone, 100, 5);
+  await expect(phone.getText(/prohibited zone/i)).toBeVisible();
+  await phone.openTab("Map");
+  await captureScreen(phone, "fly-map-hazard");
+  await phone.openTab("Fly");
+  await phone.run("setBalloon", { accuracyM: 80 });
+  await flyBalloon(phone, 100, 7);
+  await captureScreen(phone, "fly-weak-signal-reserve");
+  await phone.run("setBalloon", { accuracyM: 5 });
+  await phone.setSimulator({ isDiskFull: true });
+  await flyBalloon(phone, 600, 5);
+  await captureScreen(phone, "fly-storage-full");
+});
+
+test("gas flight", async ({ phone }) => {
+  await phone.start({ isPremium: true, preferences: { mode: "gas" } });
+  await phone.run("addSampleBalloon", { type: "gas" });
+  await startRecording(phone);
+  await flyBalloon(phone, 1000, 30);
+  await phone.tap("Log ballast");
+  await captureScreen(phone, "fly-log-ballast");
+  await phone.tap("Log 30 kg used");
+  await flyBalloon(phone, 1200, 60);
+  await captureScreen(phone, "fly-gas");
+});

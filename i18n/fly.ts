@@ -1,0 +1,184 @@
+import type { Hazard } from "@/domain/recording/hazards";
+import type { Formatter } from "./formatter";
+
+export const flyText = {
+  titles: {
+    preflight: "Fly",
+    beforeTakeoff: "Ready",
+    airborne: "In flight",
+    landed: "Landed",
+    stopped: "Stopped",
+  },
+  loading: "Looking for a flight in progress",
+  loadFailed: {
+    title: "Can’t open the flight in progress",
+    body: "It’s still stored on this phone. Unlock the phone and try again.",
+  },
+  preflight: {
+    title: "Ready when you are",
+    body: "Start before you inflate. Take-off and landing are found for you, and recording carries on with the screen locked.",
+    start: "Start recording",
+    balloon: "Balloon",
+    noBalloon: "No balloon yet",
+    noBalloonBody: "Add one to track fuel or ballast",
+    tanks: (count: string, mass: string): string => `${count} · ${mass}`,
+    ballast: (mass: string): string => `${mass} of ballast`,
+    gpsReady: "GPS ready",
+    gpsWeak: "GPS signal is weak",
+    gpsSearching: "Looking for GPS",
+    gpsOff: "No position",
+    gpsAccuracy: (accuracy: string): string => `Accurate to ${accuracy}`,
+    gpsHint: "Needs a clear view of the sky",
+    gpsOffHint: "Allow precise location to record",
+    usePlan: "Fly the plan",
+    planSummary: (duration: string, distance: string): string => `${duration} · ${distance}`,
+    planElsewhere: (distance: string): string => `Its launch point is ${distance} from here`,
+    noPlan: "No plan",
+    noPlanBody: "You can fly without one",
+  },
+  startFailed: {
+    noPermission: {
+      title: "Recording didn’t start",
+      body: "Driftline needs your precise location to record a flight.",
+    },
+    trackingFailed: {
+      title: "Recording didn’t start",
+      body: "The phone’s location service is off. Turn it on and try again.",
+    },
+    storageFailed: {
+      title: "Recording didn’t start",
+      body: "The phone is out of storage. Free some space and try again.",
+    },
+  },
+  recording: (elapsed: string): string => `Recording ${elapsed}`,
+  aloft: (elapsed: string): string => `Aloft ${elapsed}`,
+  instruments: {
+    altitude: "Altitude MSL",
+    altitudeShort: "MSL",
+    heightShort: "AGL",
+    estimatedHeightShort: "AGL, rough",
+    aboveGround: "above ground",
+    estimate: (height: string): string => `About ${height}`,
+    coarseGround: "above ground · rough terrain data",
+    unknownGround: "Height above ground unknown",
+    vertical: "Vertical",
+    groundSpeed: "Ground speed",
+    speedShort: "Speed",
+    heading: "Heading",
+  },
+  signal: {
+    waiting: { title: "Waiting for GPS", body: "Recording starts with the first good fix." },
+    poor: (limit: string) => ({
+      title: "GPS signal is weak",
+      body: `Fixes worse than ${limit} aren’t recorded. Give the phone a view of the sky.`,
+    }),
+    stale: (age: string) => ({
+      title: `No GPS for ${age}`,
+      body: "The instruments show the last known values.",
+    }),
+    trackingFailed: {
+      title: "Not recording",
+      body: "The phone’s location service is off. Turn it on to carry on.",
+    },
+  },
+  storageFull: {
+    title: "Phone storage is full",
+    body: "The flight isn’t being saved. Free some space and keep Driftline open: it will catch up.",
+  },
+  fieldElevation: {
+    title: "Set field elevation",
+    hint: "Corrects the GPS altitude before you launch",
+    applied: (offset: string): string => `GPS altitude corrected by ${offset}`,
+    label: "Field elevation MSL",
+    mapValue: (elevation: string): string => `The map gives ${elevation} here.`,
+    gpsValue: (altitude: string): string => `GPS reads ${altitude}.`,
+    submit: "Set altitude",
+  },
+  landingAlert: { title: "Have you landed?", body: "Confirm the landing to finish the flight." },
+  landingPrompt: {
+    body: (time: string): string =>
+      `You came to rest at ${time}. Recording carries on until you confirm.`,
+    confirm: "Confirm landing",
+    dismiss: "Still flying",
+  },
+  reserveAlert: (reserveMin: number) => ({
+    title: "Land now to keep your reserve",
+    body: `You’re down to your ${reserveMin} min reserve.`,
+  }),
+  markLanding: "Mark landing",
+  stopRecording: "Stop recording",
+  stopQuestion: {
+    title: "End the flight here?",
+    body: "You still seem to be moving. Recording and warnings will stop.",
+    confirmLabel: "End flight",
+    cancelLabel: "Keep recording",
+  },
+  prediction: {
+    descendNow: (duration: string): string => `Descend now: land in ${duration}`,
+    descendLater: (start: string, duration: string): string =>
+      `Descend in ${start}: land in ${duration}`,
+    ahead: (distance: string): string => `${distance} ahead`,
+    measuring: "Measuring the wind",
+    measuringBody: "The landing prediction follows in a moment",
+    beforeTakeoff: "Waiting for take-off",
+    beforeTakeoffBody: "The live prediction starts in the air",
+    stale: "Prediction is out of date",
+    staleBody: "It returns with the next GPS fix",
+    descentChoice: "Start down",
+    now: "Now",
+    inMinutes: (minutes: number): string => `${minutes} min`,
+    assess: "Assess landing area",
+    descentLabel: (minutes: number): string =>
+      minutes === 0 ? "Start down now" : `Start down in ${minutes} min`,
+  },
+  steering: {
+    hold: (altitude: string): string => `Hold ${altitude} MSL for your field`,
+    climb: (altitude: string): string => `Climb to ${altitude} MSL for your field`,
+    descend: (altitude: string): string => `Descend to ${altitude} MSL for your field`,
+    startNow: "Start down now for your field",
+    startLater: (duration: string): string => `Start down in ${duration}`,
+    miss: (distance: string): string => `lands about ${distance} from it`,
+    missOnly: (distance: string): string => `Lands about ${distance} from it`,
+    unreachable: "Your field is out of reach",
+    unreachableBody: (distance: string): string =>
+      `The best altitude misses it by ${distance}. Pick another.`,
+  },
+  map: { balloon: "Your balloon" },
+  landed: {
+    duration: "Duration",
+    distance: "Distance",
+    highest: "Highest MSL",
+    times: (start: string, end: string): string => `${start} to ${end}`,
+    name: "Name (optional)",
+    notes: "Notes (optional)",
+    save: "Save flight",
+    saveFailed: {
+      title: "The flight isn’t in the logbook yet",
+      body: "The phone may be out of storage. Free some space and save again.",
+    },
+    continue: "Continue recording",
+    discard: "Discard flight",
+    discardQuestion: {
+      title: "Discard this flight?",
+      body: "Its track and entries will be deleted for good.",
+      confirmLabel: "Discard",
+    },
+  },
+};
+
+export function describeHazard(hazard: Hazard, format: Formatter): { body: string; title: string } {
+  const distance = format.distance(hazard.distanceM).text;
+  if (hazard.kind === "powerLine") {
+    return { title: `Power line ${distance} ahead`, body: "You’re low and heading across it." };
+  }
+  if (hazard.kind === "terrain") {
+    return {
+      title: `Rising ground ${distance} ahead`,
+      body: `It reaches ${format.altitude(hazard.elevationM).text} MSL. Climb to clear it.`,
+    };
+  }
+  return {
+    title: hazard.distanceM < 10 ? "Over a prohibited zone" : `Prohibited zone ${distance} ahead`,
+    body: `${hazard.zoneName}: you ${hazard.isCertain ? "are" : "may be"} below its minimum height.`,
+  };
+}

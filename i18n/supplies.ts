@@ -1,0 +1,73 @@
+import { getTotalRemaining, type Supply } from "@/domain/consumables/supplies";
+import { convertFromSupplyAmount, type SupplyUnit } from "@/domain/consumables/supplyUnits";
+import { type Formatter, formatNumber, type Quantity } from "./formatter";
+
+export const supplyText = {
+  cardTitles: { hotAir: "Fuel", gas: "Ballast and gas" },
+  logActions: { hotAir: "Log fuel", gas: "Log ballast" },
+  names: { ballast: "Ballast", gas: "Gas" },
+  tank: (tankNumber: number): string => `Tank ${tankNumber}`,
+  levels: { normal: null, low: "Low", critical: "Critical" },
+  gaugeLabel: (name: string, amount: string): string => `${name}, ${amount} left`,
+  left: "left",
+  empty: "Empty",
+  landBy: (time: string, countdown: string, reserveMin: number): string =>
+    `Land by ${time}, in ${countdown}, to keep ${reserveMin} min reserve`,
+  averageUse: (time: string): string => `Land by ${time} at your average use. Nights cost more.`,
+  belowReserve: (reserveMin: number): string => `Less than your ${reserveMin} min reserve`,
+  enduranceUnknown: "Endurance shows after an hour of ballast use",
+  reserveNote: (reserveMin: number): string => `Includes your ${reserveMin} min reserve`,
+  inReserve: (reserveMin: number): string => `Into your ${reserveMin} min reserve: land now`,
+  entry: {
+    supply: "Log for",
+    mode: "Kind of entry",
+    modes: { used: "Amount used", remaining: "Gauge reads" },
+    unit: "Unit",
+    units: { kg: "kg", lb: "lb", L: "litres", gal: "gal", "%": "%" },
+    holds: (name: string, amount: string): string => `${name} holds ${amount}`,
+    presetLabels: {
+      used: (amount: string): string => `Log ${amount} used`,
+      remaining: (amount: string): string => `Log ${amount} left`,
+    },
+    other: { used: "Other amount used", remaining: "Other reading" },
+    submit: "Log",
+    submitLabel: "Log this amount",
+    undoLast: "Undo last entry",
+    aboveRemaining: (name: string, amount: string): string => `${name} has only ${amount} left`,
+    invalid: "Enter an amount above zero",
+    logged: (name: string, used: string, left: string): string =>
+      `${name}: ${used} used, ${left} left`,
+    lastEntry: (time: string): string => `Last entry, ${time}`,
+  },
+};
+
+/** `supplies` is the whole list that `supply` is from, which gives a tank its number. */
+export function getSupplyName(supply: Supply, supplies: readonly Supply[]): string {
+  return supply.kind === "fuel"
+    ? supplyText.tank(supplies.findIndex(({ id }) => id === supply.id) + 1)
+    : supplyText.names[supply.kind];
+}
+
+export function formatSupplyAmount(amount: number, unit: SupplyUnit, supply: Supply): Quantity {
+  const tenths = Math.round(convertFromSupplyAmount(amount, unit, supply) * 10);
+  const value = formatNumber(tenths / 10, tenths % 10 === 0 || tenths >= 200 ? 0 : 1);
+  return { text: unit === "%" ? `${value}%` : `${value} ${unit}`, unit, value };
+}
+
+export function describeCriticalSupply(
+  supply: Supply,
+  supplies: readonly Supply[],
+  format: Formatter
+): { body: string; title: string } {
+  const name = getSupplyName(supply, supplies);
+  const total = getTotalRemaining(supplies, supply.kind);
+  const unit = supply.kind === "gas" ? format.units.volume : format.units.mass;
+  const left = formatSupplyAmount(total, unit, supply).text;
+  if (supplies.some(({ kind, level }) => kind === supply.kind && level !== "critical")) {
+    return { title: `${name} is nearly empty`, body: `Switch tanks. ${left} left in all.` };
+  }
+  return {
+    title: `${supply.kind === "fuel" ? "Fuel" : name} is critically low`,
+    body: `${left} left. Land as soon as you can.`,
+  };
+}

@@ -1,0 +1,15 @@
+import { create } from "zustand";
+import type { LiveLanding } from "@/domain/recording/liveLanding";
+import type { EpochMillis } from "@/domain/time/epoch";
+
+interface LivePredictionState {
+  /** When the pilot means to start down. Null is the assumption "descend now". */
+  descentAt: EpochMillis | null;
+  /** Null on the ground, and until a wind is known. */
+  landing: LiveLanding | null;
+}
+
+export const useLivePredictionStore = create<LivePredictionState>(() => ({
+  descentAt: null,
+  landing: null,
+}));

@@ -1,0 +1,42 @@
+import { create } from "zustand";
+import type { Flight } from "@/domain/recording/flight";
+import type { FlightPhase } from "@/domain/recording/flightPhase";
+import type { FlightSummary } from "@/domain/recording/flightSummary";
+import type { Hazard } from "@/domain/recording/hazards";
+import type { InstrumentReading } from "@/domain/recording/instruments";
+import type { TrackPoint } from "@/domain/recording/trackPoint";
+import type { ElevationSample } from "@/domain/terrain/terrain";
+
+/** A snapshot of the flight in progress. The functions in store/recording/ change it. */
+export interface RecordingState {
+  /** Null when no flight is recording or waiting to be saved. */
+  flight: Flight | null;
+  /** The ground below `reading`. */
+  ground: ElevationSample | null;
+  /** True while a write has failed, usually because the disk is full. */
+  hasUnsavedData: boolean;
+  hazards: Hazard[];
+  /** True while the newest fix was dropped for its accuracy. */
+  isSignalPoor: boolean;
+  /** `failed` means that the stored flight could not be read. It stays on disk. */
+  loadStatus: "loading" | "loaded" | "failed";
+  /** The flown track thinned for drawing, with one line for each stretch between gaps. */
+  path: TrackPoint[][];
+  phase: FlightPhase;
+  reading: InstrumentReading | null;
+  /** Null while recording. */
+  summary: FlightSummary | null;
+}
+
+export const useRecordingStore = create<RecordingState>(() => ({
+  flight: null,
+  ground: null,
+  hasUnsavedData: false,
+  hazards: [],
+  isSignalPoor: false,
+  loadStatus: "loading",
+  path: [],
+  phase: { kind: "beforeTakeoff" },
+  reading: null,
+  summary: null,
+}));
