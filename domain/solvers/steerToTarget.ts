@@ -1,19 +1,26 @@
 import type { LatLon } from "@/domain/geo/position";
+import { getOffset } from "@/domain/landing/offset";
 import {
   createTouchdownsTask,
   type DescentAdvice,
   findDescentToTarget,
 } from "@/domain/landing/touchdowns";
-import type { TimedPosition } from "@/domain/recording/trackPoint";
-import type { FlightConditions } from "@/domain/simulation/flightRequest";
 import type { Task } from "@/domain/tasks/task";
+import { searchProfiles } from "./profileSearch";
+import {
+  createSearchSpace,
+  getGridValues,
+  getLevelProfiles,
+  type SolverRequest,
+} from "./searchSpace";
 
-export interface SteeringRequest extends FlightConditions {
-  maxAltitudeM: number;
+/** The pilot is told to change altitude only if that lands this much nearer. */
+const MIN_GAIN_M = 50;
+const REFINED_PROFILE_COUNT = 3;
+
+export interface SteeringRequest extends Omit<SolverRequest, "durationMin"> {
   /** The latest start of the descent. */
   maxMin: number;
-  minAltitudeM: number;
-  start: TimedPosition;
   target: LatLon;
 }
 
@@ -22,16 +29,28 @@ export interface SteeringAdvice extends DescentAdvice {
   altitudeM: number;
 }
 
+function* getAdviceAtAltitude(request: SteeringRequest, altitudeM: number): Task<SteeringAdvice> {
+  const steps = [{ altitudeM, fromMin: 0 }];
+  const touchdowns = yield* createTouchdownsTask({ ...request, steps }, request.maxMin);
+  return { ...findDescentToTarget(touchdowns, request.target), altitudeM };
+}
+
 /** Returns the one altitude, and the start of the descent, that land nearest the target. */
 export function* createSteeringTask(request: SteeringRequest): Task<SteeringAdvice> {
-  const { maxAltitudeM, maxMin, minAltitudeM, start, target } = request;
-  let best: SteeringAdvice | null = null;
-  for (let index = 0; index <= 8; index += 1) {
-    const altitudeM = minAltitudeM + ((maxAltitudeM - minAltitudeM) * index) / 8;
-    const steps = [{ altitudeM, fromMin: 0 }];
-    const touchdowns = yield* createTouchdownsTask({ ...request, steps }, maxMin);
-    const advice = { ...findDescentToTarget(touchdowns, target), altitudeM };
-    best = best && best.missM <= advice.missM ? best : advice;
-  }
-  return best ?? { altitudeM: start.altM, descentStartMin: 0, landingMin: 0, missM: 0, radiusM: 0 };
+  const { descentRateMs, maxAltitudeM, maxMin, minAltitudeM, start, target, terrain } = request;
+  const groundM =
+    terrain?.getElevation(target.lat, target.lon)?.elevationM ?? request.fallbackGroundM;
+  const minDurationMin = Math.max(0, start.altM - groundM) / descentRateMs / 60;
+  const durationMin = minDurationMin + Math.max(0, maxMin);
+  const space = {
+    ...(yield* createSearchSpace({ ...request, durationMin }, groundM)),
+    minDurationMin,
+  };
+  const profiles = getLevelProfiles(space, getGridValues(minDurationMin, durationMin, 10, 1));
+  const aim = getOffset(start, target);
+  const { steps } = yield* searchProfiles(space, aim, profiles, REFINED_PROFILE_COUNT);
+  const changed = yield* getAdviceAtAltitude(request, steps[0].altitudeM);
+  const currentM = Math.min(maxAltitudeM, Math.max(minAltitudeM, start.altM));
+  const unchanged = yield* getAdviceAtAltitude(request, currentM);
+  return changed.missM + MIN_GAIN_M < unchanged.missM ? changed : unchanged;
 }

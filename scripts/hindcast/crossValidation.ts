@@ -15,10 +15,11 @@ const POSITION_GRID: Grid = {
 const ELLIPSE_GRID: Grid = {
   baseVariance: [0.1, 0.2, 0.4],
   variancePer100M: [0.25, 0.5, 1],
-  variancePerHour: [0.5, 1, 2],
+  variancePerHour: [0.25, 0.5, 1],
 };
 
 const TARGET_COVERAGE = 0.9;
+const MIN_HORIZON_COVERAGE = 0.87;
 /** Makes any shortfall of coverage outweigh any difference of radius ratio. */
 const SHORTFALL_PENALTY = 1000;
 
@@ -39,7 +40,12 @@ function expandGrid(baseModel: WindErrorModel, grid: Grid): WindErrorModel[] {
 
 function getEllipseCost({ horizons, overall }: Scores): number {
   const leastCoverage = Math.min(...horizons.map((score) => score.coverage));
-  return overall.radiusRatio + SHORTFALL_PENALTY * Math.max(0, TARGET_COVERAGE - leastCoverage);
+  const shortfall = Math.max(
+    0,
+    TARGET_COVERAGE - overall.coverage,
+    MIN_HORIZON_COVERAGE - leastCoverage
+  );
+  return overall.radiusRatio + SHORTFALL_PENALTY * shortfall;
 }
 
 function memoizeEvaluator(evaluate: Evaluator): Evaluator {

@@ -19,6 +19,9 @@ const SOUNDING_SPAN_MILLIS: Record<WindLayerSource, number> = {
 /** A measurement replaces an earlier one of the same sounding within this altitude distance. */
 const REPEAT_DISTANCE_M = 20;
 
+/** The model is fitted to balloons that travel with the air they measured; a sounding stays behind. */
+const FIXED_SITE_AGE_FACTOR = 2;
+
 function isRepeatedBy(layer: WindLayer, newerLayer: WindLayer): boolean {
   const distanceM = Math.abs(layer.altitudeM - newerLayer.altitudeM);
   return distanceM === 0 || (distanceM < REPEAT_DISTANCE_M && layer.validAt < newerLayer.validAt);
@@ -54,7 +57,8 @@ function createSoundingSource(sounding: WindLayer[], model: WindErrorModel): Win
       const { eastMs, northMs } = convertToVector(interpolateLevels(levels, altM));
       const dataAltitudeM = clampToLevels(levels, altM);
       const variance =
-        baseVariance + getDepartureVariance(model, altM - dataAltitudeM, t - validAt);
+        baseVariance +
+        getDepartureVariance(model, altM - dataAltitudeM, FIXED_SITE_AGE_FACTOR * (t - validAt));
       return {
         dataAltitudeM,
         eastMs,

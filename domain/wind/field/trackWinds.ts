@@ -69,14 +69,21 @@ function isAirborne(sample: DriftSample): boolean {
   );
 }
 
+/** Starts measuring anew at `fix`. Samples dated after it came from a wrong clock and are dropped. */
+function restartAtFix({ latest, samples }: TrackWinds, fix: TimedPosition): TrackWinds {
+  return {
+    latest: latest && latest.t < fix.t ? latest : null,
+    recentFixes: [fix],
+    samples: samples.filter((sample) => sample.t < fix.t),
+    segmentStart: fix,
+  };
+}
+
 /** Returns `winds` updated with `fix`, at a cost that does not grow with the flight's duration. */
 export function addTrackFix(winds: TrackWinds, fix: TimedPosition): TrackWinds {
   const previous = winds.recentFixes.at(-1);
   if (!(previous && winds.segmentStart) || Math.abs(fix.t - previous.t) > MAX_GAP_MILLIS) {
-    // Measurements from a clock that ran ahead are dropped.
-    const samples = winds.samples.filter((sample) => sample.t < fix.t);
-    const latest = winds.latest && winds.latest.t < fix.t ? winds.latest : null;
-    return { latest, recentFixes: [fix], samples, segmentStart: fix };
+    return restartAtFix(winds, fix);
   }
   if (fix.t - previous.t < MIN_FIX_INTERVAL_MILLIS || isRepeatedFix(fix, previous, winds.latest)) {
     return winds;

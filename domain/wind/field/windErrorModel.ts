@@ -20,7 +20,7 @@ export interface WindErrorModel {
 export const WIND_ERROR_MODEL: WindErrorModel = {
   baseVariance: 0.2,
   variancePer100M: 0.5,
-  variancePerHour: 1,
+  variancePerHour: 0.5,
   correlationHeightM: 50,
   correlationHours: 6,
   climbNoise: 0.12,

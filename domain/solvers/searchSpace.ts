@@ -1,0 +1,97 @@
+import type { TimedPosition } from "@/domain/recording/trackPoint";
+import type { FlightConditions } from "@/domain/simulation/flightRequest";
+import type { Task } from "@/domain/tasks/task";
+import type { AltitudeProfile, DriftModel } from "./profileDrift";
+import { createWindTable } from "./windTable";
+
+export const ALTITUDE_INCREMENT_M = 10;
+const MIN_DURATION_MIN = 10;
+
+/** The altitudes, MSL, between which the pilot is willing to cruise. */
+export interface AltitudeLimits {
+  maxAltitudeM: number;
+  minAltitudeM: number;
+}
+
+export interface SolverRequest extends FlightConditions, AltitudeLimits {
+  /** The longest flight. */
+  durationMin: number;
+  start: TimedPosition;
+}
+
+export interface SearchSpace extends AltitudeLimits {
+  maxDurationMin: number;
+  minDurationMin: number;
+  model: DriftModel;
+}
+
+export function* createSearchSpace(
+  request: SolverRequest,
+  landingAltitudeM: number
+): Task<SearchSpace> {
+  const { climbRateMs, descentRateMs, durationMin, maxAltitudeM, minAltitudeM, start } = request;
+  if (!(minAltitudeM <= maxAltitudeM)) {
+    throw new RangeError(`minAltitudeM ${minAltitudeM} exceeds maxAltitudeM ${maxAltitudeM}.`);
+  }
+  const table = yield* createWindTable(request, start, {
+    bottomM: Math.min(landingAltitudeM, minAltitudeM, start.altM),
+    durationMin,
+    topM: Math.max(maxAltitudeM, start.altM),
+  });
+  return {
+    maxAltitudeM,
+    maxDurationMin: durationMin,
+    minAltitudeM,
+    minDurationMin: Math.min(durationMin, MIN_DURATION_MIN),
+    model: { climbRateMs, descentRateMs, landingAltitudeM, startAltitudeM: start.altM, table },
+  };
+}
+
+/** Returns `count` evenly spaced multiples of `increment` from `min` to `max`, without repeats. */
+export function getGridValues(
+  min: number,
+  max: number,
+  count: number,
+  increment: number
+): number[] {
+  const values = Array.from({ length: count }, (_, index) => {
+    const value = min + ((max - min) * index) / (count - 1);
+    return Math.min(max, Math.max(min, Math.round(value / increment) * increment));
+  });
+  return [...new Set(values)];
+}
+
+function getAltitudes(space: SearchSpace, count: number): number[] {
+  return getGridValues(space.minAltitudeM, space.maxAltitudeM, count, ALTITUDE_INCREMENT_M);
+}
+
+/** Returns profiles that hold one altitude, at each of `durationsMin`. */
+export function getLevelProfiles(space: SearchSpace, durationsMin: number[]): AltitudeProfile[] {
+  return durationsMin.flatMap((durationMin) =>
+    getAltitudes(space, 41).map((altitudeM) => ({
+      durationMin,
+      steps: [{ altitudeM, fromMin: 0 }],
+    }))
+  );
+}
+
+/**
+ * Returns profiles that change altitude once. In a steady wind two altitudes reach all that more
+ * can, apart from the time spent between them.
+ */
+export function getTwoStepProfiles(space: SearchSpace, durationMin: number): AltitudeProfile[] {
+  const altitudes = getAltitudes(space, 10);
+  return getGridValues(durationMin / 4, (3 * durationMin) / 4, 3, 1).flatMap((changeMin) =>
+    altitudes.flatMap((firstM) =>
+      altitudes
+        .filter((secondM) => secondM !== firstM)
+        .map((secondM) => ({
+          durationMin,
+          steps: [
+            { altitudeM: firstM, fromMin: 0 },
+            { altitudeM: secondM, fromMin: Math.max(1, Math.round(changeMin)) },
+          ],
+        }))
+    )
+  );
+}
