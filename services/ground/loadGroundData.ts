@@ -8,7 +8,7 @@ import { MAX_GROUND_TILE_COUNT, selectGroundTiles } from "@/domain/terrain/selec
 import type { Terrain } from "@/domain/terrain/terrain";
 import { createWorldTerrain } from "@/domain/terrain/worldElevation";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import type { FileStore } from "@/services/files";
+import { cacheByFileStore } from "@/services/maps/cacheByFileStore";
 import { readGroundTile } from "@/services/maps/groundTiles";
 import type { MapServices } from "@/services/maps/regionCatalog";
 
@@ -23,25 +23,14 @@ interface GroundCache {
   results: { ground: GroundData; tiles: GroundTile[]; world: Terrain }[];
   /** In the order in which they were read. */
   tiles: Map<string, { readAt: EpochMillis; tile: GroundTile }>;
-  world: Promise<Terrain> | null;
 }
 
-const caches = new WeakMap<FileStore, GroundCache>();
-
-function getCache(files: FileStore): GroundCache {
-  const cache = caches.get(files) ?? { results: [], tiles: new Map(), world: null };
-  caches.set(files, cache);
-  return cache;
-}
-
-/** A failed read leaves the elevation unknown, and the next call tries again. */
-function loadWorldTerrain(files: FileStore, cache: GroundCache): Promise<Terrain> {
-  cache.world ??= files.readAsset(worldElevationAsset).then(createWorldTerrain, () => {
-    cache.world = null;
-    return UNKNOWN_TERRAIN;
-  });
-  return cache.world;
-}
+const getCache = cacheByFileStore(() =>
+  Promise.resolve<GroundCache>({ results: [], tiles: new Map() })
+);
+const loadWorldTerrain = cacheByFileStore(async (files) =>
+  createWorldTerrain(await files.readAsset(worldElevationAsset))
+);
 
 /** Returns null for a tile that is missing, unreadable or damaged: its ground is not assessed. */
 async function readTile(services: MapServices, address: Tile): Promise<GroundTile | null> {
@@ -91,9 +80,10 @@ export async function loadGroundTiles(
   services: MapServices,
   addresses: readonly Tile[]
 ): Promise<GroundData> {
-  const cache = getCache(services.files);
+  const cache = await getCache(services.files);
   const [world, loadedTiles] = await Promise.all([
-    loadWorldTerrain(services.files, cache),
+    // A failed read leaves the elevation unknown, and the next call tries again.
+    loadWorldTerrain(services.files).catch(() => UNKNOWN_TERRAIN),
     Promise.all(addresses.map((tile) => loadTile(services, cache, tile))),
   ]);
   const tiles = loadedTiles.filter((tile) => tile !== null);

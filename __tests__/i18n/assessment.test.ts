@@ -1,0 +1,53 @@
+import { assessSubject, createSubject } from "@/__tests__/support/landingAssessment";
+import { getSamplePosition, sampleGround } from "@/__tests__/support/sampleGround";
+import { getDisplayUnits } from "@/domain/units/units";
+import { describeReason, describeVerdict, formatShare } from "@/i18n/assessment";
+import { describeFieldReason, summarizeField } from "@/i18n/fields";
+import { createFormatter } from "@/i18n/formatter";
+
+function createUnitFormatter(unitSystem) {
+  return createFormatter(getDisplayUnits({ altitudeUnit: null, speedUnit: null, unitSystem }));
+}
+
+const format = createUnitFormatter("metric");
+
+test("no verdict or reason says safe, or shows a missing figure", () => {
+  const texts = [
+    [700, 650],
+    [1800, 2500],
+    [3000, 1000],
+    [2000, 3500],
+    [20_000, 0],
+  ].flatMap(([xM, yM]) => {
+    const { fields, verdict } = assessSubject(
+      sampleGround,
+      createSubject(sampleGround, getSamplePosition(xM, yM))
+    );
+    return [
+      describeVerdict(verdict),
+      ...verdict.reasons.map((reason) => describeReason(reason, format)),
+      ...fields.map((field) => summarizeField(field, true, format)),
+      ...fields.flatMap(({ reasons }) =>
+        reasons.map((reason) => describeFieldReason(reason, format))
+      ),
+    ];
+  });
+  expect(JSON.stringify(texts)).not.toMatch(/safe|NaN|undefined|null|∞/i);
+});
+
+test("the absence of power lines is a statement about the map", () => {
+  expect(describeReason({ kind: "powerLine", level: "good", share: 0 }, format).title).toBe(
+    "No power line mapped"
+  );
+});
+
+test("the power line radius is in the pilot's units", () => {
+  const reason = { kind: "powerLine", level: "caution", share: 0.12 };
+  expect(describeReason(reason, createUnitFormatter("imperial")).detail).toBe(
+    "12% of landings within 330 ft"
+  );
+});
+
+test("a rare share is not rounded to zero", () => {
+  expect(formatShare(0.002)).toBe("under 1%");
+});
