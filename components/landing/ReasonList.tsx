@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { Notice } from "@/components/ui/Notice";
+import type { Reason } from "@/domain/assessment/verdict";
+import { useFormatter } from "@/hooks/useFormatter";
+import { describeReason } from "@/i18n/assessment";
+import { landingText } from "@/i18n/landing";
+import { getReasonKey, ReasonRow } from "./ReasonRow";
+
+export function ReasonList({ reasons }: { reasons: readonly Reason[] }): ReactNode {
+  const format = useFormatter();
+  return (
+    <>
+      <ListGroup>
+        {reasons.map((reason) => (
+          <ReasonRow
+            key={getReasonKey(reason)}
+            reason={reason}
+            text={describeReason(reason, format)}
+          />
+        ))}
+      </ListGroup>
+      <Notice {...landingText.method} tone="neutral" />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { TextBox } from "@/components/forms/TextBox";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
+import { Screen } from "@/components/ui/Screen";
+import { Space } from "@/constants/Layout";
+import type { PilotPlace } from "@/domain/assessment/pilotPlace";
+import { placesText } from "@/i18n/places";
+import { usePilotPlaceStore } from "@/store/usePilotPlaceStore";
+import { PLACE_APPEARANCE } from "./placeAppearance";
+import { openNewPlace, openPlace } from "./placeNavigation";
+
+const MIN_SEARCHABLE_COUNT = 8;
+
+function PlaceRow({ place }: { place: PilotPlace }): ReactNode {
+  const [firstNoteLine] = place.notes.split("\n");
+  return (
+    <ListRow
+      {...PLACE_APPEARANCE[place.kind]}
+      onPress={() => openPlace(place.id)}
+      subtitle={[placesText.kinds[place.kind], firstNoteLine].filter(Boolean).join(" · ")}
+      title={place.name}
+    />
+  );
+}
+
+export function PlacesScreen(): ReactNode {
+  const places = usePilotPlaceStore((state) => state.places);
+  const [query, setQuery] = useState("");
+  const addPlace = (): void => openNewPlace();
+  if (places.length === 0) {
+    return (
+      <Screen title={placesText.title}>
+        <EmptyState
+          {...placesText.empty}
+          action={{ label: placesText.add, onPress: addPlace }}
+          icon="map-marker-star-outline"
+        />
+      </Screen>
+    );
+  }
+  const searchText = query.trim().toLowerCase();
+  const matches = places
+    .filter(({ name, notes }) => `${name}\n${notes}`.toLowerCase().includes(searchText))
+    .sort((first, second) => first.name.localeCompare(second.name));
+  return (
+    <Screen
+      footer={<Button icon="plus" label={placesText.add} onPress={addPlace} />}
+      scroll="none"
+      title={placesText.title}
+    >
+      {places.length >= MIN_SEARCHABLE_COUNT || query ? (
+        <View style={styles.search}>
+          <TextBox
+            isLabelHidden
+            label={placesText.search}
+            onChangeText={setQuery}
+            placeholder={placesText.search}
+            value={query}
+          />
+        </View>
+      ) : null}
+      <FlashList
+        contentContainerStyle={styles.list}
+        data={matches}
+        ItemSeparatorComponent={Divider}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <AppText color="secondaryText" isCentered>
+            {placesText.noMatch}
+          </AppText>
+        }
+        renderItem={({ item }) => <PlaceRow place={item} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: Space.xs },
+  search: { paddingBottom: Space.md, paddingHorizontal: Space.lg },
+});

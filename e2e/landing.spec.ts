@@ -1,0 +1,76 @@
+import { expect, test } from "./support/fixtures";
+import { addPlan } from "./support/plan";
+
+async function openAssessment(phone, planChanges = {}) {
+  await phone.start({ isPremium: true });
+  await addPlan(phone, planChanges);
+  await phone.tap("Assess landing area");
+  await expect(phone.page.getByRole("radio", { name: "Timeline" })).toBeVisible();
+}
+
+/** The list row, whose label goes on after the field's name. The map marker's label ends there. */
+function getFieldRow(phone, rank) {
+  return phone.getButton(new RegExp(`^Field ${rank}: .*Descend`));
+}
+
+test("a plan in the demo region leads to an intended field, which survives a restart offline", async ({
+  phone,
+}) => {
+  await openAssessment(phone);
+  await expect(phone.getText(/^Forest \d+%$/)).toBeVisible();
+
+  await getFieldRow(phone, 2).click();
+  await expect(phone.page.getByTestId("selected-field")).toBeAttached();
+  await expect(phone.getText(/along the wind/)).toBeVisible();
+  await expect(phone.getText("Slope unknown")).toBeVisible();
+  await phone.tap("Aim for field 2");
+  await expect(phone.getText("Your intended field")).toBeVisible();
+
+  await phone.setSimulator({ isOffline: true });
+  await phone.restart("/landing");
+  await expect(phone.getButton(/^Field \d: .*Intended field/)).toBeVisible();
+});
+
+test("a place to avoid takes its field out of the ranking", async ({ phone }) => {
+  await openAssessment(phone);
+  await getFieldRow(phone, 1).click();
+  await phone.tap("Aim for field 1");
+  await phone.tap("Save as a place");
+  await phone.choose("Avoid");
+  await phone.getField("Name").fill("Stud farm");
+  await phone.tap("Save place");
+  await expect(phone.getText("Your intended field isn’t among these")).toBeVisible();
+});
+
+test("without a detailed map the ground is not assessed, and the rest still is", async ({
+  phone,
+}) => {
+  await openAssessment(phone, { launch: { elevationM: 100, lat: 48.5, lon: 1.5, name: null } });
+  await expect(phone.getText("Ground not assessed")).toBeVisible();
+  await phone.choose("Reasons");
+  await expect(phone.getText(/^Landing wind/)).toBeVisible();
+  await expect(phone.getText(/^Lands with .* of fuel/)).toBeVisible();
+  await expect(phone.getText("No power line mapped")).toBeHidden();
+});
+
+test("a free pilot is offered Premium instead of the assessment", async ({ phone }) => {
+  await phone.start({ route: "/landing" });
+  await phone.tap("See Premium");
+  await expect(phone.getButton("Subscribe")).toBeVisible();
+});
+
+test("a place needs coordinates, and its deletion can be undone", async ({ phone }) => {
+  await phone.start({ route: "/places" });
+  await phone.tap("Add a place");
+  await phone.getField("Name").fill("Mill meadow");
+  await phone.tap("Save place");
+  await expect(phone.getText(/^Enter a latitude and a longitude/)).toBeVisible();
+  await phone.getField("Coordinates").fill("53.55, 13.35");
+  await phone.tap("Save place");
+
+  await phone.tap(/Mill meadow/);
+  await phone.tap("Delete place");
+  await expect(phone.getText("Remember where you’re welcome")).toBeVisible();
+  await phone.tap("Undo");
+  await expect(phone.getButton(/Mill meadow/)).toBeVisible();
+});

@@ -1,0 +1,41 @@
+import { captureScreen } from "../support/capture";
+import { expect, test } from "../support/fixtures";
+import { addPlan } from "../support/plan";
+
+test("landing area", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addPlan(phone);
+  await phone.tap("Assess landing area");
+  await expect(phone.getButton("Aim for field 1")).toBeVisible();
+  await captureScreen(phone, "landing-fields");
+  await phone.choose("Timeline");
+  await captureScreen(phone, "landing-timeline");
+  await phone.choose("Reasons");
+  await captureScreen(phone, "landing-reasons");
+  await phone.choose("Fields");
+  await phone.tap(/^Field 1: .*Descend/);
+  await captureScreen(phone, "landing-field");
+  await phone.tap("Aim for field 1");
+  await phone.tap("Save as a place");
+  await phone.getField("Name").fill("Meadow behind the mill");
+  await phone.getField("Notes").fill("Gate on the north side. Call before driving in.");
+  await captureScreen(phone, "place-editor");
+  await phone.tap("Save place");
+  await phone.tap("Back to all fields");
+  await captureScreen(phone, "landing-intended");
+  await phone.tap(/^Your places/);
+  await captureScreen(phone, "places");
+});
+
+test("landing states", async ({ phone }) => {
+  await phone.start({ isPremium: true, route: "/places" });
+  await captureScreen(phone, "places-empty");
+  await phone.openRoute("/landing");
+  await captureScreen(phone, "landing-no-plan");
+  await addPlan(phone, { launch: { elevationM: 100, lat: 48.5, lon: 1.5, name: null } });
+  await expect(phone.getText("Ground not assessed")).toBeVisible();
+  await captureScreen(phone, "landing-not-assessed");
+  await phone.run("lapseSubscription");
+  await expect(phone.getButton("See Premium")).toBeVisible();
+  await captureScreen(phone, "landing-locked");
+});
