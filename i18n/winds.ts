@@ -1,8 +1,9 @@
+import type { ElevationSource } from "@/domain/planning/flightPlan";
 import { type EpochMillis, getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { applyDirectionSense, type DirectionSense } from "@/domain/wind/conventions";
 import type { Wind } from "@/domain/wind/windLayer";
 import type { WindStatus } from "@/domain/wind/windStatus";
-import { CALM_SPEED_MS } from "@/domain/wind/windTable";
+import { CALM_SPEED_MS, type WindSite } from "@/domain/wind/windTable";
 import { type Formatter, formatAge, formatBearing, formatCount } from "./formatter";
 
 export const windsText = {
@@ -45,7 +46,7 @@ export const windsText = {
   warning: {
     stale: {
       title: "These winds are more than 3 hours old",
-      body: "Get newer ones, or measure with a pibal before you launch.",
+      body: "Get newer ones, or check them with a pibal before you launch.",
     },
     offline: {
       title: "You’re offline",
@@ -60,18 +61,17 @@ export const windsText = {
   },
   currentPosition: "Your position",
   launchPoint: "Launch point",
-  ground: (altitude: string): string => `ground ${altitude} MSL`,
-  estimatedGround: (altitude: string): string => `ground about ${altitude} MSL`,
-  unknownGround: "ground elevation unknown",
-  modelRun: (model: string, time: string): string => `${model} run of ${time}`,
+  enterWinds: "Enter winds",
+  model: (name: string, runTime: string | null): string =>
+    runTime === null ? `Model: ${name}` : `Model: ${name}, run of ${runTime}`,
   view: "Wind source",
   useInPlan: { forecast: "Plan with the forecast", manual: "Plan with this sounding" },
   notInPlan: { forecast: "Your plan uses your sounding.", manual: "Your plan uses the forecast." },
   steering: {
-    title: "Steering",
+    title: (time: string): string => `Steering, ${time}`,
     range: (degrees: number, height: string): string => `${degrees}° of turn below ${height}`,
     north: "N",
-    describe: (time: string, rays: string): string => `Steering chart for ${time}. ${rays}`,
+    describe: (rays: string): string => `Steering chart. ${rays}`,
   },
   table: {
     title: "By hour",
@@ -91,14 +91,13 @@ export const windsText = {
     title: (time: string): string => `At ${time}`,
     sense: "Directions",
     estimate: (source: string): string => `Estimate · ${source}`,
-    showAll: (count: number): string => `Show all ${count} layers`,
-    showFewer: "Show fewer",
+    showHigher: (count: number): string => `${formatCount(count, "higher layer")}`,
   },
   sense: { from: "From", to: "To" },
   agl: (height: string): string => `${height} AGL`,
   msl: (altitude: string): string => `${altitude} MSL`,
   planned: {
-    title: (height: string): string => `At ${height} AGL`,
+    title: (height: string, time: string): string => `${height} AGL, ${time}`,
     speed: "Speed",
   },
   observations: {
@@ -109,17 +108,16 @@ export const windsText = {
       reading: "In-flight reading",
       flight: "Flight track",
     },
-    summary: (layerCount: number, age: string): string =>
-      `${formatCount(layerCount, "layer")} · ${age}`,
+    summary: (use: string, layerCount: number, age: string): string =>
+      `${use} · ${formatCount(layerCount, "layer")} · ${age}`,
     use: {
       used: "In use",
+      current: "Current",
       replaced: "Replaced",
       tooFar: "Too far away",
       tooOld: "Not near launch time",
     },
-    useAgain: "Use this sounding",
-    edit: "Edit",
-    delete: "Delete",
+    useHere: "Use it for this plan",
     deleted: "Winds deleted",
     rule: (distance: string): string =>
       `A measurement overrides other winds at its heights, fading with age. It counts within ${distance} and 3 hours of the launch.`,
@@ -161,4 +159,20 @@ export function describeWind(wind: Wind, sense: DirectionSense, format: Formatte
   }
   const bearing = formatBearing(applyDirectionSense(wind.directionDeg, sense));
   return `${windsText.sense[sense]} ${bearing} · ${format.speed(wind.speedMs).text}`;
+}
+
+/** Returns "West meadow, 60 m MSL". */
+export function describeWindPlace(
+  {
+    elevationSource,
+    placeName,
+    site,
+  }: { elevationSource: ElevationSource; placeName: string; site: WindSite },
+  format: Formatter
+): string {
+  if (elevationSource === "unknown") {
+    return `${placeName}, elevation unknown`;
+  }
+  const qualifier = elevationSource === "estimate" ? "about " : "";
+  return `${placeName}, ${qualifier}${windsText.msl(format.altitude(site.groundM).text)}`;
 }

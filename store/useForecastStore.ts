@@ -46,7 +46,7 @@ async function removeEntry({ files }: Services, id: string): Promise<void> {
   await files.delete(getForecastPath(id)).catch(() => undefined);
 }
 
-/** Returns the stored forecast that covers `request`. An entry without a readable file is dropped. */
+/** Returns the stored forecast that covers `request`. An entry with a missing or damaged file is dropped. */
 export async function loadStoredForecast(
   services: Services,
   request: ForecastRequest
@@ -60,7 +60,15 @@ export async function loadStoredForecast(
     return loadedForecast;
   }
   const path = getForecastPath(entry.id);
-  const forecast = await readVersionedFile<WindForecast>(services.files, path).catch(() => null);
+  let forecast: WindForecast | null = null;
+  try {
+    forecast = await readVersionedFile<WindForecast>(services.files, path);
+  } catch (error) {
+    if (!(error instanceof SyntaxError)) {
+      // The file may be readable next time, as after the phone's first unlock.
+      return null;
+    }
+  }
   if (forecast) {
     // A concurrent call may have loaded it first; its object keeps its identity.
     useForecastStore.setState(({ forecasts }) => ({
@@ -78,9 +86,10 @@ async function storeForecast(
   request: ForecastRequest
 ): Promise<void> {
   const id = services.createId();
+  const coverage = getForecastCoverage(forecast, request);
   const previousEntries = useForecastStore.getState().entries;
   useForecastStore.setState(({ forecasts }) => ({
-    entries: [{ ...getForecastCoverage(forecast, request), id }, ...previousEntries],
+    entries: [{ ...coverage, id }, ...previousEntries],
     forecasts: { ...forecasts, [id]: forecast },
   }));
   try {
@@ -89,10 +98,8 @@ async function storeForecast(
     // On a full disk the new forecast lasts until the app ends, so the earlier files must stay.
     return;
   }
-  const isSuperseded = (entry: ForecastEntry) =>
-    isEquivalentRequest(entry, request) && entry.request.startAt <= request.startAt;
   const keptEntries = previousEntries
-    .filter((entry) => !isSuperseded(entry))
+    .filter((entry) => !isEquivalentRequest(coverage, entry.request))
     .slice(0, MAX_FORECAST_COUNT - 1);
   for (const entry of previousEntries.filter((previous) => !keptEntries.includes(previous))) {
     await removeEntry(services, entry.id);
@@ -118,9 +125,9 @@ export async function ensureForecast(
   services: Services,
   request: ForecastRequest
 ): Promise<ForecastOutcome> {
-  await loadStoredForecast(services, request);
+  const forecast = await loadStoredForecast(services, request);
   const entry = findForecast(useForecastStore.getState().entries, request);
-  return isForecastCurrent(entry, request, services.clock.getTime())
+  return forecast && isForecastCurrent(entry, request, services.clock.getTime())
     ? "current"
     : refreshForecast(services, request);
 }

@@ -19,6 +19,8 @@ interface WindObservationState {
   /** Replaces the winds that were published for the same flight. */
   publishFlightWinds: (winds: FlightWinds) => void;
   removeObservation: (id: string) => void;
+  /** Undoes the removal of the observation that was at `index`. */
+  restoreObservation: (observation: WindObservation, index: number) => void;
 }
 
 export const useWindObservationStore = createPersistedStore<WindObservationState>(
@@ -52,6 +54,10 @@ export const useWindObservationStore = createPersistedStore<WindObservationState
           position,
         });
       }
+    },
+    restoreObservation: (observation, index) => {
+      const others = get().observations.filter((other) => other.id !== observation.id);
+      set({ observations: [...others.slice(0, index), observation, ...others.slice(index)] });
     },
     removeObservation: (id) =>
       set({ observations: get().observations.filter((observation) => observation.id !== id) }),

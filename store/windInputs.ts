@@ -1,4 +1,5 @@
 import type { WindInputs } from "@/domain/wind/forecast";
+import type { WindObservation } from "@/domain/wind/observation";
 import { createWindInputs, getWindStatus, selectWinds } from "@/domain/wind/selectWinds";
 import type { WindRequest } from "@/domain/wind/windRequest";
 import type { WindProblem, WindStatus } from "@/domain/wind/windStatus";
@@ -6,6 +7,7 @@ import type { Services } from "@/services/services";
 import { loadPersistedStores } from "./persistence";
 import { useConnectivityStore } from "./useConnectivityStore";
 import { ensureForecast, loadStoredForecast } from "./useForecastStore";
+import { usePlanDraftStore } from "./usePlanDraftStore";
 import { useWindObservationStore } from "./useWindObservationStore";
 
 export interface LoadedWinds {
@@ -42,4 +44,12 @@ export async function fetchWindInputs(
   await loadPersistedStores(services.storage);
   const outcome = request.source === "manual" ? "current" : await ensureForecast(services, request);
   return loadWindInputs(services, request, outcome === "current" ? undefined : outcome);
+}
+
+/** Stores winds that the pilot entered. A sounding also becomes the plan's wind source. */
+export function saveObservation(observation: WindObservation): void {
+  useWindObservationStore.getState().addObservation(observation);
+  if (observation.kind === "sounding") {
+    usePlanDraftStore.getState().updateDraft({ windSource: "manual" });
+  }
 }

@@ -5,6 +5,7 @@ import { Badge } from "@/components/ui/Badge";
 import { FloatingChip } from "@/components/ui/FloatingChip";
 import type { IconName } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import type { Tone } from "@/constants/Colors";
 import { Radius, TouchTarget } from "@/constants/Layout";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { WindStatus } from "@/domain/wind/windStatus";
@@ -21,13 +22,23 @@ interface WindStatusChipProps {
   status: WindStatus;
 }
 
-function getAppearance(status: WindStatus): { icon: IconName; tone: "primary" | "warning" } {
-  if (status.warning) {
-    return { icon: WARNING_ICONS[status.warning], tone: "warning" };
+function useStatusAppearance(status: WindStatus): { icon: IconName; label: string; tone: Tone } {
+  const label = describeWindStatus(status, useNow(MILLIS_PER_MINUTE));
+  const { problem, source, warning } = status;
+  if (warning) {
+    return {
+      icon: WARNING_ICONS[warning],
+      label: `${windsText[warning]} · ${label}`,
+      tone: "warning",
+    };
   }
-  return status.source === "none" && status.problem !== "loading"
-    ? { icon: "alert-outline", tone: "warning" }
-    : { icon: "weather-windy", tone: "primary" };
+  return source === "none" && problem !== "loading"
+    ? { icon: "alert-outline", label, tone: "warning" }
+    : { icon: "weather-windy", label, tone: "primary" };
+}
+
+export function WindStatusBadge({ status }: { status: WindStatus }): ReactNode {
+  return <Badge {...useStatusAppearance(status)} />;
 }
 
 /** The winds' source, age and warning. */
@@ -36,14 +47,12 @@ export function WindStatusChip({
   onPress = () => router.push("/winds"),
   status,
 }: WindStatusChipProps): ReactNode {
-  const description = describeWindStatus(status, useNow(MILLIS_PER_MINUTE));
-  const label = status.warning ? `${windsText[status.warning]} · ${description}` : description;
-  const appearance = getAppearance(status);
+  const appearance = useStatusAppearance(status);
   return floating ? (
-    <FloatingChip label={label} onPress={onPress} {...appearance} />
+    <FloatingChip onPress={onPress} {...appearance} />
   ) : (
     <Touchable onPress={onPress} style={styles.touchArea}>
-      <Badge label={label} {...appearance} />
+      <Badge {...appearance} />
     </Touchable>
   );
 }

@@ -42,7 +42,7 @@ function movePoint({ x, y }: Point, bearingDeg: number, distance: number): Point
   return { x: x + distance * Math.sin(bearing), y: y - distance * Math.cos(bearing) };
 }
 
-function getHalfWidth(text: string): number {
+export function getHalfWidth(text: string): number {
   return (text.length * LABEL_CHARACTER_WIDTH) / 2;
 }
 

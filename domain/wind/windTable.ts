@@ -1,6 +1,7 @@
 import { getTurnDeg } from "@/domain/geo/angles";
 import type { LatLon } from "@/domain/geo/position";
-import type { EpochMillis } from "@/domain/time/epoch";
+import { type EpochMillis, MILLIS_PER_HOUR } from "@/domain/time/epoch";
+import { getLocalMoment } from "@/domain/time/timeZone";
 import { type AltitudeUnit, convertToBaseUnit } from "@/domain/units/units";
 import type { WindEstimate, WindField } from "./field/windField";
 
@@ -62,4 +63,18 @@ export function getSteeringRangeDeg(winds: readonly HeightWind[]): number {
     rightmostDeg = Math.max(rightmostDeg, turnDeg);
   }
   return Math.min(360, rightmostDeg - leftmostDeg);
+}
+
+/** Returns the whole local hours within ascending `times`, or `times` if they span none. */
+export function getTableHours(times: readonly EpochMillis[], timeZone: string): EpochMillis[] {
+  const hourStart = getLocalMoment(times[0], timeZone).startOf("hour").valueOf();
+  const firstHour = hourStart < times[0] ? hourStart + MILLIS_PER_HOUR : hourStart;
+  const hourCount = Math.floor((Math.max(...times) - firstHour) / MILLIS_PER_HOUR) + 1;
+  return hourCount > 0
+    ? Array.from({ length: hourCount }, (_, index) => firstHour + index * MILLIS_PER_HOUR)
+    : [...times];
+}
+
+export function isMeasuredWind({ source }: WindEstimate): boolean {
+  return source === "measured" || source === "track";
 }

@@ -1,0 +1,1 @@
+export { PibalScreen as default } from "@/components/winds/entry/PibalScreen";

@@ -1,0 +1,1 @@
+export { WindsScreen as default } from "@/components/winds/WindsScreen";

@@ -1,0 +1,88 @@
+import { useFormikContext } from "formik";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { NumberField } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { Column, Fill, Row } from "@/components/ui/Stacks";
+import { Space, TouchTarget } from "@/constants/Layout";
+import { MILLIS_PER_SECOND } from "@/domain/time/epoch";
+import { getPibalLayers } from "@/domain/wind/pibal";
+import { CALM_SPEED_MS } from "@/domain/wind/windTable";
+import { useFormatter } from "@/hooks/useFormatter";
+import { formatMinutesAndSeconds, windEntryText } from "@/i18n/windEntry";
+import { describeWind, windsText } from "@/i18n/winds";
+import { useWindPreferencesStore } from "@/store/useWindPreferencesStore";
+import { WindArrow } from "../WindArrow";
+import {
+  convertPibalValues,
+  EMPTY_READING,
+  MAX_READING_COUNT,
+  type PibalValues,
+} from "./pibalValues";
+
+const text = windEntryText.pibal;
+const FIELD_NAMES = ["azimuth", "elevation"] as const;
+
+/** A row for each reading, with the wind that it gives as soon as it is complete. */
+export function PibalReadings({ declinationDeg }: { declinationDeg: number }): ReactNode {
+  const { setFieldValue, values } = useFormikContext<PibalValues>();
+  const format = useFormatter();
+  const sense = useWindPreferencesStore((state) => state.directionSense);
+  const ascent = convertPibalValues(values, declinationDeg);
+  const layers = ascent ? getPibalLayers({ ...ascent, groundM: 0, releasedAt: 0 }) : [];
+  const rows = values.readings.map((_, index) => {
+    const elapsedSeconds = (index + 1) * values.intervalSeconds;
+    const layer = layers.find(({ validAt }) => validAt === elapsedSeconds * MILLIS_PER_SECOND);
+    return { index, layer, time: formatMinutesAndSeconds(elapsedSeconds) };
+  });
+  return (
+    <ListGroup>
+      {rows.map(({ index, layer, time }) => (
+        <Column gap="sm" key={time} style={styles.reading}>
+          <Row gap="sm" style={styles.fields}>
+            <Row style={styles.time}>
+              <AppText variant="bodyStrong">{time}</AppText>
+            </Row>
+            {FIELD_NAMES.map((name) => (
+              <Fill key={name}>
+                <NumberField
+                  isLabelHidden
+                  label={text.fieldAt(text[name], time)}
+                  name={`readings[${index}].${name}`}
+                  placeholder={text[name]}
+                  unit="°"
+                />
+              </Fill>
+            ))}
+          </Row>
+          {layer ? (
+            <Row gap="sm">
+              <WindArrow directionDeg={layer.directionDeg} isCalm={layer.speedMs < CALM_SPEED_MS} />
+              <Fill>
+                <AppText variant="captionStrong">
+                  {windsText.agl(format.altitude(layer.altitudeM).text)}:{" "}
+                  {describeWind(layer, sense, format)}
+                </AppText>
+              </Fill>
+            </Row>
+          ) : null}
+        </Column>
+      ))}
+      <Button
+        icon="plus"
+        isDisabled={rows.length >= MAX_READING_COUNT}
+        label={text.addReading}
+        onPress={() => setFieldValue("readings", [...values.readings, EMPTY_READING])}
+        variant="text"
+      />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: "flex-start" },
+  reading: { padding: Space.md },
+  time: { minHeight: TouchTarget.standard, minWidth: 40 },
+});

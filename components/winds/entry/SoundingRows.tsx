@@ -1,0 +1,82 @@
+import { useFormikContext } from "formik";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { NumberField } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Column, Fill, Row } from "@/components/ui/Stacks";
+import { Space, TouchTarget } from "@/constants/Layout";
+import { windEntryText } from "@/i18n/windEntry";
+import { MAX_FORM_ROWS, type RowValues, type SoundingValues } from "./soundingValues";
+
+const text = windEntryText.sounding;
+const FIELD_NAMES = ["height", "direction", "speed"] as const;
+
+export function SoundingRows(): ReactNode {
+  const { setFieldValue, setTouched, values } = useFormikContext<SoundingValues>();
+  const { conventions, rows } = values;
+  const headers = text.getHeaders(conventions);
+
+  function setRows(newRows: RowValues[]): void {
+    setTouched({}, false);
+    setFieldValue("rows", newRows);
+  }
+
+  function addRow(): void {
+    const key = Math.max(...rows.map((row) => row.key)) + 1;
+    setRows([...rows, { direction: "", height: "", key, speed: "" }]);
+  }
+
+  return (
+    <Column gap="sm">
+      <Row aria-hidden gap="sm" style={styles.header}>
+        {FIELD_NAMES.map((name) => (
+          <Fill key={name}>
+            <AppText variant="captionStrong">{headers[name].label}</AppText>
+            <AppText color="secondaryText" variant="caption">
+              {headers[name].unit}
+            </AppText>
+          </Fill>
+        ))}
+        <View style={styles.action} />
+      </Row>
+      {rows.map((row, index) => (
+        <Row gap="sm" key={row.key} style={styles.row}>
+          {FIELD_NAMES.map((name) => (
+            <Fill key={name}>
+              <NumberField
+                isLabelHidden
+                isSigned={name === "height" && conventions.altitudeReference === "msl"}
+                label={`${headers[name].label} ${index + 1}, ${headers[name].unit}`}
+                name={`rows[${index}].${name}`}
+              />
+            </Fill>
+          ))}
+          <View style={styles.action}>
+            <IconButton
+              color="secondaryText"
+              icon="close"
+              isDisabled={rows.length === 1}
+              label={text.removeRow(index + 1)}
+              onPress={() => setRows(rows.filter((other) => other !== row))}
+            />
+          </View>
+        </Row>
+      ))}
+      <Button
+        icon="plus"
+        isDisabled={rows.length >= MAX_FORM_ROWS}
+        label={text.addRow}
+        onPress={addRow}
+        variant="text"
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { marginHorizontal: -Space.sm, width: TouchTarget.standard },
+  header: { alignItems: "flex-end" },
+  row: { alignItems: "flex-start" },
+});
