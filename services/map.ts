@@ -9,7 +9,7 @@ import type {
   MapViewProps,
 } from "react-native-maps";
 
-export type MapHandle = Pick<NativeMapView, "animateToRegion" | "fitToCoordinates">;
+export type MapHandle = Pick<NativeMapView, "animateToRegion">;
 
 /** The react-native-maps primitives that the app draws with. */
 export interface MapComponents {

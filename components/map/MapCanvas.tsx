@@ -1,65 +1,184 @@
-import { type ReactNode, useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
-import type { EdgePadding } from "react-native-maps";
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import type { MapPressEvent } from "react-native-maps";
+import { ZoneSheet } from "@/components/overlays/ZoneSheet";
+import { Space } from "@/constants/Layout";
 import type { Bounds, LatLon } from "@/domain/geo/position";
+import { createPadding, type Padding, type Size, type Viewport } from "@/domain/maps/viewport";
+import type { Overlay } from "@/domain/overlays/overlay";
+import {
+  findPolygonAt,
+  type LocatedFeature,
+  locateFeatures,
+  selectVisibleFeatures,
+} from "@/domain/overlays/visibleFeatures";
+import { useColorScheme } from "@/hooks/useColors";
+import { useMapCamera } from "@/hooks/useMapCamera";
+import { useMapColors } from "@/hooks/useMapColors";
+import { useMapComponents } from "@/hooks/useMapComponents";
+import { useMapOverlays } from "@/hooks/useMapOverlays";
+import { type TileStatus, useMapTiles } from "@/hooks/useMapTiles";
 import { useServices } from "@/hooks/useServices";
-import type { MapHandle } from "@/services/map";
-import { convertFromLatLng, convertToLatLng, convertToRegion } from "./coordinates";
+import { mapText } from "@/i18n/map";
+import { convertFromLatLng } from "./coordinates";
+import { MapFooter } from "./MapFooter";
+import { MapUnavailable } from "./MapUnavailable";
+import { OverlayLayer } from "./OverlayLayer";
+import { RingLayer } from "./RingLayer";
+import { TileLayers } from "./TileLayers";
 
-const WORLD_BOUNDS: Bounds = { east: 60, north: 65, south: -20, west: -40 };
+const DEFAULT_PADDING = createPadding(Space.xxl);
+const MIN_MAP_ZOOM = 2;
+/** From this zoom on, a pilot could take the overview's empty land for open fields. */
+const MIN_DETAIL_WARNING_ZOOM = 9;
+
+export interface MapCanvasHandle {
+  moveTo: (bounds: Bounds) => void;
+}
 
 export interface MapCanvasProps {
+  /** The height that a sheet covers. The scale bar, the credits and `focusBounds` stay above it. */
+  bottomInset?: number;
   /** Map layers. */
   children?: ReactNode;
   /** The camera moves to these bounds whenever their values change. */
   focusBounds?: Bounds | null;
   /** The margins that controls cover, which `focusBounds` stays clear of. */
-  focusPadding?: EdgePadding;
+  focusPadding?: Padding;
   onLongPress?: (position: LatLon) => void;
+  /** Without it, a tap on a zone shows the zone's details. */
   onPress?: (position: LatLon) => void;
+  /** Called when the camera has come to rest. */
+  onViewportChange?: (viewport: Viewport) => void;
+  /** Drawn instead of the user's overlays. */
+  overlays?: readonly Overlay[];
+  ref?: Ref<MapCanvasHandle>;
 }
 
-/** The map itself, filling its parent. */
-export function MapCanvas({
+function getTileWarning(status: TileStatus, { zoom }: Viewport): string | false {
+  const isRelevant = status === "storageFull" || zoom >= MIN_DETAIL_WARNING_ZOOM;
+  return isRelevant && status !== "stored" && status !== "loading" && mapText.tileStatus[status];
+}
+
+function MapSurface({
+  bottomInset = 0,
   children,
-  focusBounds,
-  focusPadding,
+  focusBounds = null,
+  focusPadding = DEFAULT_PADDING,
   onLongPress,
   onPress,
-}: MapCanvasProps): ReactNode {
-  const { map } = useServices();
-  const mapRef = useRef<MapHandle>(null);
-  const [isReady, setIsReady] = useState(false);
-  const focusKey = JSON.stringify([focusBounds, focusPadding]);
+  onViewportChange,
+  overlays,
+  ref,
+  size,
+}: MapCanvasProps & { size: Size }): ReactNode {
+  const { MapView } = useMapComponents();
+  const theme = useColorScheme();
+  const {
+    handleReady,
+    handleRegionChange,
+    initialRegion,
+    mapRef,
+    maxZoom,
+    moveTo,
+    releaseFocus,
+    viewport,
+  } = useMapCamera({
+    focusBounds,
+    padding: focusPadding,
+    size: { height: size.height - bottomInset, width: size.width },
+  });
+  const tileStatus = useMapTiles(viewport);
+  const { hasUnreadableZones, ringOverlays, zoneOverlays } = useMapOverlays(overlays);
+  const features = useMemo(() => locateFeatures(zoneOverlays), [zoneOverlays]);
+  const visibleFeatures = useMemo(
+    () => selectVisibleFeatures(features, viewport),
+    [features, viewport]
+  );
+  const [selection, setSelection] = useState<LocatedFeature | null>(null);
 
+  useImperativeHandle(ref, () => ({ moveTo }));
   useEffect(() => {
-    const [bounds, edgePadding]: [Bounds | null, EdgePadding | null] = JSON.parse(focusKey);
-    if (isReady && bounds) {
-      const corners = [
-        { lat: bounds.south, lon: bounds.west },
-        { lat: bounds.north, lon: bounds.east },
-      ];
-      mapRef.current?.fitToCoordinates(corners.map(convertToLatLng), {
-        animated: false,
-        edgePadding: edgePadding ?? undefined,
-      });
+    onViewportChange?.(viewport);
+  }, [onViewportChange, viewport]);
+
+  function handlePress({ nativeEvent }: MapPressEvent): void {
+    if (nativeEvent.action === "marker-press") {
+      return;
     }
-  }, [focusKey, isReady]);
+    const position = convertFromLatLng(nativeEvent.coordinate);
+    if (onPress) {
+      onPress(position);
+    } else {
+      setSelection(findPolygonAt(features, position));
+    }
+  }
+
+  const warnings = [
+    hasUnreadableZones && mapText.zonesUnreadable,
+    visibleFeatures.isTruncated && mapText.zoomInForZones,
+    getTileWarning(tileStatus, viewport),
+  ].filter((warning) => warning !== false);
+
+  return (
+    <>
+      <MapView
+        initialRegion={initialRegion}
+        mapPadding={{ bottom: bottomInset, left: 0, right: 0, top: 0 }}
+        mapType="none"
+        maxZoomLevel={maxZoom}
+        minZoomLevel={MIN_MAP_ZOOM}
+        moveOnMarkerPress={false}
+        onDoublePress={releaseFocus}
+        onLongPress={(event) => onLongPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
+        onMapReady={handleReady}
+        onPanDrag={releaseFocus}
+        onPress={handlePress}
+        onRegionChangeComplete={handleRegionChange}
+        pitchEnabled={false}
+        ref={mapRef}
+        rotateEnabled={false}
+        style={StyleSheet.absoluteFill}
+        testID="map"
+        toolbarEnabled={false}
+        userInterfaceStyle={theme}
+      >
+        <TileLayers />
+        {ringOverlays.map(({ id, ringCenter, ringRadiiM }) =>
+          ringCenter ? (
+            <RingLayer center={ringCenter} key={id} radiiM={ringRadiiM} viewport={viewport} />
+          ) : null
+        )}
+        <OverlayLayer features={visibleFeatures} onSelect={setSelection} zoom={viewport.zoom} />
+        {children}
+      </MapView>
+      <MapFooter bottom={bottomInset} viewport={viewport} warnings={warnings} />
+      {selection ? <ZoneSheet onClose={() => setSelection(null)} selection={selection} /> : null}
+    </>
+  );
+}
+
+/** The map with its tiles, overlays, scale bar and credits, filling its parent. */
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const { map } = useServices();
+  const { overview } = useMapColors();
+  const windowSize = useWindowDimensions();
+  const [size, setSize] = useState<Size>(windowSize);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0 && layout.height > 0) {
+      setSize(layout);
+    }
+  }
 
   if (!map) {
-    return null;
+    return (
+      <MapUnavailable bottom={props.bottomInset ?? 0} top={props.focusPadding?.top ?? Space.lg} />
+    );
   }
   return (
-    <map.MapView
-      initialRegion={convertToRegion(focusBounds ?? WORLD_BOUNDS)}
-      onLongPress={(event) => onLongPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
-      onMapReady={() => setIsReady(true)}
-      onPress={(event) => onPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
-      ref={mapRef}
-      style={StyleSheet.absoluteFill}
-      testID="map"
-    >
-      {children}
-    </map.MapView>
+    <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, { backgroundColor: overview }]}>
+      <MapSurface {...props} size={size} />
+    </View>
   );
 }

@@ -1,51 +1,90 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FloatingChip } from "@/components/ui/FloatingChip";
 import { IconButton } from "@/components/ui/IconButton";
 import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Space, TouchTarget } from "@/constants/Layout";
-import { expandBounds, getBounds } from "@/domain/geo/bounds";
+import type { Viewport } from "@/domain/maps/viewport";
 import { goBack } from "@/hooks/navigation";
+import { useServices } from "@/hooks/useServices";
+import { useStartBounds } from "@/hooks/useStartBounds";
 import { commonText } from "@/i18n/common";
-import { useLocationStore } from "@/store/useLocationStore";
-import { MapCanvas, type MapCanvasProps } from "./MapCanvas";
+import { mapText } from "@/i18n/map";
+import { type MapLayerId, useMapViewStore } from "@/store/useMapViewStore";
+import { LayersSheet } from "./LayersSheet";
+import { LocateButton } from "./LocateButton";
+import { MapCanvas, type MapCanvasHandle, type MapCanvasProps } from "./MapCanvas";
+import { UserPositionLayer } from "./UserPositionLayer";
 
-interface MapScaffoldProps extends Omit<MapCanvasProps, "focusPadding"> {
+interface MapScaffoldProps
+  extends Pick<MapCanvasProps, "children" | "focusBounds" | "onLongPress" | "onPress"> {
   /** Makes this a page with a back chip instead of a tab with a settings button. */
   backLabel?: string;
+  /** Leaves out the position marker, for a screen that draws the user as a balloon or a vehicle. */
+  isUserPositionHidden?: boolean;
+  /** The screen's own layers that the layers sheet can hide. */
+  layerIds?: readonly MapLayerId[];
   /** A `MapSheet`. */
   sheet?: ReactNode;
   /** Chips and notices at the top left. */
   status?: ReactNode;
 }
 
+const CONTROL_MARGIN = TouchTarget.standard + Space.xl;
+
+function saveLastBounds({ bounds }: Viewport): void {
+  useMapViewStore.setState({ lastBounds: bounds });
+}
+
 /** A full-screen map with its controls and bottom sheet. */
 export function MapScaffold({
   backLabel,
+  children,
   focusBounds,
+  isUserPositionHidden = false,
+  layerIds = [],
   sheet,
   status,
   ...canvasProps
 }: MapScaffoldProps): ReactNode {
+  const { map } = useServices();
   const insets = useSafeAreaInsets();
+  const canvasRef = useRef<MapCanvasHandle>(null);
+  const startBounds = useStartBounds();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const fix = useLocationStore((state) => state.fix);
-  const controlSize = TouchTarget.standard + Space.xl;
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  // Once the screen has had a subject, the camera stays where it is when the subject goes.
+  const [hasHadFocus, setHasHadFocus] = useState(false);
+  if (focusBounds && !hasHadFocus) {
+    setHasHadFocus(true);
+  }
+
   return (
     <View style={styles.screen}>
       <MapCanvas
-        focusBounds={focusBounds ?? (fix && expandBounds(getBounds([fix]), 3000))}
+        bottomInset={sheetHeight}
+        focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
         focusPadding={{
-          bottom: sheetHeight + Space.xl,
-          left: Space.xl,
-          right: controlSize,
-          top: insets.top + controlSize,
+          bottom: Space.xxl + Space.lg,
+          left: Space.xxl,
+          right: CONTROL_MARGIN,
+          top: insets.top + CONTROL_MARGIN + Space.sm,
         }}
+        onViewportChange={saveLastBounds}
+        ref={canvasRef}
         {...canvasProps}
-      />
-      <View style={[styles.controls, { paddingTop: insets.top + Space.md }]}>
+      >
+        {isUserPositionHidden ? null : <UserPositionLayer />}
+        {children}
+      </MapCanvas>
+      <View
+        style={[
+          styles.controls,
+          { marginLeft: insets.left, marginRight: insets.right, paddingTop: insets.top + Space.md },
+        ]}
+      >
         <View style={styles.status}>
           {backLabel ? (
             <FloatingChip
@@ -58,14 +97,27 @@ export function MapScaffold({
           {status}
           {backLabel ? null : <LocationNotice />}
         </View>
-        {backLabel ? null : (
-          <IconButton
-            icon="cog-outline"
-            isFloating
-            label={commonText.settings}
-            onPress={() => router.push("/settings")}
-          />
-        )}
+        <View style={styles.buttons}>
+          {backLabel ? null : (
+            <IconButton
+              icon="cog-outline"
+              isFloating
+              label={commonText.settings}
+              onPress={() => router.push("/settings")}
+            />
+          )}
+          {map ? (
+            <>
+              <IconButton
+                icon="layers-outline"
+                isFloating
+                label={mapText.layers}
+                onPress={() => setIsLayersSheetOpen(true)}
+              />
+              <LocateButton onLocate={(bounds) => canvasRef.current?.moveTo(bounds)} />
+            </>
+          ) : null}
+        </View>
       </View>
       <View
         onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
@@ -73,11 +125,18 @@ export function MapScaffold({
       >
         {sheet}
       </View>
+      {isLayersSheetOpen ? (
+        <LayersSheet
+          layerIds={[...layerIds, "zones", "rings"]}
+          onClose={() => setIsLayersSheetOpen(false)}
+        />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { gap: Space.sm, pointerEvents: "box-none" },
   controls: {
     alignItems: "flex-start",
     flexDirection: "row",

@@ -1,5 +1,5 @@
 import "leaflet/dist/leaflet.css";
-import type { LeafletMouseEvent } from "leaflet";
+import { type LeafletMouseEvent, latLngBounds } from "leaflet";
 import {
   type ReactNode,
   type Ref,
@@ -10,12 +10,13 @@ import {
 } from "react";
 import { MapContainer, useMap, useMapEvents } from "react-leaflet";
 import { View } from "react-native";
-import type { LongPressEvent, MapPressEvent, MapViewProps } from "react-native-maps";
+import type { LongPressEvent, MapPressEvent, MapViewProps, PanDragEvent } from "react-native-maps";
 import { normalizeLongitude } from "@/domain/geo/angles";
 import type { MapHandle } from "@/services/map";
-import { convertFromBounds, convertPath, convertToBounds } from "./coordinates";
+import { convertFromBounds, convertToBounds } from "./coordinates";
 
 const LONG_PRESS_MILLIS = 500;
+const MAX_ZOOM = 18;
 
 type Props = MapViewProps & { ref?: Ref<MapHandle> };
 
@@ -29,16 +30,33 @@ function createPressEvent({
 }
 
 function MapController({
+  mapPadding,
+  maxZoomLevel = MAX_ZOOM,
   onLongPress,
   onMapReady,
+  onPanDrag,
   onPress,
   onRegionChangeComplete,
   ref,
 }: Props): null {
   const map = useMap();
+  const paddingBottom = mapPadding?.bottom ?? 0;
   const longPressTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const cancelLongPress = (): void => clearTimeout(longPressTimer.current);
-  const reportRegion = (): void => onRegionChangeComplete?.(convertFromBounds(map.getBounds()), {});
+  const reportGesture = (): void => onPanDrag?.({ nativeEvent: {} } as PanDragEvent);
+
+  /** As on a phone, the region leaves out `mapPadding`. */
+  function reportRegion(): void {
+    const { x: width, y: height } = map.getSize();
+    const bounds = latLngBounds(
+      map.containerPointToLatLng([0, 0]),
+      map.containerPointToLatLng([width, height - paddingBottom])
+    );
+    onRegionChangeComplete?.(convertFromBounds(bounds), {});
+  }
+  const handleMoveEnd = useEffectEvent(reportRegion);
+  const handleWheel = useEffectEvent(reportGesture);
+  const handleReady = useEffectEvent(() => onMapReady?.());
 
   useMapEvents({
     click: (event) => onPress?.(createPressEvent(event)),
@@ -46,6 +64,8 @@ function MapController({
       cancelLongPress();
       onLongPress?.(createPressEvent(event));
     },
+    dblclick: reportGesture,
+    dragstart: reportGesture,
     mousedown: (event) => {
       longPressTimer.current = setTimeout(
         () => onLongPress?.(createPressEvent(event)),
@@ -53,36 +73,48 @@ function MapController({
       );
     },
     mouseup: cancelLongPress,
-    moveend: reportRegion,
     movestart: cancelLongPress,
   });
 
   useImperativeHandle(ref, () => ({
-    animateToRegion: (region) => map.fitBounds(convertToBounds(region), { animate: false }),
-    fitToCoordinates: (coordinates = [], { edgePadding } = {}) => {
-      const { bottom = 0, left = 0, right = 0, top = 0 } = edgePadding ?? {};
-      map.fitBounds(convertPath(coordinates, coordinates[0].longitude), {
+    animateToRegion(region) {
+      map.fitBounds(convertToBounds(region), {
         animate: false,
-        paddingBottomRight: [right, bottom],
-        paddingTopLeft: [left, top],
+        paddingBottomRight: [0, paddingBottom],
       });
     },
   }));
 
-  const reportReady = useEffectEvent(() => {
-    onMapReady?.();
-    reportRegion();
-  });
-
   useEffect(() => {
-    reportReady();
+    const container = map.getContainer();
+    const onMoveEnd = (): void => handleMoveEnd();
+    const onWheel = (): void => handleWheel();
+    map.on("moveend", onMoveEnd);
+    container.addEventListener("wheel", onWheel, { passive: true });
     // A screen that is hidden behind another has no size, and its camera must stay where it is.
     const observer = new ResizeObserver(
       ([entry]) => entry.contentRect.width > 0 && map.invalidateSize()
     );
-    observer.observe(map.getContainer());
-    return () => observer.disconnect();
+    observer.observe(container);
+    handleReady();
+    handleMoveEnd();
+    return () => {
+      map.off("moveend", onMoveEnd);
+      container.removeEventListener("wheel", onWheel);
+      observer.disconnect();
+    };
   }, [map]);
+
+  useEffect(() => {
+    map.setMaxZoom(maxZoomLevel);
+  }, [map, maxZoomLevel]);
+
+  // The camera's target stays at the centre of the part that the padding leaves.
+  const appliedPaddingBottom = useRef(0);
+  useEffect(() => {
+    map.panBy([0, (paddingBottom - appliedPaddingBottom.current) / 2], { animate: false });
+    appliedPaddingBottom.current = paddingBottom;
+  }, [map, paddingBottom]);
 
   return null;
 }
@@ -91,7 +123,7 @@ export function MapView(props: Props): ReactNode {
   const {
     children,
     initialRegion,
-    maxZoomLevel = 18,
+    maxZoomLevel = MAX_ZOOM,
     minZoomLevel = 1,
     scrollEnabled = true,
     style,

@@ -1,0 +1,105 @@
+import { getTileAt, listTiles } from "@/domain/geo/tiles";
+import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
+import { updateAreas } from "@/services/maps/areaList";
+import { getCacheSizeBytes, trimCache } from "@/services/maps/cacheIndex";
+import { readGroundTile } from "@/services/maps/groundTiles";
+import { refreshRegions } from "@/services/maps/regionCatalog";
+import { cacheTiles } from "@/services/maps/tileCache";
+import { getTilePath } from "@/services/maps/tileFiles";
+import { createMapSetup, REGION_BOUNDS, TILE_BYTE_COUNT } from "../../support/mapServer";
+
+const tiles = listTiles(REGION_BOUNDS, 13).map((tile) => ({ ...tile, layer: "light" }));
+const [first, second, third] = tiles;
+const groundTile = getTileAt({ lat: 53.5, lon: 13.2 }, 12);
+const fetchTiles = (services, requestedTiles) =>
+  cacheTiles(services, requestedTiles, new AbortController().signal);
+
+test("a cached tile is not requested again after a restart", async () => {
+  const { contents, services } = createMapSetup();
+  await fetchTiles(services, [first]);
+  const restarted = createMapSetup(contents);
+  await fetchTiles(restarted.services, [first]);
+  expect(restarted.state.tileRequests).toEqual([]);
+});
+
+test("a tile outside the server's regions is not requested", async () => {
+  const { services, state } = createMapSetup();
+  await fetchTiles(services, [{ layer: "light", z: 13, x: 1, y: 1 }]);
+  expect(state.tileRequests).toEqual([]);
+});
+
+test("a tile of an earlier build is fetched again", async () => {
+  const { services, state } = createMapSetup();
+  await fetchTiles(services, [first]);
+  state.region.version = "2";
+  state.now += MILLIS_PER_HOUR;
+  await refreshRegions(services);
+  expect(await fetchTiles(services, [first])).toBe(1);
+});
+
+test("a sign-in page is not stored as a tile", async () => {
+  const { listTilePaths, services, state } = createMapSetup();
+  state.onTileRequest = () => new Response("<html>Hotel Wi-Fi</html>");
+  await fetchTiles(services, [first, { ...groundTile, layer: "ground" }]);
+  expect(listTilePaths()).toEqual([]);
+});
+
+test("a failed request stops the requests that have not started", async () => {
+  const { services, state } = createMapSetup();
+  state.onTileRequest = () => Promise.reject(new TypeError("Network request failed"));
+  await fetchTiles(services, tiles);
+  expect(state.tileRequests.length).toBeLessThan(tiles.length / 2);
+});
+
+test("the least recently used tile is evicted first", async () => {
+  const { listTilePaths, services } = createMapSetup();
+  for (const tile of [first, second, third, first]) {
+    await fetchTiles(services, [tile]);
+  }
+  await trimCache(services.files, 2 * TILE_BYTE_COUNT);
+  expect(listTilePaths()).toEqual([first, third].map(getTilePath));
+});
+
+test("eviction spares the tiles of an offline area", async () => {
+  const { listTilePaths, services } = createMapSetup();
+  await fetchTiles(services, [first]);
+  await updateAreas(services.files, () => [{ id: "area", bounds: REGION_BOUNDS }]);
+  await trimCache(services.files, 0);
+  expect(listTilePaths()).toEqual([getTilePath(first)]);
+  expect(await getCacheSizeBytes(services.files)).toBe(0);
+});
+
+test("nothing is evicted while the list of areas cannot be read", async () => {
+  const { contents, listTilePaths, services } = createMapSetup();
+  await fetchTiles(services, [first]);
+  await services.files.write("maps/areas.json", "{");
+  await expect(trimCache(createMapSetup(contents).services.files, 0)).rejects.toThrow();
+  expect(listTilePaths()).toHaveLength(1);
+});
+
+describe("readGroundTile", () => {
+  test("returns a tile that was fetched earlier while offline", async () => {
+    const { services, state } = createMapSetup();
+    await readGroundTile(services, groundTile);
+    state.isConnected = false;
+    expect(await readGroundTile(services, groundTile)).toHaveLength(TILE_BYTE_COUNT);
+  });
+
+  test("returns null for a tile that is not stored while offline", async () => {
+    const { services, state } = createMapSetup();
+    state.isConnected = false;
+    expect(await readGroundTile(services, groundTile)).toBeNull();
+  });
+
+  test("returns a fetched tile although the disk is full", async () => {
+    const { services, state } = createMapSetup();
+    state.isDiskFull = true;
+    expect(await readGroundTile(services, groundTile)).toHaveLength(TILE_BYTE_COUNT);
+  });
+
+  test("makes one request for concurrent reads", async () => {
+    const { services, state } = createMapSetup();
+    await Promise.all([readGroundTile(services, groundTile), readGroundTile(services, groundTile)]);
+    expect(state.tileRequests).toHaveLength(1);
+  });
+});

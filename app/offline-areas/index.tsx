@@ -1,0 +1,1 @@
+export { OfflineAreasScreen as default } from "@/components/offline/OfflineAreasScreen";

@@ -1,0 +1,1 @@
+export { ImportPreviewScreen as default } from "@/components/overlays/ImportPreviewScreen";

@@ -1,0 +1,1 @@
+export { OverlaysScreen as default } from "@/components/overlays/OverlaysScreen";

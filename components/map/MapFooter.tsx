@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { addOpacity } from "@/constants/Colors";
+import { Radius, Space } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
+import { findRegions } from "@/domain/maps/offlineArea";
+import { getScaleBar } from "@/domain/maps/scaleBar";
+import { getMetersPerPoint, type Viewport } from "@/domain/maps/viewport";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useMapRegions } from "@/hooks/useMapRegions";
+import { formatNumber } from "@/i18n/formatter";
+import { mapText } from "@/i18n/map";
+import { BUNDLE_ATTRIBUTION } from "@/services/maps/bundle";
+
+const MAX_SCALE_WIDTH_POINTS = 84;
+/** The platform's own logo is at the bottom left and must stay visible. */
+const VENDOR_LOGO_WIDTH_POINTS = 80;
+
+interface MapFooterProps {
+  bottom: number;
+  viewport: Viewport;
+  /** What the map is not showing. */
+  warnings: string[];
+}
+
+/** The scale bar, the credits, and warnings about the map itself. */
+export function MapFooter({ bottom, viewport, warnings }: MapFooterProps): ReactNode {
+  const colors = useColors();
+  const { units } = useFormatter();
+  const regions = useMapRegions();
+  const scale = getScaleBar(getMetersPerPoint(viewport), MAX_SCALE_WIDTH_POINTS, units);
+  const distance = `${formatNumber(scale.value)} ${scale.unit}`;
+  const credits = findRegions(regions, viewport.bounds)
+    .filter(({ minZoom }) => Math.round(viewport.zoom) >= minZoom)
+    .map(({ attribution }) => attribution);
+  const backdrop = [styles.backdrop, { backgroundColor: addOpacity(colors.background, 0.88) }];
+  return (
+    <View style={[styles.footer, { bottom: bottom + Space.xs }]}>
+      {warnings.map((warning) => (
+        <View key={warning} style={backdrop}>
+          <Icon color={colors.warning} name="alert-outline" size={14} />
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+            style={styles.text}
+            variant="captionStrong"
+          >
+            {warning}
+          </AppText>
+        </View>
+      ))}
+      <View accessible aria-label={mapText.scale(distance)} role="img" style={backdrop}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+          style={styles.text}
+          variant="captionStrong"
+        >
+          {distance}
+        </AppText>
+        <View style={[styles.scale, { borderColor: colors.text, width: scale.widthPoints }]} />
+      </View>
+      <View style={backdrop}>
+        <AppText
+          allowFontScaling={false}
+          color="secondaryText"
+          style={styles.credit}
+          variant="caption"
+        >
+          {[...new Set(credits)].join(" · ") || BUNDLE_ATTRIBUTION}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    alignItems: "center",
+    borderRadius: Radius.icon / 2,
+    flexDirection: "row",
+    gap: Space.xs,
+    maxWidth: "100%",
+    paddingHorizontal: Space.xs,
+  },
+  credit: { flexShrink: 1, fontSize: 9, lineHeight: 13, textAlign: "right" },
+  footer: {
+    alignItems: "flex-end",
+    gap: 2,
+    left: VENDOR_LOGO_WIDTH_POINTS,
+    pointerEvents: "none",
+    position: "absolute",
+    right: Space.md,
+  },
+  scale: { borderTopWidth: 0, borderWidth: 1.5, height: 6 },
+  text: { flexShrink: 1, fontSize: 11, lineHeight: 18 },
+});

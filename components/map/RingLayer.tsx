@@ -1,0 +1,62 @@
+import { Fragment, type ReactNode } from "react";
+import { addOpacity } from "@/constants/Colors";
+import { containsPosition } from "@/domain/geo/bounds";
+import { getDestination } from "@/domain/geo/geodesy";
+import type { LatLon } from "@/domain/geo/position";
+import { getMetersPerPoint, type Viewport } from "@/domain/maps/viewport";
+import { useColorScheme } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { useMapColors } from "@/hooks/useMapColors";
+import { useMapComponents } from "@/hooks/useMapComponents";
+import { mapText } from "@/i18n/map";
+import { convertToLatLng } from "./coordinates";
+import { MapLabel } from "./MapLabel";
+import { MapMarker } from "./MapMarker";
+
+const MIN_RING_RADIUS_POINTS = 6;
+const MIN_LABEL_SPACING_POINTS = 26;
+const LABEL_BEARING_DEG = 180;
+
+interface RingLayerProps {
+  center: LatLon;
+  radiiM: readonly number[];
+  viewport: Viewport;
+}
+
+/** Distance rings around a launch field. `radiiM` is ascending. */
+export function RingLayer({ center, radiiM, viewport }: RingLayerProps): ReactNode {
+  const { Circle } = useMapComponents();
+  const format = useFormatter();
+  const theme = useColorScheme();
+  const color = addOpacity(useMapColors().unrestricted, 0.7);
+  const metersPerPoint = getMetersPerPoint(viewport);
+  return radiiM.map((radiusM, index) => {
+    if (radiusM / metersPerPoint < MIN_RING_RADIUS_POINTS) {
+      return null;
+    }
+    const labelPosition = getDestination(center, LABEL_BEARING_DEG, radiusM);
+    const spacingPoints = (radiusM - (radiiM[index - 1] ?? 0)) / metersPerPoint;
+    const distance = format.distance(radiusM).text;
+    return (
+      <Fragment key={radiusM}>
+        <Circle
+          center={convertToLatLng(center)}
+          radius={radiusM}
+          strokeColor={color}
+          strokeWidth={1}
+          testID="overlay-ring"
+        />
+        {spacingPoints >= MIN_LABEL_SPACING_POINTS &&
+        containsPosition(viewport.bounds, labelPosition) ? (
+          <MapMarker
+            appearanceKey={`${theme} ${distance}`}
+            label={mapText.ring(distance)}
+            position={labelPosition}
+          >
+            <MapLabel color="secondaryText" text={distance} />
+          </MapMarker>
+        ) : null}
+      </Fragment>
+    );
+  });
+}

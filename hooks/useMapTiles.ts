@@ -1,0 +1,53 @@
+import { useEffect, useState } from "react";
+import type { Viewport } from "@/domain/maps/viewport";
+import { type DetailStatus, loadBundledTiles, loadDetailTiles } from "@/store/mapTiles";
+import { useConnectivityStore } from "@/store/useConnectivityStore";
+import { updateRegions, useMapDataStore } from "@/store/useMapDataStore";
+import { useColorScheme } from "./useColors";
+import { useServices } from "./useServices";
+
+const RETRY_DELAY_MILLIS = 15_000;
+
+export type TileStatus = DetailStatus | "loading" | "storageFull";
+
+/** Puts the tiles of `viewport` on the disk, where the native map reads them. */
+export function useMapTiles(viewport: Viewport): TileStatus {
+  const services = useServices();
+  const theme = useColorScheme();
+  const isConnected = useConnectivityStore((state) => state.isConnected);
+  const [detailStatus, setDetailStatus] = useState<DetailStatus | "loading">("loading");
+  const [isStorageFull, setIsStorageFull] = useState(false);
+
+  useEffect(() => {
+    loadBundledTiles(services.files, viewport, theme).then(
+      () => setIsStorageFull(false),
+      () => setIsStorageFull(true)
+    );
+  }, [services, theme, viewport]);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    async function loadTiles(): Promise<void> {
+      await updateRegions(services);
+      const { regions } = useMapDataStore.getState();
+      const status = regions
+        ? await loadDetailTiles(services, { regions, theme, viewport }, controller.signal)
+        : "missing";
+      if (controller.signal.aborted) {
+        return;
+      }
+      setDetailStatus(status);
+      if (status === "missing" && isConnected) {
+        retryTimer = setTimeout(loadTiles, RETRY_DELAY_MILLIS);
+      }
+    }
+    loadTiles();
+    return () => {
+      controller.abort();
+      clearTimeout(retryTimer);
+    };
+  }, [isConnected, services, theme, viewport]);
+
+  return isStorageFull ? "storageFull" : detailStatus;
+}

@@ -1,0 +1,93 @@
+import type { Bounds } from "@/domain/geo/position";
+import { getBoundsSizeM } from "@/domain/maps/viewport";
+import { type Formatter, formatByteCount, formatNumber } from "./formatter";
+
+function formatPercent(fraction: number): string {
+  return `${formatNumber(Math.floor(fraction * 100))}%`;
+}
+
+export const offlineText = {
+  title: "Offline maps",
+  newArea: "Download an area",
+  empty: {
+    title: "Take the map with you",
+    body: "Download your flying area, and its fields, power lines and terrain work without a signal.",
+  },
+  loadFailed: {
+    title: "Your offline areas can’t be read",
+    body: "Nothing has been deleted. The stored map still shows.",
+  },
+  alsoStored: "Also on this phone",
+  offline: "You’re offline. Stored areas work; downloads need a connection.",
+  measuring: "Checking what is stored",
+  stored: (byteCount: number, date: string): string => `${formatByteCount(byteCount)} · ${date}`,
+  partlyStored: (byteCount: number, totalByteCount: number): string =>
+    `${formatByteCount(byteCount)} of ${formatByteCount(totalByteCount)} stored`,
+  progress: (fraction: number, totalByteCount: number): string =>
+    `${formatPercent(fraction)} of ${formatByteCount(totalByteCount)}`,
+  coverage: (fraction: number): string =>
+    `Detail for ${formatPercent(Math.max(0.01, fraction))} of the area`,
+  states: {
+    ready: "Ready offline",
+    outdated: "Update available",
+    incomplete: "Incomplete",
+    downloading: "Downloading",
+    failed: "Download stopped",
+    deleting: "Deleting",
+  },
+  failures: {
+    connection: "The server couldn’t be reached. What arrived is kept.",
+    noDetail: "The server no longer has a detailed map of this area.",
+    storageFull: "The phone is full. Free some space, then resume.",
+  },
+  actions: { cancel: "Cancel", resume: "Resume", update: "Update" },
+  describeAction: (action: string, name: string): string => `${action} ${name}`,
+  confirmDelete: (name: string) => ({
+    title: `Delete ${name}?`,
+    body: "You’ll need a connection to see the detailed map there.",
+    confirmLabel: "Delete",
+    isDestructive: true,
+  }),
+  deleteFailed: "Some files couldn’t be deleted. Try again.",
+  overview: { title: "World overview", subtitle: "Built in, with the Albuquerque area" },
+  cache: {
+    title: "Recently viewed map",
+    subtitle: (byteCount: number, maxByteCount: number): string =>
+      `${formatByteCount(byteCount)} of at most ${formatByteCount(maxByteCount)}`,
+    clear: "Clear",
+    confirmClear: {
+      title: "Clear the recently viewed map?",
+      body: "Your downloaded areas stay.",
+      confirmLabel: "Clear",
+    },
+  },
+  winds: {
+    title: "Forecast winds",
+    none: "None stored. Open a plan while online.",
+    age: (age: string): string => `Fetched ${age} ago`,
+  },
+  picker: {
+    title: "New offline area",
+    hint: "Move and zoom the map to frame the area",
+    name: "Name",
+    defaultName: "My flying area",
+    checking: "Checking the size",
+    download: "Download",
+    downloadSize: (byteCount: number, isExact: boolean): string =>
+      `Download ${isExact ? "" : "about "}${formatByteCount(byteCount)}`,
+    fullCoverage: "Light and dark map, terrain and landing fields",
+    partialCoverage: (fraction: number): string =>
+      `The server has detail for ${formatPercent(Math.max(0.01, fraction))} of this area. The rest stays overview only.`,
+    noDetail: "The server has no detailed map here. The built-in overview works offline anyway.",
+    showRegion: (name: string): string => `Show ${name}`,
+    offline: "You’re offline. Connect to download an area.",
+    noRoom: "This area doesn’t fit on the phone. Frame a smaller one, or free some space.",
+    saveFailed: "The area couldn’t be saved. The phone may be full.",
+  },
+};
+
+/** Returns text such as "12.4 km × 18.0 km". */
+export function describeAreaSize(bounds: Bounds, format: Formatter): string {
+  const { height, width } = getBoundsSizeM(bounds);
+  return `${format.distance(width).text} × ${format.distance(height).text}`;
+}
