@@ -40,3 +40,24 @@ export const onboardingText = {
     skip: "Not now",
   },
 };
+
+export const aboutText = {
+  title: "About Driftline",
+  hint: "Version and data credits",
+  version: (version: string): string => `Version ${version}`,
+  responsibility: {
+    title: "An aid, not an authority",
+    body: "Predictions can be wrong and maps incomplete. Driftline doesn’t know airspace, NOTAMs or the weather briefing. The pilot in command and the flight manual decide.",
+  },
+  creditsTitle: "Data credits",
+  credits: [
+    { subject: "Detailed maps and ground data", source: "© OpenStreetMap contributors, ODbL" },
+    { subject: "World map", source: "Natural Earth, public domain" },
+    { subject: "Detailed elevation", source: "The grid that your server names, such as NASA SRTM" },
+    { subject: "World elevation", source: "pvlib’s altitude grid, from Mapzen terrain data: USGS, NOAA, Copernicus and national mapping agencies" },
+    { subject: "Airports", source: "OurAirports, ODbL" },
+    { subject: "Forecasts", source: "The model named with each forecast, such as NOAA GFS or Copernicus ERA5" },
+    { subject: "Geoid and magnetic variation", source: "EGM96 (NGA, NASA) and the World Magnetic Model (NOAA, BGS)" },
+    { subject: "Type and icons", source: "Inter (SIL Open Font License) and Material Design Icons (Apache 2.0)" },
+  ],
+};

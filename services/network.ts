@@ -3,8 +3,9 @@ import type { Unsubscribe } from "./subscription";
 export interface UploadRequest {
   /** A path in the `FileStore`, sent as the multipart field `file`. */
   filePath: string;
+  /** The other multipart fields. */
+  fields: Record<string, string>;
   headers: Record<string, string>;
-  mimeType: string;
   url: string;
 }
 

@@ -8,7 +8,8 @@ export interface ScannerViewProps {
 }
 
 export interface Scanner {
-  /** Returns whether the camera is allowed. */
+  hasPermission: () => Promise<boolean>;
+  /** Asks the user where the system still allows that, and returns whether the camera is allowed. */
   requestPermission: () => Promise<boolean>;
   ScannerView: ComponentType<ScannerViewProps>;
 }

@@ -47,10 +47,11 @@ export const browserNetwork: Network = {
     process.env.EXPO_PUBLIC_SERVER_URL ??
     "http://localhost:8000",
   subscribe,
-  async uploadFile({ filePath, headers, mimeType, url }) {
+  async uploadFile({ fields, filePath, headers, url }) {
     const bytes = (await browserFiles.readBytes(filePath)) as Uint8Array<ArrayBuffer>;
     const body = new FormData();
-    body.append("file", new Blob([bytes], { type: mimeType }), filePath.split("/").at(-1));
+ for (const [name, value] of Object.entries(fields)) { body.append(name, value); }
+    body.append("file", new Blob([bytes]), filePath.split("/").at(-1));
     const response = await fetchUnlessOffline(url, { body, headers, method: "POST" });
     return { body: await response.text(), status: response.status };
   },

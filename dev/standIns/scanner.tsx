@@ -33,6 +33,7 @@ function ScannerView({ onScan, style }: ScannerViewProps): ReactNode {
 }
 
 export const simulatedScanner: Scanner = {
+  hasPermission: () => Promise.resolve(useSimulatorStore.getState().isCameraAllowed),
   requestPermission: () => Promise.resolve(useSimulatorStore.getState().isCameraAllowed),
   ScannerView,
 };

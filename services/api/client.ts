@@ -8,17 +8,17 @@ export type ApiClient = Client<paths>;
 export type ApiSchemas = components["schemas"];
 
 interface ClientOptions {
+  headers?: Record<string, string>;
   timeoutMillis?: number;
-  token?: string;
 }
 
 export function createApiClient(
   network: Network,
-  { timeoutMillis = 20_000, token }: ClientOptions = {}
+  { headers, timeoutMillis = 20_000 }: ClientOptions = {}
 ): ApiClient {
   return createClient<paths>({
     baseUrl: network.serverUrl,
-    headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+    headers,
     fetch: (request) =>
       network.fetch(request, {
         signal: AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMillis)]),

@@ -27,11 +27,12 @@ export function createDeviceNetwork(serverUrl: string): Network {
       );
       return () => subscription.remove();
     },
-    uploadFile: ({ filePath, headers, mimeType, url }) =>
+    uploadFile: ({ fields, filePath, headers, url }) =>
       new File(Paths.document, filePath).upload(url, {
         fieldName: "file",
         headers,
-        mimeType,
+        mimeType: "application/octet-stream",
+        parameters: fields,
         // A background session on iOS waits for a connection instead of failing.
         sessionType: "foreground",
         signal: AbortSignal.timeout(UPLOAD_TIMEOUT_MILLIS),

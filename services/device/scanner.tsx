@@ -13,6 +13,7 @@ function ScannerView({ onScan, style }: ScannerViewProps): ReactNode {
 }
 
 export const deviceScanner: Scanner = {
+  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   ScannerView,
 };

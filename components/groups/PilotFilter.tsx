@@ -1,0 +1,51 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
+import { Radius, Space, TouchTarget } from "@/constants/Layout";
+import { useColors } from "@/hooks/useColors";
+import { groupsText } from "@/i18n/groups";
+import type { SharingPilot } from "./sharingPilots";
+
+interface PilotFilterProps {
+  onSelect: (pilotId: string | null) => void;
+  pilots: SharingPilot[];
+  selectedPilotId: string | null;
+}
+
+/** A scrolling row of pilots that is also the legend of the track colours. */
+export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterProps): ReactNode {
+  const colors = useColors();
+  const options = [{ color: null, displayName: groupsText.flights.allPilots, id: null }, ...pilots];
+  return (
+    <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
+      <FlashList
+        data={options}
+        extraData={selectedPilotId}
+        horizontal
+        keyExtractor={({ id }) => id ?? ""}
+        renderItem={({ item: { color, displayName, id } }) => {
+          const isSelected = id === selectedPilotId;
+          const fill = { backgroundColor: isSelected ? colors.primaryContainer : colors.surface, borderColor: isSelected ? colors.primary : colors.outline };
+          return (
+            <Touchable aria-checked={isSelected} onPress={() => onSelect(id)} role="radio" style={[styles.chip, fill]}>
+              {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
+              <AppText numberOfLines={1} variant="bodyStrong">{displayName}</AppText>
+            </Touchable>
+          );
+        }}
+        showsHorizontalScrollIndicator={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    alignItems: "center", borderRadius: Radius.pill, borderWidth: 1, flexDirection: "row", gap: Space.sm,
+    height: TouchTarget.standard, marginRight: Space.sm, paddingHorizontal: Space.lg,
+  },
+  row: { height: TouchTarget.standard },
+  swatch: { borderRadius: Radius.pill, height: 4, width: 16 },
+});
