@@ -7,6 +7,6 @@ export { RootLayout as default } from "@/components/shell/RootLayout";
 /** A screen that is opened by a link has the tabs behind it. */
 export const unstable_settings = { anchor: "(tabs)" };
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
-  return <CrashScreen onRetry={retry} />;
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return <CrashScreen error={error} onRetry={retry} />;
 }

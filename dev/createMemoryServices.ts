@@ -91,7 +91,11 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       uploadFile: rejectOffline,
     },
     pickers: { pickDocument: returnNull, pickImage: returnNull },
-    scanner: { hasPermission: () => Promise.resolve(false), requestPermission: () => Promise.resolve(false), ScannerView: () => null },
+    scanner: {
+      hasPermission: () => Promise.resolve(false),
+      requestPermission: () => Promise.resolve(false),
+      ScannerView: () => null,
+    },
     sharing: { shareFile: ignoreCall, sharePdf: ignoreCall, shareText: ignoreCall },
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),

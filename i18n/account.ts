@@ -48,8 +48,10 @@ export const accountText = {
   },
   sync: {
     pending: "Pending",
-    waiting: (changeCount: number): string => `${formatCount(changeCount, "change")} waiting to be sent`,
-    cached: (age: string): string => `No connection to the server. Showing what it said ${age} ago.`,
+    waiting: (changeCount: number): string =>
+      `${formatCount(changeCount, "change")} waiting to be sent`,
+    cached: (age: string): string =>
+      `No connection to the server. Showing what it said ${age} ago.`,
     failedTitle: "Couldn’t load this",
   },
   refusedWrites: {

@@ -13,11 +13,16 @@ export const groupsText = {
   active: "Active",
   date: formatDate,
   dates: (startDate: string, endDate: string): string =>
-    startDate === endDate ? formatDate(endDate) : `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    startDate === endDate
+      ? formatDate(endDate)
+      : `${formatDate(startDate)} – ${formatDate(endDate)}`,
   memberCount: (count: number): string => formatCount(count, "member"),
   flightCount: (count: number): string => formatCount(count, "flight"),
   requestCount: (count: number): string => formatCount(count, "request"),
-  signedOut: { title: "Fly with your crew", body: "Sign in to join a team or an event, share flights and see each other live on the map." },
+  signedOut: {
+    title: "Fly with your crew",
+    body: "Sign in to join a team or an event, share flights and see each other live on the map.",
+  },
   list: {
     emptyTitle: "No groups yet",
     emptyBody: "Start a team for your crew or an event for a meet, or join one with an invite.",
@@ -31,14 +36,21 @@ export const groupsText = {
     withdraw: (name: string): string => `Withdraw the request to join ${name}`,
     yours: "Your groups",
   },
-  missing: { title: "This group isn’t available", body: "It was deleted, or you’re no longer a member.", action: "Your groups" },
+  missing: {
+    title: "This group isn’t available",
+    body: "It was deleted, or you’re no longer a member.",
+    action: "Your groups",
+  },
   editor: {
     createTitle: "New group",
     editTitle: "Edit group",
     name: "Group name",
     nameLength: "Use 3 to 40 characters",
     type: "Kind of group",
-    typeHints: { team: "For a crew, a club or a school that flies together.", event: "For a meet or a fiesta, with set dates." },
+    typeHints: {
+      team: "For a crew, a club or a school that flies together.",
+      event: "For a meet or a fiesta, with set dates.",
+    },
     dates: "Dates",
     startDate: "First day",
     endDate: "Last day",
@@ -81,7 +93,12 @@ export const groupsText = {
     you: (name: string): string => `${name} (you)`,
     driver: "Driver",
     pilot: "Pilot",
-    states: { active: "Active", invited: "Invited", requested: "Asking to join", removed: "Removed" },
+    states: {
+      active: "Active",
+      invited: "Invited",
+      requested: "Asking to join",
+      removed: "Removed",
+    },
     approve: (name: string): string => `Approve ${name}`,
     reject: (name: string): string => `Reject ${name}`,
     makeAdmin: "Make admin",
@@ -142,7 +159,8 @@ export const groupsText = {
     emptyAction: "Open logbook",
     allPilots: "All pilots",
     pilotFilter: "Show tracks of",
-    summary: (flightCount: number, pilotCount: number): string => `${formatCount(flightCount, "flight")} by ${formatCount(pilotCount, "pilot")}`,
+    summary: (flightCount: number, pilotCount: number): string =>
+      `${formatCount(flightCount, "flight")} by ${formatCount(pilotCount, "pilot")}`,
     showOnHomeMap: "Show on my map",
   },
   sharing: {

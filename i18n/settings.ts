@@ -14,6 +14,11 @@ export const settingsText = {
   maps: "Maps",
   offlineAreas: { title: "Offline maps", body: "Download an area before you fly" },
   overlays: { title: "Overlays", body: "Prohibited zones and KML files" },
+  more: "Privacy and credits",
+  telemetry: {
+    title: "Help improve Driftline",
+    body: "Send counts of screens opened and errors. No name, account or position is included.",
+  },
   premium: {
     title: "Driftline Premium",
     free: "Landing areas, planning tools and groups",
@@ -54,10 +59,23 @@ export const aboutText = {
     { subject: "Detailed maps and ground data", source: "© OpenStreetMap contributors, ODbL" },
     { subject: "World map", source: "Natural Earth, public domain" },
     { subject: "Detailed elevation", source: "The grid that your server names, such as NASA SRTM" },
-    { subject: "World elevation", source: "pvlib’s altitude grid, from Mapzen terrain data: USGS, NOAA, Copernicus and national mapping agencies" },
+    {
+      subject: "World elevation",
+      source:
+        "Mapzen terrain data by way of pvlib: USGS, NOAA, ArcticDEM, Copernicus EU-DEM, © Geoscience Australia, © offene Daten Österreichs, Open Government Licence Canada, INEGI, © Land Information New Zealand, © Kartverket, © Environment Agency",
+    },
     { subject: "Airports", source: "OurAirports, ODbL" },
-    { subject: "Forecasts", source: "The model named with each forecast, such as NOAA GFS or Copernicus ERA5" },
-    { subject: "Geoid and magnetic variation", source: "EGM96 (NGA, NASA) and the World Magnetic Model (NOAA, BGS)" },
-    { subject: "Type and icons", source: "Inter (SIL Open Font License) and Material Design Icons (Apache 2.0)" },
+    {
+      subject: "Forecasts",
+      source: "The model named with each forecast, such as NOAA GFS or Copernicus ERA5",
+    },
+    {
+      subject: "Geoid and magnetic variation",
+      source: "EGM96 (NGA, NASA) and the World Magnetic Model (NOAA, BGS)",
+    },
+    {
+      subject: "Type and icons",
+      source: "Inter (SIL Open Font License) and Material Design Icons (Apache 2.0)",
+    },
   ],
 };

@@ -12,15 +12,24 @@ const counters = new Map<string, Counter>();
 export function countEvent(kind: Counter["kind"], name: string): void {
   if (usePreferencesStore.getState().isTelemetryEnabled) {
     const key = `${kind} ${name}`;
-    counters.set(key, { count: (counters.get(key)?.count ?? 0) + 1, kind, name: name.replace(DISALLOWED_NAME_CHARACTERS, "") });
+    counters.set(key, {
+      count: (counters.get(key)?.count ?? 0) + 1,
+      kind,
+      name: name.replace(DISALLOWED_NAME_CHARACTERS, ""),
+    });
   }
 }
 
 /** Sends the counts without a token. Counts that cannot be sent are dropped. */
-export async function sendTelemetry(network: Network, build: { appVersion: string; platform: string }): Promise<void> {
+export async function sendTelemetry(
+  network: Network,
+  build: { appVersion: string; platform: string }
+): Promise<void> {
   const body = { ...build, counters: [...counters.values()] };
   counters.clear();
   if (body.counters.length > 0 && usePreferencesStore.getState().isTelemetryEnabled) {
-    await createApiClient(network).POST("/telemetry", { body }).catch(() => undefined);
+    await createApiClient(network)
+      .POST("/telemetry", { body })
+      .catch(() => undefined);
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { GroupGate } from "@/components/groups/GroupGate";
 import { GroupEditor } from "@/components/groups/GroupEditor";
+import { GroupGate } from "@/components/groups/GroupGate";
 
 export default function EditGroupRoute(): ReactNode {
   return <GroupGate screen={GroupEditor} />;

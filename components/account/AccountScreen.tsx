@@ -26,7 +26,12 @@ function NameFields({ isEdited }: { isEdited: boolean }): ReactNode {
   useUnsavedChangesGuard(isEdited);
   return (
     <>
-      <TextField autoComplete="name" hint={accountText.name.body} label={accountText.name.label} name="displayName" />
+      <TextField
+        autoComplete="name"
+        hint={accountText.name.body}
+        label={accountText.name.label}
+        name="displayName"
+      />
       {isEdited ? <SubmitButton label={commonText.save} /> : null}
     </>
   );
@@ -35,7 +40,10 @@ function NameFields({ isEdited }: { isEdited: boolean }): ReactNode {
 function AccountDetails({ account }: { account: Account }): ReactNode {
   const services = useServices();
   const changeCount = useWriteQueueStore((state) => state.queuedWrites.length);
-  const deletion = useMutation({ mutationFn: () => deleteAccount(services), onSuccess: () => showToast(accountText.remove.done) });
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(services),
+    onSuccess: () => showToast(accountText.remove.done),
+  });
 
   function saveName(values: { displayName: string }): Promise<void> {
     updateAccount(services, nameSchema.cast(values));
@@ -44,7 +52,14 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
 
   async function confirmSignOut(): Promise<void> {
     const { action, body, title } = accountText.signOut;
-    if (await requestConfirmation({ body: body(changeCount), confirmLabel: action, isDestructive: changeCount > 0, title })) {
+    if (
+      await requestConfirmation({
+        body: body(changeCount),
+        confirmLabel: action,
+        isDestructive: changeCount > 0,
+        title,
+      })
+    ) {
       await signOut(services);
     }
   }
@@ -67,18 +82,39 @@ function AccountDetails({ account }: { account: Account }): ReactNode {
           </Fill>
         </Row>
       </Card>
-      <Formik enableReinitialize initialValues={{ displayName: account.displayName }} onSubmit={saveName} validationSchema={nameSchema}>
-        {({ values }) => <NameFields isEdited={values.displayName.trim() !== account.displayName} />}
+      <Formik
+        enableReinitialize
+        initialValues={{ displayName: account.displayName }}
+        onSubmit={saveName}
+        validationSchema={nameSchema}
+      >
+        {({ values }) => (
+          <NameFields isEdited={values.displayName.trim() !== account.displayName} />
+        )}
       </Formik>
       <Fill />
       {deletion.error ? <Notice body={getErrorMessage(deletion.error)} tone="error" /> : null}
-      <Button icon="logout" label={accountText.signOut.action} onPress={confirmSignOut} variant="secondary" />
-      <Button isBusy={deletion.isPending} label={accountText.remove.action} onPress={confirmDeletion} variant="danger" />
+      <Button
+        icon="logout"
+        label={accountText.signOut.action}
+        onPress={confirmSignOut}
+        variant="secondary"
+      />
+      <Button
+        isBusy={deletion.isPending}
+        label={accountText.remove.action}
+        onPress={confirmDeletion}
+        variant="danger"
+      />
     </>
   );
 }
 
 export function AccountScreen(): ReactNode {
   const account = useSessionStore(getSignedInAccount);
-  return <Screen title={accountText.title}>{account ? <AccountDetails account={account} /> : <SignInPrompt />}</Screen>;
+  return (
+    <Screen title={accountText.title}>
+      {account ? <AccountDetails account={account} /> : <SignInPrompt />}
+    </Screen>
+  );
 }

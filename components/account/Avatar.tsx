@@ -15,16 +15,34 @@ interface AvatarProps {
 }
 
 function getInitials(name: string): string {
-  return name.trim().split(WHITESPACE).slice(0, 2).map((word) => [...word][0]).join("").toUpperCase();
+  return name
+    .trim()
+    .split(WHITESPACE)
+    .slice(0, 2)
+    .map((word) => [...word][0])
+    .join("")
+    .toUpperCase();
 }
 
 export function Avatar({ icon, imageUri, name, size = 40 }: AvatarProps): ReactNode {
   const colors = useColors();
-  const shape = { backgroundColor: colors.primaryContainer, borderRadius: icon ? size / 4 : size / 2, height: size, width: size };
+  const shape = {
+    backgroundColor: colors.primaryContainer,
+    borderRadius: icon ? size / 4 : size / 2,
+    height: size,
+    width: size,
+  };
   const symbol = icon ? (
     <Icon color={colors.primary} name={icon} size={size / 2} />
   ) : (
-    <AppText allowFontScaling={false} color="primary" testID="compact-text" variant={size > 48 ? "heading" : "captionStrong"}>{getInitials(name)}</AppText>
+    <AppText
+      allowFontScaling={false}
+      color="primary"
+      testID="compact-text"
+      variant={size > 48 ? "heading" : "captionStrong"}
+    >
+      {getInitials(name)}
+    </AppText>
   );
   return (
     <View aria-hidden style={[styles.avatar, shape]}>

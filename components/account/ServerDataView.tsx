@@ -16,7 +16,14 @@ export function ServerDataView<Data>({ children, source }: ServerDataViewProps<D
     return children(source.data);
   }
   if (source.error && !source.isFetching) {
-    return <EmptyState action={{ label: commonText.retry, onPress: source.refetch }} body={getErrorMessage(source.error)} icon="cloud-off-outline" title={accountText.sync.failedTitle} />;
+    return (
+      <EmptyState
+        action={{ label: commonText.retry, onPress: source.refetch }}
+        body={getErrorMessage(source.error)}
+        icon="cloud-off-outline"
+        title={accountText.sync.failedTitle}
+      />
+    );
   }
   return <LoadingState />;
 }

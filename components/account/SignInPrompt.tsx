@@ -11,10 +11,17 @@ export function SignInPrompt({ children }: { children?: ReactNode }): ReactNode 
   const expiredAccount = useSessionStore((state) => state.account);
   const changeCount = useWriteQueueStore((state) => state.queuedWrites.length);
   const text = expiredAccount
-    ? { body: accountText.expired.body(expiredAccount.email, changeCount), title: accountText.expired.title }
+    ? {
+        body: accountText.expired.body(expiredAccount.email, changeCount),
+        title: accountText.expired.title,
+      }
     : groupsText.signedOut;
   return (
-    <EmptyState action={{ label: accountText.signIn, onPress: () => router.push("/sign-in") }} icon="account-group-outline" {...text}>
+    <EmptyState
+      action={{ label: accountText.signIn, onPress: () => router.push("/sign-in") }}
+      icon="account-group-outline"
+      {...text}
+    >
       {children}
     </EmptyState>
   );

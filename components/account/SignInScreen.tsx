@@ -20,7 +20,8 @@ import { showToast } from "@/store/useFeedbackStore";
 import { EmailField } from "./EmailField";
 import { codeSchema, emailSchema, nameSchema } from "./schemas";
 
-interface StepProps<Values> extends Pick<FormikConfig<Values>, "initialValues" | "validationSchema"> {
+interface StepProps<Values>
+  extends Pick<FormikConfig<Values>, "initialValues" | "validationSchema"> {
   body: string;
   children: (submitForm: () => void) => ReactNode;
   icon: IconName;
@@ -30,7 +31,15 @@ interface StepProps<Values> extends Pick<FormikConfig<Values>, "initialValues" |
   title: string;
 }
 
-function Step<Values extends FormikValues>({ body, children, icon, onSubmit, submitLabel, title, ...formProps }: StepProps<Values>): ReactNode {
+function Step<Values extends FormikValues>({
+  body,
+  children,
+  icon,
+  onSubmit,
+  submitLabel,
+  title,
+  ...formProps
+}: StepProps<Values>): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function submitValues(values: Values): Promise<void> {
@@ -53,8 +62,12 @@ function Step<Values extends FormikValues>({ body, children, icon, onSubmit, sub
       {({ submitForm }) => (
         <Screen footer={footer} kind="modal" title={accountText.signIn}>
           <Illustration icon={icon} width={192} />
-          <AppText isCentered role="heading" variant="heading">{title}</AppText>
-          <AppText color="secondaryText" isCentered>{body}</AppText>
+          <AppText isCentered role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText color="secondaryText" isCentered>
+            {body}
+          </AppText>
           {children(submitForm)}
         </Screen>
       )}
@@ -64,7 +77,9 @@ function Step<Values extends FormikValues>({ body, children, icon, onSubmit, sub
 
 export function SignInScreen(): ReactNode {
   const services = useServices();
-  const expiredEmail = useSessionStore((state) => (state.isExpired ? state.account?.email : undefined));
+  const expiredEmail = useSessionStore((state) =>
+    state.isExpired ? state.account?.email : undefined
+  );
   const changeCount = useWriteQueueStore((state) => state.queuedWrites.length);
   const [step, setStep] = useState<"email" | "code" | "name">("email");
   const [email, setEmail] = useState(expiredEmail ?? "");
@@ -99,19 +114,56 @@ export function SignInScreen(): ReactNode {
 
   if (step === "name") {
     return (
-      <Step body={accountText.name.body} icon="account-outline" initialValues={{ displayName: "" }} key={step} onSubmit={submitName} submitLabel={commonText.done} title={accountText.name.title} validationSchema={nameSchema}>
-        {(submitForm) => <TextField autoComplete="name" autoFocus label={accountText.name.label} name="displayName" onSubmitEditing={submitForm} />}
+      <Step
+        body={accountText.name.body}
+        icon="account-outline"
+        initialValues={{ displayName: "" }}
+        key={step}
+        onSubmit={submitName}
+        submitLabel={commonText.done}
+        title={accountText.name.title}
+        validationSchema={nameSchema}
+      >
+        {(submitForm) => (
+          <TextField
+            autoComplete="name"
+            autoFocus
+            label={accountText.name.label}
+            name="displayName"
+            onSubmitEditing={submitForm}
+          />
+        )}
       </Step>
     );
   }
   if (step === "code") {
     return (
-      <Step body={accountText.code.body(email)} icon="email-open-outline" initialValues={{ code: "" }} key={step} onSubmit={submitCode} submitLabel={accountText.signIn} title={accountText.code.title} validationSchema={codeSchema}>
+      <Step
+        body={accountText.code.body(email)}
+        icon="email-open-outline"
+        initialValues={{ code: "" }}
+        key={step}
+        onSubmit={submitCode}
+        submitLabel={accountText.signIn}
+        title={accountText.code.title}
+        validationSchema={codeSchema}
+      >
         {(submitForm) => (
           <>
-            <TextField autoComplete="one-time-code" autoFocus keyboardType="number-pad" label={accountText.code.label} name="code" onSubmitEditing={submitForm} />
+            <TextField
+              autoComplete="one-time-code"
+              autoFocus
+              keyboardType="number-pad"
+              label={accountText.code.label}
+              name="code"
+              onSubmitEditing={submitForm}
+            />
             <Button label={accountText.code.resend} onPress={resendCode} variant="text" />
-            <Button label={accountText.code.changeEmail} onPress={() => setStep("email")} variant="text" />
+            <Button
+              label={accountText.code.changeEmail}
+              onPress={() => setStep("email")}
+              variant="text"
+            />
           </>
         )}
       </Step>
@@ -119,7 +171,9 @@ export function SignInScreen(): ReactNode {
   }
   return (
     <Step
-      body={expiredEmail ? accountText.expired.body(expiredEmail, changeCount) : accountText.email.body}
+      body={
+        expiredEmail ? accountText.expired.body(expiredEmail, changeCount) : accountText.email.body
+      }
       icon="email-outline"
       initialValues={{ email }}
       key={step}

@@ -16,17 +16,26 @@ export function SyncNotices({ source }: { source: ServerData<unknown> }): ReactN
   const { queuedWrites, refusals } = useWriteQueueStore();
   const isConnected = useConnectivityStore((state) => state.isConnected);
   const now = useNow(AGE_UPDATE_MILLIS);
-  const isCached = source.data !== undefined && source.updatedAt > 0 && (source.error !== null || !isConnected);
+  const isCached =
+    source.data !== undefined && source.updatedAt > 0 && (source.error !== null || !isConnected);
   return (
     <>
       {refusals.map(({ id, reason, title }) => (
-        <Notice action={{ label: commonText.dismiss, onPress: () => dismissRefusal(id) }} body={reason} key={id} title={title} tone="error" />
+        <Notice
+          action={{ label: commonText.dismiss, onPress: () => dismissRefusal(id) }}
+          body={reason}
+          key={id}
+          title={title}
+          tone="error"
+        />
       ))}
       {isCached ? (
         <Notice
           body={accountText.sync.cached(formatAge(getAgeMillis(source.updatedAt, now)))}
           icon="cloud-off-outline"
-          title={queuedWrites.length > 0 ? accountText.sync.waiting(queuedWrites.length) : undefined}
+          title={
+            queuedWrites.length > 0 ? accountText.sync.waiting(queuedWrites.length) : undefined
+          }
           tone="warning"
         />
       ) : null}

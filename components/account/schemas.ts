@@ -7,7 +7,11 @@ const SIX_DIGITS = /^\d{6}$/;
 const SEPARATORS = /[\s-]/g;
 
 export const emailSchema = object({
-  email: string().trim().lowercase().required(accountText.email.invalid).matches(EMAIL_ADDRESS, accountText.email.invalid),
+  email: string()
+    .trim()
+    .lowercase()
+    .required(accountText.email.invalid)
+    .matches(EMAIL_ADDRESS, accountText.email.invalid),
 });
 
 export const codeSchema = object({

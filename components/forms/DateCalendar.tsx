@@ -30,6 +30,7 @@ export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps):
         renderArrow={(direction) => (
           <Icon color={colors.primary} name={`chevron-${direction}`} size={28} />
         )}
+        testID="calendar"
         theme={{
           calendarBackground: colors.surface,
           dayTextColor: colors.text,

@@ -1,4 +1,4 @@
-import { type NumberSchema, number } from "yup";
+import { type AnyObject, type NumberSchema, number } from "yup";
 import { type DecimalResult, parseDecimal } from "@/domain/units/parseDecimal";
 import { formText } from "@/i18n/common";
 import { formatNumber } from "@/i18n/formatter";
@@ -29,8 +29,10 @@ function formatLimit(limit: number, round: (value: number) => number): string {
   return formatNumber(round(limit * scale) / scale, fractionDigits);
 }
 
-/** Validates typed text and casts it to a number. Empty text casts to null. */
-export function createOptionalNumberSchema(rules: NumberRules): NumberSchema<number | null> {
+/** Validates typed text and casts it to a number. Empty text, which Formik passes as undefined, casts to null. */
+export function createOptionalNumberSchema(
+  rules: NumberRules
+): NumberSchema<number | null, AnyObject, null, "d"> {
   const parseText = (text: unknown): DecimalResult =>
     resolveAmbiguity(parseDecimal(String(text ?? "")), rules);
   const rangeMessage = formText.outOfRange(
@@ -57,9 +59,9 @@ export function createOptionalNumberSchema(rules: NumberRules): NumberSchema<num
     .min(rules.min, rangeMessage)
     .max(rules.max, rangeMessage)
     .nullable()
-    .defined();
+    .default(null);
 }
 
-export function createNumberSchema(rules: NumberRules): NumberSchema<number> {
+export function createNumberSchema(rules: NumberRules): NumberSchema<number, AnyObject, null, "d"> {
   return createOptionalNumberSchema(rules).required(formText.required);
 }

@@ -8,10 +8,16 @@ import { PendingBadge } from "./PendingBadge";
 /** The one thing about a group that needs attention, or `fallback`. */
 export function GroupBadge({ fallback, group }: { fallback?: ReactNode; group: Group }): ReactNode {
   const isPending = useIsPending((write) =>
-    write.kind === "createGroup" ? write.group.id === group.id : "groupId" in write && write.groupId === group.id
+    write.kind === "createGroup"
+      ? write.group.id === group.id
+      : "groupId" in write && write.groupId === group.id
   );
   if (isPending) {
     return <PendingBadge />;
   }
-  return group.status === "expired" ? <Badge icon="calendar-remove-outline" label={groupsText.expired} tone="neutral" /> : fallback;
+  return group.status === "expired" ? (
+    <Badge icon="calendar-remove-outline" label={groupsText.expired} tone="neutral" />
+  ) : (
+    fallback
+  );
 }

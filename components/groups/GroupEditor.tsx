@@ -31,13 +31,17 @@ const DATE_FIELDS = ["startDate", "endDate"] as const;
 const DEFAULT_DAY_COUNTS = { event: 7, team: 365 };
 
 const groupSchema = object({
-  endDate: string().required().test("order", text.dateOrder, (endDate, { parent }) => endDate >= parent.startDate),
+  endDate: string()
+    .required()
+    .test("order", text.dateOrder, (endDate, { parent }) => endDate >= parent.startDate),
   name: string().trim().required(text.nameLength).min(3, text.nameLength).max(40, text.nameLength),
 });
 
 /** Returns the fields that differ, because an admin may change the name but not the dates. */
 function getChanges(values: GroupValues, group: Group): Partial<GroupValues> {
-  return Object.fromEntries(Object.entries(values).filter(([key, value]) => value !== group[key as keyof GroupValues]));
+  return Object.fromEntries(
+    Object.entries(values).filter(([key, value]) => value !== group[key as keyof GroupValues])
+  );
 }
 
 /** Creates a group, or edits `group`. */
@@ -68,7 +72,11 @@ export function GroupEditor({ group }: { group?: Group }): ReactNode {
     }
     allowClosing();
     if (group) {
-      enqueueWrite({ changes: getChanges(savedValues, group), groupId: group.id, kind: "updateGroup" });
+      enqueueWrite({
+        changes: getChanges(savedValues, group),
+        groupId: group.id,
+        kind: "updateGroup",
+      });
       goBack();
     } else {
       const id = createId();
@@ -78,7 +86,9 @@ export function GroupEditor({ group }: { group?: Group }): ReactNode {
   }
 
   function selectType(type: Group["type"]): void {
-    const endDate = touched.endDate ? values.endDate : addDays(values.startDate, DEFAULT_DAY_COUNTS[type]);
+    const endDate = touched.endDate
+      ? values.endDate
+      : addDays(values.startDate, DEFAULT_DAY_COUNTS[type]);
     setValues({ ...values, endDate, type });
   }
 
@@ -90,28 +100,50 @@ export function GroupEditor({ group }: { group?: Group }): ReactNode {
 
   return (
     <FormikProvider value={form}>
-      <Screen footer={<SubmitButton label={group ? commonText.save : groupsText.list.create} />} kind="modal" title={group ? text.editTitle : text.createTitle}>
+      <Screen
+        footer={<SubmitButton label={group ? commonText.save : groupsText.list.create} />}
+        kind="modal"
+        title={group ? text.editTitle : text.createTitle}
+      >
         <GroupPictureField />
         <TextField label={text.name} name="name" />
         {group ? null : (
           <Section footnote={text.typeHints[values.type]} title={text.type}>
-            <SegmentedControl label={text.type} onChange={selectType} options={GROUP_TYPES.map((value) => ({ label: groupsText.types[value], value }))} value={values.type} />
+            <SegmentedControl
+              label={text.type}
+              onChange={selectType}
+              options={GROUP_TYPES.map((value) => ({ label: groupsText.types[value], value }))}
+              value={values.type}
+            />
           </Section>
         )}
         {group?.role === "admin" ? null : (
           <Section footnote={text.datesHint} title={text.dates}>
             <ListGroup>
               {DATE_FIELDS.map((field) => (
-                <ListRow icon={field === "startDate" ? "calendar-start" : "calendar-end"} key={field} onPress={() => setOpenDateField(field)} subtitle={groupsText.date(values[field])} title={text[field]} />
+                <ListRow
+                  icon={field === "startDate" ? "calendar-start" : "calendar-end"}
+                  key={field}
+                  onPress={() => setOpenDateField(field)}
+                  subtitle={groupsText.date(values[field])}
+                  title={text[field]}
+                />
               ))}
             </ListGroup>
-            {errors.endDate ? <AppText color="error" role="alert" variant="caption">{errors.endDate}</AppText> : null}
+            {errors.endDate ? (
+              <AppText color="error" role="alert" variant="caption">
+                {errors.endDate}
+              </AppText>
+            ) : null}
           </Section>
         )}
       </Screen>
       {openDateField ? (
         <ModalSheet isVisible onClose={() => setOpenDateField(null)} title={text[openDateField]}>
-          <DateCalendar onChange={(date) => selectDate(openDateField, date)} value={values[openDateField]} />
+          <DateCalendar
+            onChange={(date) => selectDate(openDateField, date)}
+            value={values[openDateField]}
+          />
         </ModalSheet>
       ) : null}
     </FormikProvider>

@@ -22,7 +22,17 @@ export function GroupFlightsScreen({ group }: GroupScreenProps): ReactNode {
   const tracks = useGroupTracks(group.id);
   const hasFlights = Boolean(tracks.data?.length);
   return (
-    <Screen actions={<IconButton icon="map-outline" label={groupsText.detail.map} onPress={() => openGroup(group.id, "map")} />} scroll={hasFlights ? "none" : "auto"} title={groupsText.detail.flights}>
+    <Screen
+      actions={
+        <IconButton
+          icon="map-outline"
+          label={groupsText.detail.map}
+          onPress={() => openGroup(group.id, "map")}
+        />
+      }
+      scroll={hasFlights ? "none" : "auto"}
+      title={groupsText.detail.flights}
+    >
       <Column style={hasFlights && styles.notices}>
         <SyncNotices source={tracks} />
       </Column>
@@ -37,7 +47,12 @@ export function GroupFlightsScreen({ group }: GroupScreenProps): ReactNode {
               renderItem={({ item }) => <SharedFlightRow track={item} />}
             />
           ) : (
-            <EmptyState action={{ label: text.emptyAction, onPress: () => router.dismissTo("/logbook") }} body={text.emptyBody} icon="share-variant-outline" title={text.emptyTitle} />
+            <EmptyState
+              action={{ label: text.emptyAction, onPress: () => router.dismissTo("/logbook") }}
+              body={text.emptyBody}
+              icon="share-variant-outline"
+              title={text.emptyTitle}
+            />
           )
         }
       </ServerDataView>

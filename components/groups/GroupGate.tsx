@@ -14,7 +14,11 @@ export interface GroupScreenProps {
 }
 
 /** Renders `screen` for the group that the route's `groupId` names, or the reason why it cannot. */
-export function GroupGate({ screen: GroupScreen }: { screen: ComponentType<GroupScreenProps> }): ReactNode {
+export function GroupGate({
+  screen: GroupScreen,
+}: {
+  screen: ComponentType<GroupScreenProps>;
+}): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const account = useSessionStore(getSignedInAccount);
   const groups = useGroups();
@@ -23,10 +27,23 @@ export function GroupGate({ screen: GroupScreen }: { screen: ComponentType<Group
     return <GroupScreen group={group} />;
   }
   const { action, body, title } = groupsText.missing;
-  const missingState = <EmptyState action={{ label: action, onPress: () => router.dismissTo("/groups") }} body={body} icon="account-off-outline" title={title} />;
+  const missingState = (
+    <EmptyState
+      action={{ label: action, onPress: () => router.dismissTo("/groups") }}
+      body={body}
+      icon="account-off-outline"
+      title={title}
+    />
+  );
   return (
     <Screen title={groupsText.title}>
-      {account ? <ServerDataView source={groups}>{() => (groups.isFetching ? <LoadingState /> : missingState)}</ServerDataView> : <SignInPrompt />}
+      {account ? (
+        <ServerDataView source={groups}>
+          {() => (groups.isFetching ? <LoadingState /> : missingState)}
+        </ServerDataView>
+      ) : (
+        <SignInPrompt />
+      )}
     </Screen>
   );
 }

@@ -33,27 +33,64 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
   const allTracks = source.data ?? [];
   const pilots = getSharingPilots(allTracks, colors.series);
   const selectedPilotId = pilotId && pilots.has(pilotId) ? pilotId : null;
-  const tracks = selectedPilotId ? allTracks.filter(({ flight }) => flight.pilot.id === selectedPilotId) : allTracks;
-  const focusBounds = tracks.length > 0 ? expandBounds(getBounds(tracks.flatMap(({ outline }) => outline)), TRACK_MARGIN_M) : null;
-  const summary = allTracks.length > 0 ? text.summary(allTracks.length, pilots.size) : text.emptyTitle;
+  const tracks = selectedPilotId
+    ? allTracks.filter(({ flight }) => flight.pilot.id === selectedPilotId)
+    : allTracks;
+  const focusBounds =
+    tracks.length > 0
+      ? expandBounds(getBounds(tracks.flatMap(({ outline }) => outline)), TRACK_MARGIN_M)
+      : null;
+  const summary =
+    allTracks.length > 0 ? text.summary(allTracks.length, pilots.size) : text.emptyTitle;
 
   const header = (
     <>
       <Column gap="xs">
-        <AppText role="heading" variant="heading">{group.name}</AppText>
-        {source.data || !source.error ? <AppText color="secondaryText" variant="caption">{source.data ? summary : commonText.loading}</AppText> : null}
+        <AppText role="heading" variant="heading">
+          {group.name}
+        </AppText>
+        {source.data || !source.error ? (
+          <AppText color="secondaryText" variant="caption">
+            {source.data ? summary : commonText.loading}
+          </AppText>
+        ) : null}
       </Column>
-      {source.error && !source.data ? <Notice action={{ label: commonText.retry, onPress: source.refetch }} body={getErrorMessage(source.error)} tone="warning" /> : null}
-      {pilots.size > 0 ? <PilotFilter onSelect={setPilotId} pilots={[...pilots.values()]} selectedPilotId={selectedPilotId} /> : null}
+      {source.error && !source.data ? (
+        <Notice
+          action={{ label: commonText.retry, onPress: source.refetch }}
+          body={getErrorMessage(source.error)}
+          tone="warning"
+        />
+      ) : null}
+      {pilots.size > 0 ? (
+        <PilotFilter
+          onSelect={setPilotId}
+          pilots={[...pilots.values()]}
+          selectedPilotId={selectedPilotId}
+        />
+      ) : null}
     </>
   );
   const sheet = (
     <MapSheet header={header}>
       <SyncNotices source={source} />
       <ListGroup>
-        {(selectedPilotId ? tracks.slice(0, MAX_LISTED_FLIGHT_COUNT) : []).map((track) => <SharedFlightRow key={track.flight.id} track={track} />)}
-        {allTracks.length > 0 ? <ListRow icon="airballoon-outline" onPress={() => openGroup(group.id, "flights")} title={groupsText.detail.flights} /> : null}
-        <SwitchRow icon="map-outline" onChange={(isShown) => useHomeGroupStore.setState({ groupId: isShown ? group.id : null })} title={text.showOnHomeMap} value={isOnHomeMap} />
+        {(selectedPilotId ? tracks.slice(0, MAX_LISTED_FLIGHT_COUNT) : []).map((track) => (
+          <SharedFlightRow key={track.flight.id} track={track} />
+        ))}
+        {allTracks.length > 0 ? (
+          <ListRow
+            icon="airballoon-outline"
+            onPress={() => openGroup(group.id, "flights")}
+            title={groupsText.detail.flights}
+          />
+        ) : null}
+        <SwitchRow
+          icon="map-outline"
+          onChange={(isShown) => useHomeGroupStore.setState({ groupId: isShown ? group.id : null })}
+          title={text.showOnHomeMap}
+          value={isOnHomeMap}
+        />
       </ListGroup>
     </MapSheet>
   );

@@ -4,8 +4,8 @@ import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Stacks";
 import { useServices } from "@/hooks/useServices";
 import { groupsText } from "@/i18n/groups";
-import { getMediaPath } from "@/services/account/media";
 import type { Group } from "@/services/account/applyWrites";
+import { getMediaPath } from "@/services/account/media";
 import { showToast } from "@/store/useFeedbackStore";
 import { GroupAvatar } from "./GroupAvatar";
 
@@ -32,8 +32,14 @@ export function GroupPictureField(): ReactNode {
   return (
     <Row isWrapping>
       <GroupAvatar group={values} size={72} />
-      <Button label={values.imageId ? text.changePicture : text.addPicture} onPress={() => pickPicture().catch(() => showToast(text.pictureFailed))} variant="text" />
-      {values.imageId ? <Button label={text.removePicture} onPress={() => setValue(null)} variant="text" /> : null}
+      <Button
+        label={values.imageId ? text.changePicture : text.addPicture}
+        onPress={() => pickPicture().catch(() => showToast(text.pictureFailed))}
+        variant="text"
+      />
+      {values.imageId ? (
+        <Button label={text.removePicture} onPress={() => setValue(null)} variant="text" />
+      ) : null}
     </Row>
   );
 }

@@ -31,10 +31,17 @@ function GroupHeader({ group }: GroupScreenProps): ReactNode {
       <GroupAvatar group={group} size={72} />
       <Fill>
         <Column gap="xs">
-          <AppText role="heading" variant="heading">{group.name}</AppText>
-          <AppText color="secondaryText" variant="caption">{groupsText.dates(group.startDate, group.endDate)}</AppText>
+          <AppText role="heading" variant="heading">
+            {group.name}
+          </AppText>
+          <AppText color="secondaryText" variant="caption">
+            {groupsText.dates(group.startDate, group.endDate)}
+          </AppText>
           <Row gap="sm" isWrapping>
-            <GroupBadge fallback={<Badge icon="check" label={groupsText.active} tone="success" />} group={group} />
+            <GroupBadge
+              fallback={<Badge icon="check" label={groupsText.active} tone="success" />}
+              group={group}
+            />
             <Badge label={groupsText.roles[group.role]} />
           </Row>
         </Column>
@@ -43,7 +50,10 @@ function GroupHeader({ group }: GroupScreenProps): ReactNode {
   );
 }
 
-function ManageSection({ group, onExtend }: GroupScreenProps & { onExtend: () => void }): ReactNode {
+function ManageSection({
+  group,
+  onExtend,
+}: GroupScreenProps & { onExtend: () => void }): ReactNode {
   const enqueueWrite = useEnqueueWrite();
 
   async function confirmExit(kind: "leaveGroup" | "deleteGroup"): Promise<void> {
@@ -58,16 +68,39 @@ function ManageSection({ group, onExtend }: GroupScreenProps & { onExtend: () =>
   }
 
   return (
-    <Section footnote={group.role === "owner" ? text.leaveOwnerHint : undefined} title={text.manage}>
+    <Section
+      footnote={group.role === "owner" ? text.leaveOwnerHint : undefined}
+      title={text.manage}
+    >
       {group.role === "owner" ? (
         <ListGroup>
-          <ListRow icon="calendar-arrow-right" onPress={onExtend} subtitle={text.extendHint(group.endDate)} title={text.extend} />
-          <ListRow icon="crown-outline" onPress={() => openGroup(group.id, "members")} subtitle={text.transferHint} title={text.transfer} />
-          <ListRow icon="trash-can-outline" onPress={() => confirmExit("deleteGroup")} title={text.remove} tone="error" />
+          <ListRow
+            icon="calendar-arrow-right"
+            onPress={onExtend}
+            subtitle={text.extendHint(group.endDate)}
+            title={text.extend}
+          />
+          <ListRow
+            icon="crown-outline"
+            onPress={() => openGroup(group.id, "members")}
+            subtitle={text.transferHint}
+            title={text.transfer}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            onPress={() => confirmExit("deleteGroup")}
+            title={text.remove}
+            tone="error"
+          />
         </ListGroup>
       ) : (
         <ListGroup>
-          <ListRow icon="logout" onPress={() => confirmExit("leaveGroup")} title={text.leave} tone="error" />
+          <ListRow
+            icon="logout"
+            onPress={() => confirmExit("leaveGroup")}
+            title={text.leave}
+            tone="error"
+          />
         </ListGroup>
       )}
     </Section>
@@ -80,10 +113,23 @@ export function GroupScreen({ group }: GroupScreenProps): ReactNode {
   const isOwner = group.role === "owner";
   const canEdit = group.role !== "member" && group.status === "active";
   const requests = members.data?.filter(({ state }) => state === "requested") ?? [];
-  const memberCount = members.data?.filter(({ state }) => state === "active").length ?? group.memberCount;
-  const editGroup = (): void => router.push({ params: { groupId: group.id }, pathname: "/edit-group" });
+  const memberCount =
+    members.data?.filter(({ state }) => state === "active").length ?? group.memberCount;
+  const editGroup = (): void =>
+    router.push({ params: { groupId: group.id }, pathname: "/edit-group" });
   return (
-    <Screen actions={canEdit ? <IconButton icon="pencil-outline" label={groupsText.editor.editTitle} onPress={editGroup} /> : null} title={groupsText.types[group.type]}>
+    <Screen
+      actions={
+        canEdit ? (
+          <IconButton
+            icon="pencil-outline"
+            label={groupsText.editor.editTitle}
+            onPress={editGroup}
+          />
+        ) : null
+      }
+      title={groupsText.types[group.type]}
+    >
       <GroupHeader group={group} />
       <SyncNotices source={members} />
       {group.status === "expired" ? (
@@ -95,17 +141,44 @@ export function GroupScreen({ group }: GroupScreenProps): ReactNode {
         />
       ) : null}
       {requests.length > 0 ? (
-        <Section title={text.requests} trailing={<Badge label={groupsText.requestCount(requests.length)} tone="balloon" />}>
+        <Section
+          title={text.requests}
+          trailing={<Badge label={groupsText.requestCount(requests.length)} tone="balloon" />}
+        >
           <ListGroup>
-            {requests.slice(0, MAX_INLINE_REQUEST_COUNT).map((member) => <MemberRow group={group} key={member.userId} member={member} />)}
+            {requests.slice(0, MAX_INLINE_REQUEST_COUNT).map((member) => (
+              <MemberRow group={group} key={member.userId} member={member} />
+            ))}
           </ListGroup>
         </Section>
       ) : null}
       <ListGroup>
-        <ListRow icon="map-outline" onPress={() => openGroup(group.id, "map")} subtitle={text.mapHint} title={text.map} />
-        <ListRow icon="airballoon-outline" onPress={() => openGroup(group.id, "flights")} subtitle={groupsText.flightCount(group.flightCount)} title={text.flights} />
-        <ListRow icon="account-multiple-outline" onPress={() => openGroup(group.id, "members")} subtitle={groupsText.memberCount(memberCount)} title={text.members} />
-        {canEdit ? <ListRow icon="qrcode" onPress={() => openGroup(group.id, "invite")} subtitle={text.inviteHint} title={text.invite} /> : null}
+        <ListRow
+          icon="map-outline"
+          onPress={() => openGroup(group.id, "map")}
+          subtitle={text.mapHint}
+          title={text.map}
+        />
+        <ListRow
+          icon="airballoon-outline"
+          onPress={() => openGroup(group.id, "flights")}
+          subtitle={groupsText.flightCount(group.flightCount)}
+          title={text.flights}
+        />
+        <ListRow
+          icon="account-multiple-outline"
+          onPress={() => openGroup(group.id, "members")}
+          subtitle={groupsText.memberCount(memberCount)}
+          title={text.members}
+        />
+        {canEdit ? (
+          <ListRow
+            icon="qrcode"
+            onPress={() => openGroup(group.id, "invite")}
+            subtitle={text.inviteHint}
+            title={text.invite}
+          />
+        ) : null}
       </ListGroup>
       <ManageSection group={group} onExtend={() => setIsExtending(true)} />
       {isExtending ? <ExtendSheet group={group} onClose={() => setIsExtending(false)} /> : null}

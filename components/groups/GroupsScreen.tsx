@@ -36,26 +36,44 @@ function InvitationCard({ group }: { group: Group }): ReactNode {
   const enqueueWrite = useEnqueueWrite();
   const { requirePremium } = usePremium();
   const isDriver = usePreferencesStore((state) => state.mode === "driver");
-  const acceptInvitation = (): Promise<void> => enqueueWrite({ groupId: group.id, kind: "acceptInvitation" });
+  const acceptInvitation = (): Promise<void> =>
+    enqueueWrite({ groupId: group.id, kind: "acceptInvitation" });
   return (
     <Card>
       <Row>
         <GroupAvatar group={group} />
         <Fill>
           <AppText variant="bodyStrong">{group.name}</AppText>
-          <AppText color="secondaryText" variant="caption">{`${groupsText.types[group.type]} · ${text.invitedBy(group.owner.displayName)}`}</AppText>
+          <AppText
+            color="secondaryText"
+            variant="caption"
+          >{`${groupsText.types[group.type]} · ${text.invitedBy(group.owner.displayName)}`}</AppText>
         </Fill>
       </Row>
       <Row>
-        <Fill><Button label={text.decline} onPress={() => enqueueWrite({ groupId: group.id, kind: "leaveGroup" })} variant="secondary" /></Fill>
-        <Fill><Button label={text.accept} onPress={isDriver ? acceptInvitation : () => requirePremium("groups", acceptInvitation)} /></Fill>
+        <Fill>
+          <Button
+            label={text.decline}
+            onPress={() => enqueueWrite({ groupId: group.id, kind: "leaveGroup" })}
+            variant="secondary"
+          />
+        </Fill>
+        <Fill>
+          <Button
+            label={text.accept}
+            onPress={isDriver ? acceptInvitation : () => requirePremium("groups", acceptInvitation)}
+          />
+        </Fill>
       </Row>
     </Card>
   );
 }
 
 function MembershipRow({ group }: { group: Group }): ReactNode {
-  const requestBadge = group.requestCount > 0 ? <Badge label={groupsText.requestCount(group.requestCount)} tone="balloon" /> : null;
+  const requestBadge =
+    group.requestCount > 0 ? (
+      <Badge label={groupsText.requestCount(group.requestCount)} tone="balloon" />
+    ) : null;
   return (
     <ListRow
       leading={<GroupAvatar group={group} />}
@@ -69,10 +87,17 @@ function MembershipRow({ group }: { group: Group }): ReactNode {
 
 function GroupSections({ groups, onCreate }: { groups: Group[]; onCreate: () => void }): ReactNode {
   const enqueueWrite = useEnqueueWrite();
-  const [invitations, requests, memberships] = ["invited", "requested", "active"].map((state) => groups.filter((group) => group.state === state));
+  const [invitations, requests, memberships] = ["invited", "requested", "active"].map((state) =>
+    groups.filter((group) => group.state === state)
+  );
   if (groups.length === 0) {
     return (
-      <EmptyState action={{ label: text.create, onPress: onCreate }} body={text.emptyBody} icon="account-group-outline" title={text.emptyTitle}>
+      <EmptyState
+        action={{ label: text.create, onPress: onCreate }}
+        body={text.emptyBody}
+        icon="account-group-outline"
+        title={text.emptyTitle}
+      >
         <Button icon="qrcode-scan" label={text.scan} onPress={openScanner} variant="secondary" />
       </EmptyState>
     );
@@ -80,11 +105,19 @@ function GroupSections({ groups, onCreate }: { groups: Group[]; onCreate: () => 
   return (
     <>
       {invitations.length > 0 ? (
-        <Section title={text.invitations}>{invitations.map((group) => <InvitationCard group={group} key={group.id} />)}</Section>
+        <Section title={text.invitations}>
+          {invitations.map((group) => (
+            <InvitationCard group={group} key={group.id} />
+          ))}
+        </Section>
       ) : null}
       {memberships.length > 0 ? (
         <Section title={text.yours}>
-          <ListGroup>{memberships.map((group) => <MembershipRow group={group} key={group.id} />)}</ListGroup>
+          <ListGroup>
+            {memberships.map((group) => (
+              <MembershipRow group={group} key={group.id} />
+            ))}
+          </ListGroup>
         </Section>
       ) : null}
       {requests.length > 0 ? (
@@ -92,7 +125,13 @@ function GroupSections({ groups, onCreate }: { groups: Group[]; onCreate: () => 
           <ListGroup>
             {requests.map((group) => (
               <ListRow
-                actions={<IconButton icon="close" label={text.withdraw(group.name)} onPress={() => enqueueWrite({ groupId: group.id, kind: "leaveGroup" })} />}
+                actions={
+                  <IconButton
+                    icon="close"
+                    label={text.withdraw(group.name)}
+                    onPress={() => enqueueWrite({ groupId: group.id, kind: "leaveGroup" })}
+                  />
+                }
                 key={group.id}
                 leading={<GroupAvatar group={group} />}
                 subtitle={groupsText.types[group.type]}
@@ -112,7 +151,11 @@ export function GroupsScreen(): ReactNode {
   const { requirePremium } = usePremium();
   const createGroup = (): void => requirePremium("groups", () => router.push("/new-group"));
 
-  useFocusEffect(useCallback(() => { refetchAccountData(); }, []));
+  useFocusEffect(
+    useCallback(() => {
+      refetchAccountData();
+    }, [])
+  );
 
   if (!account) {
     return (
@@ -132,7 +175,9 @@ export function GroupsScreen(): ReactNode {
   return (
     <Screen actions={actions} kind="tab" title={groupsText.title}>
       <SyncNotices source={groups} />
-      <ServerDataView source={groups}>{(data) => <GroupSections groups={data} onCreate={createGroup} />}</ServerDataView>
+      <ServerDataView source={groups}>
+        {(data) => <GroupSections groups={data} onCreate={createGroup} />}
+      </ServerDataView>
     </Screen>
   );
 }

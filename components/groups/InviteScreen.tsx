@@ -26,19 +26,47 @@ import type { GroupScreenProps } from "./GroupGate";
 const text = groupsText.invite;
 const QR_CODE_SIZE = 220;
 
-function InviteCard({ groupName, invite }: { groupName: string; invite: ApiSchemas["Invite"] }): ReactNode {
+function InviteCard({
+  groupName,
+  invite,
+}: {
+  groupName: string;
+  invite: ApiSchemas["Invite"];
+}): ReactNode {
   const { clipboard, sharing } = useServices();
   return (
     <Card>
-      <AppText isCentered variant="subheading">{groupName}</AppText>
+      <AppText isCentered variant="subheading">
+        {groupName}
+      </AppText>
       <View accessible aria-label={text.qrLabel(groupName)} role="img" style={styles.qrCode}>
-        <QRCode onError={() => showToast(commonText.unexpectedError)} quietZone={Space.xl} size={QR_CODE_SIZE} value={invite.url} />
+        <QRCode
+          onError={() => showToast(commonText.unexpectedError)}
+          quietZone={Space.xl}
+          size={QR_CODE_SIZE}
+          value={invite.url}
+        />
       </View>
-      <AppText isCentered selectable variant="figure">{formatInviteCode(invite.code)}</AppText>
-      <AppText color="secondaryText" isCentered variant="caption">{text.hint}</AppText>
+      <AppText isCentered selectable variant="figure">
+        {formatInviteCode(invite.code)}
+      </AppText>
+      <AppText color="secondaryText" isCentered variant="caption">
+        {text.hint}
+      </AppText>
       <Row isWrapping>
-        <Button icon="content-copy" label={text.copy} onPress={() => clipboard.setText(invite.url).then(() => showToast(text.copied))} style={styles.action} variant="tonal" />
-        <Button icon="share-variant-outline" label={text.share} onPress={() => sharing.shareText(text.message(groupName, invite.url))} style={styles.action} />
+        <Button
+          icon="content-copy"
+          label={text.copy}
+          onPress={() => clipboard.setText(invite.url).then(() => showToast(text.copied))}
+          style={styles.action}
+          variant="tonal"
+        />
+        <Button
+          icon="share-variant-outline"
+          label={text.share}
+          onPress={() => sharing.shareText(text.message(groupName, invite.url))}
+          style={styles.action}
+        />
       </Row>
     </Card>
   );
@@ -56,7 +84,14 @@ export function InviteScreen({ group }: GroupScreenProps): ReactNode {
   }
 
   async function regenerateCode(): Promise<void> {
-    if (await requestConfirmation({ body: text.regenerateBody, confirmLabel: text.regenerate, isDestructive: true, title: text.regenerateTitle })) {
+    if (
+      await requestConfirmation({
+        body: text.regenerateBody,
+        confirmLabel: text.regenerate,
+        isDestructive: true,
+        title: text.regenerateTitle,
+      })
+    ) {
       await enqueueWrite({ groupId: group.id, kind: "regenerateCode" });
     }
   }
@@ -64,7 +99,11 @@ export function InviteScreen({ group }: GroupScreenProps): ReactNode {
   return (
     <Screen title={text.title}>
       <SyncNotices source={groups} />
-      {group.invite ? <InviteCard groupName={group.name} invite={group.invite} /> : <Notice body={text.waiting} icon="clock-outline" />}
+      {group.invite ? (
+        <InviteCard groupName={group.name} invite={group.invite} />
+      ) : (
+        <Notice body={text.waiting} icon="clock-outline" />
+      )}
       <Formik initialValues={{ email: "" }} onSubmit={inviteByEmail} validationSchema={emailSchema}>
         {({ submitForm }) => (
           <Section title={text.byEmail}>
@@ -73,7 +112,9 @@ export function InviteScreen({ group }: GroupScreenProps): ReactNode {
           </Section>
         )}
       </Formik>
-      {group.invite ? <Button icon="refresh" label={text.regenerate} onPress={regenerateCode} variant="text" /> : null}
+      {group.invite ? (
+        <Button icon="refresh" label={text.regenerate} onPress={regenerateCode} variant="text" />
+      ) : null}
     </Screen>
   );
 }

@@ -61,16 +61,27 @@ function JoinActions({ code, preview }: JoinActionsProps): ReactNode {
   if (!(isDriver || isPremium)) {
     return (
       <>
-        <Notice body={text.premiumBody} icon="lock-outline" title={text.premiumTitle} tone="balloon" />
+        <Notice
+          body={text.premiumBody}
+          icon="lock-outline"
+          title={text.premiumTitle}
+          tone="balloon"
+        />
         <Button label={commonText.seePremium} onPress={() => openPaywall("groups")} />
-        <Button label={text.asDriver} onPress={() => updatePreferences({ mode: "driver" })} variant="secondary" />
+        <Button
+          label={text.asDriver}
+          onPress={() => updatePreferences({ mode: "driver" })}
+          variant="secondary"
+        />
       </>
     );
   }
   return (
     <>
       {request.error ? <Notice body={getErrorMessage(request.error)} tone="error" /> : null}
-      <AppText color="secondaryText" isCentered variant="caption">{text.hint}</AppText>
+      <AppText color="secondaryText" isCentered variant="caption">
+        {text.hint}
+      </AppText>
       <Button isBusy={request.isPending} label={text.action} onPress={() => request.mutate()} />
     </>
   );
@@ -78,31 +89,64 @@ function JoinActions({ code, preview }: JoinActionsProps): ReactNode {
 
 function InviteFailure({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   return isTemporaryError(error) ? (
-    <EmptyState action={{ label: commonText.retry, onPress: onRetry }} body={getErrorMessage(error)} icon="cloud-off-outline" title={accountText.sync.failedTitle} />
+    <EmptyState
+      action={{ label: commonText.retry, onPress: onRetry }}
+      body={getErrorMessage(error)}
+      icon="cloud-off-outline"
+      title={accountText.sync.failedTitle}
+    />
   ) : (
-    <EmptyState action={{ label: groupsText.list.scan, onPress: () => router.replace("/scan") }} body={getErrorMessage(error)} icon="link-off" title={text.invalidTitle} />
+    <EmptyState
+      action={{ label: groupsText.list.scan, onPress: () => router.replace("/scan") }}
+      body={getErrorMessage(error)}
+      icon="link-off"
+      title={text.invalidTitle}
+    />
   );
 }
 
 export function JoinScreen({ code }: { code: string }): ReactNode {
   const { network } = useServices();
-  const { data: preview, error, isFetching, refetch } = useQuery({
+  const {
+    data: preview,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
     gcTime: 0,
-    queryFn: () => unwrapResponse(createApiClient(network).GET("/invites/{code}", { params: { path: { code } } })),
+    queryFn: () =>
+      unwrapResponse(
+        createApiClient(network).GET("/invites/{code}", { params: { path: { code } } })
+      ),
     queryKey: ["invite", code],
   });
   if (!preview) {
-    return <Screen title={groupsText.scan.title}>{error && !isFetching ? <InviteFailure error={error} onRetry={refetch} /> : <LoadingState />}</Screen>;
+    return (
+      <Screen title={groupsText.scan.title}>
+        {error && !isFetching ? (
+          <InviteFailure error={error} onRetry={refetch} />
+        ) : (
+          <LoadingState />
+        )}
+      </Screen>
+    );
   }
   return (
     <Screen footer={<JoinActions code={code} preview={preview} />} title={groupsText.scan.title}>
       <Column style={styles.preview}>
         <GroupAvatar group={preview} size={96} />
-        <AppText isCentered role="heading" variant="title">{preview.name}</AppText>
-        <AppText color="secondaryText" isCentered>{`${groupsText.types[preview.type]} · ${groupsText.dates(preview.startDate, preview.endDate)}`}</AppText>
+        <AppText isCentered role="heading" variant="title">
+          {preview.name}
+        </AppText>
+        <AppText
+          color="secondaryText"
+          isCentered
+        >{`${groupsText.types[preview.type]} · ${groupsText.dates(preview.startDate, preview.endDate)}`}</AppText>
       </Column>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ preview: { alignItems: "center", flexGrow: 1, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  preview: { alignItems: "center", flexGrow: 1, justifyContent: "center" },
+});

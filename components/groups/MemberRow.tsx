@@ -21,13 +21,25 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
   const enqueueWrite = useEnqueueWrite();
   const { displayName, isDriver, role, state, userId } = member;
   const isSelf = useSessionStore((session) => session.account?.id === userId);
-  const isPending = useIsPending((write) => "userId" in write && write.userId === userId && write.groupId === group.id);
+  const isPending = useIsPending(
+    (write) => "userId" in write && write.userId === userId && write.groupId === group.id
+  );
   const canAnswer = state === "requested" && group.status === "active";
   const roleBadge = role === "member" ? null : <Badge label={groupsText.roles[role]} />;
   const answerButtons = (
     <>
-      <IconButton color="error" icon="close" label={text.reject(displayName)} onPress={() => enqueueWrite({ groupId: group.id, kind: "removeMember", userId })} />
-      <IconButton color="success" icon="check" label={text.approve(displayName)} onPress={() => enqueueWrite({ groupId: group.id, kind: "approveMember", userId })} />
+      <IconButton
+        color="error"
+        icon="close"
+        label={text.reject(displayName)}
+        onPress={() => enqueueWrite({ groupId: group.id, kind: "removeMember", userId })}
+      />
+      <IconButton
+        color="success"
+        icon="check"
+        label={text.approve(displayName)}
+        onPress={() => enqueueWrite({ groupId: group.id, kind: "approveMember", userId })}
+      />
     </>
   );
   return (
@@ -35,7 +47,11 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
       actions={canAnswer ? answerButtons : undefined}
       leading={<Avatar name={displayName} />}
       onPress={onPress}
-      subtitle={state === "invited" ? text.states.invited : `${isDriver ? text.driver : text.pilot} · ${text.states[state]}`}
+      subtitle={
+        state === "invited"
+          ? text.states.invited
+          : `${isDriver ? text.driver : text.pilot} · ${text.states[state]}`
+      }
       title={isSelf ? text.you(displayName) : displayName}
       trailing={isPending ? <PendingBadge /> : roleBadge}
     />

@@ -42,24 +42,52 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
     }
   }
 
-  const changeRole = (): Promise<void> => applyWrite({ groupId, kind: "changeRole", role: isAdmin ? "member" : "admin", userId });
+  const changeRole = (): Promise<void> =>
+    applyWrite({ groupId, kind: "changeRole", role: isAdmin ? "member" : "admin", userId });
   const transferGroup = (): Promise<void> =>
     applyWrite(
       { groupId, kind: "transferGroup", owner: { displayName, id: userId } },
-      { body: text.makeOwnerBody, confirmLabel: text.makeOwner, title: text.makeOwnerTitle(displayName) }
+      {
+        body: text.makeOwnerBody,
+        confirmLabel: text.makeOwner,
+        title: text.makeOwnerTitle(displayName),
+      }
     );
   const removeMember = (): Promise<void> =>
     applyWrite(
       { groupId, kind: "removeMember", userId },
-      member.state === "active" ? { body: text.removeBody, confirmLabel: text.remove, isDestructive: true, title: text.removeTitle(displayName) } : undefined
+      member.state === "active"
+        ? {
+            body: text.removeBody,
+            confirmLabel: text.remove,
+            isDestructive: true,
+            title: text.removeTitle(displayName),
+          }
+        : undefined
     );
 
   return (
     <ModalSheet isVisible onClose={onClose} title={displayName}>
       <ListGroup>
-        {canPromote && isWritable ? <ListRow icon="shield-account-outline" onPress={changeRole} subtitle={text.makeAdminHint} title={isAdmin ? text.makeMember : text.makeAdmin} /> : null}
-        {canPromote ? <ListRow icon="crown-outline" onPress={transferGroup} title={text.makeOwner} /> : null}
-        {isWritable ? <ListRow icon="account-remove-outline" onPress={removeMember} title={member.state === "active" ? text.remove : text.withdraw} tone="error" /> : null}
+        {canPromote && isWritable ? (
+          <ListRow
+            icon="shield-account-outline"
+            onPress={changeRole}
+            subtitle={text.makeAdminHint}
+            title={isAdmin ? text.makeMember : text.makeAdmin}
+          />
+        ) : null}
+        {canPromote ? (
+          <ListRow icon="crown-outline" onPress={transferGroup} title={text.makeOwner} />
+        ) : null}
+        {isWritable ? (
+          <ListRow
+            icon="account-remove-outline"
+            onPress={removeMember}
+            title={member.state === "active" ? text.remove : text.withdraw}
+            tone="error"
+          />
+        ) : null}
       </ListGroup>
     </ModalSheet>
   );

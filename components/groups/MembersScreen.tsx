@@ -27,7 +27,14 @@ export function MembersScreen({ group }: GroupScreenProps): ReactNode {
     <Screen scroll="none" title={groupsText.detail.members}>
       <Column style={styles.header}>
         <SyncNotices source={members} />
-        <TextBox autoCorrect={false} isLabelHidden label={text.search} onChangeText={setSearch} placeholder={text.search} value={search} />
+        <TextBox
+          autoCorrect={false}
+          isLabelHidden
+          label={text.search}
+          onChangeText={setSearch}
+          placeholder={text.search}
+          value={search}
+        />
       </Column>
       <ServerDataView source={members}>
         {(data) => (
@@ -36,16 +43,34 @@ export function MembersScreen({ group }: GroupScreenProps): ReactNode {
             ItemSeparatorComponent={Divider}
             keyboardShouldPersistTaps="handled"
             keyExtractor={(member) => member.userId}
-            ListEmptyComponent={<AppText color="secondaryText" isCentered>{text.noMatch}</AppText>}
+            ListEmptyComponent={
+              <AppText color="secondaryText" isCentered>
+                {text.noMatch}
+              </AppText>
+            }
             maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={({ item }) => <MemberRow group={group} member={item} onPress={canManageMember(group, item) ? () => setSelectedMember(item) : undefined} />}
+            renderItem={({ item }) => (
+              <MemberRow
+                group={group}
+                member={item}
+                onPress={canManageMember(group, item) ? () => setSelectedMember(item) : undefined}
+              />
+            )}
             tabIndex={0}
           />
         )}
       </ServerDataView>
-      {selectedMember ? <MemberSheet group={group} member={selectedMember} onClose={() => setSelectedMember(null)} /> : null}
+      {selectedMember ? (
+        <MemberSheet
+          group={group}
+          member={selectedMember}
+          onClose={() => setSelectedMember(null)}
+        />
+      ) : null}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: Space.sm, paddingHorizontal: Space.lg } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: Space.sm, paddingHorizontal: Space.lg },
+});

@@ -27,11 +27,21 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
         keyExtractor={({ id }) => id ?? ""}
         renderItem={({ item: { color, displayName, id } }) => {
           const isSelected = id === selectedPilotId;
-          const fill = { backgroundColor: isSelected ? colors.primaryContainer : colors.surface, borderColor: isSelected ? colors.primary : colors.outline };
+          const fill = {
+            backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
+            borderColor: isSelected ? colors.primary : colors.outline,
+          };
           return (
-            <Touchable aria-checked={isSelected} onPress={() => onSelect(id)} role="radio" style={[styles.chip, fill]}>
+            <Touchable
+              aria-checked={isSelected}
+              onPress={() => onSelect(id)}
+              role="radio"
+              style={[styles.chip, fill]}
+            >
               {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
-              <AppText numberOfLines={1} variant="bodyStrong">{displayName}</AppText>
+              <AppText numberOfLines={1} variant="bodyStrong">
+                {displayName}
+              </AppText>
             </Touchable>
           );
         }}
@@ -43,8 +53,14 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
 
 const styles = StyleSheet.create({
   chip: {
-    alignItems: "center", borderRadius: Radius.pill, borderWidth: 1, flexDirection: "row", gap: Space.sm,
-    height: TouchTarget.standard, marginRight: Space.sm, paddingHorizontal: Space.lg,
+    alignItems: "center",
+    borderRadius: Radius.pill,
+    borderWidth: 1,
+    flexDirection: "row",
+    gap: Space.sm,
+    height: TouchTarget.standard,
+    marginRight: Space.sm,
+    paddingHorizontal: Space.lg,
   },
   row: { height: TouchTarget.standard },
   swatch: { borderRadius: Radius.pill, height: 4, width: 16 },

@@ -17,7 +17,11 @@ import { groupsText } from "@/i18n/groups";
 const text = groupsText.scan;
 
 const inviteSchema = object({
-  invite: string().test("code", text.typedInvalid, (invite = "") => parseInviteCode(invite) !== null),
+  invite: string().test(
+    "code",
+    text.typedInvalid,
+    (invite = "") => parseInviteCode(invite) !== null
+  ),
 });
 
 export function ScanScreen(): ReactNode {
@@ -28,7 +32,9 @@ export function ScanScreen(): ReactNode {
 
   useEffect(() => {
     scanner.requestPermission().then(setIsCameraAllowed);
-    return lifecycle.subscribe((isForeground) => isForeground && scanner.hasPermission().then(setIsCameraAllowed));
+    return lifecycle.subscribe(
+      (isForeground) => isForeground && scanner.hasPermission().then(setIsCameraAllowed)
+    );
   }, [lifecycle, scanner]);
 
   function openInvite(inviteText: string): void {
@@ -43,22 +49,42 @@ export function ScanScreen(): ReactNode {
   }
 
   return (
-    <Formik initialValues={{ invite: "" }} onSubmit={({ invite }) => openInvite(invite)} validationSchema={inviteSchema}>
+    <Formik
+      initialValues={{ invite: "" }}
+      onSubmit={({ invite }) => openInvite(invite)}
+      validationSchema={inviteSchema}
+    >
       {({ submitForm }) => (
         <Screen footer={<SubmitButton label={text.submit} />} kind="modal" title={text.title}>
           {isCameraAllowed === false ? (
-            <Notice action={{ label: text.openSettings, onPress: links.openAppSettings }} body={text.deniedBody} icon="camera-off-outline" title={text.deniedTitle} tone="warning" />
+            <Notice
+              action={{ label: text.openSettings, onPress: links.openAppSettings }}
+              body={text.deniedBody}
+              icon="camera-off-outline"
+              title={text.deniedTitle}
+              tone="warning"
+            />
           ) : (
             <>
               <View style={styles.viewfinder}>
-                {isCameraAllowed ? <scanner.ScannerView onScan={openInvite} style={StyleSheet.absoluteFill} /> : null}
+                {isCameraAllowed ? (
+                  <scanner.ScannerView onScan={openInvite} style={StyleSheet.absoluteFill} />
+                ) : null}
                 <View style={styles.target} />
               </View>
-              <AppText color="secondaryText" isCentered>{text.hint}</AppText>
+              <AppText color="secondaryText" isCentered>
+                {text.hint}
+              </AppText>
             </>
           )}
           {hasWrongCode ? <Notice body={text.wrongCode} tone="error" /> : null}
-          <TextField autoCapitalize="characters" autoCorrect={false} label={text.typed} name="invite" onSubmitEditing={submitForm} />
+          <TextField
+            autoCapitalize="characters"
+            autoCorrect={false}
+            label={text.typed}
+            name="invite"
+            onSubmitEditing={submitForm}
+          />
         </Screen>
       )}
     </Formik>
@@ -66,9 +92,22 @@ export function ScanScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { aspectRatio: 1, borderColor: Colors.dark.text, borderRadius: Radius.sheet, borderWidth: 3, height: "66%" },
+  target: {
+    aspectRatio: 1,
+    borderColor: Colors.dark.text,
+    borderRadius: Radius.sheet,
+    borderWidth: 3,
+    height: "66%",
+  },
   viewfinder: {
-    alignItems: "center", alignSelf: "center", aspectRatio: 1, backgroundColor: Colors.dark.surface, borderRadius: Radius.sheet,
-    justifyContent: "center", maxWidth: 400, overflow: "hidden", width: "100%",
+    alignItems: "center",
+    alignSelf: "center",
+    aspectRatio: 1,
+    backgroundColor: Colors.dark.surface,
+    borderRadius: Radius.sheet,
+    justifyContent: "center",
+    maxWidth: 400,
+    overflow: "hidden",
+    width: "100%",
   },
 });

@@ -30,7 +30,9 @@ function ShareToggles({ flightId, groups }: { flightId: string; groups: Group[] 
   const { requirePremium } = usePremium();
   const writes = useWriteQueueStore((state) => state.queuedWrites).map(({ write }) => write);
   // At the landing field there is often no signal, and a flight can still be queued for sharing.
-  const sharedGroupIds = shares.data ?? writes.reduce<string[]>((groupIds, write) => applyWriteToShares(groupIds, write, flightId), []);
+  const sharedGroupIds =
+    shares.data ??
+    writes.reduce<string[]>((groupIds, write) => applyWriteToShares(groupIds, write, flightId), []);
 
   function setShared(groupId: string, isShared: boolean): void {
     if (isShared) {
@@ -41,7 +43,15 @@ function ShareToggles({ flightId, groups }: { flightId: string; groups: Group[] 
   }
 
   function describeShare({ id, status }: Group): string {
-    if (writes.some((write) => "flightId" in write && write.flightId === flightId && "groupId" in write && write.groupId === id)) {
+    if (
+      writes.some(
+        (write) =>
+          "flightId" in write &&
+          write.flightId === flightId &&
+          "groupId" in write &&
+          write.groupId === id
+      )
+    ) {
       return accountText.sync.pending;
     }
     if (sharedGroupIds.includes(id)) {
@@ -51,7 +61,14 @@ function ShareToggles({ flightId, groups }: { flightId: string; groups: Group[] 
   }
 
   if (groups.length === 0) {
-    return <EmptyState action={{ label: groupsText.title, onPress: () => router.dismissTo("/groups") }} body={text.noGroupsBody} icon="account-group-outline" title={text.noGroupsTitle} />;
+    return (
+      <EmptyState
+        action={{ label: groupsText.title, onPress: () => router.dismissTo("/groups") }}
+        body={text.noGroupsBody}
+        icon="account-group-outline"
+        title={text.noGroupsTitle}
+      />
+    );
   }
   if (!(shares.data || shares.error)) {
     return <LoadingState />;
@@ -81,12 +98,27 @@ export function ShareFlightScreen({ flightId }: { flightId: string }): ReactNode
   const account = useSessionStore(getSignedInAccount);
   const groups = useGroups();
   if (!account) {
-    return <Screen kind="modal" title={text.title}><SignInPrompt /></Screen>;
+    return (
+      <Screen kind="modal" title={text.title}>
+        <SignInPrompt />
+      </Screen>
+    );
   }
   return (
-    <Screen footer={<Button label={commonText.done} onPress={goBack} variant="secondary" />} kind="modal" title={text.title}>
+    <Screen
+      footer={<Button label={commonText.done} onPress={goBack} variant="secondary" />}
+      kind="modal"
+      title={text.title}
+    >
       <SyncNotices source={groups} />
-      <ServerDataView source={groups}>{(data) => <ShareToggles flightId={flightId} groups={data.filter(({ state }) => state === "active")} />}</ServerDataView>
+      <ServerDataView source={groups}>
+        {(data) => (
+          <ShareToggles
+            flightId={flightId}
+            groups={data.filter(({ state }) => state === "active")}
+          />
+        )}
+      </ServerDataView>
     </Screen>
   );
 }

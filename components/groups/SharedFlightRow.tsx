@@ -10,7 +10,11 @@ import { formatDuration, formatTime } from "@/i18n/formatter";
 import type { ApiSchemas } from "@/services/api/client";
 import { openSharedFlight } from "./routes";
 
-export function SharedFlightRow({ track: { flight, outline } }: { track: ApiSchemas["SharedTrack"] }): ReactNode {
+export function SharedFlightRow({
+  track: { flight, outline },
+}: {
+  track: ApiSchemas["SharedTrack"];
+}): ReactNode {
   const format = useFormatter();
   const figures = [
     formatTime(flight.startedAt, "date", getTimeZone(outline[0])),
@@ -22,9 +26,13 @@ export function SharedFlightRow({ track: { flight, outline } }: { track: ApiSche
       leading={<MapThumbnail kind="flown" style={styles.thumbnail} track={outline} />}
       onPress={() => openSharedFlight(flight)}
       subtitle={figures.join(" · ")}
-      title={[flight.pilot.displayName, flight.name || flight.balloonName].filter(Boolean).join(" · ")}
+      title={[flight.pilot.displayName, flight.name || flight.balloonName]
+        .filter(Boolean)
+        .join(" · ")}
     />
   );
 }
 
-const styles = StyleSheet.create({ thumbnail: { borderRadius: Radius.icon, height: 56, width: 56 } });
+const styles = StyleSheet.create({
+  thumbnail: { borderRadius: Radius.icon, height: 56, width: 56 },
+});

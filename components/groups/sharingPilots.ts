@@ -8,11 +8,20 @@ export interface SharingPilot {
 }
 
 /** Returns the pilots of `tracks` by id, in name order, each with the next colour of `seriesColors`. */
-export function getSharingPilots(tracks: ApiSchemas["SharedTrack"][], seriesColors: string[]): Map<string, SharingPilot> {
+export function getSharingPilots(
+  tracks: ApiSchemas["SharedTrack"][],
+  seriesColors: string[]
+): Map<string, SharingPilot> {
   const pilots = new Map<string, SharingPilot>();
-  const people = tracks.map(({ flight }) => flight.pilot).sort((first, second) => (first.displayName < second.displayName ? -1 : 1));
+  const people = tracks
+    .map(({ flight }) => flight.pilot)
+    .sort((first, second) => (first.displayName < second.displayName ? -1 : 1));
   for (const person of people) {
-    const pilot = pilots.get(person.id) ?? { ...person, color: seriesColors[pilots.size % seriesColors.length], flightCount: 0 };
+    const pilot = pilots.get(person.id) ?? {
+      ...person,
+      color: seriesColors[pilots.size % seriesColors.length],
+      flightCount: 0,
+    };
     pilots.set(person.id, { ...pilot, flightCount: pilot.flightCount + 1 });
   }
   return pilots;

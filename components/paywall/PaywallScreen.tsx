@@ -95,7 +95,7 @@ function OfferScreen({
       {plans || hasPlanError ? null : <LoadingState label={paywallText.loadingPlans} />}
       {plans?.length === 0 ? (
         <Notice
-          action={{ label: paywallText.signIn, onPress: () => router.replace("/account") }}
+          action={{ label: paywallText.signIn, onPress: () => router.push("/sign-in") }}
           {...paywallText.noPlans}
         />
       ) : null}

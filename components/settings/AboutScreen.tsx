@@ -13,10 +13,16 @@ export function AboutScreen(): ReactNode {
   return (
     <Screen title={aboutText.title}>
       <Illustration />
-      <AppText color="secondaryText" isCentered>{aboutText.version(version)}</AppText>
+      <AppText color="secondaryText" isCentered>
+        {aboutText.version(version)}
+      </AppText>
       <Notice {...aboutText.responsibility} />
       <Section title={aboutText.creditsTitle}>
-        <ListGroup>{aboutText.credits.map(({ source, subject }) => <ListRow key={subject} subtitle={source} title={subject} />)}</ListGroup>
+        <ListGroup>
+          {aboutText.credits.map(({ source, subject }) => (
+            <ListRow key={subject} subtitle={source} title={subject} />
+          ))}
+        </ListGroup>
       </Section>
     </Screen>
   );

@@ -1,14 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { openPaywall, usePremium } from "@/hooks/usePremium";
+import { accountText } from "@/i18n/account";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
-import { settingsText } from "@/i18n/settings";
+import { aboutText, settingsText } from "@/i18n/settings";
+import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { getPremiumUntil, useEntitlementStore } from "@/store/useEntitlementStore";
 import {
   type ThemePreference,
@@ -38,9 +40,17 @@ function PremiumRow(): ReactNode {
 
 export function SettingsScreen(): ReactNode {
   const selectedTheme = usePreferencesStore((state) => state.theme);
+  const isTelemetryEnabled = usePreferencesStore((state) => state.isTelemetryEnabled);
+  const account = useSessionStore(getSignedInAccount);
   return (
     <Screen title={commonText.settings}>
       <ListGroup>
+        <ListRow
+          icon="account-outline"
+          onPress={() => router.push(account ? "/account" : "/sign-in")}
+          subtitle={account?.email ?? accountText.signInHint}
+          title={account?.displayName ?? accountText.signIn}
+        />
         <PremiumRow />
       </ListGroup>
       <Section title={settingsText.modeTitle}>
@@ -70,6 +80,23 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push("/overlays")}
             subtitle={settingsText.overlays.body}
             title={settingsText.overlays.title}
+          />
+        </ListGroup>
+      </Section>
+      <Section title={settingsText.more}>
+        <ListGroup>
+          <SwitchRow
+            icon="chart-box-outline"
+            onChange={(isEnabled) => updatePreferences({ isTelemetryEnabled: isEnabled })}
+            subtitle={settingsText.telemetry.body}
+            title={settingsText.telemetry.title}
+            value={isTelemetryEnabled}
+          />
+          <ListRow
+            icon="information-outline"
+            onPress={() => router.push("/about")}
+            subtitle={aboutText.hint}
+            title={aboutText.title}
           />
         </ListGroup>
       </Section>

@@ -5,11 +5,15 @@ import { Colors } from "@/constants/Colors";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { Typography } from "@/constants/Typography";
 import { commonText } from "@/i18n/common";
+import { countEvent } from "@/store/telemetry";
 
-/** Uses no store and no provider, because one of them may be what failed. */
-export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+/** Renders from no store and no provider, because one of them may be what failed. */
+export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const colors = Colors[useColorScheme() === "dark" ? "dark" : "light"];
-  useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    hideSplashScreen();
+    countEvent("error", error.name);
+  }, [error]);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
       <Text role="heading" style={[Typography.heading, styles.text, { color: colors.text }]}>

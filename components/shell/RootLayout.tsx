@@ -1,3 +1,4 @@
+import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
@@ -10,7 +11,7 @@ import { FeedbackHost } from "@/components/ui/FeedbackHost";
 import { createNavigationTheme, createPaperTheme } from "@/constants/themes";
 import { useAppReadiness } from "@/hooks/useAppReadiness";
 import { useColorScheme } from "@/hooks/useColors";
-import { QueryProvider } from "./QueryProvider";
+import { queryClient } from "@/store/queryClient";
 import { StartupTasks } from "./StartupTasks";
 
 export function RootLayout(): ReactNode {
@@ -27,7 +28,7 @@ export function RootLayout(): ReactNode {
       >
         <ThemeProvider value={createNavigationTheme(scheme)}>
           <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-          <QueryProvider>
+          <QueryClientProvider client={queryClient}>
             <PlanResultProvider>
               <Stack
                 screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
@@ -40,7 +41,7 @@ export function RootLayout(): ReactNode {
               />
               <StartupTasks />
             </PlanResultProvider>{" "}
-          </QueryProvider>
+          </QueryClientProvider>
         </ThemeProvider>
       </PaperThemeProvider>
     </GestureHandlerRootView>

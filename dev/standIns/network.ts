@@ -50,7 +50,9 @@ export const browserNetwork: Network = {
   async uploadFile({ fields, filePath, headers, url }) {
     const bytes = (await browserFiles.readBytes(filePath)) as Uint8Array<ArrayBuffer>;
     const body = new FormData();
- for (const [name, value] of Object.entries(fields)) { body.append(name, value); }
+    for (const [name, value] of Object.entries(fields)) {
+      body.append(name, value);
+    }
     body.append("file", new Blob([bytes]), filePath.split("/").at(-1));
     const response = await fetchUnlessOffline(url, { body, headers, method: "POST" });
     return { body: await response.text(), status: response.status };

@@ -4,7 +4,11 @@ import { useServices } from "@/hooks/useServices";
 import type { Write } from "@/services/account/writes";
 import { ApiRefusalError, isTemporaryError } from "@/services/api/errors";
 import { callSignedIn } from "@/store/account/connection";
-import { ACCOUNT_QUERY_KEY, type AccountQuery, createQueryPersister } from "@/store/account/queries";
+import {
+  ACCOUNT_QUERY_KEY,
+  type AccountQuery,
+  createQueryPersister,
+} from "@/store/account/queries";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { enqueueWrite, useWriteQueueStore } from "@/store/account/writeQueue";
 
@@ -19,7 +23,10 @@ export interface ServerData<Data> {
 }
 
 /** Reads `query` from the phone's cache and then from the server, with the queued writes applied. */
-export function useAccountQuery<Data>(query: AccountQuery<Data> | null, applyWrite?: (data: Data, write: Write) => Data): ServerData<Data> {
+export function useAccountQuery<Data>(
+  query: AccountQuery<Data> | null,
+  applyWrite?: (data: Data, write: Write) => Data
+): ServerData<Data> {
   const services = useServices();
   const isSignedIn = useSessionStore((state) => getSignedInAccount(state) !== null);
   const queuedWrites = useWriteQueueStore((state) => state.queuedWrites);
@@ -32,7 +39,10 @@ export function useAccountQuery<Data>(query: AccountQuery<Data> | null, applyWri
   const isRefused = error instanceof ApiRefusalError && !isTemporaryError(error);
   const visibleData = isRefused || !isSignedIn ? undefined : data;
   return {
-    data: visibleData && applyWrite ? queuedWrites.reduce<Data>((result, { write }) => applyWrite(result, write), visibleData) : visibleData,
+    data:
+      visibleData && applyWrite
+        ? queuedWrites.reduce<Data>((result, { write }) => applyWrite(result, write), visibleData)
+        : visibleData,
     error: error ?? failureReason,
     isFetching,
     refetch: () => refetch(),

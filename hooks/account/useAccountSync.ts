@@ -5,7 +5,12 @@ import { useServices } from "@/hooks/useServices";
 import { accountText } from "@/i18n/account";
 import type { Services } from "@/services/services";
 import { ACCOUNT_QUERY_KEY } from "@/store/account/queries";
-import { refreshAccount, revokeStoredToken, syncPreferences, syncPurchase } from "@/store/account/session";
+import {
+  refreshAccount,
+  revokeStoredToken,
+  syncPreferences,
+  syncPurchase,
+} from "@/store/account/session";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { flushWriteQueue } from "@/store/account/writeQueue";
 import { useEntitlementStore } from "@/store/useEntitlementStore";
@@ -29,7 +34,11 @@ export function useAccountSync(): void {
   const services = useServices();
   const isSignedIn = useSessionStore((state) => getSignedInAccount(state) !== null);
 
-  useQuery({ enabled: isSignedIn, queryFn: () => refreshAccount(services), queryKey: [ACCOUNT_QUERY_KEY, "me"] });
+  useQuery({
+    enabled: isSignedIn,
+    queryFn: () => refreshAccount(services),
+    queryKey: [ACCOUNT_QUERY_KEY, "me"],
+  });
 
   useEffect(() => {
     if (isSignedIn) {
@@ -54,8 +63,12 @@ export function useAccountSync(): void {
         retrySending();
       }),
       usePreferencesStore.subscribe(() => syncPreferences(services)),
-      useEntitlementStore.subscribe((state, previous) => state.purchase !== previous.purchase && syncPurchase(services)),
-      useSessionStore.subscribe((state, previous) => state.isExpired && !previous.isExpired && returnToSignIn(services)),
+      useEntitlementStore.subscribe(
+        (state, previous) => state.purchase !== previous.purchase && syncPurchase(services)
+      ),
+      useSessionStore.subscribe(
+        (state, previous) => state.isExpired && !previous.isExpired && returnToSignIn(services)
+      ),
     ];
     return () => {
       clearInterval(timer);

@@ -5,12 +5,25 @@ import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
-import { applyWriteToGroups, applyWriteToMembers, applyWriteToShares, type Group, type Member } from "@/services/account/applyWrites";
+import {
+  applyWriteToGroups,
+  applyWriteToMembers,
+  applyWriteToShares,
+  type Group,
+  type Member,
+} from "@/services/account/applyWrites";
 import { readMedia } from "@/services/account/media";
 import { readSharedTrack } from "@/services/account/sharedTracks";
 import type { ApiSchemas } from "@/services/api/client";
 import { callSignedIn } from "@/store/account/connection";
-import { ACCOUNT_QUERY_KEY, createMembersQuery, createSharedFlightQuery, createSharesQuery, createTracksQuery, groupsQuery } from "@/store/account/queries";
+import {
+  ACCOUNT_QUERY_KEY,
+  createMembersQuery,
+  createSharedFlightQuery,
+  createSharesQuery,
+  createTracksQuery,
+  groupsQuery,
+} from "@/store/account/queries";
 import { useSessionStore } from "@/store/account/useSessionStore";
 import { type ServerData, useAccountQuery, useIsPending } from "./useAccountQuery";
 
@@ -20,8 +33,16 @@ const MEDIA_TIMEOUT_MILLIS = 120_000;
 export function useGroups(): ServerData<Group[]> {
   const account = useSessionStore((state) => state.account);
   const now = useNow(MILLIS_PER_MINUTE);
-  const groups = useAccountQuery(groupsQuery, (data, write) => (account ? applyWriteToGroups(data, write, account) : data));
-  return { ...groups, data: groups.data?.map((group) => ({ ...group, status: isGroupExpired(group, now) ? "expired" : "active" })) };
+  const groups = useAccountQuery(groupsQuery, (data, write) =>
+    account ? applyWriteToGroups(data, write, account) : data
+  );
+  return {
+    ...groups,
+    data: groups.data?.map((group) => ({
+      ...group,
+      status: isGroupExpired(group, now) ? "expired" : "active",
+    })),
+  };
 }
 
 /** Returns whether the group exists on this phone only, so that the server cannot be asked about it. */
@@ -31,8 +52,16 @@ function useIsUnsent(groupId: string | null): boolean {
 
 export function useMembers(group: Group): ServerData<Member[]> {
   const isUnsent = useIsUnsent(group.id);
-  const members = useAccountQuery(isUnsent ? null : createMembersQuery(group), (data, write) => applyWriteToMembers(data, write, group.id));
-  const owner: Member = { displayName: group.owner.displayName, isDriver: false, role: "owner", state: "active", userId: group.owner.id };
+  const members = useAccountQuery(isUnsent ? null : createMembersQuery(group), (data, write) =>
+    applyWriteToMembers(data, write, group.id)
+  );
+  const owner: Member = {
+    displayName: group.owner.displayName,
+    isDriver: false,
+    role: "owner",
+    state: "active",
+    userId: group.owner.id,
+  };
   return isUnsent ? { ...members, data: [owner] } : members;
 }
 
@@ -46,16 +75,26 @@ export function useGroupTracks(groupId: string | null): ServerData<ApiSchemas["S
 
 /** Returns the ids of the groups with which the flight is shared. */
 export function useFlightShares(flightId: string): ServerData<string[]> {
-  return useAccountQuery(createSharesQuery(flightId), (data, write) => applyWriteToShares(data, write, flightId));
+  return useAccountQuery(createSharesQuery(flightId), (data, write) =>
+    applyWriteToShares(data, write, flightId)
+  );
 }
 
-export function useSharedFlight(pilotId: string, flightId: string): ServerData<{ flight: ApiSchemas["SharedFlight"]; points: TrackPoint[] }> {
+export function useSharedFlight(
+  pilotId: string,
+  flightId: string
+): ServerData<{ flight: ApiSchemas["SharedFlight"]; points: TrackPoint[] }> {
   const services = useServices();
   const flight = useAccountQuery(createSharedFlightQuery(pilotId, flightId));
   const trackId = flight.data?.trackId ?? "";
   const track = useQuery({
     enabled: trackId !== "",
-    queryFn: () => callSignedIn(services, (connection) => readSharedTrack(connection, trackId), MEDIA_TIMEOUT_MILLIS),
+    queryFn: () =>
+      callSignedIn(
+        services,
+        (connection) => readSharedTrack(connection, trackId),
+        MEDIA_TIMEOUT_MILLIS
+      ),
     queryKey: [ACCOUNT_QUERY_KEY, "media", trackId],
     staleTime: "static",
   });
@@ -73,7 +112,11 @@ export function useImageUri(imageId: string | null): string | undefined {
   return useQuery({
     enabled: imageId !== null,
     queryFn: async () => {
-      const bytes = await callSignedIn(services, (connection) => readMedia(connection, imageId as string), MEDIA_TIMEOUT_MILLIS);
+      const bytes = await callSignedIn(
+        services,
+        (connection) => readMedia(connection, imageId as string),
+        MEDIA_TIMEOUT_MILLIS
+      );
       return `data:image/jpeg;base64,${toBase64(bytes as Uint8Array<ArrayBuffer>)}`;
     },
     queryKey: [ACCOUNT_QUERY_KEY, "media", imageId],

@@ -6,7 +6,10 @@ import type { Write } from "./writes";
 export type Group = ApiSchemas["GroupView"];
 export type Member = ApiSchemas["Member"];
 
-function createOwnedGroup(creation: ApiSchemas["GroupCreation"], owner: ApiSchemas["Person"]): Group {
+function createOwnedGroup(
+  creation: ApiSchemas["GroupCreation"],
+  owner: ApiSchemas["Person"]
+): Group {
   return {
     ...creation,
     expiresAt: getExpiryTime(creation.endDate, creation.timeZone),
@@ -57,7 +60,11 @@ function applyWriteToGroup(group: Group, write: Write): Group[] {
   }
 }
 
-export function applyWriteToGroups(groups: Group[], write: Write, user: ApiSchemas["Person"]): Group[] {
+export function applyWriteToGroups(
+  groups: Group[],
+  write: Write,
+  user: ApiSchemas["Person"]
+): Group[] {
   if (write.kind === "createGroup" && !groups.some(({ id }) => id === write.group.id)) {
     return [createOwnedGroup(write.group, user), ...groups];
   }
@@ -79,12 +86,17 @@ function applyWriteToMember(member: Member, write: Write): Member[] {
 }
 
 export function applyWriteToMembers(members: Member[], write: Write, groupId: string): Member[] {
-  return "groupId" in write && write.groupId === groupId ? members.flatMap((member) => applyWriteToMember(member, write)) : members;
+  return "groupId" in write && write.groupId === groupId
+    ? members.flatMap((member) => applyWriteToMember(member, write))
+    : members;
 }
 
 /** `groupIds` are the groups with which `flightId` is shared. */
 export function applyWriteToShares(groupIds: string[], write: Write, flightId: string): string[] {
-  if ((write.kind !== "shareFlight" && write.kind !== "unshareFlight") || write.flightId !== flightId) {
+  if (
+    (write.kind !== "shareFlight" && write.kind !== "unshareFlight") ||
+    write.flightId !== flightId
+  ) {
     return groupIds;
   }
   const otherGroupIds = groupIds.filter((groupId) => groupId !== write.groupId);

@@ -32,7 +32,12 @@ export async function uploadMedia(
 ): Promise<void> {
   const { id, kind } = media;
   const { body, status } = await network
-    .uploadFile({ fields: { id, kind }, filePath: getMediaPath(id), headers, url: `${network.serverUrl}/media` })
+    .uploadFile({
+      fields: { id, kind },
+      filePath: getMediaPath(id),
+      headers,
+      url: `${network.serverUrl}/media`,
+    })
     .catch((cause: unknown) => {
       throw new ServerUnavailableError(commonText.serverUnreachable, { cause });
     });
@@ -42,12 +47,17 @@ export async function uploadMedia(
 }
 
 /** Returns a media file. Its content never changes, so it is downloaded once. */
-export async function readMedia({ api, services: { files } }: Connection, mediaId: string): Promise<Uint8Array> {
+export async function readMedia(
+  { api, services: { files } }: Connection,
+  mediaId: string
+): Promise<Uint8Array> {
   const storedBytes = await files.readBytes(getMediaPath(mediaId));
   if (storedBytes) {
     return storedBytes;
   }
-  const buffer = await unwrapResponse(api.GET("/media/{mediaId}", { params: { path: { mediaId } }, parseAs: "arrayBuffer" }));
+  const buffer = await unwrapResponse(
+    api.GET("/media/{mediaId}", { params: { path: { mediaId } }, parseAs: "arrayBuffer" })
+  );
   const bytes = new Uint8Array(buffer);
   // On a full disk the download is still usable.
   await files.write(getMediaPath(mediaId), bytes).catch(() => undefined);

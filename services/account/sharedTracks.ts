@@ -37,13 +37,29 @@ export async function publishFlight(connection: Connection, flightId: string): P
   const { flight, summary } = savedFlight;
   const params = { path: { flightId } };
   const shares = await unwrapResponse(api.GET("/flights/{flightId}/shares", { params }));
-  const trackId = shares.trackId ?? (await uploadTrack(connection, await readTrack(services.files, flight)));
-  const { balloonName, balloonType, distanceM, durationMillis, maxAltitudeM, name, startedAt } = summary;
-  const body = { balloonName, balloonType, distanceM, endedAt: startedAt + durationMillis, maxAltitudeM, name, startedAt, trackId };
+  const trackId =
+    shares.trackId ?? (await uploadTrack(connection, await readTrack(services.files, flight)));
+  const { balloonName, balloonType, distanceM, durationMillis, maxAltitudeM, name, startedAt } =
+    summary;
+  const body = {
+    balloonName,
+    balloonType,
+    distanceM,
+    endedAt: startedAt + durationMillis,
+    maxAltitudeM,
+    name,
+    startedAt,
+    trackId,
+  };
   await unwrapResponse(api.PUT("/flights/{flightId}", { body, params }));
 }
 
-export async function readSharedTrack(connection: Connection, trackId: string): Promise<TrackPoint[]> {
-  const trackFile: ApiSchemas["TrackFile"] = JSON.parse(new TextDecoder().decode(await readMedia(connection, trackId)));
+export async function readSharedTrack(
+  connection: Connection,
+  trackId: string
+): Promise<TrackPoint[]> {
+  const trackFile: ApiSchemas["TrackFile"] = JSON.parse(
+    new TextDecoder().decode(await readMedia(connection, trackId))
+  );
   return trackFile.points;
 }

@@ -38,5 +38,8 @@ export function getErrorMessage(error: unknown): string {
 
 /** Returns whether the same request can succeed later without any change. */
 export function isTemporaryError(error: unknown): boolean {
-  return error instanceof ServerUnavailableError || (error instanceof ApiRefusalError && error.status === 429);
+  return (
+    error instanceof ServerUnavailableError ||
+    (error instanceof ApiRefusalError && error.status === 429)
+  );
 }

@@ -25,7 +25,11 @@ export async function callSignedIn<Result>(
   });
   const headers = { Authorization: `Bearer ${token}` };
   try {
-    return await request({ api: createApiClient(services.network, { headers, timeoutMillis }), headers, services });
+    return await request({
+      api: createApiClient(services.network, { headers, timeoutMillis }),
+      headers,
+      services,
+    });
   } catch (error) {
     // A late answer to a request with the previous token must not end the new session.
     if (isUnauthorizedError(error) && token === (await services.tokenStore.getToken())) {

@@ -1,5 +1,11 @@
 import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
-import { applyWriteToGroups, applyWriteToMembers, applyWriteToShares, type Group, type Member } from "@/services/account/applyWrites";
+import {
+  applyWriteToGroups,
+  applyWriteToMembers,
+  applyWriteToShares,
+  type Group,
+  type Member,
+} from "@/services/account/applyWrites";
 import { ACCOUNT_DIRECTORY, type Connection } from "@/services/account/media";
 import type { Write } from "@/services/account/writes";
 import { type ApiSchemas, unwrapResponse } from "@/services/api/client";
@@ -19,8 +25,11 @@ export const ACCOUNT_QUERY_KEY = "account";
 const CACHE_VERSION = "1";
 const NON_FILE_NAME_CHARACTERS = /[^\w-]+/g;
 
-export function createQueryPersister(files: FileStore): ReturnType<typeof experimental_createQueryPersister<string>> {
-  const getPath = (key: string): string => `${ACCOUNT_DIRECTORY}/cache/${key.replace(NON_FILE_NAME_CHARACTERS, ".")}json`;
+export function createQueryPersister(
+  files: FileStore
+): ReturnType<typeof experimental_createQueryPersister<string>> {
+  const getPath = (key: string): string =>
+    `${ACCOUNT_DIRECTORY}/cache/${key.replace(NON_FILE_NAME_CHARACTERS, ".")}json`;
   return experimental_createQueryPersister({
     buster: CACHE_VERSION,
     maxAge: Number.POSITIVE_INFINITY,
@@ -35,17 +44,25 @@ export function createQueryPersister(files: FileStore): ReturnType<typeof experi
 }
 
 export const groupsQuery: AccountQuery<Group[]> = {
-  fetch: ({ api }) => fetchAllPages((query) => unwrapResponse(api.GET("/groups", { params: { query } }))),
+  fetch: ({ api }) =>
+    fetchAllPages((query) => unwrapResponse(api.GET("/groups", { params: { query } }))),
   key: ["groups"],
 };
 
 /** Only admins may read the pending members. */
 export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<Member[]> {
-  const states = role === "member" ? (["active"] as const) : (["requested", "active", "invited"] as const);
+  const states =
+    role === "member" ? (["active"] as const) : (["requested", "active", "invited"] as const);
   return {
     async fetch({ api }) {
       const lists = states.map((state) =>
-        fetchAllPages((page) => unwrapResponse(api.GET("/groups/{groupId}/members", { params: { path: { groupId }, query: { ...page, state } } })))
+        fetchAllPages((page) =>
+          unwrapResponse(
+            api.GET("/groups/{groupId}/members", {
+              params: { path: { groupId }, query: { ...page, state } },
+            })
+          )
+        )
       );
       return (await Promise.all(lists)).flat();
     },
@@ -55,21 +72,37 @@ export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<M
 
 export function createTracksQuery(groupId: string): AccountQuery<ApiSchemas["SharedTrack"][]> {
   return {
-    fetch: ({ api }) => fetchAllPages((query) => unwrapResponse(api.GET("/groups/{groupId}/tracks", { params: { path: { groupId }, query } }))),
+    fetch: ({ api }) =>
+      fetchAllPages((query) =>
+        unwrapResponse(
+          api.GET("/groups/{groupId}/tracks", { params: { path: { groupId }, query } })
+        )
+      ),
     key: ["tracks", groupId],
   };
 }
 
 export function createSharesQuery(flightId: string): AccountQuery<string[]> {
   return {
-    fetch: async ({ api }) => (await unwrapResponse(api.GET("/flights/{flightId}/shares", { params: { path: { flightId } } }))).groupIds,
+    fetch: async ({ api }) =>
+      (
+        await unwrapResponse(
+          api.GET("/flights/{flightId}/shares", { params: { path: { flightId } } })
+        )
+      ).groupIds,
     key: ["shares", flightId],
   };
 }
 
-export function createSharedFlightQuery(userId: string, flightId: string): AccountQuery<ApiSchemas["SharedFlight"]> {
+export function createSharedFlightQuery(
+  userId: string,
+  flightId: string
+): AccountQuery<ApiSchemas["SharedFlight"]> {
   return {
-    fetch: ({ api }) => unwrapResponse(api.GET("/users/{userId}/flights/{flightId}", { params: { path: { flightId, userId } } })),
+    fetch: ({ api }) =>
+      unwrapResponse(
+        api.GET("/users/{userId}/flights/{flightId}", { params: { path: { flightId, userId } } })
+      ),
     key: ["sharedFlight", userId, flightId],
   };
 }
@@ -86,9 +119,13 @@ function updateCache<Data>(key: string[], update: (data: Data) => Data): void {
 export function applyWriteToCache(write: Write, account: Account): void {
   updateCache<Group[]>(groupsQuery.key, (groups) => applyWriteToGroups(groups, write, account));
   if ("groupId" in write) {
-    updateCache<Member[]>(["members", write.groupId], (members) => applyWriteToMembers(members, write, write.groupId));
+    updateCache<Member[]>(["members", write.groupId], (members) =>
+      applyWriteToMembers(members, write, write.groupId)
+    );
   }
   if ("flightId" in write) {
-    updateCache<string[]>(["shares", write.flightId], (groupIds) => applyWriteToShares(groupIds, write, write.flightId));
+    updateCache<string[]>(["shares", write.flightId], (groupIds) =>
+      applyWriteToShares(groupIds, write, write.flightId)
+    );
   }
 }

@@ -15,7 +15,9 @@ const SIGN_OUT_TIMEOUT_MILLIS = 5000;
 
 function saveAccount(account: Account): void {
   useSessionStore.setState({ account });
-  useEntitlementStore.setState({ accountPremiumUntil: account.premium ? account.premiumUntil : null });
+  useEntitlementStore.setState({
+    accountPremiumUntil: account.premium ? account.premiumUntil : null,
+  });
 }
 
 /** Forgets the account, its cache and its queue. Flights and plans belong to the phone and stay. */
@@ -29,7 +31,9 @@ async function clearAccountData(services: Services): Promise<void> {
 }
 
 export async function requestSignInCode(services: Services, email: string): Promise<void> {
-  await unwrapResponse(createApiClient(services.network).POST("/auth/request-code", { body: { email } }));
+  await unwrapResponse(
+    createApiClient(services.network).POST("/auth/request-code", { body: { email } })
+  );
 }
 
 /** Queues the preferences that differ from the account. The server needs the mode to admit a free driver. */
@@ -42,7 +46,10 @@ export function syncPreferences(services: Services): Promise<void> {
   return updateAccount(services, { mode, theme, units });
 }
 
-export function updateAccount(services: Services, changes: Partial<Pick<Account, "displayName" | "mode" | "theme" | "units">>): Promise<void> {
+export function updateAccount(
+  services: Services,
+  changes: Partial<Pick<Account, "displayName" | "mode" | "theme" | "units">>
+): Promise<void> {
   useSessionStore.setState(({ account }) => ({ account: account && { ...account, ...changes } }));
   return enqueueWrite(services, { changes, kind: "updateAccount" });
 }
@@ -61,14 +68,19 @@ export function syncPurchase(services: Services): Promise<void> {
 /** Reads the account again. A queued change to it stays in force. */
 export async function refreshAccount(services: Services): Promise<Account> {
   const account = await callSignedIn(services, ({ api }) => unwrapResponse(api.GET("/users/me")));
-  const hasQueuedChange = useWriteQueueStore.getState().queuedWrites.some(({ write }) => write.kind === "updateAccount");
+  const hasQueuedChange = useWriteQueueStore
+    .getState()
+    .queuedWrites.some(({ write }) => write.kind === "updateAccount");
   if (!hasQueuedChange && getSignedInAccount()?.id === account.id) {
     saveAccount(account);
   }
   return account;
 }
 
-export async function startSession(services: Services, { account, token }: ApiSchemas["SignInResult"]): Promise<void> {
+export async function startSession(
+  services: Services,
+  { account, token }: ApiSchemas["SignInResult"]
+): Promise<void> {
   await revokeStoredToken(services);
   if (useSessionStore.getState().account?.id !== account.id) {
     await clearAccountData(services);
@@ -82,7 +94,9 @@ export async function startSession(services: Services, { account, token }: ApiSc
 
 /** Returns whether the code created a new account. */
 export async function signIn(services: Services, email: string, code: string): Promise<boolean> {
-  const result = await unwrapResponse(createApiClient(services.network).POST("/auth/verify-code", { body: { code, email } }));
+  const result = await unwrapResponse(
+    createApiClient(services.network).POST("/auth/verify-code", { body: { code, email } })
+  );
   await startSession(services, result);
   return result.isNewAccount;
 }
@@ -93,7 +107,11 @@ export async function revokeStoredToken(services: Services): Promise<void> {
     return;
   }
   try {
-    await callSignedIn(services, ({ api }) => unwrapResponse(api.POST("/auth/sign-out")), SIGN_OUT_TIMEOUT_MILLIS);
+    await callSignedIn(
+      services,
+      ({ api }) => unwrapResponse(api.POST("/auth/sign-out")),
+      SIGN_OUT_TIMEOUT_MILLIS
+    );
   } catch (error) {
     if (isTemporaryError(error)) {
       return;

@@ -13,14 +13,19 @@ interface SessionState {
   submittedReceipt: string | null;
 }
 
-export const useSessionStore = createPersistedStore<SessionState>({ name: "session", version: 1 }, () => ({
-  account: null,
-  hasTokenToRevoke: false,
-  isExpired: false,
-  submittedReceipt: null,
-}));
+export const useSessionStore = createPersistedStore<SessionState>(
+  { name: "session", version: 1 },
+  () => ({
+    account: null,
+    hasTokenToRevoke: false,
+    isExpired: false,
+    submittedReceipt: null,
+  })
+);
 
 /** Returns the account while its token is believed to be valid. */
-export function getSignedInAccount(state: SessionState = useSessionStore.getState()): Account | null {
+export function getSignedInAccount(
+  state: SessionState = useSessionStore.getState()
+): Account | null {
   return state.isExpired ? null : state.account;
 }

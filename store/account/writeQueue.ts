@@ -27,19 +27,28 @@ interface WriteQueueState {
   refusals: Refusal[];
 }
 
-export const useWriteQueueStore = createPersistedStore<WriteQueueState>({ name: "writeQueue", version: 1 }, () => ({
-  queuedWrites: [],
-  refusals: [],
-}));
+export const useWriteQueueStore = createPersistedStore<WriteQueueState>(
+  { name: "writeQueue", version: 1 },
+  () => ({
+    queuedWrites: [],
+    refusals: [],
+  })
+);
 
 let lastFlush = Promise.resolve();
 
 function removeWrite(id: string): void {
-  useWriteQueueStore.setState(({ queuedWrites }) => ({ queuedWrites: queuedWrites.filter((queued) => queued.id !== id) }));
+  useWriteQueueStore.setState(({ queuedWrites }) => ({
+    queuedWrites: queuedWrites.filter((queued) => queued.id !== id),
+  }));
 }
 
 function recordRefusal({ id, write }: QueuedWrite, error: unknown): void {
-  const refusal = { id, reason: getErrorMessage(error), title: accountText.refusedWrites[write.kind] };
+  const refusal = {
+    id,
+    reason: getErrorMessage(error),
+    title: accountText.refusedWrites[write.kind],
+  };
   useWriteQueueStore.setState(({ refusals }) => ({ refusals: [...refusals, refusal] }));
   showToast(`${refusal.title}. ${refusal.reason}`);
 }
@@ -52,7 +61,9 @@ async function sendFirstWrite(services: Services): Promise<boolean> {
     return false;
   }
   try {
-    await callSignedIn(services, (connection) => sendWrite(connection, queuedWrite.write, queuedWrite.id));
+    await callSignedIn(services, (connection) =>
+      sendWrite(connection, queuedWrite.write, queuedWrite.id)
+    );
     applyWriteToCache(queuedWrite.write, account);
   } catch (error) {
     if (isTemporaryError(error) || isUnauthorizedError(error)) {
@@ -83,10 +94,14 @@ export function flushWriteQueue(services: Services): Promise<void> {
 
 /** Stores `write` and starts sending it. Resolves as `flushWriteQueue` does, and never rejects. */
 export function enqueueWrite(services: Services, write: Write): Promise<void> {
-  useWriteQueueStore.setState(({ queuedWrites }) => ({ queuedWrites: [...queuedWrites, { id: services.createId(), write }] }));
+  useWriteQueueStore.setState(({ queuedWrites }) => ({
+    queuedWrites: [...queuedWrites, { id: services.createId(), write }],
+  }));
   return flushWriteQueue(services);
 }
 
 export function dismissRefusal(id: string): void {
-  useWriteQueueStore.setState(({ refusals }) => ({ refusals: refusals.filter((refusal) => refusal.id !== id) }));
+  useWriteQueueStore.setState(({ refusals }) => ({
+    refusals: refusals.filter((refusal) => refusal.id !== id),
+  }));
 }

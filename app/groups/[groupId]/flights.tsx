@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { GroupGate } from "@/components/groups/GroupGate";
 import { GroupFlightsScreen } from "@/components/groups/GroupFlightsScreen";
+import { GroupGate } from "@/components/groups/GroupGate";
 
 export default function GroupFlightsRoute(): ReactNode {
   return <GroupGate screen={GroupFlightsScreen} />;

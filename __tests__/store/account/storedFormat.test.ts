@@ -1,0 +1,21 @@
+import storedValues from "@/__tests__/fixtures/formats/v1/account-stores.json";
+import { createMemoryStorage } from "@/dev/createMemoryServices";
+import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
+import { useSessionStore } from "@/store/account/useSessionStore";
+import { useWriteQueueStore } from "@/store/account/writeQueue";
+import { loadPersistedStores } from "@/store/persistence";
+import { useEntitlementStore } from "@/store/useEntitlementStore";
+import { usePreferencesStore } from "@/store/usePreferencesStore";
+
+test.each([
+  ["store/preferences", usePreferencesStore],
+  ["store/entitlement", useEntitlementStore],
+  ["store/session", useSessionStore],
+  ["store/writeQueue", useWriteQueueStore],
+  ["store/homeGroup", useHomeGroupStore],
+])("version 1 of %s opens whole", async (key, store) => {
+  await loadPersistedStores(
+    createMemoryStorage(new Map([[key, JSON.stringify(storedValues[key])]]))
+  );
+  expect(store.getState()).toEqual(storedValues[key].state);
+});
