@@ -8,6 +8,8 @@ import {
 import type { SkipReason } from "@/domain/overlays/parseOverlayFile";
 import { type Formatter, formatCount } from "./formatter";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 export const overlayText = {
   title: "Overlays",
   importFile: "Import KML or KMZ",
@@ -46,7 +48,7 @@ export const overlayText = {
     archiveTooLarge: "This KMZ unpacks to more than 20 MB. Save it again without its pictures.",
     archiveWithoutKml: "This archive has no KML file in it. Ask for the zones as KML or KMZ.",
     fileTooLarge: "The file is larger than 5 MB. Ask for one with only the zones in it.",
-    malformedXml: "The file is damaged or cut off, or isn’t KML at all. Download it again.",
+    malformedXml: "The file is damaged or cut off, or is empty or not KML. Download it again.",
     noFeatures:
       "The file has no zones or points with valid coordinates. Lines, pictures and links to online maps can’t be used as zones.",
     notKml: "This isn’t a KML file. It may be a web page or a GPX track.",
@@ -118,7 +120,10 @@ export const overlayText = {
 };
 
 export function formatKindCount(kind: FeatureKind, count: number): string {
-  return formatCount(count, overlayText.classes[kind].title.toLowerCase());
+  return formatCount(count, overlayText.classes[kind].title.toLowerCase()).replaceAll(
+    " ",
+    NO_BREAK_SPACE
+  );
 }
 
 /** Returns text such as "5 red zones · 2 points". */
@@ -135,6 +140,6 @@ export function describeFloor({ floor }: ZoneRule, format: Formatter): string {
 export function describeRule(feature: OverlayFeature, format: Formatter): string {
   const kind = getFeatureKind(feature);
   return kind === "noOverflight"
-    ? `No launch or landing. Stay above ${describeFloor(feature.properties, format)}.`
+    ? `${overlayText.classes.noLanding.subtitle}\n${overlayText.zone.above(describeFloor(feature.properties, format))}`
     : overlayText.classes[kind].subtitle;
 }

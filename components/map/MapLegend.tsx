@@ -16,6 +16,11 @@ type LegendKey = keyof typeof mapText.legend;
 const SWATCH_WIDTH = 34;
 const SWATCH_HEIGHT = 22;
 const LINE = "M1 11H33";
+const SYMBOL_PATHS = {
+  airfield: "M17 4V16.5M10 12L17 8.5L24 12M14 18L17 16.5L20 18",
+  mast: "M12.5 18L15.3 13.5L17 4L18.7 13.5L21.5 18M17 17.7V18",
+  windTurbine: "M17 20V9L18.7 2.5M10.6 10.7L17 9L21.7 13.7",
+};
 
 function renderSymbol(key: LegendKey, colors: MapPalette): ReactNode {
   const color = colors[key];
@@ -29,8 +34,21 @@ function renderSymbol(key: LegendKey, colors: MapPalette): ReactNode {
           <Circle cx={25} cy={11} fill={color} r={2.8} />
         </>
       );
-    case "obstacle":
-      return <Path d="M12 18L17 4L22 18L17 14Z" fill={color} />;
+    case "airfield":
+    case "mast":
+    case "windTurbine":
+      return (
+        <Path
+          d={SYMBOL_PATHS[key]}
+          fill="none"
+          stroke={color}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+          strokeWidth={1.6}
+        />
+      );
+    case "ring":
+      return <Circle cx={17} cy={11} fill="none" r={8} stroke={color} />;
     case "road":
       return (
         <>
@@ -46,7 +64,6 @@ function renderSymbol(key: LegendKey, colors: MapPalette): ReactNode {
       return <Path d="M1 16C11 2 21 20 33 6" fill="none" stroke={color} strokeWidth={1.2} />;
     case "noOverflight":
     case "noLanding":
-    case "airfield":
       return <Rect {...area} fill={addOpacity(color, 0.2)} stroke={color} strokeWidth={1.5} />;
     default:
       return <Rect {...area} fill={color} />;

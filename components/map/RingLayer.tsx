@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode } from "react";
-import { addOpacity } from "@/constants/Colors";
 import { containsPosition } from "@/domain/geo/bounds";
 import { getDestination } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
@@ -28,7 +27,7 @@ export function RingLayer({ center, radiiM, viewport }: RingLayerProps): ReactNo
   const { Circle } = useMapComponents();
   const format = useFormatter();
   const theme = useColorScheme();
-  const color = addOpacity(useMapColors().unrestricted, 0.7);
+  const color = useMapColors().ring;
   const metersPerPoint = getMetersPerPoint(viewport);
   return radiiM.map((radiusM, index) => {
     if (radiusM / metersPerPoint < MIN_RING_RADIUS_POINTS) {

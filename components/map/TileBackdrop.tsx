@@ -15,9 +15,12 @@ import {
 import { useColorScheme } from "@/hooks/useColors";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useServices } from "@/hooks/useServices";
-import { loadThumbnailImages, type TileImage } from "@/services/maps/thumbnailTiles";
+import {
+  loadThumbnailImages,
+  MAX_THUMBNAIL_ZOOM,
+  type TileImage,
+} from "@/services/maps/thumbnailTiles";
 
-const MAX_ZOOM = 14;
 const PADDING_FRACTION = 0.16;
 
 function getTileFrame(viewport: Viewport, tile: Tile) {
@@ -73,7 +76,7 @@ export function TileBackdrop({ bounds, renderShapes, style }: TileBackdropProps)
   const viewport =
     bounds && size
       ? fitViewport(bounds, {
-          maxZoom: MAX_ZOOM,
+          maxZoom: MAX_THUMBNAIL_ZOOM,
           padding: createPadding(Math.min(size.width, size.height) * PADDING_FRACTION),
           size,
         })

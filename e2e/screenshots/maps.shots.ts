@@ -2,7 +2,7 @@ import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import {
   CLUB_FILE,
-  FIESTA_FIELD,
+  FIESTA_POSITION,
   getDrawnTiles,
   MALFORMED_FILE,
   NEW_AREA_ROUTE,
@@ -51,7 +51,7 @@ test("map and overlays", async ({ phone }) => {
 test("fiesta map", async ({ phone }) => {
   await phone.start({
     preferences: { unitSystem: "imperial" },
-    simulator: { position: FIESTA_FIELD },
+    simulator: { position: FIESTA_POSITION },
   });
   await expect(getDrawnTiles(phone, "bundle/albuquerque").first()).toBeVisible();
   await phone.page.mouse.move(180, 330);

@@ -1,7 +1,8 @@
 import { expect } from "./fixtures";
 import type { Phone } from "./phone";
+import { FIESTA_FIELD } from "./plan";
 
-export const FIESTA_FIELD = { altitudeM: 1547, lat: 35.196_52, lon: -106.597_17 };
+export const FIESTA_POSITION = { ...FIESTA_FIELD, altitudeM: FIESTA_FIELD.elevationM };
 
 /** A few kilometres of the demo region around the simulated phone. */
 export const NEW_AREA_ROUTE =

@@ -1,12 +1,9 @@
-import type { TileSource } from "@/domain/maps/visibleTiles";
-import type { BundleExtractor } from "./bundleExtractor";
+import manifest from "@/assets/map/manifest.json";
+import archiveAsset from "@/assets/map/tiles.zip";
+import { createBundleExtractor } from "./bundleExtractor";
 
-/** The map that ships with the app, bottom layer first. The app has no bundled tiles yet. */
-export const BUNDLE_LAYERS: (TileSource & { id: string; tileSize: number })[] = [];
-export const BUNDLE_ATTRIBUTION = "Natural Earth";
+/** The map that ships with the app, bottom layer first. */
+export const BUNDLE_LAYERS = manifest.layers;
+export const BUNDLE_ATTRIBUTION = manifest.attribution;
 
-export const bundleExtractor: BundleExtractor = {
-  extractAll: () => Promise.resolve(false),
-  extractEntries: () => Promise.resolve(false),
-  readEntry: () => Promise.resolve(null),
-};
+export const bundleExtractor = createBundleExtractor(archiveAsset, manifest.version);

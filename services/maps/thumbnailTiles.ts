@@ -1,5 +1,5 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
-import { getAncestorTile, getTileKey, listTiles, type Tile } from "@/domain/geo/tiles";
+import { countTiles, getAncestorTile, getTileKey, listTiles, type Tile } from "@/domain/geo/tiles";
 import { boundsTouchTile, type TileLayer } from "@/domain/maps/mapRegion";
 import type { Viewport } from "@/domain/maps/viewport";
 import type { FileStore } from "@/services/files";
@@ -11,12 +11,22 @@ import { getTilePath } from "./tileFiles";
 
 /** A tile enlarged further than this is a blur. */
 const MAX_OVERZOOM_LEVELS = 3;
+const MAX_SMALL_TILE_COUNT = 4;
+
+export const MAX_THUMBNAIL_ZOOM = 14;
 
 export interface TileImage {
   key: string;
   tile: Tile;
   /** A data URI: on iOS, `Image` appends ".png" to a file name without an extension. */
   uri: string;
+}
+
+/** A small picture takes the next zoom, whose place names are half the size. */
+function getTileZoom({ bounds, zoom }: Viewport): number {
+  const nearestZoom = Math.max(0, Math.round(zoom));
+  const isSmall = countTiles(bounds, nearestZoom + 1) <= MAX_SMALL_TILE_COUNT;
+  return Math.min(MAX_THUMBNAIL_ZOOM, isSmall ? nearestZoom + 1 : nearestZoom);
 }
 
 function createImage(source: string, tile: Tile, bytes: Uint8Array): TileImage {
@@ -32,7 +42,7 @@ async function readBundleImages(
   viewport: Viewport,
   theme: TileLayer
 ): Promise<TileImage[]> {
-  const zoom = Math.max(0, Math.round(viewport.zoom));
+  const zoom = getTileZoom(viewport);
   const images: TileImage[] = [];
   for (const { bounds, id, maxZoom, minZoom } of BUNDLE_LAYERS) {
     const tiles =
@@ -71,7 +81,7 @@ export async function loadThumbnailImages(
   theme: TileLayer,
   signal: AbortSignal
 ): Promise<TileImage[]> {
-  const tiles = listTiles(viewport.bounds, Math.max(0, Math.round(viewport.zoom)));
+  const tiles = listTiles(viewport.bounds, getTileZoom(viewport));
   await cacheTiles(
     services,
     tiles.map((tile) => ({ ...tile, layer: theme })),

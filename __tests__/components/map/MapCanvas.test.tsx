@@ -1,0 +1,86 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { View } from "react-native";
+import { MapCanvas } from "@/components/map/MapCanvas";
+import { createMemoryServices } from "@/dev/createMemoryServices";
+import { ServicesContext } from "@/hooks/useServices";
+import { incrementRevision } from "@/store/useMapDataStore";
+
+jest.mock("@/hooks/useMapTiles", () => ({ useMapTiles: () => "stored" }));
+
+const HOME = { west: 13.1, south: 53.5, east: 13.2, north: 53.55 };
+const animateToRegion = jest.fn();
+
+function MapView({ ref, ...props }) {
+  ref.current = { animateToRegion };
+  return <View {...props} />;
+}
+
+const map = { MapView, UrlTile: (props) => <View {...props} testID="tiles" /> };
+const getTileProps = () => screen.getAllByTestId("tiles").map(({ props }) => props);
+
+function renderMap(props = {}, services = createMemoryServices({ map })) {
+  const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
+  render(<MapCanvas focusBounds={HOME} {...props} />, { wrapper });
+}
+
+function renderReadyMap() {
+  renderMap();
+  fireEvent(screen.getByTestId("map"), "mapReady");
+  animateToRegion.mockClear();
+}
+
+test("a build without a map key explains the missing map", () => {
+  renderMap({}, createMemoryServices({ map: null }));
+  expect(screen.getByText(/built without a Google Maps key/)).toBeOnTheScreen();
+});
+
+test("our tiles replace the vendor's map on both platforms", () => {
+  renderMap();
+  expect(screen.getByTestId("map").props.mapType).toBe("none");
+  expect(getTileProps().map((props) => props.shouldReplaceMapContent)).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test("every tile layer reads the disk and lies below the shapes", () => {
+  renderMap();
+  expect(getTileProps()).toMatchObject([
+    { offlineMode: true, tileCachePath: "/documents/maps/bundle/world/light", zIndex: -3 },
+    { offlineMode: true, tileCachePath: "/documents/maps/bundle/albuquerque/light", zIndex: -2 },
+    { offlineMode: true, tileCachePath: "/documents/maps/detail/light", zIndex: -1 },
+  ]);
+});
+
+test.each([
+  ["detailRevision", [false, false, true]],
+  ["bundleRevision", [true, true, true]],
+])("a new %s reloads its layer and all layers above", (revisionName, expected) => {
+  renderMap();
+  const previousProps = getTileProps();
+  act(() => incrementRevision(revisionName));
+  expect(
+    getTileProps().map(({ urlTemplate }, index) => urlTemplate !== previousProps[index].urlTemplate)
+  ).toEqual(expected);
+});
+
+test("the camera keeps the focus in view when a sheet grows", () => {
+  renderReadyMap();
+  screen.rerender(<MapCanvas bottomInset={1100} focusBounds={HOME} />);
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test("after the user pans, a growing sheet leaves the camera alone", () => {
+  renderReadyMap();
+  fireEvent(screen.getByTestId("map"), "panDrag");
+  screen.rerender(<MapCanvas bottomInset={1100} focusBounds={HOME} />);
+  expect(animateToRegion).not.toHaveBeenCalled();
+});
+
+test("after the user pans, a new focus moves the camera", () => {
+  renderReadyMap();
+  fireEvent(screen.getByTestId("map"), "panDrag");
+  screen.rerender(<MapCanvas focusBounds={{ ...HOME, east: 13.3 }} />);
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
