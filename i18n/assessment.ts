@@ -68,11 +68,12 @@ function describeLandings(share: number): string {
   return text[0].toUpperCase() + text.slice(1);
 }
 
-function describePowerLines(share: number, format: Formatter): ReasonText {
+function describePowerLines(share: number, level: Level, format: Formatter): ReasonText {
   const radius = format.distance(POWER_LINE_RADIUS_M).text;
   return share > 0
     ? {
-        title: "Power line in the landing area",
+        title:
+          level === "good" ? "Few landings near a power line" : "Power line in the landing area",
         detail: `${describeLandings(share)} within ${radius}`,
       }
     : {
@@ -102,7 +103,7 @@ function describeGroundReason(reason: GroundReason, format: Formatter): ReasonTe
     case "zone":
       return describeZones(reason.share, reason.zoneNames);
     case "powerLine":
-      return describePowerLines(reason.share, format);
+      return describePowerLines(reason.share, reason.level, format);
     case "steepSlope":
       return {
         title: reason.level === "good" ? "Little steep ground" : "Steep ground",
@@ -111,9 +112,15 @@ function describeGroundReason(reason: GroundReason, format: Formatter): ReasonTe
     case "water":
       return { title: "Water in the landing area", detail: `${landings} on water or marsh` };
     case "builtUp":
-      return { title: "Built-up land", detail: `${landings} among buildings or in parks` };
+      return {
+        title: "Built-up land in the landing area",
+        detail: `${landings} among buildings or in parks`,
+      };
     case "forest":
-      return { title: "Much forest", detail: `${landings} in forest, scrub or orchards` };
+      return {
+        title: "Forest in the landing area",
+        detail: `${landings} in forest, scrub or orchards`,
+      };
     case "unmapped":
       return {
         title: "Ground with nothing mapped",

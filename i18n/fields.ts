@@ -1,5 +1,6 @@
 import type { HazardKind } from "@/domain/assessment/fieldApproach";
 import type { FieldReason } from "@/domain/assessment/fieldReasons";
+import { isConcern } from "@/domain/assessment/level";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import type { AccessPoint, CandidateField, FieldKind } from "@/domain/terrain/groundData";
 import type { ReasonText } from "./assessment";
@@ -25,7 +26,7 @@ const HAZARD_NAMES: Record<HazardKind, string> = {
 
 const FIXED_REASONS = {
   noObstacleMapped: {
-    title: "No obstacle mapped in line with the wind",
+    title: "No obstacle mapped in your path",
     detail: "The map misses small power lines and fences. Look for poles.",
   },
   unmappedField: {
@@ -39,6 +40,7 @@ const FIXED_REASONS = {
 
 /** A descent this close is announced as "now". */
 const IMMEDIATE_DESCENT_MIN = 0.5;
+const NOTABLE_MISS_M = 500;
 
 /** Returns "Meadow, 6.2 ha". */
 export function describeField(
@@ -128,19 +130,23 @@ export function describeFieldReason(reason: FieldReason, format: Formatter): Rea
   }
 }
 
-/** Returns when to start down, and the field's main concern or else its main advantage. */
+/** Returns the field's main concern, or else what matters most about it. */
+function describeMainPoint({ descent, field, reasons }: RankedField, format: Formatter): string {
+  const mainReason = reasons.find(({ kind, level }) => isConcern(level) || kind === "welcomePlace");
+  if (mainReason) {
+    return describeFieldReason(mainReason, format).title;
+  }
+  return descent.missM > NOTABLE_MISS_M
+    ? `${format.distance(descent.missM).text} off track`
+    : describeAccess(field.access, format).title;
+}
+
 export function summarizeField(
-  { descent, field, reasons }: RankedField,
+  ranked: RankedField,
   isInFlight: boolean,
   format: Formatter
 ): string {
-  const mainReason = reasons.find(
-    ({ kind, level }) => level === "poor" || level === "caution" || kind === "welcomePlace"
-  );
-  const { title } = mainReason
-    ? describeFieldReason(mainReason, format)
-    : describeAccess(field.access, format);
-  return `${describeDescent(descent.descentStartMin, isInFlight)} · ${title}`;
+  return `${describeDescent(ranked.descent.descentStartMin, isInFlight)} · ${describeMainPoint(ranked, format)}`;
 }
 
 export function describeReach({ descent, field }: RankedField, format: Formatter): ReasonText {

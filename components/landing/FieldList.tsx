@@ -33,7 +33,6 @@ function NoFieldsNotice({
       {...text}
       action={{ label: action, onPress: () => router.push(getNewOfflineAreaHref(bounds)) }}
       icon="map-outline"
-      tone="neutral"
     />
   );
 }

@@ -13,9 +13,9 @@ export function GroundLegend({
 }): ReactNode {
   const groundColors = useGroundColors();
   return (
-    <Row isWrapping style={styles.legend}>
+    <Row gap="xs" isWrapping>
       {items.map(({ kind, label }) => (
-        <Row gap="xs" key={kind}>
+        <Row gap="xs" key={kind} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: groundColors[kind] }]} />
           <AppText color="secondaryText" variant="caption">
             {label}
@@ -27,6 +27,6 @@ export function GroundLegend({
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: Space.md, rowGap: 0 },
+  item: { marginRight: Space.sm },
   swatch: { borderRadius: 4, height: 8, width: 8 },
 });

@@ -3,6 +3,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import type { HazardKind } from "@/domain/assessment/fieldApproach";
 import type { FieldReason } from "@/domain/assessment/fieldReasons";
+import { isConcern } from "@/domain/assessment/level";
 import type { Reason } from "@/domain/assessment/verdict";
 import { levelLabels, type ReasonText } from "@/i18n/assessment";
 import { LEVEL_TONES } from "./levelAppearance";
@@ -55,11 +56,10 @@ export function ReasonRow({
   text: ReasonText;
 }): ReactNode {
   const { level } = reason;
-  const isConcern = level === "caution" || level === "poor";
   return (
     <ListRow
       icon={REASON_ICONS[reason.kind === "hazard" ? reason.hazard.kind : reason.kind]}
-      subtitle={isConcern ? `${levelLabels[level]} · ${text.detail}` : text.detail}
+      subtitle={isConcern(level) ? `${levelLabels[level]} · ${text.detail}` : text.detail}
       title={text.title}
       tone={LEVEL_TONES[level]}
     />

@@ -6,6 +6,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
 import type { TimeLimits } from "@/domain/assessment/descentOptions";
 import { findLandingWindows, type LandingTimeline } from "@/domain/assessment/landingTimeline";
 import { describeDescent } from "@/i18n/fields";
@@ -53,9 +54,9 @@ export function TimelinePanel({ isInFlight, landingMin, timeline }: TimelinePane
         </AppText>
         <TimelineChart marks={marks} timeline={timeline} />
         <GroundLegend items={kinds.map((kind) => ({ kind, label: timelineLabels[kind] }))} />
-        <Row isWrapping style={styles.marks}>
+        <Row gap="xs" isWrapping>
           {marks.map(({ icon, label, minute }) => (
-            <Row gap="xs" key={label}>
+            <Row gap="xs" key={label} style={styles.mark}>
               <Icon name={icon} size={15} />
               <AppText
                 color="secondaryText"
@@ -83,4 +84,4 @@ export function TimelinePanel({ isInFlight, landingMin, timeline }: TimelinePane
   );
 }
 
-const styles = StyleSheet.create({ marks: { rowGap: 0 } });
+const styles = StyleSheet.create({ mark: { marginRight: Space.sm } });

@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/ui/Stacks";
 import { getToneColors } from "@/constants/Colors";
 import { Radius } from "@/constants/Layout";
 import type { AreaAssessment } from "@/domain/assessment/assessLandingArea";
+import { isConcern } from "@/domain/assessment/level";
 import type { Reason } from "@/domain/assessment/verdict";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -41,7 +42,7 @@ export function VerdictSummary({ assessment }: { assessment: AreaAssessment }): 
   const groundColors = useGroundColors();
   const { shares, verdict } = assessment;
   const coverShares = listCoverShares(shares);
-  const concern = verdict.reasons.find(({ level }) => level === "poor" || level === "caution");
+  const concern = verdict.reasons.find(({ level }) => isConcern(level));
   return (
     <Column gap="sm">
       <Row gap="xs" isSpread isWrapping>

@@ -58,15 +58,15 @@ function assessClearLength({ approach, windSpeedMs }: FieldFacts): FieldReason {
 
 function assessObstacles({ approach, field }: FieldFacts, isLongEnough: boolean): FieldReason[] {
   const reasons = approach.hazards.map((hazard): FieldReason => {
-    const isConcern = SERIOUS_HAZARDS.has(hazard.kind) || !isLongEnough;
-    return { kind: "hazard", level: isConcern ? "caution" : "good", hazard };
+    const needsCaution = SERIOUS_HAZARDS.has(hazard.kind) || !isLongEnough;
+    return { kind: "hazard", level: needsCaution ? "caution" : "good", hazard };
   });
   const distanceM = field.powerLineDistanceM;
   const isPowerLineListed = approach.hazards.some(({ kind }) => kind === "powerLine");
   if (distanceM !== null && distanceM < POWER_LINE_RADIUS_M && !isPowerLineListed) {
     reasons.push({ kind: "powerLineBeside", level: "caution", distanceM });
   }
-  return reasons.length > 0 ? reasons : [{ kind: "noObstacleMapped", level: "good" }];
+  return reasons.length > 0 ? reasons : [{ kind: "noObstacleMapped", level: "unknown" }];
 }
 
 function assessTiming({ landingMin, timeLimits }: FieldFacts): FieldReason[] {

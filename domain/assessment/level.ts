@@ -3,6 +3,10 @@ export type Level = "good" | "unknown" | "caution" | "poor";
 
 const SEVERITY: Record<Level, number> = { good: 0, unknown: 1, caution: 2, poor: 3 };
 
+export function isConcern(level: Level): boolean {
+  return SEVERITY[level] >= SEVERITY.caution;
+}
+
 export function getWorstLevel(levels: readonly Level[]): Level {
   return levels.reduce(
     (worst, level) => (SEVERITY[level] > SEVERITY[worst] ? level : worst),
@@ -15,9 +19,10 @@ export function listKnownLevels(reasons: readonly { level: Level }[]): Level[] {
   return reasons.map(({ level }) => level).filter((level) => level !== "unknown");
 }
 
-/** Returns a copy with the most severe item first. Items of one level keep their order. */
+/** Returns a copy with the poor items first, then the cautions. The others keep their order. */
 export function sortBySeverity<Item extends { level: Level }>(items: readonly Item[]): Item[] {
-  return [...items].sort((first, second) => SEVERITY[second.level] - SEVERITY[first.level]);
+  const getRank = ({ level }: Item) => Math.max(SEVERITY[level], SEVERITY.unknown);
+  return [...items].sort((first, second) => getRank(second) - getRank(first));
 }
 
 export interface Thresholds {

@@ -28,7 +28,9 @@ const RANKED_FIELD_COUNT = 5;
 const SHORTLIST_COUNT = 24;
 const MIN_SEPARATION_M = 200;
 /** Ranked fields are this fraction of the ellipse's radius apart, so that they are real alternatives. */
-const SEPARATION_FRACTION = 0.25;
+const SEPARATION_FRACTION = 0.2;
+/** Keeps one cluster of good fields from filling the shortlist. */
+const MAX_SHORTLISTED_NEIGHBOUR_COUNT = 3;
 
 const REACH_POINTS = 50;
 const SIZE_POINTS = 15;
@@ -147,14 +149,21 @@ function orderCandidates(reachableFields: ReachableField[], context: RankingCont
     .sort((first, second) => second.priority - first.priority);
 }
 
-function selectSeparated(scoredFields: ScoredField[], input: RankingInput): RankedField[] {
-  const radiusM = getEllipseRadiusM(input.prediction.calibrated.ellipse);
+/** Returns how many of `others` are too near `field` to be an alternative to it. */
+function countNeighbours(
+  field: LatLon,
+  others: readonly { field: LatLon }[],
+  { prediction }: RankingInput
+): number {
+  const radiusM = getEllipseRadiusM(prediction.calibrated.ellipse);
   const separationM = Math.max(MIN_SEPARATION_M, SEPARATION_FRACTION * radiusM);
+  return others.filter((other) => getDistanceM(field, other.field) < separationM).length;
+}
+
+function selectSeparated(scoredFields: ScoredField[], input: RankingInput): RankedField[] {
   const rankedFields: RankedField[] = [];
   for (const { score: _score, ...candidate } of scoredFields) {
-    const isSeparate = rankedFields.every(
-      ({ field }) => getDistanceM(field, candidate.field) >= separationM
-    );
+    const isSeparate = countNeighbours(candidate.field, rankedFields, input) === 0;
     const isIntended = candidate.field.id === input.intendedFieldId;
     if (isIntended || (isSeparate && rankedFields.length < RANKED_FIELD_COUNT)) {
       rankedFields.push({ ...candidate, rank: rankedFields.length + 1 });
@@ -175,7 +184,9 @@ export function* createRankingTask(
   const shortlist: ScoredField[] = [];
   for (const { baseScore, field } of orderCandidates(reachableFields, context)) {
     yield;
-    const scoredField = scoreField(field, baseScore, context);
+    const isInFullCluster =
+      countNeighbours(field, shortlist, input) >= MAX_SHORTLISTED_NEIGHBOUR_COUNT;
+    const scoredField = isInFullCluster ? null : scoreField(field, baseScore, context);
     if (scoredField && shortlist.push(scoredField) === SHORTLIST_COUNT) {
       break;
     }

@@ -49,7 +49,7 @@ function getReachScore(point: PlanePoint, halfWidthM: number, path: SearchPoint[
     if (missM <= to.reachM) {
       const delay = from.delay + getNearestFraction(point, from, to) * (to.delay - from.delay);
       const sigmas = (missM / to.reachM) * RADIUS_90_PER_SIGMA;
-      bestScore = Math.max(bestScore, Math.exp(-(sigmas ** 2 + (1.5 * delay) ** 2) / 2));
+      bestScore = Math.max(bestScore, Math.exp(-sigmas - delay ** 2));
     }
   }
   return bestScore;

@@ -3,6 +3,7 @@ import type { LandingShares } from "./landingShares";
 import {
   getLevel,
   getWorstLevel,
+  isConcern,
   type Level,
   listKnownLevels,
   sortBySeverity,
@@ -94,34 +95,51 @@ function gradeShare(kind: ShareKind, share: number): GroundReason {
   return { kind, level: getLevel(share, SHARE_THRESHOLDS[kind]), share };
 }
 
-function listGroundReasons(shares: LandingShares): GroundReason[] {
+/** When the ground is not mostly clear, the largest obstruction is the reason, whatever its share. */
+function listCoverReasons({ cover }: LandingShares, verdictKind: VerdictKind): GroundReason[] {
+  const isObstructed = verdictKind === "mixed" || verdictKind === "fewFields";
+  return (["water", "builtUp", "forest"] as const)
+    .map((kind) => ({
+      kind,
+      level: getLevel(cover[kind], SHARE_THRESHOLDS[kind]),
+      share: cover[kind],
+    }))
+    .sort((first, second) => second.share - first.share)
+    .map((reason, index) =>
+      isObstructed && index === 0
+        ? { ...reason, level: getWorstLevel([reason.level, "caution"]) }
+        : reason
+    )
+    .filter(({ level }) => level !== "good");
+}
+
+function listGroundReasons(shares: LandingShares, verdictKind: VerdictKind): GroundReason[] {
   const { cover, inZone, nearPowerLine, notAssessed, onSteepSlope, zoneNames } = shares;
   const reasons: GroundReason[] = [
     { kind: "zone", level: getLevel(inZone, ZONE_THRESHOLDS), share: inZone, zoneNames },
   ];
   if (notAssessed >= MIN_UNKNOWN_SHARE) {
-    reasons.push({ kind: "outsideMap", level: "unknown", share: notAssessed });
+    reasons.unshift({ kind: "outsideMap", level: "unknown", share: notAssessed });
   }
   if (nearPowerLine === null) {
     return reasons;
   }
-  const hazards = [gradeShare("powerLine", nearPowerLine)];
-  if (onSteepSlope !== null) {
-    hazards.push(gradeShare("steepSlope", onSteepSlope));
-  }
-  const covers = (["water", "builtUp", "forest"] as const).map((kind) =>
-    gradeShare(kind, cover[kind])
-  );
+  const hazards: GroundReason[] = [
+    // Many small lines are not mapped.
+    nearPowerLine === 0
+      ? { kind: "powerLine", level: "unknown", share: 0 }
+      : gradeShare("powerLine", nearPowerLine),
+    onSteepSlope === null
+      ? { kind: "slopeUnknown", level: "unknown" }
+      : gradeShare("steepSlope", onSteepSlope),
+  ];
   reasons.push(
     // A low share proves nothing when most runs end outside the map.
-    ...hazards.filter(({ level }) => level !== "good" || notAssessed <= MAJORITY),
-    ...covers.filter(({ level }) => level !== "good")
+    ...hazards.filter(({ level }) => isConcern(level) || notAssessed <= MAJORITY),
+    ...listCoverReasons(shares, verdictKind)
   );
   if (cover.unmapped >= MIN_UNKNOWN_SHARE) {
     reasons.push({ kind: "unmapped", level: "unknown", share: cover.unmapped });
-  }
-  if (onSteepSlope === null) {
-    reasons.push({ kind: "slopeUnknown", level: "unknown" });
   }
   return reasons;
 }
@@ -131,7 +149,7 @@ export function createVerdict(
   conditions: readonly LandingCondition[]
 ): Verdict {
   const kind = getVerdictKind(shares);
-  const groundReasons = sortBySeverity(listGroundReasons(shares));
+  const groundReasons = sortBySeverity(listGroundReasons(shares, kind));
   const groundLevel = getWorstLevel([KIND_LEVELS[kind], ...listKnownLevels(groundReasons)]);
   return {
     groundLevel,

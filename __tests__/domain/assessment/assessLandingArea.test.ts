@@ -68,6 +68,15 @@ test("a power line lowers the level of open fields and is the first reason", () 
   expect(verdict.reasons[0].kind).toBe("powerLine");
 });
 
+test("mixed ground names its largest obstruction, however small", () => {
+  const { verdict } = assessRuns([...new Array(6).fill(MEADOW), FOREST, FOREST, FOREST, TOWN]);
+  expect(verdict.reasons[0]).toMatchObject({ kind: "forest", level: "caution" });
+});
+
+test("an area without a mapped power line is not rated free of them", () => {
+  expect(findReason(assessRuns([MEADOW]), "powerLine").level).toBe("unknown");
+});
+
 describe("without a detailed map", () => {
   test("power lines and slope are unknown rather than zero", () => {
     expect(assessRuns([OUTSIDE]).shares).toMatchObject({ nearPowerLine: null, onSteepSlope: null });
