@@ -19,8 +19,10 @@ export interface SuggestedLaunch {
 /** Returns the time as HH:mm, or null. Reads "6:45", "06.45", "0645", "6h45" and "6:45 pm". */
 export function parseClockTime(text: string): string | null {
   const compactText = text.toLowerCase().replace(/\s/g, "").replace(HOUR_SEPARATOR, ":");
-  const time = moment.utc(compactText, CLOCK_FORMATS, true);
-  return time.isValid() ? time.format("HH:mm") : null;
+  const formats = CLOCK_FORMATS.map((format) => `YYYY ${format}`);
+  const time = moment.utc(`2000 ${compactText}`, formats, true);
+  // Moment reads 24:00 as midnight of the next date, which is refused.
+  return time.isValid() && time.date() === 1 ? time.format("HH:mm") : null;
 }
 
 /** Returns the instant of a YYYY-MM-DD date and an HH:mm time, or null when a clock change skips it. */
