@@ -24,7 +24,7 @@ export const planText = {
   windSource: {
     title: "Winds for this plan",
     forecast: "Forecast",
-    forecastHint: "From the weather model, along the whole track",
+    forecastHint: "The weather model, along the track",
     manual: "My own winds",
     manualHint: "The sounding that you typed or pasted",
     view: "See the winds",
@@ -37,6 +37,7 @@ export const planText = {
     landingWind: "Landing wind",
     estimatedLandingWind: "Est. landing wind",
     lands: (displacement: string): string => `Lands ${displacement}`,
+    after: (time: string, distance: string): string => `${time}, after ${distance} of track`,
     copy: "Copy landing coordinates",
     copied: "Coordinates copied",
     assess: "Assess landing area",
@@ -55,12 +56,12 @@ export const planText = {
   },
   tools: {
     title: "Explore",
-    winds: { title: "Winds", subtitle: "By height and hour, and which way each one steers" },
-    window: { title: "Launch window", subtitle: "This plan for every half hour of the forecast" },
+    winds: { title: "Winds", subtitle: "Which height goes where, by hour" },
+    window: { title: "Launch window", subtitle: "This plan for every half hour" },
     reach: { title: "Reachable area", subtitle: "Everywhere the winds can take you" },
     target: {
       title: "Fly to a target",
-      subtitle: "The altitudes to get there, or where to launch from",
+      subtitle: "How to get there, or where to launch",
     },
   },
   map: {
@@ -93,7 +94,7 @@ export const altitudeText = {
     string
   >,
   axis: (unit: string, reference: AltitudeReference): string =>
-    reference === "agl" ? `${unit} AGL at launch` : `${unit} MSL`,
+    reference === "agl" ? `${unit} above launch (AGL)` : `${unit} MSL`,
   driftAxis: (unit: string): string => `Drift, ${unit}`,
   altitude: "Altitude",
   stepStart: (number: number): string => `Step ${number} from`,

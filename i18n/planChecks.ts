@@ -1,3 +1,4 @@
+import type { Verdict } from "@/domain/assessment/verdict";
 import type { OfflineCoverage } from "@/domain/maps/offlineArea";
 import type { CheckStatus } from "@/domain/planning/checks/checkStatus";
 import type { BallastCheck, FuelCheck } from "@/domain/planning/checks/consumableChecks";
@@ -50,7 +51,7 @@ const MISSING_LOAD_FIGURE_TEXT: Record<MissingLoadFigure, string> = {
 const COVERAGE_TEXT: Record<OfflineCoverage, CheckDescription> = {
   stored: { title: "Map downloaded", detail: "The whole route works without a signal" },
   partial: { title: "Map partly downloaded", detail: "Some of the route needs a signal" },
-  missing: { title: "Map not downloaded", detail: "Download it while you have a signal" },
+  missing: { title: "Map not downloaded", detail: "You need a signal to see it" },
   unavailable: {
     title: "No detailed map here",
     detail: "Only the world overview covers this route",
@@ -83,7 +84,7 @@ export function describeLoad(
     basis =
       lift.type === "gas"
         ? "at launch"
-        : `at ${format.altitude(maxAltitudeM).text} MSL and ${format.temperature(lift.launchTemperatureC).text}`;
+        : `at ${format.altitude(maxAltitudeM).text} MSL, ${format.temperature(lift.launchTemperatureC).text}`;
   }
   return {
     title: `Load ${format.mass(totalKg).value} of ${format.mass(limitKg).text}`,
@@ -101,7 +102,7 @@ function describeFuel({
     detail:
       minutesLeftAtLanding < 0
         ? `Runs out ${formatDuration(Math.ceil(-minutesLeftAtLanding))} before landing`
-        : `Lands with ${formatDuration(Math.floor(minutesLeftAtLanding))} · reserve is ${formatDuration(reserveMin)}`,
+        : `Lands with ${formatDuration(Math.floor(minutesLeftAtLanding))} · reserve ${formatDuration(reserveMin)}`,
   };
 }
 
@@ -195,7 +196,7 @@ export function describeZoneEncounter(
 
 function describeZones({ encounters }: ZoneCheck, format: Formatter): CheckDescription {
   if (encounters.length === 0) {
-    return { title: "No zone on the track", detail: "Of those in your overlays" };
+    return { title: "No zone on the track", detail: "Checked against your overlays" };
   }
   const { detail, title } = describeZoneEncounter(encounters[0], format);
   const otherCount = encounters.length - 1;
@@ -212,7 +213,7 @@ function describeWindAge(check: WindAgeCheck, now: EpochMillis): CheckDescriptio
     return { title, detail: windsText.problem[windStatus.problem].title };
   }
   if (windStatus.source === "sample") {
-    return { title, detail: "Generated winds, not real weather" };
+    return { title, detail: "Not real weather" };
   }
   if (outsideForecastFromMin !== null) {
     return {
@@ -226,6 +227,14 @@ function describeWindAge(check: WindAgeCheck, now: EpochMillis): CheckDescriptio
     none: "Less than 3 h old",
   };
   return { title, detail: details[windStatus.warning ?? "none"] };
+}
+
+function describeLandingArea(verdict: Verdict, format: Formatter): CheckDescription {
+  const [worstReason] = verdict.groundReasons;
+  const reason = describeReason(worstReason, format);
+  return worstReason.level === "caution" || worstReason.level === "poor"
+    ? reason
+    : { title: `Landing area: ${describeVerdict(verdict).toLowerCase()}`, detail: reason.title };
 }
 
 function describeBriefing(openItems: readonly BriefingItem[]): CheckDescription {
@@ -268,12 +277,8 @@ export function describeCheck(
         title: `The wind turns ${Math.round(check.turnDeg)}°`,
         detail: `Between ${format.altitude(check.lowerAltitudeM).value} and ${format.altitude(check.upperAltitudeM).text} MSL · the drift there is uncertain`,
       };
-    case "landingArea": {
-      const { groundReasons } = check.verdict;
-      const verdict = describeVerdict(check.verdict);
-      const reason = describeReason(groundReasons[0], format);
-      return { title: `Landing area: ${verdict.toLowerCase()}`, detail: reason.title };
-    }
+    case "landingArea":
+      return describeLandingArea(check.verdict, format);
     case "windAge":
       return describeWindAge(check, now);
     case "offlineMap":

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Fill, Row } from "@/components/ui/Stacks";
-import { Radius } from "@/constants/Layout";
+import { Radius, Space } from "@/constants/Layout";
 import { formatCoordinates } from "@/domain/geo/coordinates";
 import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
@@ -16,7 +17,6 @@ import { useServices } from "@/hooks/useServices";
 import { formatTime } from "@/i18n/formatter";
 import { describeDisplacement, planText } from "@/i18n/plan";
 import { showToast } from "@/store/useFeedbackStore";
-import { FlightStats } from "./FlightStats";
 
 export function LandingCard({
   plan,
@@ -37,15 +37,23 @@ export function LandingCard({
   }
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row>
-        <View style={styles.thumbnail} />
+        <MapThumbnail
+          ellipse={isPremium ? calibrated.ellipse : null}
+          kind="planned"
+          style={styles.thumbnail}
+          track={sampleTrack(track, THUMBNAIL_POINT_COUNT)}
+        />
         <Fill>
           <AppText role="heading" variant="bodyStrong">
             {planText.result.lands(describeDisplacement(plan.launch, landing, format))}
           </AppText>
           <AppText color="secondaryText" variant="caption">
-            {formatTime(landing.t, "weekdayTime", plan.timeZone)}
+            {planText.result.after(
+              formatTime(landing.t, "weekdayTime", plan.timeZone),
+              format.distance(prediction.distanceM).text
+            )}
           </AppText>
           <AppText color="secondaryText" testID="landing-coordinates" variant="caption">
             {coordinates}
@@ -60,12 +68,12 @@ export function LandingCard({
           />
         </View>
       </Row>
-      <FlightStats flight={prediction} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  copy: { marginHorizontal: -12 },
+  card: { padding: Space.md },
+  copy: { marginLeft: -Space.md, marginRight: -Space.sm },
   thumbnail: { borderRadius: Radius.icon, height: 64, width: 64 },
 });

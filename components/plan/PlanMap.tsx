@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { EllipseLegend } from "@/components/landing/EllipseLegend";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { WindStatusChip } from "@/components/winds/WindStatusChip";
 import type { LatLon } from "@/domain/geo/position";
@@ -9,6 +10,7 @@ import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { planText } from "@/i18n/plan";
 import { showToast } from "@/store/useFeedbackStore";
+import { useMapViewStore } from "@/store/useMapViewStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { PlanSheet } from "./PlanSheet";
 import { PredictionLayer } from "./PredictionLayer";
@@ -25,6 +27,7 @@ export function PlanMap({ children }: { children: ReactNode }): ReactNode {
   const { alerts } = useServices();
   const { bounds, isUpdating, outcome, plan, windStatus } = usePlanResult();
   const { isPremium } = usePremium();
+  const isHidden = useMapViewStore((state) => state.hiddenLayerIds.includes("plan"));
   const [focusBounds, setFocusBounds] = useState(bounds);
   // The camera waits for the new track, so that it moves once for each edit.
   const isSettled = !isUpdating && windStatus.problem !== "loading";
@@ -44,13 +47,19 @@ export function PlanMap({ children }: { children: ReactNode }): ReactNode {
     }
   }
 
-  const prediction = outcome?.prediction;
+  const prediction = isHidden ? null : outcome?.prediction;
   return (
     <MapScaffold
       focusBounds={focusBounds}
+      layerIds={["plan"]}
       onLongPress={moveLaunch}
       sheet={<PlanSheet />}
-      status={plan ? <WindStatusChip floating status={windStatus} /> : null}
+      status={
+        <>
+          {plan ? <WindStatusChip floating status={windStatus} /> : null}
+          {prediction && isPremium ? <EllipseLegend /> : null}
+        </>
+      }
     >
       {children}
       {prediction ? (

@@ -1,28 +1,44 @@
 import type { ReactNode } from "react";
 import { convertToLatLng } from "@/components/map/coordinates";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { Ellipse } from "@/domain/geo/position";
 import type { LandingSpread } from "@/domain/landing/predictLanding";
+import { listTimeMarks } from "@/domain/planning/timeMarks";
 import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { useColors } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import { EllipseLayer } from "./EllipseLayer";
 import { TrackLine } from "./TrackLine";
-import { LandingMarker, TimeMarks } from "./TrackMarkers";
+import { LandingMarker, TimeMarker } from "./TrackMarkers";
 
 /** Every update resends all vertices to the native map. */
 const MAX_DRAWN_POINT_COUNT = 240;
-/** A run's radius, as a fraction of the calibrated ellipse, which the camera usually frames. */
-const RUN_RADIUS_FRACTION = 0.018;
+/** About the width in pixels that a map gives to a prediction when it frames it. */
+const FRAME_SIZE = 260;
+const MIN_FRAMED_EXTENT_M = 1000;
+const EXTENT_POINT_COUNT = 12;
+const RUN_RADIUS = 1.6;
 
 interface LandingSpreads {
   calibrated: Pick<LandingSpread, "ellipse">;
   nominal: LandingSpread;
 }
 
-function SpreadLayer({ calibrated, nominal }: LandingSpreads): ReactNode {
+/** Estimates the scale of a map that frames the track and the calibrated ellipse. */
+function getFramedMetersPerPixel(track: readonly TimedPosition[], ellipse?: Ellipse): number {
+  const radiusM = ellipse?.semiMajorM ?? 0;
+  const reachM = Math.max(...track.map((point) => getDistanceM(point, ellipse ?? track[0])));
+  return Math.max(MIN_FRAMED_EXTENT_M, Math.max(reachM, radiusM) + radiusM) / FRAME_SIZE;
+}
+
+function SpreadLayer({
+  calibrated,
+  nominal,
+  runRadiusM,
+}: LandingSpreads & { runRadiusM: number }): ReactNode {
   const { Circle } = useMapComponents();
   const { primary } = useColors();
-  const radiusM = calibrated.ellipse.semiMajorM * RUN_RADIUS_FRACTION;
   return (
     <>
       <EllipseLayer ellipse={calibrated.ellipse} kind="calibrated" />
@@ -33,7 +49,7 @@ function SpreadLayer({ calibrated, nominal }: LandingSpreads): ReactNode {
           fillColor={primary}
           // biome-ignore lint/suspicious/noArrayIndexKey: runs are seeded, so the index is a run's identity.
           key={index}
-          radius={radiusM}
+          radius={runRadiusM}
           strokeColor={primary}
           strokeWidth={0}
           testID="landing-run"
@@ -63,14 +79,25 @@ export function PredictionLayer({
     return null;
   }
   const points = sampleTrack(track, MAX_DRAWN_POINT_COUNT);
+  const metersPerPixel = getFramedMetersPerPixel(
+    sampleTrack(points, EXTENT_POINT_COUNT),
+    prediction?.calibrated.ellipse
+  );
+  const timeMarks = hasTimeMarks ? listTimeMarks(track, metersPerPixel) : [];
   return (
     <>
       {prediction ? (
-        <SpreadLayer calibrated={prediction.calibrated} nominal={prediction.nominal} />
+        <SpreadLayer
+          calibrated={prediction.calibrated}
+          nominal={prediction.nominal}
+          runRadiusM={RUN_RADIUS * metersPerPixel}
+        />
       ) : null}
       <TrackLine color={colors.background} points={points} width={7} />
       <TrackLine color={colors.primary} points={points} testID="predicted-track" width={4} />
-      {hasTimeMarks ? <TimeMarks track={track} /> : null}
+      {timeMarks.map((mark) => (
+        <TimeMarker {...mark} key={mark.minute} />
+      ))}
       <LandingMarker position={landing} />
     </>
   );

@@ -4,53 +4,39 @@ import { MapMarker } from "@/components/map/MapMarker";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Radius, Space } from "@/constants/Layout";
-import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
-import { getBearingDeg, getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
-import { getPointAtTime, listMarkMinutes } from "@/domain/planning/trackSampling";
-import type { TimedPosition } from "@/domain/recording/trackPoint";
-import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { useColorScheme, useColors } from "@/hooks/useColors";
+import { MARK_LABEL_SIZE, type TimeMark } from "@/domain/planning/timeMarks";
+import { useColors } from "@/hooks/useColors";
 import { formatDuration } from "@/i18n/formatter";
 import { planText } from "@/i18n/plan";
 
-/** Marks this close to the start would pile up, as they do in calm air. */
-const MIN_MARK_DISTANCE_M = 100;
-const LABEL_SIZE = { height: 22, width: 58 };
-
-function TimeMark({
-  minute,
-  track,
-}: {
-  minute: number;
-  track: readonly TimedPosition[];
-}): ReactNode {
+export function TimeMarker({ labelOffset, minute, position }: TimeMark): ReactNode {
   const colors = useColors();
-  const scheme = useColorScheme();
-  const time = track[0].t + minute * MILLIS_PER_MINUTE;
-  const point = getPointAtTime(track, time);
-  if (getDistanceM(track[0], point) < MIN_MARK_DISTANCE_M) {
-    return null;
-  }
-  const bearingDeg = getBearingDeg(getPointAtTime(track, (track[0].t + 3 * time) / 4), point);
-  const isNorthSouth = Math.abs(Math.cos(bearingDeg * RADIANS_PER_DEGREE)) > 0.5;
   const label = minute % 60 === 0 ? formatDuration(minute) : `${minute} min`;
-  // An empty box opposite the label keeps the dot at the marker's centre.
+  const { x, y } = labelOffset;
+  // The box is symmetric about the dot, because a marker is centred on its position.
+  const boxSize = {
+    height: MARK_LABEL_SIZE.height + 2 * y,
+    width: MARK_LABEL_SIZE.width + 2 * Math.abs(x),
+  };
   return (
     <MapMarker
-      appearanceKey={`${scheme}${isNorthSouth}`}
+      appearanceKey={`${colors.primary} ${x} ${y}`}
       label={planText.map.timeMark(label)}
-      position={point}
+      position={position}
     >
-      <View style={[styles.mark, isNorthSouth && styles.markBeside]}>
-        <View style={LABEL_SIZE} />
+      <View style={[styles.mark, boxSize]}>
         <View
           style={[styles.dot, { backgroundColor: colors.background, borderColor: colors.primary }]}
         />
         <View
           style={[
             styles.label,
-            { backgroundColor: colors.background, borderColor: colors.outline },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.outline,
+              left: Math.abs(x) + x,
+            },
           ]}
         >
           <AppText allowFontScaling={false} style={styles.labelText} variant="captionStrong">
@@ -60,13 +46,6 @@ function TimeMark({
       </View>
     </MapMarker>
   );
-}
-
-export function TimeMarks({ track }: { track: readonly TimedPosition[] }): ReactNode {
-  const durationMin = ((track.at(-1) ?? track[0]).t - track[0].t) / MILLIS_PER_MINUTE;
-  return listMarkMinutes(durationMin).map((minute) => (
-    <TimeMark key={minute} minute={minute} track={track} />
-  ));
 }
 
 export function LandingMarker({ position }: { position: LatLon }): ReactNode {
@@ -128,7 +107,9 @@ const styles = StyleSheet.create({
   },
   dot: { borderRadius: Radius.pill, borderWidth: 2.5, height: 12, width: 12 },
   label: {
-    ...LABEL_SIZE,
+    ...MARK_LABEL_SIZE,
+    bottom: 0,
+    position: "absolute",
     alignItems: "center",
     borderRadius: Space.sm,
     borderWidth: StyleSheet.hairlineWidth,
@@ -136,6 +117,5 @@ const styles = StyleSheet.create({
   },
   labelText: { fontSize: 12 },
   landing: { borderRadius: Radius.pill, borderWidth: 3, height: 18, width: 18 },
-  mark: { alignItems: "center", gap: Space.xs },
-  markBeside: { flexDirection: "row" },
+  mark: { alignItems: "center", justifyContent: "center" },
 });

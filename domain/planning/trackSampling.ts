@@ -2,7 +2,7 @@ import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 
 const MARK_INTERVALS_MIN = [5, 10, 15, 30, 60, 120, 180, 360, 720, 1440];
-const MAX_MARK_INTERVAL_COUNT = 5;
+const MAX_MARK_INTERVAL_COUNT = 4;
 
 /** Returns at most `maxCount` evenly spaced points of `track`, its ends included. */
 export function sampleTrack<Point>(track: readonly Point[], maxCount: number): Point[] {

@@ -1,17 +1,13 @@
-import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
-import { FieldRow } from "@/components/forms/FieldRow";
 import { LiveForm } from "@/components/forms/LiveForm";
 import { LiveFormScreen } from "@/components/forms/LiveFormScreen";
 import { NumberField } from "@/components/forms/TextField";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { PremiumLock } from "@/components/ui/PremiumLock";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { AltitudeReference } from "@/domain/planning/planDraft";
-import { addStep } from "@/domain/planning/stepEditing";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePlanResult } from "@/hooks/usePlanResult";
@@ -20,71 +16,19 @@ import { altitudeText } from "@/i18n/plan";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { FlightStats } from "../FlightStats";
 import { PlanEditorGate } from "../PlanEditorGate";
-import { type AltitudeDisplay, createAltitudeDisplay } from "./chartScales";
+import { createAltitudeDisplay } from "./chartScales";
+import { StepRows } from "./StepRows";
 import {
   createStepFormValues,
-  createStepRow,
   createStepSchema,
   getTimeUnit,
   type ParsedStepForm,
-  type StepFormValues,
 } from "./stepForm";
 
 const REFERENCE_OPTIONS = (["agl", "msl"] as const).map((value) => ({
   label: altitudeText.references[value],
   value,
 }));
-
-function StepRows({ display, plan }: { display: AltitudeDisplay; plan: FlightPlan }): ReactNode {
-  const { isValid, setFieldValue, values } = useFormikContext<StepFormValues>();
-  const timeUnit = getTimeUnit(plan);
-  const rows = values.steps;
-  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin);
-  const replaceRows = (): void => {
-    setFieldValue(
-      "steps",
-      extendedSteps?.map((step, index) => createStepRow(step, index, display, timeUnit))
-    );
-  };
-  const removeRow = (rowId: number): void => {
-    const [first, ...others] = rows.filter((row) => row.rowId !== rowId);
-    setFieldValue("steps", [{ ...first, start: "0" }, ...others]);
-  };
-  return (
-    <>
-      {rows.map(({ rowId }, index) => (
-        <FieldRow
-          key={rowId}
-          removal={
-            rows.length > 1
-              ? { label: altitudeText.removeStep(index + 1), onPress: () => removeRow(rowId) }
-              : undefined
-          }
-        >
-          <NumberField
-            label={altitudeText.stepStart(index + 1)}
-            name={`steps.${index}.start`}
-            readOnly={index === 0}
-            unit={timeUnit.label}
-          />
-          <NumberField
-            isSigned
-            label={altitudeText.stepAltitude(index + 1)}
-            name={`steps.${index}.altitude`}
-            unit={display.label}
-          />
-        </FieldRow>
-      ))}
-      <Button
-        icon="plus"
-        isDisabled={!(isValid && extendedSteps)}
-        label={altitudeText.addStep}
-        onPress={replaceRows}
-        variant="tonal"
-      />
-    </>
-  );
-}
 
 function StepForm({ plan }: { plan: FlightPlan }): ReactNode {
   const format = useFormatter();

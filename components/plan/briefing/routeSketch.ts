@@ -4,8 +4,7 @@ import { getEllipseOutline } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { getOffset } from "@/domain/landing/offset";
 import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
-import { getPointAtTime, listMarkMinutes } from "@/domain/planning/trackSampling";
-import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { listTimeMarks } from "@/domain/planning/timeMarks";
 import { convertFromBaseUnit, convertToBaseUnit } from "@/domain/units/units";
 import { briefingText } from "@/i18n/briefing";
 import { type Formatter, formatDuration } from "@/i18n/formatter";
@@ -77,13 +76,8 @@ export function drawRouteSketch(
     ) => html`<polygon points="${formatPoints(outline)}" fill="${colors.primary}" fill-opacity="0.1"
       stroke="${colors.primary}" stroke-dasharray="${index === 0 ? "none" : "5 4"}"/>`
   );
-  const timeMarks = listMarkMinutes(plan.durationMin).map((minute) =>
-    drawMark(
-      getPointAtTime(track, plan.launchTime + minute * MILLIS_PER_MINUTE),
-      formatDuration(minute),
-      colors.primary,
-      3.5
-    )
+  const timeMarks = listTimeMarks(track, projection.metersPerPixel).map(({ minute, position }) =>
+    drawMark(position, formatDuration(minute), colors.primary, 3.5)
   );
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${briefingText.route}">
     ${ellipses}

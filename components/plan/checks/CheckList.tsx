@@ -1,10 +1,12 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Icon } from "@/components/ui/Icon";
+import { StyleSheet, View } from "react-native";
+import { Icon, IconTile } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { getToneColors } from "@/constants/Colors";
+import { Radius } from "@/constants/Layout";
 import type { PlanCheck } from "@/domain/planning/checks/planChecks";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
@@ -19,9 +21,26 @@ import { CheckSummaryBadge } from "./CheckSummaryBadge";
 import { CHECK_ICONS, CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "./checkAppearance";
 import { getCheckHref } from "./checkFixes";
 
+/** The subject's icon, with the status as a badge on its corner. */
+function CheckIcon({ check: { kind, status } }: { check: PlanCheck }): ReactNode {
+  const colors = useColors();
+  const tone = CHECK_STATUS_TONES[status];
+  return (
+    <View>
+      <IconTile name={CHECK_ICONS[kind]} tone={tone} />
+      <View style={[styles.badge, { backgroundColor: colors.surface }]}>
+        <Icon
+          color={getToneColors(colors, tone).content}
+          name={CHECK_STATUS_ICONS[status]}
+          size={16}
+        />
+      </View>
+    </View>
+  );
+}
+
 export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
   const { bounds, checks } = usePlanResult();
-  const colors = useColors();
   const context = {
     format: useFormatter(),
     now: useNow(MILLIS_PER_MINUTE),
@@ -44,27 +63,18 @@ export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
       <ListGroup>
         {checks.map((check) => {
           const { detail, title } = describeCheck(check, context);
-          const tone = CHECK_STATUS_TONES[check.status];
           return (
             <ListRow
               accessibilityLabel={`${CHECK_STATUS_TEXT[check.status]}: ${title}. ${detail}`}
-              icon={CHECK_ICONS[check.kind]}
               key={check.kind}
+              leading={<CheckIcon check={check} />}
               onPress={() => showCheck(check)}
               subtitle={
                 check.status === "fail" || check.status === "caution"
-                  ? `${CHECK_STATUS_TEXT[check.status]}: ${detail}`
+                  ? `${CHECK_STATUS_TEXT[check.status]} · ${detail}`
                   : detail
               }
               title={title}
-              tone={tone}
-              trailing={
-                <Icon
-                  color={getToneColors(colors, tone).content}
-                  name={CHECK_STATUS_ICONS[check.status]}
-                  size={18}
-                />
-              }
             />
           );
         })}
@@ -80,3 +90,7 @@ export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: Radius.pill, bottom: -5, padding: 1, position: "absolute", right: -6 },
+});

@@ -30,6 +30,6 @@ export const CHECK_STATUS_TONES: Record<CheckStatus, Tone> = {
 export const CHECK_STATUS_ICONS: Record<CheckStatus, IconName> = {
   caution: "alert",
   fail: "alert-octagon",
-  pass: "check",
-  unknown: "help-circle-outline",
+  pass: "check-circle",
+  unknown: "help-circle",
 };

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -39,7 +40,12 @@ function SavedPlanRow({
             />
           }
           leading={
-            <View style={styles.thumbnail} />
+            <MapThumbnail
+              ellipse={ellipse}
+              kind="planned"
+              style={styles.thumbnail}
+              track={thumbnail}
+            />
           }
           onPress={() => router.push({ params: { id }, pathname: "/plan/saved/[id]" })}
           subtitle={describeSavedPlan(summary, format)}
