@@ -1,15 +1,23 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
+import { getAgeMillis } from "@/domain/time/epoch";
+import { useNow } from "@/hooks/useNow";
+import { formatAge } from "@/i18n/formatter";
 import { landingText } from "@/i18n/landing";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { LandingScreen } from "./LandingScreen";
 import { LockedLandingScreen } from "./PlanLandingScreen";
 
+const AGE_INTERVAL_MILLIS = 5000;
+const STALE_AGE_MILLIS = 30_000;
+
 /** The landing area of the flight in progress, which keeps its assessment if premium lapses. */
 export function FlightLandingScreen({ initialFieldId }: { initialFieldId?: string }): ReactNode {
   const landing = useLivePredictionStore((state) => state.landing);
+  const now = useNow(AGE_INTERVAL_MILLIS);
   if (!landing) {
     const { action, ...text } = landingText.noFlight;
     return (
@@ -22,14 +30,25 @@ export function FlightLandingScreen({ initialFieldId }: { initialFieldId?: strin
       </Screen>
     );
   }
-  const { assessment } = landing;
-  return assessment ? (
+  const { assessment, request } = landing;
+  if (!assessment) {
+    return <LockedLandingScreen />;
+  }
+  const ageMillis = getAgeMillis(request.start.t, now);
+  return (
     <LandingScreen
       initialFieldId={initialFieldId}
       isInFlight
       landing={{ ...landing, assessment }}
+      warning={
+        ageMillis > STALE_AGE_MILLIS ? (
+          <Notice
+            body={landingText.stale.body}
+            title={landingText.stale.title(formatAge(ageMillis))}
+            tone="warning"
+          />
+        ) : null
+      }
     />
-  ) : (
-    <LockedLandingScreen />
   );
 }

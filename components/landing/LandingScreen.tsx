@@ -4,6 +4,7 @@ import { openNewPlace } from "@/components/places/placeNavigation";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { RankedField } from "@/domain/assessment/rankFields";
+import { containsPosition } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
 import { landingText } from "@/i18n/landing";
@@ -32,7 +33,7 @@ function getFocusBounds(
     return getFieldBounds(selectedField);
   }
   return view === "timeline"
-    ? getTimelineBounds(assessment.timeline)
+    ? getTimelineBounds(prediction, assessment.timeline)
     : getAreaBounds(prediction, assessment.fields);
 }
 
@@ -40,12 +41,15 @@ interface LandingScreenProps {
   initialFieldId?: string;
   isInFlight: boolean;
   landing: AssessedLanding;
+  /** Takes the legend's position over the map. */
+  warning?: ReactNode;
 }
 
 export function LandingScreen({
   initialFieldId,
   isInFlight,
   landing,
+  warning,
 }: LandingScreenProps): ReactNode {
   const { assessment, prediction } = landing;
   const [view, setView] = useState<LandingView>("fields");
@@ -54,16 +58,23 @@ export function LandingScreen({
   const findField = (id: string | undefined) =>
     assessment.fields.find(({ field }) => field.id === id);
   const selectedField = findField(selectedId);
+  if (selectedId && !selectedField) {
+    // The field has left the ranking. Its sheet must not reopen by itself if it returns.
+    setSelectedId(undefined);
+  }
   const suggestedField = findField(intendedId) ?? assessment.fields[0];
   const areaBounds = getAreaBounds(prediction, assessment.fields);
 
-  // The camera moves when the pilot changes the view, and not with each new prediction in flight.
+  // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
   const cameraKey = selectedField?.field.id ?? String(view === "timeline");
   const [camera, setCamera] = useState({
     bounds: getFocusBounds(landing, view, selectedField),
     key: cameraKey,
   });
-  if (camera.key !== cameraKey) {
+  if (
+    camera.key !== cameraKey ||
+    !(selectedField || containsPosition(camera.bounds, prediction.landing))
+  ) {
     setCamera({ bounds: getFocusBounds(landing, view, selectedField), key: cameraKey });
   }
 
@@ -116,7 +127,7 @@ export function LandingScreen({
           overview
         )
       }
-      status={selectedField || view === "timeline" ? null : <EllipseLegend />}
+      status={warning ?? (selectedField || view === "timeline" ? null : <EllipseLegend />)}
     >
       <LandingLayers
         bounds={areaBounds}

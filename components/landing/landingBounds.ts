@@ -13,13 +13,19 @@ export function getAreaBounds(
   fields: readonly RankedField[]
 ): Bounds {
   const outline = getEllipseOutline(prediction.calibrated.ellipse, ELLIPSE_SEGMENT_COUNT);
-  return expandBounds(getBounds([...outline, ...fields.map(({ field }) => field)]), MARGIN_M);
+  return expandBounds(
+    getBounds([prediction.landing, ...outline, ...fields.map(({ field }) => field)]),
+    MARGIN_M
+  );
 }
 
 export function getFieldBounds({ field, outline }: RankedField): Bounds {
   return expandBounds(getBounds([...outline, field.access ?? field]), MARGIN_M);
 }
 
-export function getTimelineBounds({ segments }: LandingTimeline): Bounds {
-  return expandBounds(getBounds(segments.flatMap(({ path }) => path)), MARGIN_M);
+export function getTimelineBounds(
+  { landing }: LandingPrediction,
+  { segments }: LandingTimeline
+): Bounds {
+  return expandBounds(getBounds([landing, ...segments.flatMap(({ path }) => path)]), MARGIN_M);
 }

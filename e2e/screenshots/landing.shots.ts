@@ -1,6 +1,7 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
-import { addPlan } from "../support/plan";
+import { flyBalloon, startRecording } from "../support/flight";
+import { addBalloon, addPlan } from "../support/plan";
 
 test("landing area", async ({ phone }) => {
   await phone.start({ isPremium: true });
@@ -38,4 +39,17 @@ test("landing states", async ({ phone }) => {
   await phone.run("lapseSubscription");
   await expect(phone.getButton("See Premium")).toBeVisible();
   await captureScreen(phone, "landing-locked");
+});
+
+test("landing area in flight", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addBalloon(phone);
+  await startRecording(phone);
+  await flyBalloon(phone, 0, 1);
+  await flyBalloon(phone, 400, 12);
+  await phone.openRoute("/landing?source=flight");
+  await expect(phone.getButton("Aim for field 1")).toBeVisible();
+  await captureScreen(phone, "landing-flight");
+  await phone.tap(/^Field 1: .*Descend/);
+  await captureScreen(phone, "landing-flight-field");
 });
