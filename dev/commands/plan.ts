@@ -1,6 +1,6 @@
+import { SAMPLE_GAS_BALLOON, SAMPLE_HOT_AIR_BALLOON } from "@/dev/sampleBalloons";
 import { getSimulatedTime } from "@/dev/simulator";
-import type { BalloonProfile, GasProfile, HotAirProfile } from "@/domain/balloon/balloonProfile";
-import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
+import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import type { LaunchSite } from "@/domain/planning/launchSite";
 import { EMPTY_PLAN_DRAFT, type PlanDraft } from "@/domain/planning/planDraft";
 import { getLocalMoment, getTimeZone } from "@/domain/time/timeZone";
@@ -8,34 +8,6 @@ import type { Services } from "@/services/services";
 import { useBalloonStore } from "@/store/useBalloonStore";
 import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
-
-const { envelopeTemperatureC, ...COMMON_DEFAULTS } = PROFILE_DEFAULTS;
-
-const SAMPLE_HOT_AIR_BALLOON: HotAirProfile = {
-  ...COMMON_DEFAULTS,
-  burnKgPerHour: 38,
-  emptyMassKg: 290,
-  envelopeTemperatureC,
-  envelopeVolumeM3: 2974,
-  id: "sample-hot-air",
-  maxTakeoffMassKg: 952,
-  name: "Blue Heron",
-  tanks: ["a", "b", "c"].map((letter) => ({ capacityKg: 30, id: `tank-${letter}` })),
-  type: "hotAir",
-};
-
-const SAMPLE_GAS_BALLOON: GasProfile = {
-  ...COMMON_DEFAULTS,
-  ballastKg: 650,
-  emptyMassKg: 230,
-  envelopeVolumeM3: 1000,
-  gasM3: 1000,
-  gasType: "hydrogen",
-  id: "sample-gas",
-  maxTakeoffMassKg: null,
-  name: "Night Owl",
-  type: "gas",
-};
 
 const SAMPLE_SITE: LaunchSite = {
   elevationM: 60,
