@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { flyBalloon, getInstrument, landBalloon, startRecording } from "./support/flight";
+import { addBalloon } from "./support/plan";
 
 const ERROR_COLOR = "rgb(198, 40, 40)";
 
@@ -7,7 +8,7 @@ test("acceptance 2: 35 kg from a 40 kg tank shows 5 kg in red and fires an alert
   phone,
 }) => {
   await phone.start();
-  await phone.run("addSampleBalloon", { tanks: [{ capacityKg: 40, id: "tank" }] });
+  await addBalloon(phone, { tanks: [{ capacityKg: 40, id: "tank" }] });
   await startRecording(phone);
 
   await phone.tap("Log fuel");
@@ -40,7 +41,7 @@ test("acceptance 5: with location denied, Start recording shows a banner and cre
 
 test("fuel is logged in two taps, refused above the remainder, and undone", async ({ phone }) => {
   await phone.start();
-  await phone.run("addSampleBalloon");
+  await addBalloon(phone);
   await startRecording(phone);
 
   await phone.tap("Tank 2, 30 kg left");
@@ -61,7 +62,7 @@ test("a flight is predicted live, survives a restart, and is saved at its touchd
   phone,
 }) => {
   await phone.start({ isPremium: true });
-  await phone.run("addSampleBalloon");
+  await addBalloon(phone);
   await startRecording(phone);
   await phone.tap(/Set field elevation/);
   await phone.getField("Field elevation MSL").fill("70");

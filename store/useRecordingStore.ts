@@ -11,6 +11,8 @@ import type { ElevationSample } from "@/domain/terrain/terrain";
 export interface RecordingState {
   /** Null when no flight is recording or waiting to be saved. */
   flight: Flight | null;
+  /** Returns the flown track thinned for drawing. A function, so that only a visible map pays for it. */
+  getPath: () => TrackPoint[][];
   /** The ground below `reading`. */
   ground: ElevationSample | null;
   /** True while a write has failed, usually because the disk is full. */
@@ -20,8 +22,6 @@ export interface RecordingState {
   isSignalPoor: boolean;
   /** `failed` means that the stored flight could not be read. It stays on disk. */
   loadStatus: "loading" | "loaded" | "failed";
-  /** The flown track thinned for drawing, with one line for each stretch between gaps. */
-  path: TrackPoint[][];
   phase: FlightPhase;
   reading: InstrumentReading | null;
   /** Null while recording. */
@@ -30,12 +30,12 @@ export interface RecordingState {
 
 export const useRecordingStore = create<RecordingState>(() => ({
   flight: null,
+  getPath: () => [],
   ground: null,
   hasUnsavedData: false,
   hazards: [],
   isSignalPoor: false,
   loadStatus: "loading",
-  path: [],
   phase: { kind: "beforeTakeoff" },
   reading: null,
   summary: null,

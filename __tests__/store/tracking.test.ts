@@ -154,7 +154,7 @@ describe("after a kill", () => {
     phone.killProcess();
     phone.state.isForeground = false;
     await phone.deliverPoints(track.slice(-10));
-    expect(getState().path).toHaveLength(2);
+    expect(getState().getPath()).toHaveLength(2);
     expect(getState().phase.kind).toBe("airborne");
   });
 

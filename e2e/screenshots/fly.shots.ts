@@ -1,11 +1,12 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { flyBalloon, landBalloon, startRecording } from "../support/flight";
+import { addBalloon, addPlan } from "../support/plan";
 
 test("hot-air flight", async ({ phone }) => {
   await phone.start({ isPremium: true, route: "/fly" });
   await captureScreen(phone, "fly-first-use");
-  await phone.run("addSamplePlan");
+  await addPlan(phone);
   await expect(phone.getText("Fly the plan")).toBeVisible();
   await captureScreen(phone, "fly-preflight");
   await startRecording(phone);
@@ -49,7 +50,7 @@ test("warnings on the free tier", async ({ phone }) => {
     route: "/fly",
     simulator: { permission: "denied", position },
   });
-  await phone.run("addSampleBalloon", { tanks: [{ capacityKg: 20, id: "tank" }] });
+  await addBalloon(phone, { tanks: [{ capacityKg: 20, id: "tank" }] });
   await phone.tap("Start recording");
   await captureScreen(phone, "fly-location-denied");
   await phone.setSimulator({ permission: "granted" });
@@ -70,7 +71,7 @@ test("warnings on the free tier", async ({ phone }) => {
 
 test("gas flight", async ({ phone }) => {
   await phone.start({ isPremium: true, preferences: { mode: "gas" } });
-  await phone.run("addSampleBalloon", { type: "gas" });
+  await addBalloon(phone, { type: "gas" });
   await startRecording(phone);
   await flyBalloon(phone, 1000, 30);
   await phone.tap("Log ballast");

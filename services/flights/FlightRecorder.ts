@@ -9,15 +9,18 @@ import {
 } from "@/domain/recording/flightPhase";
 import { findSegmentStartIndexes, isGap, splitAtGaps } from "@/domain/recording/trackGaps";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
+import type { Task } from "@/domain/tasks/task";
 import type { Terrain } from "@/domain/terrain/terrain";
 import type { EpochMillis } from "@/domain/time/epoch";
 import {
   addTrackFix,
   createTrackWinds,
+  EMPTY_TRACK_WINDS,
   getTrackWindLayers,
   type TrackWinds,
 } from "@/domain/wind/field/trackWinds";
 import type { FileStore } from "@/services/files";
+import { runTaskInSlices } from "@/services/runTaskInSlices";
 import {
   type ActiveFlight,
   deleteActiveFlight,
@@ -28,6 +31,7 @@ import { deleteFlight, saveFlight } from "./savedFlights";
 import { appendTrackPoints, readTrack } from "./trackFile";
 
 const MAX_POINTS_PER_WRITE = 200;
+const POINTS_PER_RESTORE_STEP = 500;
 const MAX_PATH_POINT_COUNT = 600;
 /** Receivers can start with a cached fix from another place. */
 const MAX_AGE_AT_START_MILLIS = 5000;
@@ -41,35 +45,37 @@ export class FlightRecorder {
   flight: Flight;
   phase: FlightPhase;
   /** In time order. It grows in place, so that a fix costs the same at any length. */
-  track: TrackPoint[];
-  trackWinds: TrackWinds;
+  track: TrackPoint[] = [];
+  trackWinds: TrackWinds = EMPTY_TRACK_WINDS;
 
   private readonly files: FileStore;
-  private segmentStartIndexes: number[];
+  private segmentStartIndexes: number[] = [];
   private storedFlight: Flight;
   private unsavedPoints: TrackPoint[] = [];
 
-  private constructor(files: FileStore, { flight, phase }: ActiveFlight, track: TrackPoint[]) {
+  private constructor(files: FileStore, { flight, phase }: ActiveFlight) {
     this.files = files;
     this.flight = flight;
     this.storedFlight = flight;
     this.phase = phase;
-    this.track = track;
-    this.trackWinds = createTrackWinds(track);
-    this.segmentStartIndexes = findSegmentStartIndexes(track);
   }
 
   /** Rejects, and creates nothing, when the flight cannot be stored. */
   static async start(files: FileStore, flight: Flight): Promise<FlightRecorder> {
     const active: ActiveFlight = { flight, phase: { kind: "beforeTakeoff" } };
     await writeActiveFlight(files, active);
-    return new FlightRecorder(files, active, []);
+    return new FlightRecorder(files, active);
   }
 
   /** Returns the recorder of the flight that an earlier process left unfinished, or null. */
   static async resume(files: FileStore): Promise<FlightRecorder | null> {
     const active = await readActiveFlight(files);
-    return active && new FlightRecorder(files, active, await readTrack(files, active.flight));
+    if (!active) {
+      return null;
+    }
+    const recorder = new FlightRecorder(files, active);
+    await runTaskInSlices(recorder.createRestoreTask(await readTrack(files, active.flight)));
+    return recorder;
   }
 
   get hasUnsavedData(): boolean {
@@ -96,7 +102,9 @@ export class FlightRecorder {
       this.track.splice(index, 0, point);
       this.segmentStartIndexes = findSegmentStartIndexes(this.track);
     } else {
-      this.appendPoint(point, terrain);
+      this.appendPoint(point);
+      const ground = terrain?.getElevation(point.lat, point.lon) ?? null;
+      this.setPhase(advancePhase(this.phase, this.track, ground));
     }
     this.unsavedPoints.push(point);
     await this.flush();
@@ -154,16 +162,23 @@ export class FlightRecorder {
     await deleteFlight(this.files, this.flight.id);
   }
 
-  private appendPoint(point: TrackPoint, terrain: Terrain | null): void {
+  private *createRestoreTask(track: readonly TrackPoint[]): Task<void> {
+    for (let index = 0; index < track.length; index += 1) {
+      this.appendPoint(track[index]);
+      if (index % POINTS_PER_RESTORE_STEP === 0) {
+        yield;
+      }
+    }
+  }
+
+  private appendPoint(point: TrackPoint): void {
     const previous = this.track.at(-1);
     if (!previous || isGap(previous, point)) {
       this.segmentStartIndexes.push(this.track.length);
     }
     this.track.push(point);
-    const ground = terrain?.getElevation(point.lat, point.lon) ?? null;
-    this.setPhase(advancePhase(this.phase, this.track, ground));
     // After the touchdown the phone measures the crew's movement, not the wind.
-    if (!getPendingTouchdown(this.phase)) {
+    if (point.t <= (getPendingTouchdown(this.phase)?.t ?? point.t)) {
       this.trackWinds = addTrackFix(this.trackWinds, point);
     }
   }

@@ -66,10 +66,10 @@ export function publishSession(session: RecordingSession | null): void {
   const reading = readInstruments(recorder.track);
   useRecordingStore.setState({
     flight: recorder.flight,
+    getPath: () => recorder.getPath(),
     ground: (reading && surroundings?.ground.getElevation(reading.lat, reading.lon)) ?? null,
     hasUnsavedData: recorder.hasUnsavedData,
     loadStatus: "loaded",
-    path: recorder.getPath(),
     phase: recorder.phase,
     reading,
     summary:

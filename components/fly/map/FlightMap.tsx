@@ -36,7 +36,7 @@ export function FlightMap({
   children: ReactNode;
   flight: Flight;
 }): ReactNode {
-  const path = useRecordingStore((state) => state.path);
+  const getPath = useRecordingStore((state) => state.getPath);
   const reading = useRecordingStore((state) => state.reading);
   const landing = useLivePredictionStore((state) => state.landing);
   const field = useIntendedFieldStore((state) => state.field);
@@ -59,7 +59,7 @@ export function FlightMap({
           track={landing.prediction.track}
         />
       ) : null}
-      <FlownTrackLayer path={path} />
+      <FlownTrackLayer path={getPath()} />
       {field ? <IntendedFieldLayer field={field} /> : null}
       {landing?.assessment ? (
         <FieldMarkers fields={landing.assessment.fields} onSelect={openAssessment} />
