@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import type { ColorScheme } from "@/constants/Colors";
 import type { Viewport } from "@/domain/maps/viewport";
 import { type DetailStatus, loadBundledTiles, loadDetailTiles } from "@/store/mapTiles";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
@@ -8,14 +9,23 @@ import { useServices } from "./useServices";
 
 const RETRY_DELAY_MILLIS = 15_000;
 
-export type TileStatus = DetailStatus | "loading" | "storageFull";
+export type TileStatus = DetailStatus | "storageFull";
 
-/** Puts the tiles of `viewport` on the disk, where the native map reads them. */
-export function useMapTiles(viewport: Viewport): TileStatus {
+interface DetailResult {
+  status: DetailStatus;
+  theme: ColorScheme;
+  viewport: Viewport;
+}
+
+/**
+ * Puts the tiles of `viewport` on the disk, where the native map reads them.
+ * While `isLoading`, `status` is that of the previous viewport.
+ */
+export function useMapTiles(viewport: Viewport): { isLoading: boolean; status: TileStatus } {
   const services = useServices();
   const theme = useColorScheme();
   const isConnected = useConnectivityStore((state) => state.isConnected);
-  const [detailStatus, setDetailStatus] = useState<DetailStatus | "loading">("loading");
+  const [detail, setDetail] = useState<DetailResult | null>(null);
   const [isStorageFull, setIsStorageFull] = useState(false);
 
   useEffect(() => {
@@ -37,7 +47,7 @@ export function useMapTiles(viewport: Viewport): TileStatus {
       if (controller.signal.aborted) {
         return;
       }
-      setDetailStatus(status);
+      setDetail({ status, theme, viewport });
       if (status === "missing" && isConnected) {
         retryTimer = setTimeout(loadTiles, RETRY_DELAY_MILLIS);
       }
@@ -49,5 +59,8 @@ export function useMapTiles(viewport: Viewport): TileStatus {
     };
   }, [isConnected, services, theme, viewport]);
 
-  return isStorageFull ? "storageFull" : detailStatus;
+  return {
+    isLoading: detail?.viewport !== viewport || detail.theme !== theme,
+    status: isStorageFull ? "storageFull" : (detail?.status ?? "stored"),
+  };
 }

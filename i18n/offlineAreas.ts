@@ -26,7 +26,7 @@ export const offlineText = {
   progress: (fraction: number, totalByteCount: number): string =>
     `${formatPercent(fraction)} of ${formatByteCount(totalByteCount)}`,
   coverage: (fraction: number): string =>
-    `Detail for ${formatPercent(Math.max(0.01, fraction))} of the area`,
+    `The server has detail for ${formatPercent(Math.max(0.01, fraction))} of this area.`,
   states: {
     ready: "Ready offline",
     outdated: "Update available",
@@ -52,8 +52,8 @@ export const offlineText = {
   overview: { title: "World overview", subtitle: "Built in, with the Albuquerque area" },
   cache: {
     title: "Recently viewed map",
-    subtitle: (byteCount: number, maxByteCount: number): string =>
-      `${formatByteCount(byteCount)} of at most ${formatByteCount(maxByteCount)}`,
+    subtitle: (byteCount: number): string =>
+      byteCount > 0 ? `${formatByteCount(byteCount)} · older parts make way for newer` : "Empty",
     clear: "Clear",
     confirmClear: {
       title: "Clear the recently viewed map?",
@@ -64,18 +64,17 @@ export const offlineText = {
   winds: {
     title: "Forecast winds",
     none: "None stored. Open a plan while online.",
-    age: (age: string): string => `Fetched ${age} ago`,
+    age: (age: string): string => `Newest fetched ${age} ago`,
   },
   picker: {
     title: "New offline area",
-    hint: "Move and zoom the map to frame the area",
+    hint: "Move and zoom the map to frame the area.",
+    noArea: "No area chosen",
     name: "Name",
     defaultName: "My flying area",
-    checking: "Checking the size",
     download: "Download",
     downloadSize: (byteCount: number, isExact: boolean): string =>
-      `Download ${isExact ? "" : "about "}${formatByteCount(byteCount)}`,
-    fullCoverage: "Light and dark map, terrain and landing fields",
+      `Download ${isExact ? "" : "~"}${formatByteCount(byteCount)}`,
     partialCoverage: (fraction: number): string =>
       `The server has detail for ${formatPercent(Math.max(0.01, fraction))} of this area. The rest stays overview only.`,
     noDetail: "The server has no detailed map here. The built-in overview works offline anyway.",

@@ -30,7 +30,7 @@ import { TileLayers } from "./TileLayers";
 const DEFAULT_PADDING = createPadding(Space.xxl);
 const MIN_MAP_ZOOM = 2;
 /** From this zoom on, a pilot could take the overview's empty land for open fields. */
-const MIN_DETAIL_WARNING_ZOOM = 9;
+const MIN_DETAIL_WARNING_ZOOM = 10;
 
 export interface MapCanvasHandle {
   moveTo: (bounds: Bounds) => void;
@@ -45,6 +45,8 @@ export interface MapCanvasProps {
   focusBounds?: Bounds | null;
   /** The margins that controls cover, which `focusBounds` stays clear of. */
   focusPadding?: Padding;
+  /** False where the screen has its own words for a missing detailed map. */
+  hasTileWarnings?: boolean;
   onLongPress?: (position: LatLon) => void;
   /** Without it, a tap on a zone shows the zone's details. */
   onPress?: (position: LatLon) => void;
@@ -57,7 +59,7 @@ export interface MapCanvasProps {
 
 function getTileWarning(status: TileStatus, { zoom }: Viewport): string | false {
   const isRelevant = status === "storageFull" || zoom >= MIN_DETAIL_WARNING_ZOOM;
-  return isRelevant && status !== "stored" && status !== "loading" && mapText.tileStatus[status];
+  return isRelevant && status !== "stored" && mapText.tileStatus[status];
 }
 
 function MapSurface({
@@ -65,6 +67,7 @@ function MapSurface({
   children,
   focusBounds = null,
   focusPadding = DEFAULT_PADDING,
+  hasTileWarnings = true,
   onLongPress,
   onPress,
   onViewportChange,
@@ -88,7 +91,7 @@ function MapSurface({
     padding: focusPadding,
     size: { height: size.height - bottomInset, width: size.width },
   });
-  const tileStatus = useMapTiles(viewport);
+  const { isLoading, status: tileStatus } = useMapTiles(viewport);
   const { hasUnreadableZones, ringOverlays, zoneOverlays } = useMapOverlays(overlays);
   const features = useMemo(() => locateFeatures(zoneOverlays), [zoneOverlays]);
   const visibleFeatures = useMemo(
@@ -117,7 +120,7 @@ function MapSurface({
   const warnings = [
     hasUnreadableZones && mapText.zonesUnreadable,
     visibleFeatures.isTruncated && mapText.zoomInForZones,
-    getTileWarning(tileStatus, viewport),
+    hasTileWarnings && getTileWarning(tileStatus, viewport),
   ].filter((warning) => warning !== false);
 
   return (
@@ -152,7 +155,12 @@ function MapSurface({
         <OverlayLayer features={visibleFeatures} onSelect={setSelection} zoom={viewport.zoom} />
         {children}
       </MapView>
-      <MapFooter bottom={bottomInset} viewport={viewport} warnings={warnings} />
+      <MapFooter
+        bottom={bottomInset}
+        isLoading={isLoading}
+        viewport={viewport}
+        warnings={warnings}
+      />
       {selection ? <ZoneSheet onClose={() => setSelection(null)} selection={selection} /> : null}
     </>
   );

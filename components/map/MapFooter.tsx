@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { addOpacity } from "@/constants/Colors";
@@ -21,13 +21,14 @@ const VENDOR_LOGO_WIDTH_POINTS = 80;
 
 interface MapFooterProps {
   bottom: number;
+  isLoading: boolean;
   viewport: Viewport;
   /** What the map is not showing. */
   warnings: string[];
 }
 
 /** The scale bar, the credits, and warnings about the map itself. */
-export function MapFooter({ bottom, viewport, warnings }: MapFooterProps): ReactNode {
+export function MapFooter({ bottom, isLoading, viewport, warnings }: MapFooterProps): ReactNode {
   const colors = useColors();
   const { units } = useFormatter();
   const regions = useMapRegions();
@@ -39,6 +40,11 @@ export function MapFooter({ bottom, viewport, warnings }: MapFooterProps): React
   const backdrop = [styles.backdrop, { backgroundColor: addOpacity(colors.background, 0.88) }];
   return (
     <View style={[styles.footer, { bottom: bottom + Space.xs }]}>
+      {isLoading ? (
+        <View aria-hidden style={[backdrop, styles.spinner]} testID="map-loading">
+          <ActivityIndicator color={colors.primary} size="small" />
+        </View>
+      ) : null}
       {warnings.map((warning) => (
         <View key={warning} style={backdrop}>
           <Icon color={colors.warning} name="alert-outline" size={14} />
@@ -94,5 +100,6 @@ const styles = StyleSheet.create({
     right: Space.md,
   },
   scale: { borderTopWidth: 0, borderWidth: 1.5, height: 6 },
+  spinner: { borderRadius: Radius.pill, paddingVertical: Space.xs },
   text: { flexShrink: 1, fontSize: 11, lineHeight: 18 },
 });

@@ -149,7 +149,7 @@ export function AreaCard({
             <AppText variant="bodyStrong">{area.name}</AppText>
             <Badge icon={icon} label={offlineText.states[areaState]} tone={tone} />
             <AppText color="secondaryText" variant="caption">
-              {describeStorage(area, usage, activity)}
+              {`${describeAreaSize(area.bounds, format)}\n${describeStorage(area, usage, activity)}`}
             </AppText>
           </Column>
         </Fill>
@@ -163,12 +163,11 @@ export function AreaCard({
           />
         </View>
       </Row>
-      <AppText color="secondaryText" variant="caption">
-        {describeAreaSize(area.bounds, format)}
-        {isFullCoverage(area.coveredFraction)
-          ? ""
-          : ` · ${offlineText.coverage(area.coveredFraction)}`}
-      </AppText>
+      {isFullCoverage(area.coveredFraction) ? null : (
+        <AppText color="secondaryText" variant="caption">
+          {offlineText.coverage(area.coveredFraction)}
+        </AppText>
+      )}
       {activity?.kind === "downloading" ? (
         <DownloadProgress fraction={activity.storedFraction} label={area.name} />
       ) : null}
@@ -196,5 +195,5 @@ const styles = StyleSheet.create({
   bar: { borderRadius: Radius.pill, height: 6 },
   deleteButton: { margin: -Space.md },
   header: { alignItems: "flex-start" },
-  thumbnail: { borderRadius: Radius.icon, height: 72, width: 72 },
+  thumbnail: { borderRadius: Radius.icon, height: 88, width: 88 },
 });

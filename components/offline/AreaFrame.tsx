@@ -1,42 +1,37 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { MapCanvas } from "@/components/map/MapCanvas";
+import type { ReactNode, Ref } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { MapCanvas, type MapCanvasHandle } from "@/components/map/MapCanvas";
 import { addOpacity } from "@/constants/Colors";
-import { Space } from "@/constants/Layout";
+import { MAX_CONTENT_WIDTH, Space } from "@/constants/Layout";
 import type { Bounds } from "@/domain/geo/position";
-import { createPadding, getPaddedBounds, type Viewport } from "@/domain/maps/viewport";
+import { getPaddedBounds, type Padding, type Viewport } from "@/domain/maps/viewport";
 import { useColors } from "@/hooks/useColors";
 import { useServices } from "@/hooks/useServices";
 
-const FRAME_MARGIN_POINTS = Space.xl;
-const FRAME_PADDING = createPadding(FRAME_MARGIN_POINTS);
+/** The bottom margin holds the scale bar and the credits. */
+const FRAME_PADDING: Padding = { bottom: 44, left: Space.xl, right: Space.xl, top: Space.xl };
 /** A little more than the frame, so that rounding in the native camera cannot cut off an edge. */
-const FOCUS_PADDING = createPadding(FRAME_MARGIN_POINTS + Space.xs);
+const FOCUS_PADDING: Padding = { bottom: 48, left: 28, right: 28, top: 28 };
+
+export function getFramedBounds(viewport: Viewport): Bounds {
+  return getPaddedBounds(viewport, FRAME_PADDING);
+}
 
 interface AreaFrameProps {
+  /** Floats over the map. Beside it, a notice would resize the frame and so change its own cause. */
+  children: ReactNode;
   focusBounds: Bounds | null;
-  onChange: (bounds: Bounds) => void;
+  onViewportChange: (viewport: Viewport) => void;
+  ref: Ref<MapCanvasHandle>;
 }
 
 /** A map under a fixed frame. The user chooses bounds by moving the map. */
-export function AreaFrame({ focusBounds, onChange }: AreaFrameProps): ReactNode {
+export function AreaFrame({ children, ...canvasProps }: AreaFrameProps): ReactNode {
   const colors = useColors();
   const { map } = useServices();
-  const [viewport, setViewport] = useState<Viewport | null>(null);
-
-  useEffect(() => {
-    if (viewport) {
-      onChange(getPaddedBounds(viewport, FRAME_PADDING));
-    }
-  }, [onChange, viewport]);
-
   return (
-    <View style={styles.map}>
-      <MapCanvas
-        focusBounds={focusBounds}
-        focusPadding={FOCUS_PADDING}
-        onViewportChange={setViewport}
-      />
+    <View onTouchStart={Keyboard.dismiss} style={styles.map}>
+      <MapCanvas focusPadding={FOCUS_PADDING} hasTileWarnings={false} {...canvasProps} />
       {map ? (
         <View
           style={[
@@ -48,12 +43,26 @@ export function AreaFrame({ focusBounds, onChange }: AreaFrameProps): ReactNode 
           <View style={[styles.frame, { borderColor: colors.primary }]} />
         </View>
       ) : null}
+      <View style={styles.notice}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { borderWidth: 2, flex: 1 },
-  map: { flex: 1, minHeight: 120, overflow: "hidden" },
-  mask: { borderWidth: FRAME_MARGIN_POINTS, pointerEvents: "none" },
+  map: { flex: 1, overflow: "hidden" },
+  mask: {
+    borderBottomWidth: FRAME_PADDING.bottom,
+    borderLeftWidth: FRAME_PADDING.left,
+    borderRightWidth: FRAME_PADDING.right,
+    borderTopWidth: FRAME_PADDING.top,
+    pointerEvents: "none",
+  },
+  notice: {
+    alignSelf: "center",
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: Space.xxl,
+    pointerEvents: "box-none",
+    width: "100%",
+  },
 });

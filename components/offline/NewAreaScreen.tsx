@@ -1,15 +1,18 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { TextBox } from "@/components/forms/TextBox";
+import type { MapCanvasHandle } from "@/components/map/MapCanvas";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
-import { Space } from "@/constants/Layout";
+import { MAX_CONTENT_WIDTH, Space } from "@/constants/Layout";
 import { getBoundsCenter } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
+import type { MapRegion } from "@/domain/maps/mapRegion";
 import { findNearestRegion, findRegions } from "@/domain/maps/offlineArea";
+import type { Viewport } from "@/domain/maps/viewport";
 import { useAreaListing } from "@/hooks/useAreaListing";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useMapRegions } from "@/hooks/useMapRegions";
@@ -18,8 +21,8 @@ import { useStartBounds } from "@/hooks/useStartBounds";
 import { describeAreaSize, offlineText } from "@/i18n/offlineAreas";
 import { createOfflineArea } from "@/store/offlineAreas";
 import { showToast } from "@/store/useFeedbackStore";
-import { AreaEstimate } from "./AreaEstimate";
-import { AreaFrame } from "./AreaFrame";
+import { AreaFrame, getFramedBounds } from "./AreaFrame";
+import { AreaNotice } from "./AreaNotice";
 
 const MAX_NAME_LENGTH = 60;
 /** About an hour's flight in any direction. */
@@ -37,7 +40,11 @@ export function NewAreaScreen({ proposedBounds, proposedName }: NewAreaScreenPro
   const regions = useMapRegions();
   const startBounds = useStartBounds(DEFAULT_RADIUS_M);
   const [focusBounds, setFocusBounds] = useState(proposedBounds);
-  const [framedBounds, setFramedBounds] = useState<Bounds | null>(null);
+  const canvasRef = useRef<MapCanvasHandle>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  // The keyboard shrinks the map, which must not shrink the area that is being named.
+  const [boundsWhileTyping, setBoundsWhileTyping] = useState<Bounds | null>(null);
+  const framedBounds = boundsWhileTyping ?? (viewport && getFramedBounds(viewport));
   const [name, setName] = useState(proposedName.slice(0, MAX_NAME_LENGTH));
   const [isSaving, setIsSaving] = useState(false);
   // A build without a map can still download the proposed bounds, for the landing assessment.
@@ -48,6 +55,11 @@ export function NewAreaScreen({ proposedBounds, proposedName }: NewAreaScreenPro
       ? result
       : null;
   const defaultName = (bounds && findRegions(regions, bounds)[0]?.name) ?? text.defaultName;
+
+  function showRegion(region: MapRegion): void {
+    setFocusBounds(region.bounds);
+    canvasRef.current?.moveTo(region.bounds);
+  }
 
   async function startDownload(): Promise<void> {
     if (!download) {
@@ -65,29 +77,39 @@ export function NewAreaScreen({ proposedBounds, proposedName }: NewAreaScreenPro
 
   return (
     <Screen isFullWidth scroll="none" title={text.title}>
-      <AreaFrame focusBounds={focusBounds ?? startBounds} onChange={setFramedBounds} />
+      <AreaFrame
+        focusBounds={focusBounds ?? startBounds}
+        onViewportChange={setViewport}
+        ref={canvasRef}
+      >
+        <AreaNotice
+          nearestRegion={bounds ? findNearestRegion(regions, getBoundsCenter(bounds)) : undefined}
+          onRetry={retry}
+          onShowRegion={showRegion}
+          result={result}
+        />
+      </AreaFrame>
       <Column style={styles.panel}>
         <Column gap="xs">
-          <AppText variant="heading">
-            {bounds ? describeAreaSize(bounds, format) : text.hint}
+          <AppText numberOfLines={1} variant="heading">
+            {bounds ? describeAreaSize(bounds, format) : text.noArea}
           </AppText>
-          <AreaEstimate
-            nearestRegion={bounds ? findNearestRegion(regions, getBoundsCenter(bounds)) : undefined}
-            onRetry={retry}
-            onShowRegion={(region) => setFocusBounds(region.bounds)}
-            result={result}
-          />
+          <AppText color="secondaryText" variant="caption">
+            {text.hint}
+          </AppText>
         </Column>
         <TextBox
           label={text.name}
           maxLength={MAX_NAME_LENGTH}
+          onBlur={() => setBoundsWhileTyping(null)}
           onChangeText={setName}
+          onFocus={() => setBoundsWhileTyping(bounds)}
           placeholder={defaultName}
           value={name}
         />
         <Button
           icon="download-outline"
-          isBusy={isSaving}
+          isBusy={isSaving || (bounds !== null && result.status === "loading")}
           isDisabled={!download}
           label={
             download
@@ -101,4 +123,6 @@ export function NewAreaScreen({ proposedBounds, proposedName }: NewAreaScreenPro
   );
 }
 
-const styles = StyleSheet.create({ panel: { padding: Space.lg } });
+const styles = StyleSheet.create({
+  panel: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH, padding: Space.lg, width: "100%" },
+});

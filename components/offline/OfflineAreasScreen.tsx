@@ -11,12 +11,12 @@ import { useMapRegions } from "@/hooks/useMapRegions";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { offlineText } from "@/i18n/offlineAreas";
-import { MAX_CACHE_BYTES } from "@/services/maps/cacheIndex";
 import { clearTileCache, measureOfflineStorage } from "@/store/offlineAreas";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
 import { requestConfirmation, showToast } from "@/store/useFeedbackStore";
 import { useOfflineAreaStore } from "@/store/useOfflineAreaStore";
 import { AreaCard } from "./AreaCard";
+import { StoredWindsRow } from "./StoredWindsRow";
 
 function OtherStorage(): ReactNode {
   const { files } = useServices();
@@ -32,6 +32,7 @@ function OtherStorage(): ReactNode {
   return (
     <Section title={offlineText.alsoStored}>
       <ListGroup>
+        <StoredWindsRow />
         <ListRow {...offlineText.overview} icon="earth" tone="success" />
         <ListRow
           actions={
@@ -40,7 +41,7 @@ function OtherStorage(): ReactNode {
             )
           }
           icon="history"
-          subtitle={cache.subtitle(cacheByteCount, MAX_CACHE_BYTES)}
+          subtitle={cache.subtitle(cacheByteCount)}
           title={cache.title}
         />
       </ListGroup>

@@ -8,7 +8,7 @@ import { getFeaturesBounds } from "@/domain/overlays/visibleFeatures";
 import { useColors } from "@/hooks/useColors";
 
 const WINDOW_HEIGHT_FRACTION = 0.36;
-const PADDING = createPadding(Space.xl);
+const PADDING = { ...createPadding(Space.xl), bottom: Space.xxl + Space.md };
 
 /** A map of one overlay, which must have features. */
 export function OverlayMap({ overlay }: { overlay: Overlay }): ReactNode {
@@ -25,6 +25,7 @@ export function OverlayMap({ overlay }: { overlay: Overlay }): ReactNode {
       <MapCanvas
         focusBounds={getFeaturesBounds(overlay.features)}
         focusPadding={PADDING}
+        hasTileWarnings={false}
         overlays={overlays}
       />
     </View>

@@ -14,7 +14,7 @@ test("map and overlays", async ({ phone }) => {
   await captureScreen(phone, "map-detail");
   await phone.tap("Map layers");
   await captureScreen(phone, "map-layers");
-  await phone.getText("Contour").scrollIntoViewIfNeeded();
+  await phone.getText(/always look before you land/).scrollIntoViewIfNeeded();
   await captureScreen(phone, "map-legend");
   await phone.tap(/^Overlays/);
   await captureScreen(phone, "overlays");

@@ -7,7 +7,7 @@ import { cacheByFileStore } from "./cacheByFileStore";
 import { forEachInSlices } from "./forEachInSlices";
 import { getTilePath } from "./tileFiles";
 
-export const MAX_CACHE_BYTES = 150_000_000;
+const MAX_CACHE_BYTES = 150_000_000;
 
 const INDEX_PATH = "maps/cache.json";
 

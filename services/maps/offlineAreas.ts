@@ -129,8 +129,8 @@ export async function downloadArea(
         const tile = tiles[index];
         await downloadTile(services, tile, getTileVersion(regions, tile) ?? "", signal);
         storedTileCount += 1;
+        onProgress(storedTileCount / tiles.length);
       });
-      onProgress(storedTileCount / tiles.length);
     }
     await saveProgress(tiles.length);
   } finally {

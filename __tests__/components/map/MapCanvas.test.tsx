@@ -5,7 +5,9 @@ import { createMemoryServices } from "@/dev/createMemoryServices";
 import { ServicesContext } from "@/hooks/useServices";
 import { incrementRevision } from "@/store/useMapDataStore";
 
-jest.mock("@/hooks/useMapTiles", () => ({ useMapTiles: () => "stored" }));
+jest.mock("@/hooks/useMapTiles", () => ({
+  useMapTiles: () => ({ isLoading: false, status: "stored" }),
+}));
 
 const HOME = { west: 13.1, south: 53.5, east: 13.2, north: 53.55 };
 const animateToRegion = jest.fn();
@@ -29,9 +31,9 @@ function renderReadyMap() {
   animateToRegion.mockClear();
 }
 
-test("a build without a map key explains the missing map", () => {
+test("a build without a map key explains the missing map", async () => {
   renderMap({}, createMemoryServices({ map: null }));
-  expect(screen.getByText(/built without a Google Maps key/)).toBeOnTheScreen();
+  expect(await screen.findByText(/built without a Google Maps key/)).toBeOnTheScreen();
 });
 
 test("our tiles replace the vendor's map on both platforms", () => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import type { MapRegion } from "@/domain/maps/mapRegion";
 import { isFullCoverage } from "@/domain/maps/offlineArea";
@@ -9,20 +8,20 @@ import { offlineText } from "@/i18n/offlineAreas";
 
 const text = offlineText.picker;
 
-interface AreaEstimateProps {
+interface AreaNoticeProps {
   nearestRegion: MapRegion | undefined;
   onRetry: () => void;
   onShowRegion: (region: MapRegion) => void;
   result: AreaListingResult;
 }
 
-/** Says what the framed area would give, or why it cannot be downloaded. */
-export function AreaEstimate({
+/** Says why the framed area cannot be downloaded, or which part of it has no detail. */
+export function AreaNotice({
   nearestRegion,
   onRetry,
   onShowRegion,
   result,
-}: AreaEstimateProps): ReactNode {
+}: AreaNoticeProps): ReactNode {
   if (result.status === "offline") {
     return <Notice body={text.offline} icon="cloud-off-outline" tone="warning" />;
   }
@@ -36,11 +35,7 @@ export function AreaEstimate({
     );
   }
   if (result.status !== "ready") {
-    return (
-      <AppText color="secondaryText" variant="caption">
-        {text.checking}
-      </AppText>
-    );
+    return null;
   }
   const { coveredFraction, tiles } = result.listing;
   if (coveredFraction === 0 || tiles.length === 0) {
@@ -53,11 +48,7 @@ export function AreaEstimate({
   if (!result.hasRoom) {
     return <Notice body={text.noRoom} tone="error" />;
   }
-  return isFullCoverage(coveredFraction) ? (
-    <AppText color="secondaryText" variant="caption">
-      {text.fullCoverage}
-    </AppText>
-  ) : (
+  return isFullCoverage(coveredFraction) ? null : (
     <Notice body={text.partialCoverage(coveredFraction)} tone="warning" />
   );
 }
