@@ -18,17 +18,19 @@ class MapBounds(Schema):
 
     @model_validator(mode="after")
     def check_extent(self) -> Self:
-        if self.south >= self.north or self.west == self.east:
-            raise ValueError("south must be less than north, and west must differ from east")
+        if (
+            self.south >= self.north
+            or (self.west, self.east) == (180, -180)
+            or self.west == self.east
+        ):
+            raise ValueError("the area must have a width, and south must be less than north")
         return self
 
     def split_at_antimeridian(self) -> list[Bounds]:
         if self.west < self.east:
             return [Bounds(self.west, self.south, self.east, self.north)]
-        return [
-            Bounds(self.west, self.south, 180, self.north),
-            Bounds(-180, self.south, self.east, self.north),
-        ]
+        halves = [(self.west, 180), (-180, self.east)]
+        return [Bounds(west, self.south, east, self.north) for west, east in halves if west < east]
 
 
 class MapRegion(Schema):
@@ -65,5 +67,5 @@ class MapArea(Schema):
     is_byte_count_exact: bool = Field(
         description="False when the area has tiles that the server resamples or merges."
     )
-    covered_fraction: float = Field(description="The part of the area inside a region, 0 to 1.")
+    covered_fraction: float = Field(description="The part of the area that has map data, 0 to 1.")
     regions: list[MapRegion]

@@ -1,8 +1,10 @@
 """Presents all tile sets as one tile pyramid."""
 
 from collections.abc import Iterator
-from itertools import pairwise, product
+from itertools import product
 from typing import get_args
+
+import shapely
 
 from driftline.errors import ApiError, NotFoundError
 from driftline.maps.schemas import MapArea, MapAreaTile, TileLayer
@@ -19,8 +21,7 @@ def create_tile_not_found_error() -> NotFoundError:
 
 
 def measure_overlap(tile_set: TileSet, bounds: Bounds) -> float:
-    overlap = tile_set.region.get_bounds().intersect(bounds)
-    return overlap.get_area() if overlap else 0
+    return float(shapely.clip_by_rect(tile_set.coverage, *bounds).area)
 
 
 def read_candidates(tile_sets: list[TileSet], layer: TileLayer, tile: Tile) -> Iterator[bytes]:
@@ -49,19 +50,6 @@ def read_ground_tile(tile_sets: list[TileSet], tile: Tile) -> bytes:
     return get_first_candidate(read_candidates(by_overlap, "ground", tile))
 
 
-def measure_covered_area(area: Bounds, tile_sets: list[TileSet]) -> float:
-    """Cut `area` into cells along every region edge, and add up the cells inside a region."""
-    intersections = (tile_set.region.get_bounds().intersect(area) for tile_set in tile_sets)
-    parts = [part for part in intersections if part]
-    longitudes = sorted({edge for part in parts for edge in (part.west, part.east)})
-    latitudes = sorted({edge for part in parts for edge in (part.south, part.north)})
-    cells = (
-        Bounds(west, south, east, north)
-        for (west, east), (south, north) in product(pairwise(longitudes), pairwise(latitudes))
-    )
-    return sum(cell.get_area() for cell in cells if any(map(cell.intersect, parts)))
-
-
 def iterate_area_tiles(tile_set: TileSet, areas: list[Bounds]) -> Iterator[MapAreaTile]:
     region = tile_set.region
     zooms = range(region.min_zoom, region.max_zoom + 1)
@@ -83,13 +71,14 @@ def describe_area(tile_sets: list[TileSet], areas: list[Bounds]) -> MapArea:
             tiles.setdefault((tile.layer, tile.z, tile.x, tile.y), tile)
             if len(tiles) > MAX_AREA_TILE_COUNT:
                 raise ApiError("area_too_large", "This area is too large. Choose a smaller one.")
-    covered_area = sum(measure_covered_area(area, overlapping) for area in areas)
+    outline = shapely.union_all([shapely.box(*area) for area in areas])
+    covered = shapely.union_all([tile_set.coverage & outline for tile_set in overlapping])
     return MapArea(
         tiles=list(tiles.values()),
         byte_count=sum(tile.byte_count for tile in tiles.values()),
         is_byte_count_exact=all(tile_set.has_exact_byte_counts for tile_set in overlapping)
         and not has_shared_tiles(tile_sets, list(tiles.values())),
-        covered_fraction=round(covered_area / sum(area.get_area() for area in areas), 6),
+        covered_fraction=round(covered.area / outline.area, 6),
         regions=[tile_set.region for tile_set in overlapping],
     )
 

@@ -34,10 +34,6 @@ class Bounds(NamedTuple):
         south, north = max(self.south, other.south), min(self.north, other.north)
         return Bounds(west, south, east, north) if west < east and south < north else None
 
-    def get_area(self) -> float:
-        """In square degrees."""
-        return (self.east - self.west) * (self.north - self.south)
-
 
 WORLD_BOUNDS = Bounds(-180, -MAX_LATITUDE, 180, MAX_LATITUDE)
 

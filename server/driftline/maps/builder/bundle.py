@@ -8,6 +8,7 @@ from dataclasses import dataclass
 from itertools import chain
 from pathlib import Path
 
+import shapely
 from PIL import Image
 
 from driftline.maps.builder.parallel import run_tasks
@@ -15,7 +16,6 @@ from driftline.maps.render.labels import place_labels
 from driftline.maps.render.overview_background import OverviewBackground
 from driftline.maps.render.overview_style import AREA_STYLE, WORLD_STYLE
 from driftline.maps.render.quantize import quantize_image
-from driftline.maps.render.relief import Relief
 from driftline.maps.render.style import Style
 from driftline.maps.render.tile_renderer import TileRenderer
 from driftline.maps.sources import overview
@@ -34,8 +34,9 @@ from driftline.maps.tiling import (
 
 FORMAT_VERSION = 1
 ATTRIBUTION = "Natural Earth · OurAirports"
-JPEG_QUALITY = 60
-COLOR_COUNT = 48
+JPEG_QUALITY = 55
+COLOR_COUNT = 32
+MAX_SEA_COLOR_COUNT = 200
 
 ArchiveEntry = tuple[str, bytes]
 
@@ -62,9 +63,10 @@ ALBUQUERQUE_LAYER = BundleLayer(
 
 
 def encode_overview_tile(image: Image.Image) -> bytes:
-    """Shaded land is smaller as a JPEG, and sea as a PNG."""
-    jpeg = encode_jpeg(image, JPEG_QUALITY)
-    return min(encode_png(quantize_image(image, COLOR_COUNT)), jpeg, key=len)
+    """Shaded land is smaller as a JPEG, and sea, which has few colours, as a PNG."""
+    if image.getcolors(MAX_SEA_COLOR_COUNT) is None:
+        return encode_jpeg(image, JPEG_QUALITY)
+    return encode_png(quantize_image(image, COLOR_COUNT))
 
 
 class BundleJob:
@@ -81,7 +83,6 @@ class BundleJob:
             overview.read_north_american_routes(source_directory, area_bounds),
             overview.read_airport_features(source_directory, area_bounds),
         )
-        elevation = overview.read_coarse_elevation(source_directory, area_bounds)
         layers: list[tuple[BundleLayer, Style, FeatureIndex]] = [
             (WORLD_LAYER, WORLD_STYLE, FeatureIndex(world_features)),
             (ALBUQUERQUE_LAYER, AREA_STYLE, FeatureIndex(area_features)),
@@ -89,13 +90,13 @@ class BundleJob:
         self._renderers: dict[int, tuple[BundleLayer, TileRenderer]] = {}
         for layer, style, features in layers:
             for zoom in layer.zooms:
-                bounds = layer.get_tiled_bounds(zoom)
+                coverage = shapely.box(*layer.get_tiled_bounds(zoom))
                 renderer = TileRenderer(
                     style=style,
                     features=features,
-                    bounds=bounds,
-                    labels=place_labels(features, style.label_rules, bounds, zoom),
-                    relief=None if layer is WORLD_LAYER else Relief(elevation, bounds, zoom),
+                    coverage=coverage,
+                    labels=place_labels(features, style.label_rules, coverage, zoom),
+                    relief=None,
                     size_pixels=layer.size_pixels,
                     create_background=background,
                 )

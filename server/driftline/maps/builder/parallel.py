@@ -4,7 +4,7 @@ import multiprocessing
 import signal
 from collections import deque
 from collections.abc import Callable, Iterable, Iterator
-from concurrent.futures import Future, ProcessPoolExecutor
+from concurrent.futures import BrokenExecutor, Future, ProcessPoolExecutor
 from typing import Any, TypeVar
 
 from tqdm import tqdm
@@ -53,5 +53,10 @@ def map_in_processes(
                 yield pending.popleft().result()
         while pending:
             yield pending.popleft().result()
+    except BrokenExecutor as error:
+        raise ChildProcessError(
+            "A worker process was killed, usually for lack of memory. "
+            "Use fewer --workers or a smaller extract."
+        ) from error
     finally:
         executor.shutdown(cancel_futures=True)

@@ -6,6 +6,7 @@ from itertools import chain
 from pathlib import Path
 from typing import NamedTuple
 
+import shapely
 from PIL import Image
 
 from driftline.maps.builder.parallel import run_tasks
@@ -23,7 +24,7 @@ from driftline.maps.sources.elevation import ElevationGrid
 from driftline.maps.sources.osm import OsmExtract
 from driftline.maps.storage.region_file import StoredTile, write_region_file
 from driftline.maps.storage.tile_images import encode_png
-from driftline.maps.tiling import TILE_SIZE_PIXELS, Theme, Tile, count_tiles, iterate_tiles
+from driftline.maps.tiling import TILE_SIZE_PIXELS, Theme, Tile, iterate_tiles
 
 MIN_REGION_ZOOM = 8
 OSM_ATTRIBUTION = "© OpenStreetMap contributors"
@@ -47,7 +48,7 @@ class RegionJob:
         self._extract = extract
         self._elevation = elevation
         self._labels = {
-            zoom: place_labels(extract.features, REGION_STYLE.label_rules, extract.bounds, zoom)
+            zoom: place_labels(extract.features, REGION_STYLE.label_rules, extract.coverage, zoom)
             for zoom in zooms
         }
         self._renderers: dict[int, TileRenderer] = {}
@@ -60,13 +61,14 @@ class RegionJob:
 
     def _get_renderer(self, zoom: int) -> TileRenderer:
         if zoom not in self._renderers:
-            bounds = self._extract.bounds
             renderer = TileRenderer(
                 style=REGION_STYLE,
                 features=self._extract.features,
-                bounds=bounds,
+                coverage=self._extract.coverage,
                 labels=self._labels[zoom],
-                relief=self._elevation and Relief(self._elevation, bounds, zoom),
+                relief=Relief(self._elevation, self._extract.bounds, zoom)
+                if self._elevation
+                else None,
                 size_pixels=TILE_SIZE_PIXELS,
                 create_background=create_land_background,
             )
@@ -77,9 +79,17 @@ class RegionJob:
     def _encode_map_tiles(self, tile: Tile) -> Iterator[StoredTile]:
         color_count = SHADED_COLOR_COUNT if self._elevation else FLAT_COLOR_COUNT
         for theme, image in self._get_renderer(tile.z).render_tile(tile).items():
-            masked = mask_region_edge(image, tile, theme, self._extract.bounds)
+            masked = mask_region_edge(image, tile, theme, self._extract.coverage)
             content = encode_png(quantize_image(masked, color_count))
             yield StoredTile(theme, tile, len(content), content)
+
+
+def iterate_tasks(extract: OsmExtract, zooms: range) -> Iterator[RegionTask]:
+    shapely.prepare(extract.coverage)
+    for zoom, is_ground in [(GROUND_TILE_ZOOM, True), *((zoom, False) for zoom in zooms)]:
+        for tile in iterate_tiles(extract.bounds, zoom):
+            if extract.coverage.intersects(shapely.box(*tile.get_bounds())):
+                yield RegionTask(tile, is_ground)
 
 
 def build_region(
@@ -92,22 +102,22 @@ def build_region(
     max_zoom: int,
     worker_count: int,
 ) -> None:
-    bounds = extract.bounds
     zooms = range(MIN_REGION_ZOOM, max_zoom + 1)
-    tasks = chain(
-        (RegionTask(tile, True) for tile in iterate_tiles(bounds, GROUND_TILE_ZOOM)),
-        (RegionTask(tile, False) for zoom in zooms for tile in iterate_tiles(bounds, zoom)),
-    )
-    task_count = sum(count_tiles(bounds, zoom) for zoom in (GROUND_TILE_ZOOM, *zooms))
+    task_count = sum(1 for _ in iterate_tasks(extract, zooms))
     region = MapRegion(
         id=output_path.name,
         name=name,
-        bounds=MapBounds(**bounds._asdict()),
+        bounds=MapBounds(**extract.bounds._asdict()),
         min_zoom=MIN_REGION_ZOOM,
         max_zoom=max_zoom,
         version="",
         attribution=" · ".join(filter(None, [OSM_ATTRIBUTION, elevation_credit])),
         has_ground=True,
     )
-    results = run_tasks(RegionJob(extract, elevation, zooms), tasks, task_count, worker_count)
-    write_region_file(output_path, region, chain.from_iterable(results))
+    results = run_tasks(
+        RegionJob(extract, elevation, zooms),
+        iterate_tasks(extract, zooms),
+        task_count,
+        worker_count,
+    )
+    write_region_file(output_path, region, extract.coverage, chain.from_iterable(results))

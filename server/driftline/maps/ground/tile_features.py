@@ -68,7 +68,7 @@ def collect_tile_features(extract: OsmExtract, frame: TileFrame) -> TileFeatures
 
     public_roads = [road for road in find_features(*ROAD_KINDS) if road.is_public]
     return TileFeatures(
-        coverage=shapely.transform(shapely.box(*extract.bounds), frame.project) & window,
+        coverage=shapely.transform(extract.coverage, frame.project) & window,
         meadows=find_polygons(Kind.MEADOW),
         farmland=find_polygons(Kind.FARMLAND),
         forests=find_polygons(Kind.FOREST, Kind.SCRUB, Kind.ORCHARD),

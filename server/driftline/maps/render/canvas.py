@@ -1,6 +1,7 @@
 """Draws on one tile. Coordinates are world points: (0, 0) is the north-west corner of the map."""
 
 from collections.abc import Sequence
+from typing import Any
 
 import numpy as np
 import shapely
@@ -24,6 +25,9 @@ from driftline.maps.tiling import (
 POINTS_PER_INCH = 72
 # Agg refuses a path that covers too many cells, so large layers are drawn in batches.
 GEOMETRIES_PER_PATH = 2000
+# Agg drops lines outside its buffer even where their width reaches inside, so the buffer is
+# wider than the tile by more than half the widest stroke.
+MARGIN_PIXELS = 26
 
 
 def project_coordinates(coordinates: FloatArray, zoom: int) -> FloatArray:
@@ -50,20 +54,23 @@ def create_paths(geometries: Sequence[shapely.Geometry], zoom: int) -> list[Path
 class Canvas:
     def __init__(self, tile: Tile, theme: Theme, background: Image.Image) -> None:
         self.theme = theme
-        self._size = background.width
-        scale = self._size / TILE_SIZE_POINTS
-        self._renderer = RendererAgg(self._size, self._size, POINTS_PER_INCH * scale)
+        scale = background.width / TILE_SIZE_POINTS
+        buffer_size = background.width + 2 * MARGIN_PIXELS
+        dpi = POINTS_PER_INCH * scale
+        self._renderer: Any = RendererAgg(buffer_size, buffer_size, dpi)  # type: ignore[no-untyped-call]
         self._symbol_transform = Affine2D().scale(scale)
         self._transform = (
             Affine2D()
             .translate(-tile.x * TILE_SIZE_POINTS, -(tile.y + 1) * TILE_SIZE_POINTS)
             .scale(scale, -scale)
+            .translate(MARGIN_PIXELS, MARGIN_PIXELS)
         )
         self.get_pixels()[:] = np.asarray(background)
 
     def get_pixels(self) -> NDArray[np.uint8]:
-        """Return the RGBA buffer itself, not a copy."""
-        return np.asarray(self._renderer.buffer_rgba())
+        """Return the tile's RGBA pixels as a writable view."""
+        tile_extent = slice(MARGIN_PIXELS, -MARGIN_PIXELS)
+        return np.asarray(self._renderer.buffer_rgba())[tile_extent, tile_extent]
 
     def _create_context(self, color: Color, width: float) -> GraphicsContextBase:
         context = GraphicsContextBase()

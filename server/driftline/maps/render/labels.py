@@ -20,12 +20,13 @@ from driftline.maps.tiling import TILE_SIZE_POINTS, Bounds, Tile
 MAX_LINE_LENGTH = 20
 MAX_LINE_COUNT = 3
 SYMBOL_RADIUS = 7
-# Roads and rivers repeat their label, but not within this many points.
+# The same text is not repeated within this many points.
 REPEAT_DISTANCE = 300
 # A line is straight enough for a label where its chord is this fraction of its length.
 MIN_STRAIGHTNESS = 0.96
 CANDIDATE_SPACING = 24
 HAZARD_KINDS = (Kind.POWER_LINE, Kind.MINOR_POWER_LINE)
+SYMBOL_KINDS = (Kind.AIRFIELD, Kind.BALLOON_FIELD, Kind.MAST, Kind.WIND_TURBINE)
 
 
 @dataclass(frozen=True)
@@ -47,12 +48,14 @@ class PlacedLabels:
 
     def __init__(self) -> None:
         self._cells: dict[tuple[int, int], list[tuple[Label, shapely.Polygon]]] = defaultdict(list)
+        self._positions_by_text: dict[str, list[tuple[float, float]]] = defaultdict(list)
 
     def _list_cells(self, box: shapely.Polygon) -> Iterator[tuple[int, int]]:
         left, top, right, bottom = (int(edge // TILE_SIZE_POINTS) for edge in box.bounds)
         return product(range(left, right + 1), range(top, bottom + 1))
 
     def add_label(self, label: Label) -> None:
+        self._positions_by_text[label.text].append((label.x, label.y))
         box = label.create_box()
         for cell in self._list_cells(box):
             self._cells[cell].append((label, box))
@@ -60,6 +63,10 @@ class PlacedLabels:
     def find_labels(self, area: shapely.Polygon) -> list[Label]:
         entries = (entry for cell in self._list_cells(area) for entry in self._cells.get(cell, []))
         return [label for label, box in entries if area.intersects(box)]
+
+    def is_repeated(self, label: Label) -> bool:
+        positions = self._positions_by_text.get(label.text, [])
+        return any(math.dist(other, (label.x, label.y)) < REPEAT_DISTANCE for other in positions)
 
     def get_tile_labels(self, tile: Tile) -> list[Label]:
         return [label for label, _ in self._cells.get((tile.x, tile.y), [])]
@@ -114,14 +121,23 @@ def propose_point_labels(geometry: shapely.Geometry, text: str, rule: LabelRule)
 
 
 class LabelPlacer:
-    def __init__(self, features: FeatureIndex, bounds: Bounds, zoom: int) -> None:
+    def __init__(self, features: FeatureIndex, coverage: shapely.Geometry, zoom: int) -> None:
         self.labels = PlacedLabels()
         self._features = features
-        self._bounds = bounds
+        self._bounds = bounds = Bounds(*coverage.bounds)
         self._zoom = zoom
-        [self._frame] = project_geometries([shapely.box(*bounds)], zoom)
-        hazards = [feature.geometry for feature in features.find_features(bounds, *HAZARD_KINDS)]
-        self._hazards = shapely.STRtree(project_geometries(hazards, zoom))
+        [self._frame] = project_geometries([coverage], zoom)
+        shapely.prepare(self._frame)
+        lines = [feature.geometry for feature in features.find_features(bounds, *HAZARD_KINDS)]
+        positions = [
+            feature.geometry.point_on_surface()
+            for feature in features.find_features(bounds, *SYMBOL_KINDS)
+            if feature.min_zoom <= zoom
+        ]
+        symbols = shapely.buffer(
+            project_geometries(positions, zoom), SYMBOL_RADIUS - 1, quad_segs=2
+        )
+        self._hazards = shapely.STRtree([*project_geometries(lines, zoom), *symbols])
 
     def _is_free(self, label: Label, rule: LabelRule) -> bool:
         if not self._frame.contains(label.create_box()):
@@ -129,8 +145,7 @@ class LabelPlacer:
         if self.labels.find_labels(label.create_box(rule.padding)):
             return False
         # One airfield or lake is often mapped as several features. Heights may repeat.
-        neighbours = self.labels.find_labels(label.create_box(REPEAT_DISTANCE))
-        return rule.attribute == "height" or all(other.text != label.text for other in neighbours)
+        return rule.attribute == "height" or not self.labels.is_repeated(label)
 
     def _covers_hazard(self, label: Label) -> bool:
         return len(self._hazards.query(label.create_box(), "intersects")) > 0
@@ -167,10 +182,10 @@ class LabelPlacer:
 
 
 def place_labels(
-    features: FeatureIndex, rules: Sequence[LabelRule], bounds: Bounds, zoom: int
+    features: FeatureIndex, rules: Sequence[LabelRule], coverage: shapely.Geometry, zoom: int
 ) -> PlacedLabels:
-    """Place labels wholly inside `bounds`. Earlier `rules` take precedence."""
-    placer = LabelPlacer(features, bounds, zoom)
+    """Place labels wholly inside `coverage`. Earlier `rules` take precedence."""
+    placer = LabelPlacer(features, coverage, zoom)
     for rule in rules:
         if rule.min_zoom <= zoom <= rule.max_zoom:
             placer.apply_rule(rule)

@@ -3,34 +3,36 @@
 from pathlib import Path
 
 import numpy as np
+from numpy.typing import NDArray
 from PIL import Image
-from scipy import ndimage
 
 from driftline.maps.render import palette
-from driftline.maps.tiling import Theme, Tile, unproject_x, unproject_y
+from driftline.maps.tiling import Theme, Tile, unproject_y
 
 # The source's luminance on level ground, which maps to the theme's land colour.
-LEVEL_GROUND_LUMINANCE = 215
-LUMINANCE_GAINS: dict[Theme, float] = {"light": 0.6, "dark": 0.3}
-CHROMA_GAINS: dict[Theme, float] = {"light": 0.35, "dark": 0.12}
+LEVEL_GROUND_LUMINANCE = 198
+LUMINANCE_GAINS: dict[Theme, float] = {"light": 0.55, "dark": 0.26}
+CHROMA_GAINS: dict[Theme, float] = {"light": 0.24, "dark": 0.12}
+# Rows are resampled evenly in latitude at this density, then picked for the Mercator rows.
+ROW_OVERSAMPLING = 3
 
 
 class OverviewBackground:
     def __init__(self, relief_path: Path) -> None:
         """`relief_path` is a plate carrée image of the whole world."""
-        self._pixels = np.asarray(Image.open(relief_path).convert("RGB"))
+        self._image = Image.open(relief_path).convert("RGB")
+
+    def _reproject_tile(self, tile: Tile, size_pixels: int) -> NDArray[np.float32]:
+        west, south, east, north = tile.get_bounds()
+        box = np.array([west + 180, 90 - north, east + 180, 90 - south]) * self._image.width / 360
+        row_count = size_pixels * ROW_OVERSAMPLING
+        window = self._image.resize((size_pixels, row_count), Image.Resampling.BICUBIC, tuple(box))
+        latitudes = unproject_y((tile.y + (np.arange(size_pixels) + 0.5) / size_pixels) / 2**tile.z)
+        rows = ((north - latitudes) / (north - south) * row_count).astype(int)
+        return np.asarray(np.asarray(window)[rows], np.float32)
 
     def __call__(self, tile: Tile, theme: Theme, size_pixels: int) -> Image.Image:
-        fractions = (np.arange(size_pixels) + 0.5) / size_pixels
-        pixels_per_degree = self._pixels.shape[1] / 360
-        columns = (unproject_x((tile.x + fractions) / 2**tile.z) + 180) * pixels_per_degree
-        rows = (90 - unproject_y((tile.y + fractions) / 2**tile.z)) * pixels_per_degree
-        coordinates = np.meshgrid(rows - 0.5, columns - 0.5, indexing="ij")
-        channels = [
-            ndimage.map_coordinates(channel, coordinates, np.float32, 2, "nearest", prefilter=False)
-            for channel in np.moveaxis(self._pixels, -1, 0)
-        ]
-        colors = np.stack(channels, axis=-1)
+        colors = self._reproject_tile(tile, size_pixels)
         luminance = colors.mean(axis=-1, keepdims=True)
         tinted = (
             np.array(palette.OVERVIEW_LAND.get_rgba(theme)[:3]) * 255

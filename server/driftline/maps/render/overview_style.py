@@ -26,7 +26,8 @@ WORLD_STYLE = Style(
         LabelRule(Kind.COUNTRY, palette.COUNTRY_TEXT, 12, min_zoom=5),
         LabelRule(Kind.TOWN, palette.MINOR_TEXT, 8.5, min_zoom=4, placement="dot", padding=9),
     ],
-    get_scale=lambda zoom: min(1, 0.5 + zoom / 8),
+    reference_zoom=5,
+    scale_ratio=0.9,
 )
 
 AREA_STYLE = Style(
@@ -64,5 +65,6 @@ AREA_STYLE = Style(
             )
         ),
     ],
-    get_scale=lambda zoom: 0.8 ** (11 - zoom),
+    reference_zoom=11,
+    scale_ratio=0.8,
 )

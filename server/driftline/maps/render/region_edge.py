@@ -1,11 +1,15 @@
 """Ends a region in a hatched band, so that land without data never looks like open land."""
 
 import numpy as np
+import shapely
+from numpy.typing import NDArray
 from PIL import Image
 
 from driftline.maps.render import palette
-from driftline.maps.render.canvas import project_coordinates
-from driftline.maps.tiling import TILE_SIZE_POINTS, Bounds, Theme, Tile
+from driftline.maps.render.canvas import Canvas, create_paths
+from driftline.maps.render.layers import TILE_MARGIN
+from driftline.maps.render.palette import Color
+from driftline.maps.tiling import Theme, Tile
 
 BORDER_WIDTH_POINTS = 0.8
 BAND_WIDTH_POINTS = 8
@@ -16,26 +20,31 @@ HATCH_WIDTH_PIXELS = 3
 BORDER_ALPHA = 230
 HATCH_ALPHA = 150
 BAND_ALPHA = 30
+MASK_COLOR = Color("white", "white")
 
 
-def mask_region_edge(image: Image.Image, tile: Tile, theme: Theme, bounds: Bounds) -> Image.Image:
-    """Replace the pixels outside `bounds` by the band, and beyond it by transparency."""
-    corners = np.array([[bounds.west, bounds.north], [bounds.east, bounds.south]])
-    origin = np.array([tile.x, tile.y]) * TILE_SIZE_POINTS
-    (left, top), (right, bottom) = project_coordinates(corners, tile.z) - origin
-    if max(left, top) <= 0 and min(right, bottom) >= TILE_SIZE_POINTS:
+def mask_region_edge(
+    image: Image.Image, tile: Tile, theme: Theme, coverage: shapely.Geometry
+) -> Image.Image:
+    """Replace the pixels outside `coverage` by the band, and beyond it by transparency."""
+    if coverage.contains(shapely.box(*tile.get_bounds())):
         return image
+    paths = create_paths([shapely.clip_by_rect(coverage, *tile.get_bounds(TILE_MARGIN))], tile.z)
+
+    def create_mask(distance_points: float) -> NDArray[np.bool_]:
+        canvas = Canvas(tile, theme, Image.new("RGBA", image.size, "black"))
+        for path in paths:
+            canvas.fill_path(path, MASK_COLOR)
+            canvas.stroke_path(path, MASK_COLOR, 2 * distance_points)
+        return canvas.get_pixels()[..., 0] > 127
+
     indexes = np.arange(image.width)
-    centres = (indexes + 0.5) * TILE_SIZE_POINTS / image.width
-    distances = np.maximum.outer(
-        np.maximum(top - centres, centres - bottom), np.maximum(left - centres, centres - right)
-    )
     is_hatch = np.add.outer(indexes, indexes) % HATCH_PERIOD_PIXELS < HATCH_WIDTH_PIXELS
     alphas = np.select(
-        [distances > BAND_WIDTH_POINTS, distances <= BORDER_WIDTH_POINTS, is_hatch],
-        [0, BORDER_ALPHA, HATCH_ALPHA],
+        [create_mask(BORDER_WIDTH_POINTS), ~create_mask(BAND_WIDTH_POINTS), is_hatch],
+        [BORDER_ALPHA, 0, HATCH_ALPHA],
         BAND_ALPHA,
     )
     edge = Image.new("RGBA", image.size, getattr(palette.REGION_EDGE, theme))
     edge.putalpha(Image.fromarray(alphas.astype(np.uint8)))
-    return Image.composite(edge, image, Image.fromarray(distances > 0))
+    return Image.composite(image, edge, Image.fromarray(create_mask(0)))

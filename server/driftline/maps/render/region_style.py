@@ -116,9 +116,6 @@ LABEL_RULES = [
     LabelRule(Kind.MINOR_ROAD, palette.MINOR_TEXT, 8, min_zoom=15, placement="line"),
 ]
 
-
-def get_region_scale(zoom: int) -> float:
-    return max(0.3, 0.75 ** (14 - zoom))
-
-
-REGION_STYLE = Style(LAND_LAYERS, DETAIL_LAYERS, HAZARD_LAYERS, LABEL_RULES, get_region_scale)
+REGION_STYLE = Style(
+    LAND_LAYERS, DETAIL_LAYERS, HAZARD_LAYERS, LABEL_RULES, reference_zoom=14, scale_ratio=0.75
+)

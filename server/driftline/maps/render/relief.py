@@ -104,7 +104,9 @@ class Relief:
 
     def create_tile_relief(self, tile: Tile, size_pixels: int) -> TileRelief:
         sample_count = TILE_SIZE_POINTS // SAMPLE_SPACING_POINTS
-        indexes = np.arange(-MARGIN_SAMPLE_COUNT, sample_count + MARGIN_SAMPLE_COUNT) + 0.5
+        indexes: FloatArray = np.arange(
+            0.5 - MARGIN_SAMPLE_COUNT, sample_count + MARGIN_SAMPLE_COUNT
+        )
         x = tile.x * TILE_SIZE_POINTS + indexes * SAMPLE_SPACING_POINTS
         y = tile.y * TILE_SIZE_POINTS + indexes * SAMPLE_SPACING_POINTS
         world_size = TILE_SIZE_POINTS << tile.z

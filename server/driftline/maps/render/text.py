@@ -1,5 +1,6 @@
 """Turns text into outlines, which are identical on both sides of a tile edge."""
 
+import math
 import pathlib
 from functools import cache, lru_cache
 from typing import NamedTuple
@@ -20,6 +21,7 @@ LINE_HEIGHT = 1.15
 # In points.
 HALO_WIDTH = 2.4
 DOT_RADIUS = 1.6
+CORNER_SIGNS = np.array([(-1, -1), (1, -1), (1, 1), (-1, 1)])
 
 
 @cache
@@ -48,6 +50,7 @@ def create_text_outline(text: str) -> Path:
     return Path.make_compound_path(*paths)
 
 
+@lru_cache(maxsize=8192)
 def measure_text(text: str, size: float) -> tuple[float, float]:
     """Return the width and height with the halo, in points."""
     outline = create_text_outline(text)
@@ -68,20 +71,19 @@ class Label(NamedTuple):
     # The position of a dot that marks the labelled place.
     dot: tuple[float, float] | None = None
 
-    def _create_transform(self) -> Affine2D:
-        return Affine2D().rotate(self.angle_rad).translate(self.x, self.y)
-
     def create_path(self) -> Path:
-        transform = Affine2D().scale(self.size) + self._create_transform()
+        transform = Affine2D().scale(self.size).rotate(self.angle_rad).translate(self.x, self.y)
         outline = create_text_outline(self.text).transformed(transform)
         if self.dot is None:
             return outline
         return Path.make_compound_path(outline, Path.circle(self.dot, DOT_RADIUS))
 
     def create_box(self, padding: float = 0) -> shapely.Polygon:
-        half_size = np.array(measure_text(self.text, self.size)) / 2 + padding
-        corners = half_size * [(-1, -1), (1, -1), (1, 1), (-1, 1)]
-        box = shapely.Polygon(self._create_transform().transform(corners))
-        if self.dot is None:
-            return box
-        return (box | shapely.Point(self.dot).buffer(DOT_RADIUS + HALO_WIDTH, 1)).convex_hull
+        width, height = measure_text(self.text, self.size)
+        cos, sin = math.cos(self.angle_rad), math.sin(self.angle_rad)
+        offsets = CORNER_SIGNS * (width / 2 + padding, height / 2 + padding)
+        corners = offsets @ [(cos, sin), (-sin, cos)] + (self.x, self.y)
+        if self.dot is not None:
+            dot_corners = CORNER_SIGNS * (DOT_RADIUS + HALO_WIDTH / 2) + self.dot
+            corners = np.concatenate([corners, dot_corners])
+        return shapely.convex_hull(shapely.linestrings(corners))

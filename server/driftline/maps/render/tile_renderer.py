@@ -14,7 +14,7 @@ from driftline.maps.render.relief import Relief
 from driftline.maps.render.style import Style
 from driftline.maps.render.text import HALO_WIDTH
 from driftline.maps.sources.features import FeatureIndex
-from driftline.maps.tiling import THEMES, Bounds, Theme, Tile
+from driftline.maps.tiling import THEMES, Theme, Tile
 
 
 @dataclass(frozen=True)
@@ -23,7 +23,7 @@ class TileRenderer:
 
     style: Style
     features: FeatureIndex
-    bounds: Bounds
+    coverage: shapely.Geometry
     labels: PlacedLabels
     relief: Relief | None
     size_pixels: int
@@ -34,7 +34,7 @@ class TileRenderer:
         labels = self.labels.get_tile_labels(tile)
         relief = self.relief and self.relief.create_tile_relief(tile, self.size_pixels)
         if relief:
-            visible_area = shapely.box(*tile.get_bounds()) & shapely.box(*self.bounds)
+            visible_area = shapely.box(*tile.get_bounds()) & self.coverage
             [frame] = project_geometries([visible_area], tile.z)
             if contour_label := relief.place_contour_label(frame, self.labels):
                 labels.append(contour_label)

@@ -3,7 +3,8 @@
 import json
 import warnings
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from functools import cached_property
 from pathlib import Path
 
 import numpy as np
@@ -13,11 +14,13 @@ from pyogrio.errors import DataLayerError, DataSourceError
 
 from driftline.maps.errors import MapFileError
 from driftline.maps.sources import osm_tags
+from driftline.maps.sources.coverage import estimate_bounds, find_data_gaps
 from driftline.maps.sources.features import Feature, FeatureIndex, Kind
 from driftline.maps.sources.osm_tags import Tags
 from driftline.maps.sources.sea import derive_sea_polygons
 from driftline.maps.tiling import WORLD_BOUNDS, Bounds
 
+AIRFIELD_RADIUS_DEGREES = 0.02
 DRIVER_OPTIONS = {
     "CONFIG_FILE": str(Path(__file__).with_name("osmconf.ini")),
     "TAGS_FORMAT": "JSON",
@@ -26,22 +29,28 @@ DRIVER_OPTIONS = {
 
 @dataclass(frozen=True)
 class OsmExtract:
-    # The area in which the extract is complete. Features can extend beyond it.
+    # Features can extend beyond these.
     bounds: Bounds
     features: FeatureIndex
+    # The parts of `bounds` for which the extract has no data.
+    gaps: shapely.Geometry = field(default_factory=shapely.Polygon)
+
+    @cached_property
+    def coverage(self) -> shapely.Geometry:
+        """The area in which the extract is complete."""
+        return shapely.box(*self.bounds) - self.gaps
 
 
 def read_osm_extract(path: Path, bounds: Bounds | None = None) -> OsmExtract:
     """Read a .osm.pbf or .osm file. `bounds` restricts the area that the file declares."""
     try:
         features = [*read_points(path), *read_lines(path), *read_areas(path)]
-        file_bounds = read_declared_bounds(path) or bounds
+        file_bounds = read_declared_bounds(path) or bounds or estimate_bounds(features)
     except (DataLayerError, DataSourceError) as error:
         raise MapFileError(f"{path} is not a readable OpenStreetMap extract: {error}") from error
     if not features:
         raise MapFileError(f"{path} contains no map features.")
     if file_bounds is None:
-        # Ways and relations reach far outside an extract, so their extent is no substitute.
         raise MapFileError(
             f"{path} declares no bounding box. Pass --bounds WEST SOUTH EAST NORTH "
             "with the area in which the extract is complete."
@@ -51,7 +60,23 @@ def read_osm_extract(path: Path, bounds: Bounds | None = None) -> OsmExtract:
         raise MapFileError(f"{path} covers {file_bounds}, which does not overlap {bounds}.")
     coastlines = [feature.geometry for feature in features if feature.kind is Kind.COASTLINE]
     features += [Feature(Kind.WATER, sea) for sea in derive_sea_polygons(coastlines, region_bounds)]
-    return OsmExtract(region_bounds, FeatureIndex(features))
+    features += derive_missing_airfields(features)
+    gaps = find_data_gaps(features, region_bounds)
+    extract = OsmExtract(region_bounds, FeatureIndex(features), gaps)
+    if extract.coverage.is_empty:
+        raise MapFileError(f"{path} has no roads or buildings inside {region_bounds}.")
+    return extract
+
+
+def derive_missing_airfields(features: list[Feature]) -> list[Feature]:
+    """Mark runways whose aerodrome is not mapped, or was cut off at the extract's edge."""
+    airfields = [feature for feature in features if feature.kind is Kind.AIRFIELD]
+    mapped_count = len(airfields)
+    runways = [feature.geometry for feature in features if feature.kind is Kind.RUNWAY]
+    for runway in sorted(runways, key=lambda runway: -runway.length):
+        if not any(runway.dwithin(other.geometry, AIRFIELD_RADIUS_DEGREES) for other in airfields):
+            airfields.append(Feature(Kind.AIRFIELD, runway.centroid))
+    return airfields[mapped_count:]
 
 
 def read_declared_bounds(path: Path) -> Bounds | None:
@@ -79,7 +104,7 @@ def create_feature(kind: Kind, geometry: shapely.Geometry, tags: Tags) -> Featur
     return Feature(
         kind,
         geometry,
-        name=tags.get("name"),
+        name=osm_tags.get_display_name(tags),
         reference=tags.get("icao") or tags.get("ref"),
         height_m=osm_tags.parse_height_m(tags),
         is_public=osm_tags.has_public_access(tags),

@@ -85,6 +85,9 @@ POINT_RULES: Rules = [
 ACCESS_KEYS = ("motorcar", "motor_vehicle", "vehicle", "access")
 RESTRICTED_ACCESS = {"no", "private", "agricultural", "forestry", "military", "emergency", "permit"}
 HEIGHT_PATTERN = re.compile(r"(\d+(?:[.,]\d+)?) *(m|ft|')?")
+# Latin, Greek and Cyrillic letters with punctuation: the scripts of the map's font.
+SUPPORTED_NAME_PATTERN = re.compile(r"[\u0020-\u052f\u1e00-\u2122]+")
+NAME_KEYS = ("name", "name:en", "int_name")
 METRES_PER_FOOT = 0.3048
 
 
@@ -99,6 +102,11 @@ def classify_area(tags: Tags) -> list[Kind]:
     is_building = tags.get("building", "no") != "no"
     cover = Kind.BUILDING if is_building else match_kind(tags, AREA_RULES)
     return [kind for kind in (cover, match_kind(tags, DESIGNATION_RULES)) if kind]
+
+
+def get_display_name(tags: Tags) -> str | None:
+    names = (tags[key] for key in NAME_KEYS if key in tags)
+    return next(filter(SUPPORTED_NAME_PATTERN.fullmatch, names), None)
 
 
 def is_underground(tags: Tags) -> bool:

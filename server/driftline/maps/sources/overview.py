@@ -4,13 +4,10 @@ from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
-import numpy as np
 import pyogrio
 import shapely
 
 from driftline.maps.errors import MapFileError
-from driftline.maps.ground.world_elevation import SOURCE_NODATA, read_altitude_grid
-from driftline.maps.sources.elevation import ElevationGrid, crop_grid
 from driftline.maps.sources.features import Feature, Kind
 from driftline.maps.storage.tile_set import query_file
 from driftline.maps.tiling import Bounds
@@ -37,8 +34,6 @@ AIRPORT_MIN_ZOOMS = {"balloonport": 8, "large_airport": 8, "medium_airport": 8, 
 # Natural Earth's place ranks run from 0 (world cities) to 10. This is each rank's lowest zoom.
 PLACE_MIN_ZOOMS = (3, 3, 4, 4, 4, 5, 5, 5, 6, 6, 6)
 CITY_MIN_POPULATION = 500_000
-ALTITUDE_STEP_M = 28
-ALTITUDE_OFFSET_M = -450
 
 
 def find_source_file(source_directory: Path, name: str) -> Path:
@@ -126,11 +121,3 @@ def read_airport_features(source_directory: Path, bounds: Bounds) -> Iterator[Fe
     """
     for ends in query_file(path, runways, *bounds):
         yield Feature(Kind.RUNWAY, shapely.LineString([ends[:2], ends[2:]]))
-
-
-def read_coarse_elevation(source_directory: Path, bounds: Bounds) -> ElevationGrid:
-    values = read_altitude_grid(find_source_file(source_directory, "Altitude.h5"))
-    elevations_m = values.astype(np.float32) * ALTITUDE_STEP_M + ALTITUDE_OFFSET_M
-    elevations_m[values == SOURCE_NODATA] = np.nan
-    step = 180 / len(values)
-    return crop_grid(ElevationGrid(elevations_m, step / 2 - 180, 90 - step / 2, step, step), bounds)

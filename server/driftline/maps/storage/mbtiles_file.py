@@ -1,14 +1,19 @@
 """Serves a raster MBTiles file in the tile size and themes of a built region."""
 
 import html
+import logging
 import re
 from pathlib import Path
 
+import shapely
+
 from driftline.maps.errors import MapFileError
 from driftline.maps.schemas import MapBounds, MapRegion, TileLayer
-from driftline.maps.storage.tile_images import convert_tile_image
+from driftline.maps.storage.tile_images import convert_tile_image, decode_image
 from driftline.maps.storage.tile_set import query_file
 from driftline.maps.tiling import MAX_ZOOM, WORLD_BOUNDS, Bounds, Tile, get_tile_ranges
+
+logger = logging.getLogger(__name__)
 
 MBTILES_SUFFIX = ".mbtiles"
 HTML_TAG_PATTERN = re.compile(r"<[^<>]*>")
@@ -42,8 +47,9 @@ class MbtilesFile:
         if min_zoom is None:
             raise MapFileError(f"{path} has no tiles at zoom {MAX_ZOOM} or below.")
         [(first_tile,)] = query_file(path, "SELECT tile_data FROM tiles LIMIT 1")
-        convert_tile_image(first_tile, "light")  # Raises unless the tiles are images.
+        decode_image(first_tile)  # Raises unless the tiles are images.
         bounds = parse_bounds(metadata.get("bounds", "")) or self._measure_bounds(max_zoom)
+        self.coverage = shapely.box(*bounds)
         status = path.stat()
         self.region = MapRegion(
             id=region_id,
@@ -75,7 +81,11 @@ class MbtilesFile:
             "SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?",
             *(tile.z, tile.x, flip_row(tile.z, tile.y)),
         )
-        return convert_tile_image(records[0][0], layer) if records else None
+        try:
+            return convert_tile_image(records[0][0], layer) if records else None
+        except MapFileError as error:
+            logger.warning("Skipped %s of %s: %s", tile, self._path, error)
+            return None
 
     def list_byte_counts(
         self, layer: TileLayer, zoom: int, bounds: Bounds, limit: int

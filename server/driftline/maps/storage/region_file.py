@@ -7,6 +7,8 @@ from contextlib import closing
 from pathlib import Path
 from typing import NamedTuple
 
+import shapely
+
 from driftline.maps.errors import MapFileError
 from driftline.maps.schemas import MapRegion, TileLayer
 from driftline.maps.storage.atomic_file import replace_atomically
@@ -18,7 +20,7 @@ FORMAT_VERSION = 1
 SCHEMA = f"""
     PRAGMA page_size = 1024;
     PRAGMA user_version = {FORMAT_VERSION};
-    CREATE TABLE region (description TEXT NOT NULL);
+    CREATE TABLE region (description TEXT NOT NULL, coverage BLOB NOT NULL);
     CREATE TABLE tiles (
         layer TEXT, z INTEGER, x INTEGER, y INTEGER, byte_count INTEGER, content BLOB,
         PRIMARY KEY (layer, z, x, y)
@@ -34,7 +36,9 @@ class StoredTile(NamedTuple):
     content: bytes
 
 
-def write_region_file(path: Path, region: MapRegion, tiles: Iterable[StoredTile]) -> None:
+def write_region_file(
+    path: Path, region: MapRegion, coverage: shapely.Geometry, tiles: Iterable[StoredTile]
+) -> None:
     """Store `region` with a hash of `tiles` as its version. A failure leaves `path` unchanged."""
     digest = hashlib.sha256()
     with (
@@ -48,7 +52,9 @@ def write_region_file(path: Path, region: MapRegion, tiles: Iterable[StoredTile]
                 "INSERT INTO tiles VALUES (?, ?, ?, ?, ?, ?)", (layer, *tile, byte_count, content)
             )
         versioned_region = region.model_copy(update={"version": digest.hexdigest()[:16]})
-        connection.execute("INSERT INTO region VALUES (?)", (versioned_region.model_dump_json(),))
+        connection.execute(
+            "INSERT INTO region VALUES (?, ?)", (versioned_region.model_dump_json(), coverage.wkb)
+        )
         connection.commit()
 
 
@@ -62,9 +68,10 @@ class RegionFile:
             raise MapFileError(
                 f"{path} has format version {format_version}; expected {FORMAT_VERSION}."
             )
-        [(description,)] = query_file(path, "SELECT description FROM region")
+        [(description, coverage)] = query_file(path, "SELECT description, coverage FROM region")
         self.region = MapRegion.model_validate_json(description)
         self.region.id = region_id
+        self.coverage = shapely.from_wkb(coverage)
 
     def read_tile(self, layer: TileLayer, tile: Tile) -> bytes | None:
         statement = "SELECT content FROM tiles WHERE layer = ? AND z = ? AND x = ? AND y = ?"

@@ -5,12 +5,16 @@ from contextlib import closing
 from pathlib import Path
 from typing import Any, Protocol
 
+import shapely
+
 from driftline.maps.schemas import MapRegion, TileLayer
 from driftline.maps.tiling import Bounds, Tile
 
 
 class TileSet(Protocol):
     region: MapRegion
+    # The part of the region's bounds that has data.
+    coverage: shapely.Geometry
     has_exact_byte_counts: bool
 
     def read_tile(self, layer: TileLayer, tile: Tile) -> bytes | None:
