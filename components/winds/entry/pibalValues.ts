@@ -1,8 +1,9 @@
-import { array, lazy, mixed, object } from "yup";
+import { lazy, object } from "yup";
 import { createNumberSchema } from "@/components/forms/numberSchema";
 import { convertFromBaseUnit, convertToBaseUnit, type DisplayUnits } from "@/domain/units/units";
 import { convertToTrueBearing, type NorthReference } from "@/domain/wind/conventions";
 import { MIN_ELEVATION_DEG, type PibalAscent } from "@/domain/wind/pibal";
+import { createRowsSchema } from "./rowsSchema";
 
 export const MAX_READING_COUNT = 20;
 const MIN_ASCENT_RATE_MS = 0.5;
@@ -42,17 +43,12 @@ function createAscentRateSchema(unit: PibalValues["ascentRateUnit"]) {
   });
 }
 
-export const pibalSchema = lazy(({ ascentRateUnit, readings }: PibalValues) => {
-  const isEmpty = !readings.some(isTaken);
-  const isRequired = (reading: ReadingValues) =>
-    isTaken(reading) || (isEmpty && reading === readings[0]);
-  return object({
+export const pibalSchema = lazy(({ ascentRateUnit, readings }: PibalValues) =>
+  object({
     ascentRate: createAscentRateSchema(ascentRateUnit),
-    readings: array(
-      lazy((reading: ReadingValues) => (isRequired(reading) ? readingSchema : mixed()))
-    ),
-  });
-});
+    readings: createRowsSchema(readings.map(isTaken), readingSchema),
+  })
+);
 
 /** Returns the ascent with the readings that are valid so far, or null while the rate is invalid. */
 export function convertPibalValues(

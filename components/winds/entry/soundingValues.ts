@@ -1,4 +1,4 @@
-import { array, lazy, mixed, object } from "yup";
+import { lazy, object } from "yup";
 import { createNumberSchema } from "@/components/forms/numberSchema";
 import { convertFromBaseUnit, convertToBaseUnit, type DisplayUnits } from "@/domain/units/units";
 import {
@@ -11,6 +11,7 @@ import {
 import type { ForecastLevel } from "@/domain/wind/forecast";
 import { formatInputNumber } from "@/i18n/formatter";
 import { windEntryText } from "@/i18n/windEntry";
+import { createRowsSchema } from "./rowsSchema";
 
 export const MAX_FORM_ROWS = 20;
 const MAX_TYPED_ALTITUDE_M = 15_000;
@@ -54,10 +55,8 @@ export const soundingSchema = lazy(({ conventions, rows }: SoundingValues) => {
     (height, index) =>
       typeof height === "number" && heights.indexOf(height) !== index && !Number.isNaN(height)
   );
-  const isEmpty = !rows.some(hasWind);
-  const isRequired = (row: RowValues) => hasWind(row) || (isEmpty && row.key === rows[0].key);
   return object({
-    rows: array(lazy((row: RowValues) => (isRequired(row) ? rowSchema : mixed()))).test(
+    rows: createRowsSchema(rows.map(hasWind), rowSchema).test(
       (_, { createError }) =>
         repeatedIndex < 0 ||
         createError({
