@@ -7,7 +7,7 @@ import type { Task } from "@/domain/tasks/task";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { RADIUS_90_PER_SIGMA } from "./ellipse";
 import { DIRECTION_VARIATION_DEG, SPEED_VARIATION } from "./landingRuns";
-import { getOffset } from "./offset";
+import { findNearestOnPath, getOffset } from "./offset";
 
 const MAX_TOUCHDOWN_COUNT = 180;
 /** A descent is integrated in about this many steps, as there is one for every minute. */
@@ -73,21 +73,7 @@ export function findDescentToTarget(
   touchdowns: readonly Touchdown[],
   target: LatLon
 ): DescentAdvice {
-  const offsets = touchdowns.map((touchdown) => getOffset(target, touchdown));
-  let best = { fraction: 0, index: 0, missM: Math.hypot(offsets[0].eastM, offsets[0].northM) };
-  for (let index = 0; index < offsets.length - 1; index += 1) {
-    const { eastM, northM } = offsets[index];
-    const legEastM = offsets[index + 1].eastM - eastM;
-    const legNorthM = offsets[index + 1].northM - northM;
-    const legSquaredM2 = legEastM ** 2 + legNorthM ** 2;
-    const projection =
-      legSquaredM2 > 0 ? -(eastM * legEastM + northM * legNorthM) / legSquaredM2 : 0;
-    const fraction = Math.min(1, Math.max(0, projection));
-    const missM = Math.hypot(eastM + fraction * legEastM, northM + fraction * legNorthM);
-    if (missM < best.missM) {
-      best = { fraction, index, missM };
-    }
-  }
+  const best = findNearestOnPath(touchdowns.map((touchdown) => getOffset(target, touchdown)));
   const before = touchdowns[best.index];
   const after = touchdowns[best.index + 1] ?? before;
   const interpolate = (key: "descentStartMin" | "landingMin" | "radiusM") =>
@@ -95,7 +81,7 @@ export function findDescentToTarget(
   return {
     descentStartMin: interpolate("descentStartMin"),
     landingMin: interpolate("landingMin"),
-    missM: best.missM,
+    missM: best.distanceM,
     radiusM: interpolate("radiusM"),
   };
 }

@@ -136,7 +136,13 @@ export function* createTargetTask(request: SolverRequest, target: LatLon): Task<
   let solution = yield* solveWithinLimits(request, target);
   for (let count = 0; count < MAX_TERRAIN_RETRY_COUNT; count += 1) {
     const obstructionM = findObstructionM(solution.flight) ?? Number.NEGATIVE_INFINITY;
-    const clearAltitudeM = Math.min(request.maxAltitudeM, obstructionM + TERRAIN_CLEARANCE_M);
+    const incrementCount = Math.ceil(
+      (obstructionM + TERRAIN_CLEARANCE_M - minAltitudeM) / ALTITUDE_INCREMENT_M
+    );
+    const clearAltitudeM = Math.min(
+      request.maxAltitudeM,
+      minAltitudeM + incrementCount * ALTITUDE_INCREMENT_M
+    );
     if (clearAltitudeM <= minAltitudeM) {
       break;
     }

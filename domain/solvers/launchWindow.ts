@@ -1,18 +1,13 @@
-import type { TimedPosition } from "@/domain/recording/trackPoint";
-import { STEP_SECONDS } from "@/domain/simulation/driftStep";
-import { type FlightRequest, getEndMin } from "@/domain/simulation/flightRequest";
-import { simulateTrack } from "@/domain/simulation/simulateTrack";
-import type { Task } from "@/domain/tasks/task";
-import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import type { WindRequest } from "@/domain/wind/windRequest";
 
 const SLOT_MILLIS = 30 * MILLIS_PER_MINUTE;
-/** A preview track takes this many steps, whatever the duration. */
-const PREVIEW_STEP_COUNT = 60;
+const LOOKBACK_MILLIS = 6 * MILLIS_PER_HOUR;
 
-export interface LaunchSlot {
-  launchTime: EpochMillis;
-  /** Integrated in longer steps than the plan itself: good for a sketch, not for checks. */
-  track: TimedPosition[];
+/** Returns `request` moved up to six hours earlier, but not before `now`, to cover earlier launches. */
+export function createWindowWindRequest(request: WindRequest, now: EpochMillis): WindRequest {
+  const shiftMillis = Math.max(0, Math.min(LOOKBACK_MILLIS, request.startAt - now));
+  return { ...request, endAt: request.endAt - shiftMillis, startAt: request.startAt - shiftMillis };
 }
 
 /**
@@ -34,21 +29,8 @@ export function getLaunchTimes(
   );
 }
 
-/** Flies `request` once for each of `launchTimes`. */
-export function* createLaunchWindowTask(
-  request: FlightRequest,
-  launchTimes: readonly EpochMillis[]
-): Task<LaunchSlot[]> {
-  const stepSeconds = Math.max(STEP_SECONDS, (getEndMin(request.end) * 60) / PREVIEW_STEP_COUNT);
-  const slots: LaunchSlot[] = [];
-  for (const launchTime of launchTimes) {
-    const start = { ...request.start, t: launchTime };
-    const { track } = yield* simulateTrack({ ...request, start }, stepSeconds);
-    slots.push({
-      launchTime,
-      track: track.map(({ altM, lat, lon, t }) => ({ altM, lat, lon, t })),
-    });
-    yield;
-  }
-  return slots;
+/** Returns the index of the time in non-empty `launchTimes` that is nearest to `time`. */
+export function findLaunchIndex(launchTimes: readonly EpochMillis[], time: EpochMillis): number {
+  const index = Math.round((time - launchTimes[0]) / SLOT_MILLIS);
+  return Math.max(0, Math.min(launchTimes.length - 1, index));
 }

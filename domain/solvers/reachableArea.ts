@@ -1,6 +1,7 @@
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import convex from "@turf/convex";
-import { normalizeLongitude, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
-import { METERS_PER_DEGREE } from "@/domain/geo/geodesy";
+import { getTurnDeg, normalizeLongitude, RADIANS_PER_DEGREE } from "@/domain/geo/angles";
+import { getBearingDeg, getDistanceM, METERS_PER_DEGREE } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import type { Offset } from "@/domain/landing/offset";
 import type { Task } from "@/domain/tasks/task";
@@ -95,13 +96,8 @@ export function* createReachableAreaTask(request: SolverRequest): Task<Reachable
 }
 
 /** Returns `request` with a launch from the ground at `position`. */
-export function moveLaunch(
-  request: SolverRequest,
-  { lat, lon }: LatLon,
-  elevationM: number | null = null
-): SolverRequest {
-  const altM =
-    elevationM ?? request.terrain?.getElevation(lat, lon)?.elevationM ?? request.fallbackGroundM;
+function moveLaunch(request: SolverRequest, { lat, lon }: LatLon): SolverRequest {
+  const altM = request.terrain?.getElevation(lat, lon)?.elevationM ?? request.fallbackGroundM;
   return { ...request, fallbackGroundM: altM, start: { altM, lat, lon, t: request.start.t } };
 }
 
@@ -115,4 +111,24 @@ export function* createLaunchAreaTask(request: SolverRequest, field: LatLon): Ta
   const fromUpwind = moveLaunch(request, applyDrift(field, reverseDrift(drift)));
   const { hull } = yield* findDrifts(fromUpwind, fieldElevationM);
   return hull.map((hullDrift) => applyDrift(field, reverseDrift(hullDrift)));
+}
+
+/** Returns whether `position` is inside a closed `outline`, which may cross the antimeridian. */
+export function isInsideOutline(outline: readonly LatLon[], position: LatLon): boolean {
+  const convertToPoint = ({ lat, lon }: LatLon) => [normalizeLongitude(lon - outline[0].lon), lat];
+  const coordinates = [outline.map(convertToPoint)];
+  return booleanPointInPolygon(convertToPoint(position), { coordinates, type: "Polygon" });
+}
+
+/** Returns how far `area` extends from `launch`, and its bearings from left to right. */
+export function measureReach({ levelLandings, outline }: ReachableArea, launch: LatLon) {
+  const middleDeg = getBearingDeg(launch, levelLandings[Math.floor(levelLandings.length / 2)]);
+  const turnsDeg = outline.map((point) => getTurnDeg(middleDeg, getBearingDeg(launch, point)));
+  return {
+    /** Null when the area surrounds the launch. */
+    bearings: isInsideOutline(outline, launch)
+      ? null
+      : { leftDeg: middleDeg + Math.min(...turnsDeg), rightDeg: middleDeg + Math.max(...turnsDeg) },
+    farthestM: Math.max(...outline.map((point) => getDistanceM(launch, point))),
+  };
 }

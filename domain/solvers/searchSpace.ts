@@ -47,7 +47,7 @@ export function* createSearchSpace(
   };
 }
 
-/** Returns `count` evenly spaced multiples of `increment` from `min` to `max`, without repeats. */
+/** Returns `count` values from `min` to `max`, spread evenly in whole increments, without repeats. */
 export function getGridValues(
   min: number,
   max: number,
@@ -55,8 +55,8 @@ export function getGridValues(
   increment: number
 ): number[] {
   const values = Array.from({ length: count }, (_, index) => {
-    const value = min + ((max - min) * index) / (count - 1);
-    return Math.min(max, Math.max(min, Math.round(value / increment) * increment));
+    const incrementCount = Math.round(((max - min) * index) / (count - 1) / increment);
+    return index === count - 1 ? max : Math.min(max, min + incrementCount * increment);
   });
   return [...new Set(values)];
 }
@@ -81,7 +81,8 @@ export function getLevelProfiles(space: SearchSpace, durationsMin: number[]): Al
  */
 export function getTwoStepProfiles(space: SearchSpace, durationMin: number): AltitudeProfile[] {
   const altitudes = getAltitudes(space, 10);
-  return getGridValues(durationMin / 4, (3 * durationMin) / 4, 3, 1).flatMap((changeMin) =>
+  const quarterMin = Math.max(1, Math.floor(durationMin / 4));
+  return getGridValues(quarterMin, 3 * quarterMin, 3, 1).flatMap((changeMin) =>
     altitudes.flatMap((firstM) =>
       altitudes
         .filter((secondM) => secondM !== firstM)
@@ -89,7 +90,7 @@ export function getTwoStepProfiles(space: SearchSpace, durationMin: number): Alt
           durationMin,
           steps: [
             { altitudeM: firstM, fromMin: 0 },
-            { altitudeM: secondM, fromMin: Math.max(1, Math.round(changeMin)) },
+            { altitudeM: secondM, fromMin: changeMin },
           ],
         }))
     )

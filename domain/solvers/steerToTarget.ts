@@ -1,22 +1,23 @@
 import type { LatLon } from "@/domain/geo/position";
-import { getOffset } from "@/domain/landing/offset";
+import { findNearestOnPath, getOffset } from "@/domain/landing/offset";
 import {
   createTouchdownsTask,
   type DescentAdvice,
   findDescentToTarget,
 } from "@/domain/landing/touchdowns";
 import type { Task } from "@/domain/tasks/task";
-import { searchProfiles } from "./profileSearch";
+import { estimateDrift } from "./profileDrift";
 import {
+  ALTITUDE_INCREMENT_M,
   createSearchSpace,
   getGridValues,
-  getLevelProfiles,
   type SolverRequest,
 } from "./searchSpace";
 
 /** The pilot is told to change altitude only if that lands this much nearer. */
 const MIN_GAIN_M = 50;
-const REFINED_PROFILE_COUNT = 3;
+const ALTITUDE_COUNT = 71;
+const DURATION_COUNT = 8;
 
 export interface SteeringRequest extends Omit<SolverRequest, "durationMin"> {
   /** The latest start of the descent. */
@@ -42,14 +43,29 @@ export function* createSteeringTask(request: SteeringRequest): Task<SteeringAdvi
     terrain?.getElevation(target.lat, target.lon)?.elevationM ?? request.fallbackGroundM;
   const minDurationMin = Math.max(0, start.altM - groundM) / descentRateMs / 60;
   const durationMin = minDurationMin + Math.max(0, maxMin);
-  const space = {
-    ...(yield* createSearchSpace({ ...request, durationMin }, groundM)),
-    minDurationMin,
-  };
-  const profiles = getLevelProfiles(space, getGridValues(minDurationMin, durationMin, 10, 1));
+  const { model } = yield* createSearchSpace({ ...request, durationMin }, groundM);
+  const durationsMin = getGridValues(minDurationMin, durationMin, DURATION_COUNT, 1);
   const aim = getOffset(start, target);
-  const { steps } = yield* searchProfiles(space, aim, profiles, REFINED_PROFILE_COUNT);
-  const changed = yield* getAdviceAtAltitude(request, steps[0].altitudeM);
+  const estimateMissM = (altitudeM: number): number => {
+    const offsets = durationsMin.map((landingMin) => {
+      const drift = estimateDrift(model, {
+        durationMin: landingMin,
+        steps: [{ altitudeM, fromMin: 0 }],
+      });
+      return { eastM: drift.eastM - aim.eastM, northM: drift.northM - aim.northM };
+    });
+    return findNearestOnPath(offsets).distanceM;
+  };
+  const altitudes = getGridValues(minAltitudeM, maxAltitudeM, ALTITUDE_COUNT, ALTITUDE_INCREMENT_M);
+  const misses: number[] = [];
+  for (const altitudeM of altitudes) {
+    misses.push(estimateMissM(altitudeM));
+    yield;
+  }
+  const changed = yield* getAdviceAtAltitude(
+    request,
+    altitudes[misses.indexOf(Math.min(...misses))]
+  );
   const currentM = Math.min(maxAltitudeM, Math.max(minAltitudeM, start.altM));
   const unchanged = yield* getAdviceAtAltitude(request, currentM);
   return changed.missM + MIN_GAIN_M < unchanged.missM ? changed : unchanged;

@@ -1,13 +1,10 @@
+import { createTurningForecast, START } from "@/__tests__/support/simulation";
+import { createWindRequest } from "@/__tests__/support/winds";
 import {
-  createField,
-  createRequest,
-  createTurningForecast,
-  START,
-} from "@/__tests__/support/simulation";
-import { getDistanceM } from "@/domain/geo/geodesy";
-import { simulateFlight } from "@/domain/simulation/simulateFlight";
-import { createLaunchWindowTask, getLaunchTimes } from "@/domain/solvers/launchWindow";
-import { runTask } from "@/domain/tasks/task";
+  createWindowWindRequest,
+  findLaunchIndex,
+  getLaunchTimes,
+} from "@/domain/solvers/launchWindow";
 import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
 
 const FORECAST = createTurningForecast(3);
@@ -30,10 +27,24 @@ it("lists nothing when the flight is longer than the forecast", () => {
   expect(getLaunchHours(200, 0)).toEqual([]);
 });
 
-it("previews a landing within 1% of the plan launched at that time", () => {
-  const request = createRequest({ windField: createField([], FORECAST) });
-  const start = { ...START, t: START.t + 2 * MILLIS_PER_HOUR };
-  const [slot] = runTask(createLaunchWindowTask(request, [start.t]));
-  const { distanceM, landing } = simulateFlight({ ...request, start });
-  expect(getDistanceM(slot.track.at(-1), landing)).toBeLessThan(0.01 * distanceM);
+it.each([
+  [-5, 0],
+  [1.1, 2],
+  [9, 4],
+])("finds the launch nearest to hour %d", (hour, index) => {
+  const launchTimes = getLaunchTimes(FORECAST.times, 60, START.t);
+  expect(findLaunchIndex(launchTimes, START.t + hour * MILLIS_PER_HOUR)).toBe(index);
+});
+
+it.each([
+  [20, 6],
+  [2, 2],
+  [-1, 0],
+])("for a launch in %d h asks for winds from %d h earlier", (leadHours, shiftHours) => {
+  const request = createWindRequest();
+  const { startAt } = createWindowWindRequest(
+    request,
+    request.startAt - leadHours * MILLIS_PER_HOUR
+  );
+  expect(request.startAt - startAt).toBe(shiftHours * MILLIS_PER_HOUR);
 });

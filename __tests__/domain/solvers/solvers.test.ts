@@ -1,4 +1,3 @@
-import booleanPointInPolygon from "@turf/boolean-point-in-polygon";
 import fc from "fast-check";
 import {
   createField,
@@ -12,7 +11,12 @@ import {
 import { getDestination, getDistanceM } from "@/domain/geo/geodesy";
 import { simulateFlight } from "@/domain/simulation/simulateFlight";
 import { createTargetTask } from "@/domain/solvers/flyToTarget";
-import { createLaunchAreaTask, createReachableAreaTask } from "@/domain/solvers/reachableArea";
+import {
+  createLaunchAreaTask,
+  createReachableAreaTask,
+  isInsideOutline,
+  measureReach,
+} from "@/domain/solvers/reachableArea";
 import { createSteeringTask } from "@/domain/solvers/steerToTarget";
 import { runTask } from "@/domain/tasks/task";
 
@@ -30,11 +34,6 @@ function createSolverRequest(overrides = {}) {
 
 function flyProfile(request, { durationMin, steps }) {
   return simulateFlight({ ...request, end: { durationMin, kind: "landAfter" }, steps });
-}
-
-function isInsideOutline(outline, { lat, lon }) {
-  const ring = outline.map((point) => [point.lon, point.lat]);
-  return booleanPointInPolygon([lon, lat], { coordinates: [ring], type: "Polygon" });
 }
 
 const layerWindArbitrary = fc.tuple(
@@ -133,6 +132,15 @@ describe("the reachable area", () => {
       (corner) => !runTask(createTargetTask(request, corner)).isReachable
     );
     expect(unreached).toEqual([]);
+  });
+
+  it("reports its extent and bearings across the antimeridian", () => {
+    const start = { ...START, lon: 179.95 };
+    const request = createSolverRequest({ start, windField: createRequest().windField });
+    expect(measureReach(runTask(createReachableAreaTask(request)), start)).toEqual({
+      bearings: { leftDeg: expect.closeTo(89, 0), rightDeg: expect.closeTo(91, 0) },
+      farthestM: expect.closeTo(18_060, -1),
+    });
   });
 
   it("is a narrow strip when every layer blows the same way", () => {

@@ -19,8 +19,10 @@ const SOUNDING_SPAN_MILLIS: Record<WindLayerSource, number> = {
 /** A measurement replaces an earlier one of the same sounding within this altitude distance. */
 const REPEAT_DISTANCE_M = 20;
 
-/** The model is fitted to balloons that travel with the air they measured; a sounding stays behind. */
-const FIXED_SITE_AGE_FACTOR = 2;
+/** The model is fitted to balloons that travel with the air they measured; a pibal stays behind. */
+const MEASUREMENT_AGE_FACTOR = 2;
+/** Between two measured layers, each covers at most this much altitude. */
+const MEASUREMENT_REACH_M = 150;
 
 function isRepeatedBy(layer: WindLayer, newerLayer: WindLayer): boolean {
   const distanceM = Math.abs(layer.altitudeM - newerLayer.altitudeM);
@@ -45,20 +47,31 @@ function groupSoundings(layers: readonly WindLayer[]): WindLayer[][] {
   return soundings;
 }
 
+/** Returns the altitude nearest to `altM` that ascending, measured `levels` cover. */
+function clampToMeasurements(levels: readonly WindLayer[], altM: number): number {
+  const { altitudeM } = levels.reduce((nearest, level) =>
+    Math.abs(level.altitudeM - altM) < Math.abs(nearest.altitudeM - altM) ? level : nearest
+  );
+  const offsetM = Math.max(-MEASUREMENT_REACH_M, Math.min(MEASUREMENT_REACH_M, altM - altitudeM));
+  return clampToLevels(levels, altitudeM + offsetM);
+}
+
 function createSoundingSource(sounding: WindLayer[], model: WindErrorModel): WindSource {
   const [{ source, validAt }] = sounding;
   const levels = [...sounding].sort((first, second) => first.altitudeM - second.altitudeM);
+  const isMeasured = source === "measured";
+  const ageFactor = isMeasured ? MEASUREMENT_AGE_FACTOR : 1;
   // A typed table is a forecast or a distant ascent, so it is no better than a forecast.
-  const baseVariance =
-    source === "measured" ? model.baseVariance + INSTRUMENT_VARIANCE : FORECAST_VARIANCE;
+  const baseVariance = isMeasured ? model.baseVariance + INSTRUMENT_VARIANCE : FORECAST_VARIANCE;
   return {
     getLevelAltitudes: () => levels.map((level) => level.altitudeM),
     readWind: ({ altM, t }) => {
       const { eastMs, northMs } = convertToVector(interpolateLevels(levels, altM));
-      const dataAltitudeM = clampToLevels(levels, altM);
+      const dataAltitudeM = isMeasured
+        ? clampToMeasurements(levels, altM)
+        : clampToLevels(levels, altM);
       const variance =
-        baseVariance +
-        getDepartureVariance(model, altM - dataAltitudeM, FIXED_SITE_AGE_FACTOR * (t - validAt));
+        baseVariance + getDepartureVariance(model, altM - dataAltitudeM, ageFactor * (t - validAt));
       return {
         dataAltitudeM,
         eastMs,

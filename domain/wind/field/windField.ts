@@ -22,33 +22,49 @@ export interface WindField {
   getWind: (query: WindQuery) => WindEstimate;
 }
 
-/** A source counts for nothing once its variance is this many times that of the best source. */
-const OVERRIDE_VARIANCE_RATIO = 2;
+/** A source counts for nothing once its cost is this many times that of the best source. */
+const OVERRIDE_COST_RATIO = 2;
+/** This far outside its own heights, a source costs twice its variance, because it cannot know the shear. */
+const EXTRAPOLATION_HEIGHT_M = 100;
 
 /**
- * Weights readings by inverse variance, less a cutoff. A fresh measurement therefore replaces the
- * forecast entirely, and gives way to it smoothly with age and altitude distance.
+ * Weights readings by inverse cost, less a cutoff. A fresh measurement therefore replaces the
+ * forecast entirely at its heights, and gives way to it smoothly with age and outside them.
  */
-function blendReadings(readings: readonly WindReading[]): WindReading {
-  const best = readings.reduce((least, next) => (next.variance < least.variance ? next : least));
-  const cutoffWeight = 1 / (OVERRIDE_VARIANCE_RATIO * best.variance);
+function blendReadings(readings: readonly WindReading[], altM: number): WindReading {
+  const costs = readings.map(
+    ({ dataAltitudeM, variance }) =>
+      variance * (1 + ((altM - dataAltitudeM) / EXTRAPOLATION_HEIGHT_M) ** 2)
+  );
+  const leastCost = Math.min(...costs);
+  const cutoffWeight = 1 / (OVERRIDE_COST_RATIO * leastCost);
   let weightSum = 0;
   let eastSum = 0;
   let northSum = 0;
-  for (const reading of readings) {
-    const weight = Math.max(0, 1 / reading.variance - cutoffWeight);
+  let varianceSum = 0;
+  for (let index = 0; index < readings.length; index += 1) {
+    const weight = Math.max(0, 1 / costs[index] - cutoffWeight);
     weightSum += weight;
-    eastSum += weight * reading.eastMs;
-    northSum += weight * reading.northMs;
+    eastSum += weight * readings[index].eastMs;
+    northSum += weight * readings[index].northMs;
+    varianceSum += weight * readings[index].variance;
   }
-  return { ...best, eastMs: eastSum / weightSum, northMs: northSum / weightSum };
+  return {
+    ...readings[costs.indexOf(leastCost)],
+    eastMs: eastSum / weightSum,
+    northMs: northSum / weightSum,
+    variance: varianceSum / weightSum,
+  };
 }
 
 function estimateWind(sources: readonly WindSource[], query: WindQuery): WindEstimate {
   const reading =
     sources.length === 1
       ? sources[0].readWind(query)
-      : blendReadings(sources.map((source) => source.readWind(query)));
+      : blendReadings(
+          sources.map((source) => source.readWind(query)),
+          query.altM
+        );
   const { directionDeg, speedMs } = convertToWind(reading);
   return {
     dataAltitudeM: reading.dataAltitudeM,

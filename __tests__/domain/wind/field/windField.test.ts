@@ -173,8 +173,8 @@ describe("a pibal with a forecast", () => {
     expect(wind).toMatchObject({ ...matchWind(180, 3), source: "measured", validAt: START.t });
   });
 
-  it("leaves the forecast alone far above its top", () => {
-    expect(getWind(field, 2500)).toMatchObject({ ...matchWind(270, 5), source: "forecast" });
+  it("leaves the forecast alone 200 m above its top", () => {
+    expect(getWind(field, 650)).toMatchObject({ ...matchWind(270, 5), source: "forecast" });
   });
 
   it("gives way to the forecast with age", () => {
@@ -182,8 +182,19 @@ describe("a pibal with a forecast", () => {
     expect(wind).toMatchObject({ ...matchWind(270, 5), source: "forecast" });
   });
 
+  it("leaves the forecast alone between two readings far apart", () => {
+    const readings = createLayers(
+      [
+        [200, 180, 3],
+        [1400, 180, 3],
+      ],
+      "measured"
+    );
+    expect(getWind(createField(readings, forecast), 800)).toMatchObject(matchWind(270, 5));
+  });
+
   it("blends without a jump in between", () => {
-    const eastSpeeds = Array.from({ length: 250 }, (_, index) => getWind(field, 10 * index).eastMs);
+    const eastSpeeds = Array.from({ length: 900 }, (_, altM) => getWind(field, altM).eastMs);
     const changes = eastSpeeds
       .slice(1)
       .map((eastMs, index) => Math.abs(eastMs - eastSpeeds[index]));

@@ -1,0 +1,1 @@
+export { LaunchWindowScreen as default } from "@/components/planTools/window/LaunchWindowScreen";

@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Slider } from "@/components/ui/Slider";
+import { Row } from "@/components/ui/Stacks";
+import type { BalloonType } from "@/domain/balloon/balloonProfile";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
+import { type AltitudeUnit, convertFromBaseUnit, convertToBaseUnit } from "@/domain/units/units";
+import { useFormatter } from "@/hooks/useFormatter";
+import { planToolsText } from "@/i18n/planTools";
+import { setMaxHeight, setMinHeight, usePlanToolsStore } from "@/store/usePlanToolsStore";
+
+const SLIDER_STEPS: Record<AltitudeUnit, number> = { ft: 100, m: 50 };
+const MAX_HEIGHT_M: Record<BalloonType, number> = { gas: 6000, hotAir: 3000 };
+
+interface HeightSliderProps {
+  heightM: number;
+  label: string;
+  maxHeightM: number;
+  onChange: (heightM: number) => void;
+}
+
+function HeightSlider({ heightM, label, maxHeightM, onChange }: HeightSliderProps): ReactNode {
+  const format = useFormatter();
+  const unit = format.units.altitude;
+  const step = SLIDER_STEPS[unit];
+  const valueText = planToolsText.limits.height(format.altitude(heightM).text);
+  return (
+    <View style={styles.slider}>
+      <Row gap="xs" isSpread isWrapping>
+        <AppText color="secondaryText" variant="label">
+          {label}
+        </AppText>
+        <AppText variant="captionStrong">{valueText}</AppText>
+      </Row>
+      <Slider
+        label={label}
+        max={step * Math.ceil(convertFromBaseUnit(maxHeightM, unit) / step)}
+        min={step}
+        onChange={(value) => onChange(convertToBaseUnit(value, unit))}
+        step={step}
+        value={convertFromBaseUnit(heightM, unit)}
+        valueText={valueText}
+      />
+    </View>
+  );
+}
+
+/** The lowest and highest cruise that the solvers may use. */
+export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
+  const limits = usePlanToolsStore((state) => state.limits);
+  const maxHeightM = Math.max(limits.maxHeightM, MAX_HEIGHT_M[plan.profile?.type ?? "hotAir"]);
+  const { highest, lowest } = planToolsText.limits;
+  return (
+    <Row gap="lg" isWrapping>
+      <HeightSlider
+        heightM={limits.minHeightM}
+        label={lowest}
+        maxHeightM={maxHeightM}
+        onChange={setMinHeight}
+      />
+      <HeightSlider
+        heightM={limits.maxHeightM}
+        label={highest}
+        maxHeightM={maxHeightM}
+        onChange={setMaxHeight}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flexBasis: 150, flexGrow: 1 } });

@@ -1,0 +1,118 @@
+import { Fragment, type ReactNode, useMemo, useState } from "react";
+import { createAltitudeDisplay } from "@/components/plan/altitude/chartScales";
+import { TrackLine } from "@/components/plan/TrackLine";
+import { Button } from "@/components/ui/Button";
+import { MapSheet } from "@/components/ui/MapSheet";
+import { getEllipseOutline } from "@/domain/geo/geodesy";
+import { applyHeightSteps, convertToHeightSteps } from "@/domain/solvers/comparison";
+import { goBack } from "@/hooks/navigation";
+import { useColors } from "@/hooks/useColors";
+import { useFormatter } from "@/hooks/useFormatter";
+import { usePlanVariants } from "@/hooks/usePlanVariants";
+import { compareText } from "@/i18n/planTools";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { setAlternative, setAlternatives, usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { applyToPlan } from "../applyToPlan";
+import { LabelMarker } from "../LabelMarker";
+import { PlanToolGate, type PlanToolProps } from "../PlanToolGate";
+import { ToolMap } from "../ToolMap";
+import { VariantChecks } from "../VariantChecks";
+import { ProfileActions } from "./ProfileActions";
+import { ProfileTable } from "./ProfileTable";
+import { PROFILE_LETTERS } from "./profileNames";
+
+function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
+  const colors = useColors();
+  const { units } = useFormatter();
+  const alternatives = usePlanToolsStore((state) => state.alternatives);
+  const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
+  const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const plans = useMemo(
+    () => [plan, ...alternatives.map((steps) => applyHeightSteps(plan, steps))],
+    [alternatives, plan]
+  );
+  const variants = usePlanVariants(plans, inputs);
+  const selectedIndex = Math.min(chosenIndex, alternatives.length);
+  const selected = variants.at(selectedIndex);
+  const letter = PROFILE_LETTERS[selectedIndex];
+
+  /** Swaps the selected profile with the plan's own, so that neither is lost. */
+  function flySelectedProfile(): void {
+    const swapProfiles = (): void => {
+      setAlternative(selectedIndex - 1, convertToHeightSteps(plan.altitudeSteps, plan));
+      setAltitudeSteps(plans[selectedIndex].altitudeSteps, plan.launch.elevationM);
+    };
+    applyToPlan(compareText.used(letter), swapProfiles, () => setAlternatives(alternatives));
+    goBack();
+  }
+
+  const sheet = (
+    <MapSheet
+      footer={
+        selectedIndex === 0 ? (
+          <Button label={compareText.keep} onPress={goBack} variant="secondary" />
+        ) : (
+          <Button label={compareText.use(letter)} onPress={flySelectedProfile} />
+        )
+      }
+      header={
+        <ProfileTable
+          display={createAltitudeDisplay(plan, reference, units.altitude)}
+          onSelect={setChosenIndex}
+          selectedIndex={selectedIndex}
+          variants={variants}
+        />
+      }
+    >
+      <ProfileActions onSelect={setChosenIndex} plan={plan} selectedIndex={selectedIndex} />
+      {selected ? <VariantChecks variant={selected} /> : null}
+    </MapSheet>
+  );
+
+  return (
+    <ToolMap
+      focusPoints={variants.flatMap(({ track }) => track)}
+      launch={plan.launch}
+      sheet={sheet}
+      title={compareText.title}
+    >
+      {selected?.summary ? (
+        <TrackLine
+          color={colors.series[selectedIndex]}
+          isDashed
+          points={getEllipseOutline(selected.summary.ellipse)}
+          width={2}
+        />
+      ) : null}
+      {variants.map(({ landing, track }, index) => (
+        <Fragment key={PROFILE_LETTERS[index]}>
+          <TrackLine
+            color={colors.series[index]}
+            points={track}
+            testID="compared-track"
+            width={index === selectedIndex ? 5 : 3}
+          />
+          <LabelMarker
+            color={colors.series[index]}
+            label={compareText.name(PROFILE_LETTERS[index])}
+            onPress={() => setChosenIndex(index)}
+            position={landing}
+            text={PROFILE_LETTERS[index]}
+          />
+        </Fragment>
+      ))}
+    </ToolMap>
+  );
+}
+
+export function CompareScreen(): ReactNode {
+  return (
+    <PlanToolGate
+      description={compareText.description}
+      icon="chart-multiline"
+      renderTool={(props) => <Comparison {...props} />}
+      title={compareText.title}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** The plan's own profile is the first. */
+export const PROFILE_LETTERS = ["A", "B", "C", "D"];

@@ -1,0 +1,113 @@
+import { type ReactNode, useState } from "react";
+import { PredictionLayer } from "@/components/plan/PredictionLayer";
+import { TrackLine } from "@/components/plan/TrackLine";
+import type { LatLon } from "@/domain/geo/position";
+import { isInsideOutline } from "@/domain/solvers/reachableArea";
+import { useColors } from "@/hooks/useColors";
+import { useLaunchArea, useReachableArea, useTargetSolution } from "@/hooks/usePlanSolvers";
+import { planText } from "@/i18n/plan";
+import { targetText } from "@/i18n/planTools";
+import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { AreaLayer } from "../AreaLayer";
+import { applyToPlan } from "../applyToPlan";
+import { LabelMarker } from "../LabelMarker";
+import { PlanToolGate, type PlanToolProps } from "../PlanToolGate";
+import { ToolMap } from "../ToolMap";
+import { LaunchAreaSheet } from "./LaunchAreaSheet";
+import { StepsSheet } from "./StepsSheet";
+import type { TargetChoice, TargetMode } from "./TargetControls";
+import { TargetMarker } from "./TargetMarker";
+
+function TargetTool({ choice, inputs, plan }: PlanToolProps & { choice: TargetChoice }): ReactNode {
+  const colors = useColors();
+  const { mode, onModeChange, onTargetChange, target } = choice;
+  const savedSites = useLaunchSiteStore((state) => state.sites);
+  const setLaunch = usePlanDraftStore((state) => state.setLaunch);
+  const reachableArea = useReachableArea(plan, inputs);
+  const { isCurrent, result: solution } = useTargetSolution(
+    plan,
+    inputs,
+    mode === "steps" ? target : null
+  );
+  const launchOutline = useLaunchArea(plan, inputs, mode === "launch" ? target : null);
+  const sites = launchOutline && savedSites.filter((site) => isInsideOutline(launchOutline, site));
+  const outline = mode === "steps" ? reachableArea?.outline : launchOutline;
+
+  function launchFrom(point: Parameters<typeof setLaunch>[0]): void {
+    applyToPlan(planText.map.launchMoved, () => setLaunch(point));
+    onModeChange("steps");
+  }
+
+  return (
+    <ToolMap
+      focusPoints={[...(outline ?? reachableArea?.outline ?? []), ...(target ? [target] : [])]}
+      launch={plan.launch}
+      onLongPress={launchFrom}
+      onPress={onTargetChange}
+      sheet={
+        mode === "steps" ? (
+          <StepsSheet
+            choice={choice}
+            inputs={inputs}
+            isCurrent={isCurrent}
+            plan={plan}
+            solution={solution}
+          />
+        ) : (
+          <LaunchAreaSheet choice={choice} onSitePress={launchFrom} plan={plan} sites={sites} />
+        )
+      }
+      title={targetText.title}
+    >
+      {outline ? (
+        <AreaLayer
+          color={mode === "steps" ? colors.primary : colors.balloon}
+          outline={outline}
+          testID={mode === "steps" ? "reachable-area" : "launch-area"}
+        />
+      ) : null}
+      {solution ? (
+        <PredictionLayer
+          hasTimeMarks={solution.isReachable}
+          prediction={null}
+          track={solution.flight.track}
+        />
+      ) : null}
+      {target && solution && !solution.isReachable ? (
+        <TrackLine
+          color={colors.error}
+          isDashed
+          points={[solution.flight.landing, target]}
+          width={2}
+        />
+      ) : null}
+      {sites?.map((site) => (
+        <LabelMarker
+          color={colors.success}
+          key={site.id}
+          label={site.name}
+          onPress={() => launchFrom(site)}
+          position={site}
+          text={site.name}
+        />
+      ))}
+      {target ? <TargetMarker position={target} /> : null}
+    </ToolMap>
+  );
+}
+
+export function TargetScreen({ initialTarget }: { initialTarget: LatLon | null }): ReactNode {
+  // The choice lives above the gate, which closes while winds load for a new launch point.
+  const [mode, setMode] = useState<TargetMode>("steps");
+  const [target, setTarget] = useState(initialTarget);
+  const choice = { mode, onModeChange: setMode, onTargetChange: setTarget, target };
+  return (
+    <PlanToolGate
+      description={targetText.description}
+      icon="bullseye-arrow"
+      renderTool={(props) => <TargetTool {...props} choice={choice} />}
+      title={targetText.title}
+    />
+  );
+}
