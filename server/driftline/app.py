@@ -68,6 +68,7 @@ def create_app(
     app.state.database = database
     app.state.scheduler = scheduler
     app.state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
+    app.state.upload_lock = asyncio.Lock()
     app.state.hub = Hub(connections, group_feed, UpdateQueue(database))
 
     app.add_middleware(BodyLimitMiddleware)

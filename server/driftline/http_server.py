@@ -1,5 +1,6 @@
 """Runs the application under uvicorn."""
 
+import gc
 import logging
 
 import uvicorn
@@ -12,6 +13,8 @@ SHUTDOWN_TIMEOUT_S = 5
 def run_http_server(app: FastAPI, host: str, port: int) -> None:
     """Serve in one process: sockets and rate limits live in its memory."""
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    # Otherwise every full collection walks the imported modules while all sockets wait.
+    gc.freeze()
     print(f"Driftline server listening on http://{host}:{port}", flush=True)
     uvicorn.run(
         app,

@@ -13,12 +13,12 @@ class Flight(Table, table=True):
     user_id: str = Field(primary_key=True, foreign_key="user.id", ondelete="CASCADE")
     id: str = Field(primary_key=True)
     name: str
-    balloon_name: str | None
-    balloon_type: BalloonType | None = Field(sa_type=AutoString)
+    balloon_name: str | None = None
+    balloon_type: BalloonType | None = Field(default=None, sa_type=AutoString)
     started_at: int
     ended_at: int
     distance_m: float
-    max_altitude_m: float | None
+    max_altitude_m: float | None = None
     track_id: str = Field(foreign_key="media.id", ondelete="CASCADE", index=True)
 
 

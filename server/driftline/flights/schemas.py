@@ -1,6 +1,7 @@
 from pydantic import Field
+from typing_extensions import TypedDict
 
-from driftline.field_types import EpochMillis, Id, Label, LatLon
+from driftline.field_types import EpochMillis, Id, Label
 from driftline.flights.models import BalloonType
 from driftline.paging import PageQuery
 from driftline.schema import Schema
@@ -25,9 +26,15 @@ class SharedFlight(FlightDetails):
     pilot: Person
 
 
+class OutlinePoint(TypedDict):
+    # Not a model: a page of tracks has 16,000 points, and dictionaries are much faster to build.
+    lat: float
+    lon: float
+
+
 class SharedTrack(Schema):
     flight: SharedFlight
-    outline: list[LatLon]
+    outline: list[OutlinePoint]
 
 
 class SharingPilot(Person):

@@ -72,10 +72,13 @@ def share_flight(transaction: Transaction, user: User, flight_id: str, group_id:
 
 def unshare_flight(transaction: Transaction, user: User, flight_id: str, group_id: str) -> None:
     """Always allowed, also in an expired group and without premium."""
-    share = transaction.session.get(FlightShare, (user.id, flight_id, group_id))
+    session = transaction.session
+    share = session.get(FlightShare, (user.id, flight_id, group_id))
     if share:
-        transaction.session.delete(share)
-        notify_members(transaction, transaction.session.get_one(Group, group_id), "flights")
+        session.delete(share)
+        track_id = session.get_one(Flight, (user.id, flight_id)).track_id
+        session.get_one(Media, track_id).used_at = transaction.now
+        notify_members(transaction, session.get_one(Group, group_id), "flights")
 
 
 def list_sharing_groups(transaction: Transaction, user: User, flight_id: str) -> Sequence[Group]:

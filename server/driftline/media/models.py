@@ -12,7 +12,8 @@ class Media(Table, table=True):
     user_id: str = Field(foreign_key="user.id", ondelete="CASCADE", index=True)
     kind: MediaKind = Field(sa_type=AutoString)
     size_bytes: int
-    created_at: int
+    # The time of the upload, or of the last unshare. An unused file is kept for a while after it.
+    used_at: int
     # The `lat` and `lon` of a track's simplified line. Empty for an image.
     outline: list[dict[str, float]] = Field(sa_type=JSON)
 

@@ -1,6 +1,7 @@
+import asyncio
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Form, Path, Response, UploadFile
+from fastapi import APIRouter, Depends, Form, Path, Request, Response, UploadFile
 
 from driftline.auth.dependencies import CurrentToken, CurrentUser
 from driftline.dependencies import RateLimiterDependency, TransactionDependency
@@ -13,14 +14,18 @@ from driftline.rate_limits import UPLOADS_PER_USER
 router = APIRouter(prefix="/media", tags=["media"])
 
 
-def read_upload(
+async def read_upload(
+    request: Request,
     rate_limiter: RateLimiterDependency,
     token: CurrentToken,
     kind: Annotated[MediaKind, Form()],
     file: UploadFile,
 ) -> Upload:
     rate_limiter.count_request(UPLOADS_PER_USER, token.user_id)
-    return read_image(file.file) if kind == "image" else read_track(file.file)
+    read_file = read_image if kind == "image" else read_track
+    # A decoded file is many times its size, so only one is in memory at a time.
+    async with request.app.state.upload_lock:
+        return await asyncio.to_thread(read_file, file.file)
 
 
 @router.post("", status_code=204)

@@ -38,7 +38,7 @@ def save_media(transaction: Transaction, user: User, media_id: str, upload: Uplo
             user_id=user.id,
             kind=upload.kind,
             size_bytes=len(upload.content),
-            created_at=transaction.now,
+            used_at=transaction.now,
             outline=upload.outline,
         )
     )
@@ -84,7 +84,7 @@ def delete_unused_media(transaction: Transaction) -> None:
     """Delete old files that no group shows. An unshared flight goes with its track."""
     transaction.session.exec(
         delete(Media).where(
-            col(Media.created_at) < transaction.now - UNUSED_MEDIA_RETENTION_MILLIS,
+            col(Media.used_at) < transaction.now - UNUSED_MEDIA_RETENTION_MILLIS,
             ~select(Flight).join(FlightShare).where(Flight.track_id == Media.id).exists(),
             ~select(Group).where(Group.image_id == Media.id).exists(),
         )

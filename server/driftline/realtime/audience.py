@@ -3,14 +3,25 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlalchemy import BindParameter, ColumnElement
+from sqlmodel import bindparam, col, func, select
 
 from driftline.chase.models import ChaseLink
-from driftline.chase.state import match_participants
 from driftline.groups.models import Group
 from driftline.realtime.models import LivePosition, LiveShare
 from driftline.transaction import Transaction
+
+# These run for every batch of updates, and building a statement costs more than running it.
+USER_IDS: BindParameter[list[str]] = bindparam("user_ids", expanding=True)
+SELECT_LINKS = select(ChaseLink.id, ChaseLink.pilot_id, ChaseLink.driver_id).where(
+    col(ChaseLink.pilot_id).in_(USER_IDS) | col(ChaseLink.driver_id).in_(USER_IDS),
+    ChaseLink.state == "active",
+)
+SELECT_SHARES = (
+    select(LiveShare.user_id, col(LiveShare.role))
+    .join(Group)
+    .where(col(LiveShare.user_id).in_(USER_IDS), col(Group.expires_at) > bindparam("now"))
+)
 
 
 @dataclass
@@ -24,18 +35,12 @@ class Audience:
 def load_audiences(transaction: Transaction, user_ids: Collection[str]) -> dict[str, Audience]:
     """The result has no entry for a user whom nobody may see."""
     audiences = {}
-    links = select(ChaseLink.id, ChaseLink.pilot_id, ChaseLink.driver_id).where(
-        match_participants(user_ids), ChaseLink.state == "active"
-    )
-    for link_id, pilot_id, driver_id in transaction.session.exec(links):
+    connection = transaction.session.connection()
+    parameters = {"user_ids": list(user_ids), "now": transaction.now}
+    for link_id, pilot_id, driver_id in connection.execute(SELECT_LINKS, parameters).all():
         audiences[pilot_id] = Audience(link_id, driver_id, has_driver=True)
         audiences[driver_id] = Audience(link_id, pilot_id)
-    shares = (
-        select(LiveShare.user_id, col(LiveShare.role))
-        .join(Group)
-        .where(col(LiveShare.user_id).in_(user_ids), Group.expires_at > transaction.now)
-    )
-    for user_id, role in transaction.session.exec(shares):
+    for user_id, role in connection.execute(SELECT_SHARES, parameters).all():
         audiences.setdefault(user_id, Audience()).shares_as_pilot |= role == "pilot"
     return audiences
 

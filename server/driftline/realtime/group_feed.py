@@ -12,7 +12,7 @@ from driftline.realtime.group_map import GroupMap, describe_changes, load_group_
 
 logger = logging.getLogger(__name__)
 
-TICK_INTERVAL_S = 0.2
+TICK_INTERVAL_S = 0.4
 MIN_REFRESH_INTERVAL_S = 1
 MAX_REFRESH_INTERVAL_S = 5
 # Larger groups refresh less often, which bounds a watcher's data rate.
@@ -72,24 +72,30 @@ class GroupFeed:
             if channel.refresh_at_s <= now_s or group_id in self._changed_group_ids
         ]
         self._changed_group_ids.clear()
-        if due_ids:
-            maps = await database.read(lambda transaction: load_group_maps(transaction, due_ids))
-            for group_id, group_map in maps.items():
-                refresh_channel(group_id, self._channels[group_id], group_map)
+        if not due_ids:
+            return
+        watcher_ids = {connection.user_id for connection in self._watched_group_ids}
+        maps = await database.read(lambda each: load_group_maps(each, due_ids, watcher_ids))
+        for group_id, group_map in maps.items():
+            refresh_channel(group_id, self._channels[group_id], group_map, watcher_ids)
 
 
-def refresh_channel(group_id: str, channel: Channel, group_map: GroupMap) -> None:
+def refresh_channel(
+    group_id: str, channel: Channel, group_map: GroupMap, checked_user_ids: set[str]
+) -> None:
     """A watcher who is not a member gets an empty snapshot, and nothing after it."""
-    all_watchers = channel.watchers | channel.new_watchers
-    members = {each for each in all_watchers if each.user_id in group_map.member_ids}
-    send_changes(all_watchers - members, group_id, None, GroupMap())
+    # One who arrived during the read is served at the next tick.
+    unchecked = {each for each in channel.new_watchers if each.user_id not in checked_user_ids}
+    checked = (channel.watchers | channel.new_watchers) - unchecked
+    members = {each for each in checked if each.user_id in group_map.member_ids}
+    send_changes(checked - members, group_id, None, GroupMap())
     send_changes(members & channel.new_watchers, group_id, None, group_map)
     send_changes(members - channel.new_watchers, group_id, channel.sent_map, group_map)
 
     interval_s = max(MIN_REFRESH_INTERVAL_S, len(group_map.positions) / POSITIONS_PER_SECOND)
     channel.refresh_at_s = time.monotonic() + min(interval_s, MAX_REFRESH_INTERVAL_S)
     channel.watchers = members
-    channel.new_watchers = set()
+    channel.new_watchers = unchecked
     channel.sent_map = group_map
 
 

@@ -1,6 +1,7 @@
 """The in-memory parts of the realtime service."""
 
-from dataclasses import dataclass
+import asyncio
+from dataclasses import dataclass, field
 
 from driftline.chase.state import get_chase_state
 from driftline.realtime.connections import ConnectionRegistry
@@ -16,6 +17,8 @@ class Hub:
     connections: ConnectionRegistry
     group_feed: GroupFeed
     update_queue: UpdateQueue
+    # Sockets take turns at the write lock, so that a mass reconnection does not delay updates.
+    handshake_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 def load_state_events(transaction: Transaction, user_id: str) -> list[ServerEvent]:

@@ -5,13 +5,18 @@ from collections.abc import Collection
 from sqlmodel import col, insert, select
 
 from driftline.clock import SECOND_MILLIS
-from driftline.realtime.audience import Audience
+from driftline.realtime.audience import USER_IDS, Audience
 from driftline.realtime.events import PositionEvent
 from driftline.realtime.messages import PositionMessage
 from driftline.realtime.models import LivePosition
 from driftline.transaction import Transaction
 
 CLOCK_TOLERANCE_MILLIS = 30 * SECOND_MILLIS
+
+SELECT_TIMESTAMPS = select(
+    LivePosition.user_id, LivePosition.fixed_at, LivePosition.received_at
+).where(col(LivePosition.user_id).in_(USER_IDS))
+UPSERT_POSITIONS = insert(LivePosition).prefix_with("OR REPLACE")
 
 
 class PositionWriter:
@@ -20,11 +25,8 @@ class PositionWriter:
     def __init__(self, transaction: Transaction, user_ids: Collection[str]) -> None:
         self._transaction = transaction
         self._rows: dict[str, dict[str, object]] = {}
-        stored = transaction.session.exec(
-            select(LivePosition.user_id, LivePosition.fixed_at, LivePosition.received_at).where(
-                col(LivePosition.user_id).in_(user_ids)
-            )
-        )
+        parameters = {"user_ids": list(user_ids)}
+        stored = transaction.session.connection().execute(SELECT_TIMESTAMPS, parameters).all()
         self._timestamps = {user_id: (fixed, received) for user_id, fixed, received in stored}
 
     def add_position(self, user_id: str, audience: Audience, message: PositionMessage) -> None:
@@ -47,8 +49,8 @@ class PositionWriter:
 
     def write_positions(self) -> None:
         if self._rows:
-            upsert = insert(LivePosition).prefix_with("OR REPLACE")
-            self._transaction.session.connection().execute(upsert, list(self._rows.values()))
+            connection = self._transaction.session.connection()
+            connection.execute(UPSERT_POSITIONS, list(self._rows.values()))
 
     def _is_superseded(self, user_id: str, fixed_at: int) -> bool:
         if user_id not in self._timestamps:

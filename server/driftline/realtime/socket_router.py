@@ -48,7 +48,8 @@ async def serve_socket(
     try:
         token_id = decode_token_id(settings, encoded_token)
         # Under the write lock, no event can fall between the state and the registration.
-        user_id, events = await database.write(lambda each: load_initial_state(each, token_id))
+        async with hub.handshake_lock:
+            user_id, events = await database.write(lambda each: load_initial_state(each, token_id))
     except UnauthorizedError:
         await close_socket(websocket, CloseCode.UNAUTHORIZED)
         return

@@ -1,7 +1,6 @@
 """Stores and reads the tracks of flights in progress."""
 
-from sqlalchemy.dialects.sqlite import insert
-from sqlmodel import col, func, select
+from sqlmodel import col, func, insert, select
 
 from driftline.clock import MINUTE_MILLIS
 from driftline.errors import ConflictError, InvalidInputError, NotFoundError
@@ -23,7 +22,7 @@ PAGE_SIZE = 2000
 
 INSERT_NEW_POINTS = (
     insert(LiveTrackPoint)
-    .on_conflict_do_nothing()
+    .prefix_with("OR IGNORE")
     .returning(col(LiveTrackPoint.user_id), col(LiveTrackPoint.flight_id), col(LiveTrackPoint.t))
 )
 

@@ -12,8 +12,8 @@ from driftline.realtime.updates import store_updates
 
 logger = logging.getLogger(__name__)
 
-BATCH_INTERVAL_S = 0.04
-MAX_BATCH_SIZE = 500
+BATCH_INTERVAL_S = 0.08
+MAX_BATCH_SIZE = 1000
 
 
 @dataclass(frozen=True)

@@ -114,3 +114,16 @@ def test_stationary_track_has_outline(pilot, group_id):
     points = [bodies.create_point(index) for index in range(200)]
 
     assert load_outline(pilot, group_id, points)[0] == {"lat": 35.2, "lon": -106.6}
+
+
+def test_old_flight_can_be_shared_again_soon_after_unsharing(server, pilot):
+    group_id = pilot.create_group(endDate="2027-06-01")
+    pilot.upload_flight()
+    pilot.share_flight(group_id)
+    server.clock.advance(days=60)
+    pilot.delete(f"/flights/flight/shares/{group_id}")
+    server.run_jobs()
+
+    pilot.share_flight(group_id)
+
+    assert list_flight_ids(pilot, group_id) == ["flight"]

@@ -129,3 +129,16 @@ def test_page_explains_unknown_code(server):
 
     assert response.status_code == 404
     assert "Invitation not found" in response.text
+
+
+def test_expired_group_takes_no_request(pilot, group_id, guest, code):
+    pilot.expire_group(group_id)
+
+    assert get_error(guest.join_group(code)) == (409, "group_expired")
+
+
+def test_invitation_to_expired_group_cannot_be_accepted(pilot, group_id, guest):
+    invite_address(pilot, group_id, guest.email)
+    pilot.expire_group(group_id)
+
+    assert get_error(guest.post(f"/groups/{group_id}/accept")) == (409, "group_expired")

@@ -1,0 +1,67 @@
+"""tests/fixtures/database-v1.sql is a database at the first migration. Never change it."""
+
+import json
+import sqlite3
+import sys
+from contextlib import closing
+from pathlib import Path
+
+import pytest
+from alembic import command
+from sqlmodel import Session, SQLModel, select
+
+from driftline.maintenance import create_alembic_config, migrate_database
+from tests.support import bodies
+from tests.support.server import start_server
+
+FIXTURE_PATH = Path(__file__).parent.parent / "fixtures" / "database-v1.sql"
+
+
+@pytest.fixture
+def server(tmp_path):
+    path = tmp_path / "driftline.sqlite"
+    with closing(sqlite3.connect(path)) as connection:
+        connection.executescript(FIXTURE_PATH.read_text())
+    migrate_database(f"sqlite:///{path}")
+    with start_server(tmp_path) as running_server:
+        yield running_server
+
+
+def test_migrations_match_models(empty_database_path, capsys):
+    config = create_alembic_config(f"sqlite:///{empty_database_path}")
+    config.stdout = sys.stdout
+
+    command.check(config)
+
+    assert "No new upgrade operations detected" in capsys.readouterr().out
+
+
+def test_every_table_of_fixture_has_readable_rows(server):
+    with Session(server.state.database.engine) as session:
+        empty_table_names = [
+            name
+            for name, table in SQLModel.metadata.tables.items()
+            if not session.exec(select(*table.columns)).all()
+        ]
+
+    assert empty_table_names == []
+
+
+def test_shared_flight_of_fixture_opens(server):
+    driver = server.sign_in("driver")
+
+    [track] = driver.get_json("/groups/team/tracks")["items"]
+
+    assert len(track["outline"]) == 2
+    assert driver.get(f"/media/{track['flight']['trackId']}").json() == json.loads(
+        bodies.create_track_file()
+    )
+
+
+def test_chase_of_fixture_opens(server):
+    state = server.sign_in("driver").get_json("/chase")
+
+    assert state["partnerPosition"]["lat"] == 35.2
+    assert state["partnerPlan"]["durationMin"] == 10
+    assert state["partnerPrediction"]["intendedField"]["areaM2"] == 40_000
+    assert state["messages"][0]["kind"] == "landingSoon"
