@@ -10,7 +10,7 @@ const light = {
   primaryContainer: "#e0ecf8",
   /** Text and icons on a fill of any accent colour. */
   onAccent: "#ffffff",
-  balloon: "#c9480f",
+  balloon: "#c1440d",
   balloonContainer: "#fff4ee",
   success: "#1e7a45",
   successContainer: "#e3f2e9",
@@ -23,7 +23,7 @@ const light = {
   scrim: "#0b131b99",
   shadow: "#0b131b38",
   /** Distinct colours for tracks and profiles that share one map or chart. */
-  series: ["#1463b8", "#c9480f", "#1e7a45", "#7b3fbf", "#00727d", "#a3316f", "#7a6400", "#44546a"],
+  series: ["#1463b8", "#c1440d", "#1e7a45", "#7b3fbf", "#00727d", "#a3316f", "#7a6400", "#44546a"],
 };
 
 export type Palette = typeof light;

@@ -59,6 +59,7 @@ export function createOptionalNumberSchema(
     .min(rules.min, rangeMessage)
     .max(rules.max, rangeMessage)
     .nullable()
+    .defined()
     .default(null);
 }
 
