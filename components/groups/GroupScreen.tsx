@@ -10,7 +10,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
-import { useEnqueueWrite } from "@/hooks/account/useAccountQuery";
+import { useEnqueueWrite, useRefetchOnFocus } from "@/hooks/account/useAccountQuery";
 import { useMembers } from "@/hooks/account/useGroups";
 import { goBack } from "@/hooks/navigation";
 import { groupsText } from "@/i18n/groups";
@@ -108,6 +108,7 @@ function ManageSection({
 }
 
 export function GroupScreen({ group }: GroupScreenProps): ReactNode {
+  useRefetchOnFocus();
   const members = useMembers(group);
   const [isExtending, setIsExtending] = useState(false);
   const isOwner = group.role === "owner";

@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { ServerDataView } from "@/components/account/ServerDataView";
 import { SignInPrompt } from "@/components/account/SignInPrompt";
 import { SyncNotices } from "@/components/account/SyncNotices";
@@ -14,12 +14,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Fill, Row } from "@/components/ui/Stacks";
-import { useEnqueueWrite } from "@/hooks/account/useAccountQuery";
+import { useEnqueueWrite, useRefetchOnFocus } from "@/hooks/account/useAccountQuery";
 import { useGroups } from "@/hooks/account/useGroups";
 import { usePremium } from "@/hooks/usePremium";
 import { groupsText } from "@/i18n/groups";
 import type { Group } from "@/services/account/applyWrites";
-import { refetchAccountData } from "@/store/account/queries";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
 import { GroupAvatar } from "./GroupAvatar";
@@ -151,11 +150,7 @@ export function GroupsScreen(): ReactNode {
   const { requirePremium } = usePremium();
   const createGroup = (): void => requirePremium("groups", () => router.push("/new-group"));
 
-  useFocusEffect(
-    useCallback(() => {
-      refetchAccountData();
-    }, [])
-  );
+  useRefetchOnFocus();
 
   if (!account) {
     return (

@@ -30,7 +30,8 @@ export const browserFiles: FileStore = createMemoryFiles({
   contents,
   isDiskFull: () => useSimulatorStore.getState().isDiskFull,
   onChange(path) {
-    if (changedPaths.size === 0) {
+    // A browser test saves only before it restarts the app, which spares it copying the map bundle.
+    if (changedPaths.size === 0 && !navigator.webdriver) {
       setTimeout(saveBrowserFiles, SAVE_DELAY_MILLIS);
     }
     changedPaths.add(path);

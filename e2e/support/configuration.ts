@@ -11,7 +11,7 @@ function findChromium() {
   return (
     process.env.CHROMIUM_PATH ??
     execSync(
-      "command -v chromium || command -v chromium-browser || command -v google-chrome || echo",
+      "command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome || echo",
       { encoding: "utf8" }
     ).trim()
   );
