@@ -114,7 +114,7 @@ export const launchText = {
   details: "This launch point",
   typeCoordinates: "Or type it",
   coordinates: "Coordinates",
-  coordinatesHint: "Such as 35.19652, −106.59717 or 35° 11.79′ N 106° 35.83′ W",
+  coordinatesHint: "In decimal degrees, or degrees and minutes.",
   coordinateErrors: {
     empty: "Enter a latitude and a longitude",
     syntax: "Enter a latitude and a longitude, such as 35.19652, −106.59717",
@@ -143,8 +143,8 @@ export const launchText = {
 export const launchTimeText = {
   title: "Launch time",
   shortcuts: "Quick choices",
-  sunrise: (time: string): string => `Sunrise, ${time}`,
-  evening: (time: string): string => `Evening, ${time}`,
+  sunrise: (time: string): string => `Sunrise ${time}`,
+  evening: (time: string): string => `Evening ${time}`,
   time: "Time at the launch site",
   invalidTime: "Enter a time, such as 06:45",
   skippedTime: "The clocks skip this time on that day",

@@ -59,9 +59,6 @@ const COVERAGE_TEXT: Record<OfflineCoverage, CheckDescription> = {
   unknown: { title: "Map not checked", detail: "The map server hasn’t answered yet" },
 };
 
-/** Above this, the terrain comes from the world grid and a clearance is approximate. */
-const COARSE_TERRAIN_UNCERTAINTY_M = 20;
-
 function describeMissingLoad(figures: readonly MissingLoadFigure[]): string {
   const names = figures.map((figure) => MISSING_LOAD_FIGURE_TEXT[figure]);
   if (names.length === 0) {
@@ -121,16 +118,16 @@ function describeSurfaceWind(check: SurfaceWindCheck, format: Formatter): CheckD
   const estimate = winds.find((wind) => wind.isEstimate);
   const gustMs = Math.max(...winds.map((wind) => wind.gustMs ?? 0));
   const strongest = format.speed(Math.max(launchWind.speedMs, landingWind.speedMs)).text;
+  const gusts = gustMs > 0 ? `, gusts ${format.speed(gustMs).value}` : "";
   const figures = [
     estimate
       ? `Estimated from ${format.altitude(estimate.dataHeightAglM).text} AGL`
-      : `Launch ${format.speed(launchWind.speedMs).value}, landing ${format.speed(landingWind.speedMs).value}`,
-    gustMs > 0 ? `gusts ${format.speed(gustMs).value}` : null,
+      : `Launch ${format.speed(launchWind.speedMs).value} · landing ${format.speed(landingWind.speedMs).value}`,
     `limit ${format.speed(limitMs).text}`,
   ];
   return {
-    title: estimate ? `Surface wind perhaps ${strongest}` : `Surface wind ${strongest}`,
-    detail: figures.filter(Boolean).join(" · "),
+    title: estimate ? `Surface wind perhaps ${strongest}` : `Surface wind ${strongest}${gusts}`,
+    detail: figures.join(" · "),
   };
 }
 
@@ -158,17 +155,15 @@ function describeTerrain({ lowestPoint }: TerrainCheck, format: Formatter): Chec
   if (!lowestPoint) {
     return { title: "Terrain not checked", detail: "The ground under the track is unknown" };
   }
-  const { clearanceM, minute, uncertaintyM } = lowestPoint;
-  const height = format.altitude(Math.abs(clearanceM)).text;
-  const accuracy =
-    uncertaintyM > COARSE_TERRAIN_UNCERTAINTY_M
-      ? ` · coarse terrain, ±${format.altitude(uncertaintyM).text}`
-      : "";
-  return {
-    title:
-      clearanceM < 0 ? `Track is ${height} below the terrain` : `Clears the terrain by ${height}`,
-    detail: `Lowest after ${formatDuration(minute)}${accuracy}`,
-  };
+  const { clearanceM, isPrecise, minute, uncertaintyM } = lowestPoint;
+  const height = `${format.altitude(Math.abs(clearanceM)).text} ${clearanceM < 0 ? "below" : "above"}`;
+  const detail = `Lowest after ${formatDuration(minute)}`;
+  return isPrecise
+    ? { title: `${height} the terrain`, detail }
+    : {
+        title: `About ${height} the terrain`,
+        detail: `${detail} · terrain ±${format.altitude(uncertaintyM).text}`,
+      };
 }
 
 export function describeZoneEncounter(
@@ -239,10 +234,10 @@ function describeLandingArea(verdict: Verdict, format: Formatter): CheckDescript
 
 function describeBriefing(openItems: readonly BriefingItem[]): CheckDescription {
   return openItems.length === 0
-    ? { title: "Checked by you", detail: Object.values(BRIEFING_ITEM_TEXT).join(" · ") }
+    ? { title: "Checked by you", detail: Object.values(BRIEFING_ITEM_TEXT).join(", ") }
     : {
         title: "Yours to check",
-        detail: openItems.map((item) => BRIEFING_ITEM_TEXT[item]).join(" · "),
+        detail: openItems.map((item) => BRIEFING_ITEM_TEXT[item]).join(", "),
       };
 }
 

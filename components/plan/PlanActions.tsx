@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Stacks";
@@ -16,6 +16,8 @@ import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { shareBriefing } from "./briefing/shareBriefing";
 import { SavePlanSheet } from "./saved/SavePlanSheet";
 
+type PlanAction = "save" | "share";
+
 /** Saves the plan, or shares its briefing. */
 export function PlanActions({
   outcome,
@@ -29,29 +31,39 @@ export function PlanActions({
   const { isPremium, requirePremium } = usePremium();
   const draft = usePlanDraftStore((state) => state.draft);
   const [recordToSave, setRecordToSave] = useState<PlanRecord | null>(null);
-  const createRecord = (): PlanRecord =>
-    recordPlan({ draft, outcome, plan, windStatus }, clock.getTime());
+  const [pendingAction, setPendingAction] = useState<PlanAction | null>(null);
+
+  const runAction = useEffectEvent((action: PlanAction) => {
+    const record = recordPlan({ draft, outcome, plan, windStatus }, clock.getTime());
+    setPendingAction(null);
+    if (action === "save") {
+      setRecordToSave(record);
+    } else {
+      shareBriefing(sharing, { hasEllipses: isPremium, name: describePlanName(plan), record });
+    }
+  });
+  // An action waits until the outcome belongs to the current plan.
+  useEffect(() => {
+    if (pendingAction && !isUpdating) {
+      runAction(pendingAction);
+    }
+  }, [isUpdating, pendingAction]);
+
   return (
     <Row gap="sm" isWrapping>
       <Button
         icon={isPremium ? "bookmark-plus-outline" : "lock-outline"}
-        isDisabled={isUpdating}
+        isBusy={pendingAction === "save"}
         label={savedPlanText.save}
-        onPress={() => requirePremium("savedPlans", () => setRecordToSave(createRecord()))}
+        onPress={() => requirePremium("savedPlans", () => setPendingAction("save"))}
         style={styles.action}
         variant="secondary"
       />
       <Button
         icon="file-document-outline"
-        isDisabled={isUpdating}
+        isBusy={pendingAction === "share"}
         label={briefingText.share}
-        onPress={() =>
-          shareBriefing(sharing, {
-            hasEllipses: isPremium,
-            name: describePlanName(plan),
-            record: createRecord(),
-          })
-        }
+        onPress={() => setPendingAction("share")}
         style={styles.action}
         variant="secondary"
       />

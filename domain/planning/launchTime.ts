@@ -7,7 +7,7 @@ import { getSunTimes } from "./sun";
 const CLOCK_FORMATS = ["H:mm", "HH:mm", "Hmm", "HHmm", "H", "HH", "h:mma", "hh:mma", "ha"];
 const HOUR_SEPARATOR = /[.,h](?=\d)/;
 const SUGGESTION_STEP_MILLIS = 5 * MILLIS_PER_MINUTE;
-const SUGGESTION_COUNT = 4;
+const SUGGESTION_COUNT = 3;
 /** An evening flight lands this long before sunset. */
 const SUNSET_MARGIN_MIN = 30;
 

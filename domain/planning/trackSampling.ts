@@ -28,8 +28,9 @@ export function getElapsedMin(track: readonly TimedPosition[], point: TimedPosit
 /** Returns round minutes between the start and the end of a flight, leaving out one close to the end. */
 export function listMarkMinutes(durationMin: number): number[] {
   const intervalMin =
-    MARK_INTERVALS_MIN.find((interval) => durationMin <= interval * MAX_MARK_INTERVAL_COUNT) ??
-    durationMin;
+    MARK_INTERVALS_MIN.find(
+      (interval) => Math.round(durationMin / interval) <= MAX_MARK_INTERVAL_COUNT
+    ) ?? durationMin;
   const markCount = Math.max(0, Math.round(durationMin / intervalMin) - 1);
   return Array.from({ length: markCount }, (_, index) => (index + 1) * intervalMin);
 }

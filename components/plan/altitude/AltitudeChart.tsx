@@ -110,7 +110,11 @@ export function AltitudeChart({ display, onDraggingChange, plan }: AltitudeChart
     />
   ));
   return (
-    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={styles.chart}>
+    <View
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+      testID="altitude-chart"
+    >
       {width > 0 ? (
         <>
           <ProfilePlot display={display} profile={profile} scales={scales} width={width} />

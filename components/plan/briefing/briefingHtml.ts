@@ -1,6 +1,7 @@
 import { Colors } from "@/constants/Colors";
 import { formatCoordinates } from "@/domain/geo/coordinates";
 import { checkBallast, checkFuel } from "@/domain/planning/checks/consumableChecks";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { getLoadSheet } from "@/domain/planning/loadSheet";
 import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
 import { getSunTimes } from "@/domain/planning/sun";
@@ -84,41 +85,47 @@ function renderEndpoints(record: PlanRecord, format: Formatter): Markup[] {
   ];
 }
 
-function renderWindsAndSteps(
-  { plan, recordedAt, winds, windStatus }: PlanRecord,
-  format: Formatter
-): Markup[] {
-  const formatAltitude = (altitudeM: number): string => `${format.altitude(altitudeM).text} MSL`;
-  const timeStyle = plan.profile?.type === "gas" ? "weekdayTime" : "time";
-  const windFigures = [...winds]
+function renderWinds({ recordedAt, winds, windStatus }: PlanRecord, format: Formatter): Markup {
+  const figures = [...winds]
     .reverse()
     .map((wind) => ({
-      label: formatAltitude(wind.altitudeM),
+      label: `${format.altitude(wind.altitudeM).text} MSL`,
       value: describeWind(wind, "from", format),
     }));
-  const stepFigures = plan.altitudeSteps.map(({ altitudeM, fromMin }) => ({
-    label: text.stepStart(
-      formatTime(plan.launchTime + fromMin * MILLIS_PER_MINUTE, timeStyle, plan.timeZone)
-    ),
-    value: formatAltitude(altitudeM),
-  }));
-  return [
-    renderFigures(text.winds, windFigures, describeWindStatus(windStatus, recordedAt)),
-    renderFigures(text.altitudes, stepFigures),
-  ];
+  return renderFigures(text.winds, figures, describeWindStatus(windStatus, recordedAt));
+}
+
+/** Steps and people run on as text, so that the longest lists still fit the page. */
+function renderList(title: string, items: readonly string[]): Markup | null {
+  return items.length > 0 ? html`<section><h2>${title}</h2>${items.join(" · ")}</section>` : null;
+}
+
+function listSteps(plan: FlightPlan, format: Formatter): string[] {
+  const timeStyle = plan.profile?.type === "gas" ? "weekdayTime" : "time";
+  return plan.altitudeSteps.map(({ altitudeM, fromMin }) => {
+    const time = formatTime(
+      plan.launchTime + fromMin * MILLIS_PER_MINUTE,
+      timeStyle,
+      plan.timeZone
+    );
+    return text.step(format.altitude(altitudeM).text, time);
+  });
+}
+
+function listPeople({ load }: FlightPlan, format: Formatter): string[] {
+  return load.occupants.map(
+    ({ massKg, name }, index) => `${name || loadText.name(index + 1)} ${format.mass(massKg).text}`
+  );
 }
 
 function renderLoad({ plan }: PlanRecord, format: Formatter): Markup | null {
-  const { load, profile } = plan;
+  const { profile } = plan;
   if (!profile) {
     return null;
   }
   const sheet = getLoadSheet(plan, profile);
-  const people = load.occupants.map(
-    ({ massKg, name }, index) => `${name || loadText.name(index + 1)} ${format.mass(massKg).text}`
-  );
   return html`<div>
-    ${renderFigures(text.load, listMassFigures(sheet, profile.type === "gas", format), people.join(" · "))}
+    ${renderFigures(text.load, listMassFigures(sheet, profile.type === "gas", format))}
     ${renderFigures(loadText.lift, listLiftFigures(sheet, profile.maxTakeoffMassKg, format), describeLiftBasis(profile, format))}
   </div>`;
 }
@@ -165,11 +172,13 @@ export function createBriefingHtml(
     <section>${drawRouteSketch(record, hasEllipses, format)}${hasEllipses ? html`<p>${text.ellipses}</p>` : null}</section>
     <div>${renderEndpoints(record, format)}</div>
   </div>
+  ${renderList(text.altitudes, listSteps(plan, format))}
   <div class="columns">
-    <div>${renderWindsAndSteps(record, format)}</div>
+    <div>${renderWinds(record, format)}</div>
     ${renderLoad(record, format)}
     <div>${renderConsumables(record, format)}${renderFigures(text.sun, sunFigures)}</div>
   </div>
+  ${renderList(loadText.people, listPeople(plan, format))}
   ${renderChecks(record)}
   <p>${text.footer(formatTime(recordedAt, "dateTime", timeZone), describeTimeZone(plan))}</p>
 </body>

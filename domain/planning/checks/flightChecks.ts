@@ -75,7 +75,7 @@ export function* createFlightChecksTask(
   yield;
   checks.push(checkSurfaceWind(plan, flight, windField), checkDaylight(plan, flight.track));
   yield;
-  checks.push(checkTerrain(flight));
+  checks.push(checkTerrain(flight, terrain));
   yield;
   if (zones.zones.length > 0) {
     checks.push(yield* checkZones(flight, zones, terrain));

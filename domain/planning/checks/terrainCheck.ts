@@ -1,5 +1,6 @@
 import type { SimulatedPoint } from "@/domain/simulation/driftStep";
 import type { SimulatedFlight } from "@/domain/simulation/simulateFlight";
+import { isPreciseElevation, type Terrain } from "@/domain/terrain/terrain";
 import { getElapsedMin } from "../trackSampling";
 import type { CheckStatus } from "./checkStatus";
 
@@ -12,6 +13,8 @@ export interface TerrainCheck {
   lowestPoint: {
     /** Negative below the ground. */
     clearanceM: number;
+    /** False over coarse terrain, where the clearance is an estimate. */
+    isPrecise: boolean;
     minute: number;
     uncertaintyM: number;
   } | null;
@@ -34,7 +37,7 @@ function findLowestPoint(points: readonly SimulatedPoint[]): SimulatedPoint {
 }
 
 /** Fails below the terrain in any phase. The minimum clearance applies to the cruise only. */
-export function checkTerrain(flight: SimulatedFlight): TerrainCheck {
+export function checkTerrain(flight: SimulatedFlight, terrain: Terrain): TerrainCheck {
   const isBelowTerrain = flight.warnings.some((warning) => warning.kind === "belowTerrain");
   const points = isBelowTerrain ? flight.track : getCruise(flight);
   const knownPoints = points.filter((point) => point.groundUncertaintyM !== null);
@@ -42,8 +45,10 @@ export function checkTerrain(flight: SimulatedFlight): TerrainCheck {
     return { kind: "terrain", lowestPoint: null, status: "unknown" };
   }
   const lowest = findLowestPoint(knownPoints);
+  const sample = terrain.getElevation(lowest.lat, lowest.lon);
   const lowestPoint = {
     clearanceM: lowest.altM - lowest.groundM,
+    isPrecise: sample !== null && isPreciseElevation(sample),
     minute: getElapsedMin(flight.track, lowest),
     uncertaintyM: lowest.groundUncertaintyM ?? 0,
   };
