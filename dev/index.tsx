@@ -1,6 +1,7 @@
 import "./preview.css";
 import { registerRootComponent } from "expo";
 import { type ReactNode, use } from "react";
+import { LogBox } from "react-native";
 import { App } from "@/App";
 import { handleTrackedFixes } from "@/store/tracking";
 import { createDevelopmentServices } from "./createDevelopmentServices";
@@ -8,6 +9,9 @@ import { ControlPanel } from "./panel/ControlPanel";
 import { runCommand } from "./runCommand";
 import { loadBrowserFiles } from "./standIns/browserFiles";
 import { startSimulatedReceiver } from "./standIns/location";
+
+// react-native-svg's web build sets this attribute for every gauge.
+LogBox.ignoreLogs([/transform-origin/]);
 
 const services = createDevelopmentServices();
 

@@ -70,6 +70,11 @@ export const formText = {
   ambiguousNumber: (grouped: number, decimal: number): string =>
     `This could mean ${grouped} or ${decimal}. Type the one you mean.`,
   outOfRange: (min: string, max: string): string => `Enter ${min} to ${max}`,
+  calendar: {
+    previousMonth: "Previous month",
+    nextMonth: "Next month",
+    weekdays: ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"],
+  },
   fixFields: "Check the fields marked in red.",
   discard: {
     title: "Discard your changes?",

@@ -14,6 +14,7 @@ export const settingsText = {
   maps: "Maps",
   offlineAreas: { title: "Offline maps", body: "Download an area before you fly" },
   overlays: { title: "Overlays", body: "Prohibited zones and KML files" },
+  placesHint: "Where you’re welcome, and what to avoid",
   more: "Privacy and credits",
   telemetry: {
     title: "Help improve Driftline",

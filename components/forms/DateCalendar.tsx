@@ -1,16 +1,64 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar, type CalendarProps } from "react-native-calendars";
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
-import { FontFamily } from "@/constants/Typography";
+import { FontFamily, MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColorScheme, useColors } from "@/hooks/useColors";
+import { formText } from "@/i18n/common";
 
 interface DateCalendarProps extends Pick<CalendarProps, "maxDate" | "minDate"> {
   onChange: (date: string) => void;
   /** A calendar date as YYYY-MM-DD. */
   value: string;
+}
+
+interface CalendarHeaderProps {
+  addMonth: (monthCount: number) => void;
+  month: { toString: (format: string) => string };
+}
+
+/** Replaces the library's header, whose arrows a screen reader cannot name. */
+function CalendarHeader({ addMonth, month }: CalendarHeaderProps): ReactNode {
+  const { nextMonth, previousMonth, weekdays } = formText.calendar;
+  return (
+    <>
+      <Row isSpread>
+        <IconButton
+          color="primary"
+          icon="chevron-left"
+          label={previousMonth}
+          onPress={() => addMonth(-1)}
+        />
+        <AppText role="heading" variant="subheading">
+          {month.toString("MMMM yyyy")}
+        </AppText>
+        <IconButton
+          color="primary"
+          icon="chevron-right"
+          label={nextMonth}
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row aria-hidden gap="xs" testID="compact-text">
+        {weekdays.map((weekday) => (
+          <AppText
+            color="secondaryText"
+            isCentered
+            key={weekday}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+            style={styles.weekday}
+            variant="label"
+          >
+            {weekday}
+          </AppText>
+        ))}
+      </Row>
+    </>
+  );
 }
 
 export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps): ReactNode {
@@ -20,6 +68,7 @@ export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps):
   return (
     <Card style={styles.card}>
       <Calendar
+        customHeader={CalendarHeader}
         disableAllTouchEventsForDisabledDays
         firstDay={1}
         hideExtraDays
@@ -27,23 +76,15 @@ export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps):
         key={scheme}
         markedDates={{ [value]: { selected: true } }}
         onDayPress={(day) => onChange(day.dateString)}
-        renderArrow={(direction) => (
-          <Icon color={colors.primary} name={`chevron-${direction}`} size={28} />
-        )}
         testID="calendar"
         theme={{
           calendarBackground: colors.surface,
           dayTextColor: colors.text,
-          monthTextColor: colors.text,
           selectedDayBackgroundColor: colors.primary,
           selectedDayTextColor: colors.onAccent,
           textDayFontFamily: FontFamily.regular,
           textDayFontWeight: "normal",
-          textDayHeaderFontFamily: FontFamily.semiBold,
           textDisabledColor: colors.outlineStrong,
-          textMonthFontFamily: FontFamily.semiBold,
-          textMonthFontWeight: "normal",
-          textSectionTitleColor: colors.secondaryText,
           todayTextColor: colors.primary,
         }}
         {...limits}
@@ -52,4 +93,4 @@ export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps):
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: Space.sm } });
+const styles = StyleSheet.create({ card: { padding: Space.sm }, weekday: { flex: 1 } });

@@ -9,6 +9,7 @@ import { openPaywall, usePremium } from "@/hooks/usePremium";
 import { accountText } from "@/i18n/account";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
+import { placesText } from "@/i18n/places";
 import { aboutText, settingsText } from "@/i18n/settings";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { getPremiumUntil, useEntitlementStore } from "@/store/useEntitlementStore";
@@ -80,6 +81,12 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push("/overlays")}
             subtitle={settingsText.overlays.body}
             title={settingsText.overlays.title}
+          />
+          <ListRow
+            icon="map-marker-star-outline"
+            onPress={() => router.push("/places")}
+            subtitle={settingsText.placesHint}
+            title={placesText.title}
           />
         </ListGroup>
       </Section>

@@ -67,9 +67,7 @@ export async function pickDate(phone: Phone, shownDate: string, date: string) {
   const getMonthIndex = (text: string) => 12 * Number(text.slice(0, 4)) + Number(text.slice(5, 7));
   const monthCount = getMonthIndex(date) - getMonthIndex(shownDate);
   for (let index = 0; index < Math.abs(monthCount); index += 1) {
-    await phone.page
-      .getByTestId(`calendar.header.${monthCount < 0 ? "left" : "right"}Arrow`)
-      .click();
+    await phone.tap(monthCount < 0 ? "Previous month" : "Next month");
   }
   await phone.page.getByTestId(`calendar.day_${date}`).click();
 }

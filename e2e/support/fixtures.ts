@@ -4,10 +4,17 @@ import { Phone } from "./phone";
 /** The browser logs every refused or failed request, which the app handles as part of its job. */
 const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to/;
 
+/** react-native-svg's web build sets this attribute for every gauge. The phone has no DOM. */
+const SVG_ATTRIBUTE_LOG = /^Invalid DOM property.*transform-origin/;
+
 function preparePage(page: Page, problems: string[]) {
   page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
   page.on("console", (message) => {
-    if (message.type() === "error" && !NETWORK_LOG.test(message.text())) {
+    if (
+      message.type() === "error" &&
+      !NETWORK_LOG.test(message.text()) &&
+      !SVG_ATTRIBUTE_LOG.test(message.text())
+    ) {
       problems.push(message.text());
     }
   });

@@ -8,6 +8,7 @@ import {
   ACCOUNT_QUERY_KEY,
   type AccountQuery,
   createQueryPersister,
+  refetchAccountData,
 } from "@/store/account/queries";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { enqueueWrite, useWriteQueueStore } from "@/store/account/writeQueue";
@@ -48,6 +49,14 @@ export function useAccountQuery<Data>(
     refetch: () => refetch(),
     updatedAt: dataUpdatedAt,
   };
+}
+
+export function useRefetchOnFocus(): void {
+  useFocusEffect(
+    useCallback(() => {
+      refetchAccountData();
+    }, [])
+  );
 }
 
 export function useEnqueueWrite(): (write: Write) => Promise<void> {
