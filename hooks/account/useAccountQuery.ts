@@ -1,4 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { useServices } from "@/hooks/useServices";
 import type { Write } from "@/services/account/writes";
