@@ -10,6 +10,8 @@ import {
 } from "./support/maps";
 import { addPlan } from "./support/plan";
 
+const HOUR_MILLIS = 3_600_000;
+
 test("acceptance 11: a malformed KML shows an error, and the fiesta overlay remains", async ({
   phone,
 }) => {
@@ -33,13 +35,14 @@ test("acceptance 12: in flight mode a downloaded area shows its tiles, and the w
   await expect(phone.getText(/^Sample winds · /)).toBeVisible();
   await downloadHomeArea(phone);
   await phone.setSimulator({ isOffline: true });
+  await phone.run("advanceTime", HOUR_MILLIS);
 
   // The dark tiles have never been on screen, so only the download can have stored them.
   await phone.page.emulateMedia({ colorScheme: "dark" });
   await phone.restart();
 
   await expect(getDrawnTiles(phone, "detail/dark").first()).toBeVisible();
-  await expect(phone.getText(/^Offline · .* old/)).toBeVisible();
+  await expect(phone.getText(/^Offline · Sample winds · 1 h.* old/)).toBeVisible();
 });
 
 test("an imported zone is drawn, tells its description when tapped, and keeps an edited rule", async ({

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapCanvas } from "@/components/map/MapCanvas";
 import { Radius, Space } from "@/constants/Layout";
 import { createPadding } from "@/domain/maps/viewport";
+import { getFeaturesBounds } from "@/domain/overlays/featureBounds";
 import type { Overlay } from "@/domain/overlays/overlay";
-import { getFeaturesBounds } from "@/domain/overlays/visibleFeatures";
 import { useColors } from "@/hooks/useColors";
 
 const WINDOW_HEIGHT_FRACTION = 0.36;

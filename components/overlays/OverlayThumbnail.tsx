@@ -5,8 +5,9 @@ import { getSvgPoints } from "@/components/map/svgPoints";
 import { TileBackdrop } from "@/components/map/TileBackdrop";
 import { Radius } from "@/constants/Layout";
 import { getScreenPoint, type Viewport } from "@/domain/maps/viewport";
+import { getFeaturesBounds } from "@/domain/overlays/featureBounds";
 import { getFeaturePositions, type Overlay } from "@/domain/overlays/overlay";
-import { getFeaturesBounds, locateFeatures } from "@/domain/overlays/visibleFeatures";
+import { locateFeatures } from "@/domain/overlays/visibleFeatures";
 import { useMapColors } from "@/hooks/useMapColors";
 
 const MAX_SHAPE_COUNT = 40;

@@ -1,6 +1,7 @@
 import { kml } from "@tmcw/togeojson";
 import type { Document, Element } from "@xmldom/xmldom";
 import { runTask, type Task } from "@/domain/tasks/task";
+import { getFeatureBounds } from "./featureBounds";
 import {
   findElements,
   findNamespaces,
@@ -15,7 +16,7 @@ import { toPlainDescription, toPlainName } from "./kml/plainText";
 import { DEFAULT_ZONE_FLOOR, type OverlayFeature } from "./overlay";
 import { OverlayFileError } from "./overlayFileError";
 
-export const MAX_FEATURE_COUNT = 10_000;
+const MAX_FEATURE_COUNT = 10_000;
 
 export type SkipReason =
   | GeometryFault
@@ -125,6 +126,8 @@ export function* createOverlayParseTask(bytes: Uint8Array): Task<ParsedOverlay> 
     checkFeatureCount(
       overlay.features.length + placemark.features.length + placemark.skipped.length
     );
+    // The map and the zone index need every feature's bounds, and here that work is in slices.
+    placemark.features.forEach(getFeatureBounds);
     overlay.features.push(...placemark.features);
     overlay.skipped.push(...placemark.skipped);
   }

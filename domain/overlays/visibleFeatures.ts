@@ -1,10 +1,5 @@
 import simplify from "simplify-js";
-import {
-  containsPosition,
-  getBounds,
-  getBoundsCenter,
-  getLongitudeSpanDeg,
-} from "@/domain/geo/bounds";
+import { containsPosition, getBoundsCenter, getLongitudeSpanDeg } from "@/domain/geo/bounds";
 import type { Bounds, LatLon } from "@/domain/geo/position";
 import { boundsOverlap } from "@/domain/maps/offlineArea";
 import {
@@ -13,7 +8,8 @@ import {
   getWorldSizePoints,
   type Viewport,
 } from "@/domain/maps/viewport";
-import { getFeaturePositions, type Overlay, type OverlayFeature, toPositions } from "./overlay";
+import { getFeatureBounds } from "./featureBounds";
+import { type Overlay, type OverlayFeature, toPositions } from "./overlay";
 import { createPolygonIndex, polygonContains } from "./polygonIndex";
 
 export interface LocatedFeature {
@@ -30,24 +26,6 @@ const MAX_LABEL_COUNT = 12;
 const MIN_LABELLED_WIDTH_POINTS = 96;
 const VIEWPORT_MARGIN_POINTS = 160;
 const MAX_UNSIMPLIFIED_VERTEX_COUNT = 100;
-
-const boundsByGeometry = new WeakMap<OverlayFeature["geometry"], Bounds>();
-
-export function getFeatureBounds(feature: OverlayFeature): Bounds {
-  const bounds = boundsByGeometry.get(feature.geometry) ?? getBounds(getFeaturePositions(feature));
-  boundsByGeometry.set(feature.geometry, bounds);
-  return bounds;
-}
-
-/** `features` must not be empty. */
-export function getFeaturesBounds(features: readonly OverlayFeature[]): Bounds {
-  return getBounds(
-    features.map(getFeatureBounds).flatMap(({ east, north, south, west }) => [
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ])
-  );
-}
 
 export function locateFeatures(
   overlays: readonly Pick<Overlay, "features" | "id">[]

@@ -1,8 +1,9 @@
 import Flatbush from "flatbush";
 import { normalizeLongitude } from "@/domain/geo/angles";
-import { getBounds, getLongitudeSpanDeg } from "@/domain/geo/bounds";
+import { getLongitudeSpanDeg } from "@/domain/geo/bounds";
 import type { LatLon } from "@/domain/geo/position";
-import { getFeaturePositions, type Zone } from "./overlay";
+import { getFeatureBounds } from "./featureBounds";
+import type { Zone } from "./overlay";
 import { createPolygonIndex, type PolygonIndex, polygonContains } from "./polygonIndex";
 
 export interface ZoneIndex {
@@ -16,7 +17,7 @@ export interface ZoneIndex {
 function createBoundsTree(zones: readonly Zone[]): Flatbush {
   const tree = new Flatbush(zones.length);
   for (const zone of zones) {
-    const bounds = getBounds(getFeaturePositions(zone));
+    const bounds = getFeatureBounds(zone);
     tree.add(bounds.west, bounds.south, bounds.west + getLongitudeSpanDeg(bounds), bounds.north);
   }
   tree.finish();

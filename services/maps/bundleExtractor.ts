@@ -8,6 +8,8 @@ export const BUNDLE_DIRECTORY = "maps/bundle";
 /** Holds the bundle's version, and is written after the last tile. */
 const MARKER_PATH = `${BUNDLE_DIRECTORY}/extracted`;
 
+const ARCHIVE_PART_COUNT = 4;
+
 /** An entry is named `layer/theme/z/x/y`, in the archive and below `BUNDLE_DIRECTORY`. */
 export interface BundleExtractor {
   /** Writes every remaining entry, low zooms first. Resolves to whether there was any. */
@@ -15,6 +17,22 @@ export interface BundleExtractor {
   /** Writes the named entries ahead of the others. Resolves to whether any was still missing. */
   extractEntries: (files: FileStore, names: readonly string[]) => Promise<boolean>;
   readEntry: (files: FileStore, name: string) => Promise<Uint8Array | null>;
+}
+
+/** Copying every entry out of the archive in one step would block the thread for several frames. */
+async function readEntries(archive: Uint8Array): Promise<Map<string, Uint8Array>> {
+  const entries = new Map<string, Uint8Array>();
+  await forEachInSlices(new Array(ARCHIVE_PART_COUNT).keys(), (partIndex) => {
+    let entryIndex = 0;
+    const isInPart = (): boolean => {
+      entryIndex += 1;
+      return entryIndex % ARCHIVE_PART_COUNT === partIndex;
+    };
+    for (const [name, bytes] of Object.entries(unzipSync(archive, { filter: isInPart }))) {
+      entries.set(name, bytes);
+    }
+  });
+  return entries;
 }
 
 function sortByZoom(names: Iterable<string>): string[] {
@@ -33,7 +51,7 @@ export function createBundleExtractor(assetModule: number, version: string): Bun
     if (extractedVersion !== null) {
       await files.delete(BUNDLE_DIRECTORY);
     }
-    return new Map(Object.entries(unzipSync(await files.readAsset(assetModule))));
+    return readEntries(await files.readAsset(assetModule));
   });
 
   async function extractEntries(files: FileStore, names: readonly string[]): Promise<boolean> {

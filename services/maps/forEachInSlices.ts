@@ -6,7 +6,7 @@ const SLICE_MILLIS = 10;
  */
 export async function forEachInSlices<Item>(
   items: Iterable<Item>,
-  handleItem: (item: Item) => Promise<unknown>
+  handleItem: (item: Item) => Promise<void> | void
 ): Promise<void> {
   let sliceEnd = performance.now() + SLICE_MILLIS;
   for (const item of items) {

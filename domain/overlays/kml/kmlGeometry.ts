@@ -4,8 +4,7 @@ import { OverlayFileError } from "../overlayFileError";
 import { findElements } from "./kmlDocument";
 
 const MAX_NESTING_DEPTH = 32;
-const WHITESPACE = /\s+/g;
-const SPACED_COMMA = / ?, ?/g;
+const WHITESPACE = /\s+/;
 const MAX_TUPLE_LENGTH = 3;
 
 /** Returns the tuples of a `coordinates` element, which it rewrites in the form togeojson reads. */
@@ -15,9 +14,11 @@ function normalizeCoordinates(geometry: Element): string[] {
     return [];
   }
   const text = (coordinates.textContent ?? "")
-    .replace(WHITESPACE, " ")
-    .replace(SPACED_COMMA, ",")
-    .trim();
+    .trim()
+    .split(WHITESPACE)
+    .join(" ")
+    .replaceAll(" ,", ",")
+    .replaceAll(", ", ",");
   coordinates.textContent = text;
   return text.split(" ");
 }
@@ -27,11 +28,11 @@ function isInRange(value: string | undefined, limit: number): boolean {
 }
 
 function isValidTuple(tuple: string, allowsExtraValues = false): boolean {
-  const [lon, lat, ...otherValues] = tuple.split(",");
-  const valueCount = 2 + otherValues.filter(Boolean).length;
+  const values = tuple.split(",");
   // Without a decimal point, extra values are the digits after decimal commas.
-  const hasValidLength = valueCount <= MAX_TUPLE_LENGTH || (allowsExtraValues && lon.includes("."));
-  return hasValidLength && isInRange(lon, 180) && isInRange(lat, 90);
+  const hasValidLength =
+    values.length <= MAX_TUPLE_LENGTH || (allowsExtraValues && values[0].includes("."));
+  return hasValidLength && isInRange(values[0], 180) && isInRange(values[1], 90);
 }
 
 function hasVertices(geometry: Element, minVertexCount: number): boolean {
@@ -94,8 +95,8 @@ export function removeFaultyGeometries(parent: Node, depth = 0): GeometryFault[]
   });
 }
 
-function dropAltitude([lon, lat]: number[]): number[] {
-  return [lon, lat];
+function dropAltitude(position: number[]): number[] {
+  return position.slice(0, 2);
 }
 
 /** Returns the parts of `geometry` as separate two-dimensional geometries. */
