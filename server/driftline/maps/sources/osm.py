@@ -86,8 +86,8 @@ def read_declared_bounds(path: Path) -> Bounds | None:
 
 def read_layer(path: Path, layer: str) -> Iterator[tuple[shapely.Geometry, Tags]]:
     with warnings.catch_warnings():
-        # GDAL warns about each unclosed ring; `on_invalid` closes it.
-        warnings.filterwarnings("ignore", "Non closed ring")
+        # GDAL warns about each broken polygon. They are repaired below.
+        warnings.filterwarnings("ignore", "Non closed ring|organizePolygons")
         _, _, wkb, (tag_documents,) = pyogrio.raw.read(
             path, layer=layer, columns=["all_tags"], **DRIVER_OPTIONS
         )
