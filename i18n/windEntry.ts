@@ -67,7 +67,7 @@ export const windEntryText = {
     paste: "Paste",
     open: "Open a file",
     field: "Winds",
-    example: "500 250/6\n1000 270/10\n2000 280/14",
+    example: "For example:\n500 250/6\n1000 270/10\n2000 280/14",
     formats:
       "Rows of height, direction and speed, spreadsheet columns, a University of Wyoming sounding, or an FB winds-aloft bulletin.",
     emptyClipboard: "There’s no text to paste. Copy the winds first.",

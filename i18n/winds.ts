@@ -53,7 +53,7 @@ export const windsText = {
       body: "These are the last winds you had. They won’t update until you’re connected.",
     },
   },
-  sampleNotice: "These are sample winds, not real weather. Never fly on them.",
+  sampleNotice: "Not real weather. Never fly on these winds.",
   noPlace: {
     title: "Where will you launch?",
     body: "Winds belong to a place. Set a launch point on the map, or allow location access.",
@@ -83,6 +83,7 @@ export const windsText = {
     showHigher: "Show higher levels",
     hideHigher: "Hide higher levels",
     legend: (unit: string): string => `Speeds in ${unit}. Arrows show where you drift.`,
+    gustLegend: "Gusts are at the ground.",
     measuredLegend: "Outlined cells are measured.",
     estimateLegend: "Grey cells have no layer nearby and repeat the closest one.",
     describeHour: (time: string, winds: string): string => `${time}: ${winds}`,
@@ -90,7 +91,7 @@ export const windsText = {
   layers: {
     title: (time: string): string => `At ${time}`,
     sense: "Directions",
-    estimate: (source: string): string => `Estimate · ${source}`,
+    estimate: (source: string): string => `${source}\nEstimate: no layer nearby`,
     showHigher: (count: number): string => `${formatCount(count, "higher layer")}`,
   },
   sense: { from: "From", to: "To" },

@@ -56,6 +56,7 @@ export function HourTable({
   const days = new Set(columns.map((column) => formatTime(column.hour, "day", timeZone)));
   const legend = [
     windsText.table.legend(format.units.speed),
+    hasGusts && windsText.table.gustLegend,
     winds.some(isMeasuredWind) && windsText.table.measuredLegend,
     winds.some((wind) => wind.isEstimate) && windsText.table.estimateLegend,
   ];

@@ -75,7 +75,8 @@ function SteeringChart({
           fill="none"
           key={radius}
           r={radius}
-          stroke={colors.outline}
+          stroke={colors.outlineStrong}
+          strokeOpacity={0.35}
         />
       ))}
       {rings.map(({ label, radius }) => (
@@ -89,6 +90,7 @@ function SteeringChart({
       />
       {coloredRays.map(({ color, key, label, tip }) => (
         <G key={key}>
+          <Label color={color} font={FontFamily.semiBold} label={label} />
           <Line
             stroke={color}
             strokeLinecap="round"
@@ -99,7 +101,6 @@ function SteeringChart({
             y2={tip.y}
           />
           <Circle cx={tip.x} cy={tip.y} fill={color} r={4.5} />
-          <Label color={color} font={FontFamily.semiBold} label={label} />
         </G>
       ))}
       <Circle

@@ -4,13 +4,15 @@ import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 export const LABEL_FONT_SIZE = 12;
 const LABEL_CHARACTER_WIDTH = 6.8;
 const LABEL_HEIGHT = 14;
-const LABEL_GAP = 9;
-const PADDING_X = 56;
+const LABEL_GAP = 10;
+const PADDING_X = 64;
 const PADDING_Y = 26;
-const RING_COUNT = 3;
+const RING_COUNT = 4;
+/** The outermost ring may lie this far out, relative to the longest ray. */
+const RING_REACH = 1.15;
 const SAMPLES_PER_RAY = 24;
 const CANDIDATE_TURNS_DEG = [0, -45, 45, -90, 90, -135, 135];
-const RING_TURNS_DEG = [-35, -20, -50, -70, 70, 110, -110, 180];
+const RING_TURNS_DEG = [-20, -35, -50, -70, 70, 110, -110, 180];
 
 interface Point {
   x: number;
@@ -116,7 +118,7 @@ export function layOutSteeringChart(
     return { label: placeLabel(candidates), tip };
   });
   const maxSpeed = Math.max(1, ...vectors.map((vector) => vector.speed));
-  const ringSpeeds = scaleLinear([0, maxSpeed], [0, 1]).ticks(RING_COUNT).slice(1);
+  const ringSpeeds = scaleLinear([0, maxSpeed * RING_REACH], [0, 1]).ticks(RING_COUNT).slice(1);
   const rings = ringSpeeds.map((speed) => {
     const candidates = RING_TURNS_DEG.map((turn) => ({
       ...movePoint(origin, vectors[0].bearingDeg + turn, speed * scale),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Column, Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
 import type { WindConventions } from "@/domain/wind/conventions";
 import { windEntryText } from "@/i18n/windEntry";
 import { SENSE_OPTIONS } from "../SenseControl";
@@ -77,6 +78,6 @@ export function ConventionControls({
 }
 
 const styles = StyleSheet.create({
-  control: { flexGrow: 1, gap: 4, maxWidth: "100%", minWidth: "40%" },
+  control: { flexGrow: 1, gap: Space.xs, maxWidth: "100%", minWidth: "45%" },
   wide: { minWidth: "100%" },
 });
