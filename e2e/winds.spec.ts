@@ -70,6 +70,7 @@ test("a timed pibal overrides the forecast at its heights", async ({ phone }) =>
   await fillPibalReading(phone, "2:00", 90, 30);
   await fillPibalReading(phone, "3:00", 120, 25);
   await expect(phone.getText("228 m AGL: From 327° · 5.8 m/s")).toBeVisible();
+  await phone.tap(/^Stop$/);
   await phone.tap("Save pibal winds");
   await expect(phone.getText(/In use · 3 layers/)).toBeVisible();
 

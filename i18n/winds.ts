@@ -85,7 +85,7 @@ export const windsText = {
     legend: (unit: string): string => `Speeds in ${unit}. Arrows show where you drift.`,
     gustLegend: "Gusts are at the ground.",
     measuredLegend: "Outlined cells are measured.",
-    estimateLegend: "Grey cells have no layer nearby and repeat the closest one.",
+    estimateLegend: "Grey cells are estimates, with no layer nearby.",
     describeHour: (time: string, winds: string): string => `${time}: ${winds}`,
   },
   layers: {

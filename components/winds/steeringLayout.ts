@@ -118,7 +118,9 @@ export function layOutSteeringChart(
     return { label: placeLabel(candidates), tip };
   });
   const maxSpeed = Math.max(1, ...vectors.map((vector) => vector.speed));
-  const ringSpeeds = scaleLinear([0, maxSpeed * RING_REACH], [0, 1]).ticks(RING_COUNT).slice(1);
+  const ringSpeeds = scaleLinear([0, maxSpeed * RING_REACH], [0, 1])
+    .ticks(RING_COUNT)
+    .slice(1);
   const rings = ringSpeeds.map((speed) => {
     const candidates = RING_TURNS_DEG.map((turn) => ({
       ...movePoint(origin, vectors[0].bearingDeg + turn, speed * scale),

@@ -74,6 +74,7 @@ test("wind measurements", async ({ phone }) => {
   await fillPibalReading(phone, "2:00", 25, 36);
   await fillPibalReading(phone, "3:00", 40, 32);
   await captureScreen(phone, "winds-pibal-running");
+  await phone.tap(/^Stop$/);
   await phone.tap("Save pibal winds");
   await phone.tap("Add an in-flight reading");
   await fillSoundingRow(phone, 1, [660, 85, 9]);

@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { NumberField } from "@/components/forms/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -39,10 +39,20 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
   });
   return (
     <ListGroup>
+      <Row aria-hidden gap="sm" style={styles.reading}>
+        <View style={styles.timeColumn} />
+        {FIELD_NAMES.map((name) => (
+          <Fill key={name}>
+            <AppText color="secondaryText" variant="captionStrong">
+              {text[name]}
+            </AppText>
+          </Fill>
+        ))}
+      </Row>
       {rows.map(({ index, layer, time }) => (
         <Column gap="sm" key={time} style={styles.reading}>
           <Row gap="sm" style={styles.fields}>
-            <Row style={styles.time}>
+            <Row style={[styles.timeColumn, styles.time]}>
               <AppText variant="bodyStrong">{time}</AppText>
             </Row>
             {FIELD_NAMES.map((name) => (
@@ -51,7 +61,6 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
                   isLabelHidden
                   label={text.fieldAt(text[name], time)}
                   name={`readings[${index}].${name}`}
-                  placeholder={text[name]}
                   unit="°"
                 />
               </Fill>
@@ -84,5 +93,6 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
 const styles = StyleSheet.create({
   fields: { alignItems: "flex-start" },
   reading: { padding: Space.md },
-  time: { minHeight: TouchTarget.standard, minWidth: 40 },
+  time: { minHeight: TouchTarget.standard },
+  timeColumn: { minWidth: 44 },
 });

@@ -104,7 +104,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
           releasedAt={timer.releasedAt}
         />
       ) : null}
-      {hasReadings ? <SubmitButton label={text.save} /> : null}
+      {hasReadings && !timer?.isRunning ? <SubmitButton label={text.save} /> : null}
       {hasReadings || timer?.isRunning ? null : (
         <Button
           icon="timer-outline"
@@ -118,7 +118,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
   return (
     <FormikProvider value={form}>
       <Screen footer={footer} kind="modal" title={text.title}>
-        {timer?.isRunning && !form.errors.ascentRate ? null : (
+        {timer?.isRunning ? null : (
           <>
             <NumberField
               hint={text.ascentRateHint}
@@ -137,14 +137,14 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
                 value={intervalSeconds}
               />
             </Column>
+            <ConventionControls
+              declinationDeg={declinationDeg}
+              keys={["north"]}
+              onChange={(changes) => form.setFieldValue("north", changes.north)}
+              values={{ north }}
+            />
           </>
         )}
-        <ConventionControls
-          declinationDeg={declinationDeg}
-          keys={["north"]}
-          onChange={(changes) => form.setFieldValue("north", changes.north)}
-          values={{ north }}
-        />
         <Section
           footnote={`${text.hint} ${describeWindPlace(context, format)}.`}
           title={text.readings}
