@@ -69,7 +69,7 @@ def create_app(
     app.state.scheduler = scheduler
     app.state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
     app.state.upload_lock = asyncio.Lock()
-    app.state.hub = Hub(connections, group_feed, UpdateQueue(database))
+    app.state.hub = Hub(connections, group_feed, UpdateQueue(database, clock))
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
@@ -51,7 +52,9 @@ async def send_live_messages(
     `ping` and `watch_groups` concern only a socket, and are ignored here.
     """
     updates = [message for message in body.messages if isinstance(message, Update)]
-    acks = await hub.update_queue.submit_updates(token.user_id, updates)
+    acks = await asyncio.gather(
+        *(hub.update_queue.submit_update(token.user_id, update) for update in updates)
+    )
     state = await database.read(lambda transaction: load_state_events(transaction, token.user_id))
     return EventBatch(events=[*acks, *state])
 

@@ -1,7 +1,8 @@
 """The WebSocket endpoint. docs/realtime.md describes its protocol."""
 
+import asyncio
 from contextlib import suppress
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
@@ -22,12 +23,16 @@ from driftline.rate_limits import SOCKET_MESSAGES_PER_USER, RateLimiter
 from driftline.realtime.connections import CloseCode, Connection
 from driftline.realtime.events import AckEvent, ServerEvent, create_ack
 from driftline.realtime.hub import Hub, load_state_events
-from driftline.realtime.messages import ClientMessage, Message, PingMessage, WatchGroupsMessage
+from driftline.realtime.messages import ClientMessage, Message, Update, WatchGroupsMessage
 from driftline.realtime.router import HubDependency
 from driftline.schema import describe_validation_errors
 from driftline.transaction import Transaction
 
 CLOSE_TIMEOUT_S = 5
+# A socket is read ahead of the commits up to this many messages, so that they share a batch.
+MAX_PENDING_ACK_COUNT = 16
+
+PendingAck = AckEvent | asyncio.Future[AckEvent]
 
 message_adapter: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
 router = APIRouter()
@@ -87,11 +92,15 @@ class SocketSession:
     hub: Hub
     rate_limiter: RateLimiter
     clock: Clock
+    pending_acks: asyncio.Queue[PendingAck] = field(
+        default_factory=lambda: asyncio.Queue(MAX_PENDING_ACK_COUNT)
+    )
 
     async def run_until_closed(self) -> None:
         async with anyio.create_task_group() as tasks:
             tasks.start_soon(self._send_events)
             tasks.start_soon(self._receive_messages)
+            tasks.start_soon(self._send_acks)
             await self.connection.closed.wait()
             tasks.cancel_scope.cancel()
 
@@ -103,23 +112,26 @@ class SocketSession:
 
     async def _receive_messages(self) -> None:
         while (frame := await self.websocket.receive())["type"] == "websocket.receive":
-            ack = await self._answer_frame(frame.get("text") or "")
-            self.connection.enqueue_event(ack)
+            await self.pending_acks.put(self._handle_frame(frame.get("text") or ""))
         self.connection.close(CloseCode.NORMAL)
 
-    async def _answer_frame(self, text: str) -> AckEvent:
+    async def _send_acks(self) -> None:
+        while True:
+            ack = await self.pending_acks.get()
+            self.connection.enqueue_event(ack if isinstance(ack, AckEvent) else await ack)
+
+    def _handle_frame(self, text: str) -> PendingAck:
         now = convert_to_millis(self.clock())
         try:
             self.rate_limiter.count_request(SOCKET_MESSAGES_PER_USER, self.connection.user_id)
             message = parse_message(text)
-            if isinstance(message, WatchGroupsMessage):
-                self.hub.group_feed.watch_groups(self.connection, message.group_ids)
-            if isinstance(message, WatchGroupsMessage | PingMessage):
-                return create_ack(message.id, now)
-            [ack] = await self.hub.update_queue.submit_updates(self.connection.user_id, [message])
         except ApiError as error:
             return create_ack(find_message_id(text), now, error)
-        return ack
+        if isinstance(message, Update):
+            return self.hub.update_queue.submit_update(self.connection.user_id, message)
+        if isinstance(message, WatchGroupsMessage):
+            self.hub.group_feed.watch_groups(self.connection, message.group_ids)
+        return create_ack(message.id, now)
 
 
 def parse_message(text: str) -> ClientMessage:

@@ -4,9 +4,10 @@ import asyncio
 import logging
 from dataclasses import dataclass
 
+from driftline.clock import Clock, convert_to_millis
 from driftline.database import Database
 from driftline.errors import StorageError
-from driftline.realtime.events import AckEvent
+from driftline.realtime.events import AckEvent, create_ack
 from driftline.realtime.messages import Update
 from driftline.realtime.updates import store_updates
 
@@ -20,29 +21,22 @@ MAX_BATCH_SIZE = 1000
 class PendingUpdate:
     user_id: str
     update: Update
-    ack: asyncio.Future[AckEvent | None]
+    ack: asyncio.Future[AckEvent]
 
 
 class UpdateQueue:
-    """A sender waits for each acknowledgement, which bounds the queue by the sender count."""
+    """Each sender limits its own unacknowledged updates, which bounds the queue."""
 
-    def __init__(self, database: Database) -> None:
+    def __init__(self, database: Database, clock: Clock) -> None:
         self._database = database
+        self._clock = clock
         self._queue: asyncio.Queue[PendingUpdate] = asyncio.Queue()
 
-    async def submit_updates(self, user_id: str, updates: list[Update]) -> list[AckEvent]:
-        """Return once the updates are committed. Raise `StorageError` if they are not."""
-        loop = asyncio.get_running_loop()
-        submitted = [PendingUpdate(user_id, update, loop.create_future()) for update in updates]
-        for pending in submitted:
-            self._queue.put_nowait(pending)
-        acks = []
-        for pending in submitted:
-            ack = await pending.ack
-            if ack is None:
-                raise StorageError
-            acks.append(ack)
-        return acks
+    def submit_update(self, user_id: str, update: Update) -> asyncio.Future[AckEvent]:
+        """The future resolves once the update is committed or refused."""
+        pending = PendingUpdate(user_id, update, asyncio.Future())
+        self._queue.put_nowait(pending)
+        return pending.ack
 
     async def run_forever(self) -> None:
         while True:
@@ -50,17 +44,18 @@ class UpdateQueue:
             while len(batch) < MAX_BATCH_SIZE and not self._queue.empty():
                 batch.append(self._queue.get_nowait())
             acks = await self._commit_batch(batch)
-            for index, pending in enumerate(batch):
+            for pending, ack in zip(batch, acks, strict=True):
                 if not pending.ack.cancelled():
-                    pending.ack.set_result(acks[index] if acks else None)
+                    pending.ack.set_result(ack)
             if len(batch) < MAX_BATCH_SIZE:
                 await asyncio.sleep(BATCH_INTERVAL_S)
 
-    async def _commit_batch(self, batch: list[PendingUpdate]) -> list[AckEvent] | None:
+    async def _commit_batch(self, batch: list[PendingUpdate]) -> list[AckEvent]:
         updates = [(pending.user_id, pending.update) for pending in batch]
         try:
             return await self._database.write(lambda each: store_updates(each, updates))
         except Exception:
             # One failed batch must not stop the loop that serves every phone.
             logger.exception("Failed to store a batch of %d live updates.", len(batch))
-            return None
+            now = convert_to_millis(self._clock())
+            return [create_ack(update.id, now, StorageError()) for _, update in updates]

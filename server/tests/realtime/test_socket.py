@@ -90,3 +90,14 @@ def test_receiver_that_stops_reading_is_closed_without_affecting_others():
 
     assert stalled.close_code == CloseCode.TRY_AGAIN
     assert not other.closed.is_set()
+
+
+def test_burst_of_messages_is_acknowledged_in_order(pilot, link_id):
+    messages = [create_position_message(), create_message("ping"), create_message("unknown")] * 20
+    with pilot.open_socket() as socket:
+        for index, message in enumerate(messages):
+            socket.websocket.send_json(message | {"id": str(index)})
+
+        ack_ids = [socket.receive_event("ack")["id"] for _ in messages]
+
+    assert ack_ids == [str(index) for index in range(len(messages))]
