@@ -1,11 +1,10 @@
 import type { Flight } from "@/domain/recording/flight";
 import { getPendingTouchdown } from "@/domain/recording/flightPhase";
 import {
-  getHeightAboveGroundM,
+  type Height,
   type InstrumentReading,
   isReadingStale,
 } from "@/domain/recording/instruments";
-import { isPreciseElevation } from "@/domain/terrain/terrain";
 import { type EpochMillis, getAgeMillis, MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import { flyText } from "@/i18n/fly";
 import { formatBearing, formatElapsed, type Quantity } from "@/i18n/formatter";
@@ -17,7 +16,7 @@ export interface Instruments {
   ageMillis: number;
   /** The figures' colour, which is muted while they are stale. */
   color: "text" | "secondaryText";
-  isHeightEstimate: boolean;
+  heightReference: Height["reference"];
   isStale: boolean;
   now: EpochMillis;
   reading: InstrumentReading | null;
@@ -44,13 +43,13 @@ function addPlusSign(quantity: Quantity): Quantity {
 export function useInstruments(): Instruments {
   const format = useFormatter();
   const reading = useRecordingStore((state) => state.reading);
-  const ground = useRecordingStore((state) => state.ground);
+  const height = useRecordingStore((state) => state.height);
   const now = Math.max(useNow(MILLIS_PER_SECOND), reading?.t ?? 0);
   const isStale = reading !== null && isReadingStale(reading, now);
   return {
     ageMillis: getAgeMillis(reading?.t ?? now, now),
     color: isStale ? "secondaryText" : "text",
-    isHeightEstimate: ground !== null && !isPreciseElevation(ground),
+    heightReference: height?.reference ?? "ground",
     isStale,
     now,
     reading,
@@ -60,7 +59,7 @@ export function useInstruments(): Instruments {
       heading: formatKnown(reading?.headingDeg, (headingDeg) => ({
         value: formatBearing(headingDeg),
       })),
-      height: formatKnown(reading && getHeightAboveGroundM(reading, ground), format.altitude),
+      height: formatKnown(height?.heightM, format.altitude),
       verticalSpeed: formatKnown(reading?.verticalSpeedMs, (speedMs) =>
         addPlusSign(format.verticalSpeed(speedMs))
       ),
@@ -68,11 +67,14 @@ export function useInstruments(): Instruments {
   };
 }
 
+/** Returns the current time, which stops at the touchdown while the pilot is asked to confirm it. */
+export function useFlightTime(): EpochMillis {
+  const { now } = useInstruments();
+  return useRecordingStore((state) => getPendingTouchdown(state.phase)?.t) ?? now;
+}
+
 /** Returns the time aloft, or before the take-off the length of the recording. */
 export function useRecordingLabel({ startedAt, takeoffAt }: Flight): string {
-  const { now } = useInstruments();
-  const touchdownAt = useRecordingStore((state) => getPendingTouchdown(state.phase)?.t);
-  return takeoffAt === null
-    ? flyText.recording(formatElapsed(getAgeMillis(startedAt, now)))
-    : flyText.aloft(formatElapsed(getAgeMillis(takeoffAt, touchdownAt ?? now)));
+  const elapsed = formatElapsed(getAgeMillis(takeoffAt ?? startedAt, useFlightTime()));
+  return takeoffAt === null ? flyText.recording(elapsed) : flyText.aloft(elapsed);
 }

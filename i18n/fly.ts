@@ -55,11 +55,12 @@ export const flyText = {
   instruments: {
     altitude: "Altitude MSL",
     altitudeShort: "MSL",
-    heightShort: "AGL",
-    estimatedHeightShort: "AGL, rough",
-    aboveGround: "above ground",
-    estimate: (height: string): string => `About ${height}`,
-    coarseGround: "above ground · rough terrain data",
+    heightLabels: { ground: "AGL", coarseGround: "Rough AGL", launch: "Over launch" },
+    heightSuffixes: {
+      ground: "above ground",
+      coarseGround: "above ground, roughly",
+      launch: "above launch",
+    },
     unknownGround: "Height above ground unknown",
     vertical: "Vertical",
     groundSpeed: "Ground speed",
@@ -68,8 +69,8 @@ export const flyText = {
   },
   signal: {
     waiting: { title: "Waiting for GPS", body: "Recording starts with the first good fix." },
-    poor: (limit: string) => ({
-      title: "GPS signal is weak",
+    poor: (limit: string, staleAge: string | null) => ({
+      title: staleAge ? `No good GPS fix for ${staleAge}` : "GPS signal is weak",
       body: `Fixes worse than ${limit} aren’t recorded. Give the phone a view of the sky.`,
     }),
     stale: (age: string) => ({
@@ -87,7 +88,7 @@ export const flyText = {
   },
   fieldElevation: {
     title: "Set field elevation",
-    hint: "Corrects the GPS altitude before you launch",
+    hint: "Corrects GPS altitude before launch",
     applied: (offset: string): string => `GPS altitude corrected by ${offset}`,
     label: "Field elevation MSL",
     mapValue: (elevation: string): string => `The map gives ${elevation} here.`,

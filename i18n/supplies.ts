@@ -12,8 +12,8 @@ export const supplyText = {
   left: "left",
   empty: "Empty",
   landBy: (time: string, countdown: string, reserveMin: number): string =>
-    `Land by ${time}, in ${countdown}, to keep ${reserveMin} min reserve`,
-  averageUse: (time: string): string => `Land by ${time} at your average use. Nights cost more.`,
+    `Land by ${time} (in ${countdown}) for ${reserveMin} min reserve`,
+  averageUse: (time: string): string => `Land by ${time} at your average use`,
   belowReserve: (reserveMin: number): string => `Less than your ${reserveMin} min reserve`,
   enduranceUnknown: "Endurance shows after an hour of ballast use",
   reserveNote: (reserveMin: number): string => `Includes your ${reserveMin} min reserve`,

@@ -3,7 +3,7 @@ import type { Flight } from "@/domain/recording/flight";
 import type { FlightPhase } from "@/domain/recording/flightPhase";
 import type { FlightSummary } from "@/domain/recording/flightSummary";
 import type { Hazard } from "@/domain/recording/hazards";
-import type { InstrumentReading } from "@/domain/recording/instruments";
+import type { Height, InstrumentReading } from "@/domain/recording/instruments";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import type { ElevationSample } from "@/domain/terrain/terrain";
 
@@ -18,6 +18,7 @@ export interface RecordingState {
   /** True while a write has failed, usually because the disk is full. */
   hasUnsavedData: boolean;
   hazards: Hazard[];
+  height: Height | null;
   /** True while the newest fix was dropped for its accuracy. */
   isSignalPoor: boolean;
   /** `failed` means that the stored flight could not be read. It stays on disk. */
@@ -34,6 +35,7 @@ export const useRecordingStore = create<RecordingState>(() => ({
   ground: null,
   hasUnsavedData: false,
   hazards: [],
+  height: null,
   isSignalPoor: false,
   loadStatus: "loading",
   phase: { kind: "beforeTakeoff" },

@@ -34,7 +34,10 @@ function SignalNotice(): ReactNode {
       <Notice
         icon="crosshairs-question"
         tone="warning"
-        {...flyText.signal.poor(format.length(MAX_ACCURACY_M).text)}
+        {...flyText.signal.poor(
+          format.length(MAX_ACCURACY_M).text,
+          isStale ? formatAge(ageMillis) : null
+        )}
       />
     );
   }

@@ -3,6 +3,7 @@ import { Formik } from "formik";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { TextField } from "@/components/forms/TextField";
+import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -32,13 +33,16 @@ const text = flyText.landed;
 
 function SummaryCard({ summary }: { summary: FlightSummary }): ReactNode {
   const format = useFormatter();
-  const { balloonName, distanceM, durationMillis, maxAltitudeM, startedAt } = summary;
+  const { balloonName, distanceM, durationMillis, maxAltitudeM, startedAt, thumbnail } = summary;
   const times = text.times(
     formatTime(startedAt, "weekdayTime"),
     formatTime(startedAt + durationMillis, "time")
   );
   return (
     <Card>
+      {thumbnail.length > 0 ? (
+        <MapThumbnail kind="flown" style={styles.map} track={thumbnail} />
+      ) : null}
       <AppText color="secondaryText" variant="caption">
         {balloonName ? `${times} · ${balloonName}` : times}
       </AppText>

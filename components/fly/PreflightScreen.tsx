@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Illustration } from "@/components/ui/Illustration";
@@ -9,6 +10,7 @@ import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
 import { useFlightSetup } from "@/hooks/useFlightSetup";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useServices } from "@/hooks/useServices";
@@ -53,7 +55,7 @@ export function PreflightScreen(): ReactNode {
     <Screen footer={footer} kind="tab" title={flyText.titles.preflight}>
       <LocationNotice />
       {hasPermission ? (
-        <Column gap="sm">
+        <Column gap="sm" style={styles.introduction}>
           <Illustration />
           <AppText isCentered role="heading" variant="heading">
             {text.title}
@@ -94,3 +96,7 @@ export function PreflightScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, justifyContent: "center", paddingBottom: Space.md },
+});

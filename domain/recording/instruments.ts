@@ -1,5 +1,5 @@
 import { getBearingDeg } from "@/domain/geo/geodesy";
-import type { ElevationSample } from "@/domain/terrain/terrain";
+import { type ElevationSample, isPreciseElevation } from "@/domain/terrain/terrain";
 import { type EpochMillis, getAgeMillis, MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import type { TimedPosition, TrackPoint } from "./trackPoint";
 import { getEndpoints, getMeanSpeedMs, getWindow } from "./trackWindow";
@@ -11,6 +11,11 @@ export interface InstrumentReading extends TimedPosition {
   /** The true direction of travel. Null while stationary. */
   headingDeg: number | null;
   verticalSpeedMs: number | null;
+}
+
+export interface Height {
+  heightM: number;
+  reference: "ground" | "coarseGround" | "launch";
 }
 
 const SMOOTHING_MILLIS = 8000;
@@ -77,12 +82,21 @@ export function isMoving({ groundSpeedMs, verticalSpeedMs }: InstrumentReading):
   return Math.hypot(groundSpeedMs ?? 0, verticalSpeedMs ?? 0) >= MIN_MOVING_SPEED_MS;
 }
 
-/** Returns null where the ground is unknown. A height below zero is an error of GPS or terrain. */
-export function getHeightAboveGroundM(
-  position: TimedPosition,
-  ground: ElevationSample | null
-): number | null {
-  return ground && Math.max(0, position.altM - ground.elevationM);
+/**
+ * Returns the best height that the terrain supports. Coarse terrain says nothing within its own
+ * uncertainty of the ground, so there the height is above the launch point, and can be negative.
+ */
+export function getHeight(
+  altitudeM: number,
+  ground: ElevationSample | null,
+  launchAltitudeM: number
+): Height {
+  if (ground && isPreciseElevation(ground)) {
+    return { heightM: Math.max(0, altitudeM - ground.elevationM), reference: "ground" };
+  }
+  return ground && altitudeM - ground.elevationM > ground.uncertaintyM
+    ? { heightM: altitudeM - ground.elevationM, reference: "coarseGround" }
+    : { heightM: altitudeM - launchAltitudeM, reference: "launch" };
 }
 
 export function isReadingStale(reading: TimedPosition, now: EpochMillis): boolean {

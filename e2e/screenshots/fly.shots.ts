@@ -27,7 +27,7 @@ test("hot-air flight", async ({ phone }) => {
   await flyBalloon(phone, 300, 1);
   await expect(phone.getButton("Undo")).toBeHidden();
   await captureScreen(phone, "fly-instruments");
-  await phone.page.setViewportSize({ width: 700, height: 390 });
+  await phone.page.setViewportSize({ width: 720, height: 390 });
   await captureScreen(phone, "fly-landscape");
   await phone.page.setViewportSize({ width: 390, height: 844 });
 
@@ -35,6 +35,11 @@ test("hot-air flight", async ({ phone }) => {
   await phone.openTab("Map");
   await phone.tap("Start down in 5 min");
   await captureScreen(phone, "fly-map");
+  await phone.tap(/^Field 1:/);
+  await phone.tap("Aim for field 1");
+  await phone.tap(/^Back, /);
+  await expect(phone.getText(/for your field/)).toBeVisible();
+  await captureScreen(phone, "fly-map-steering");
   await landBalloon(phone);
   await captureScreen(phone, "fly-map-landing-prompt");
   await phone.openTab("Fly");

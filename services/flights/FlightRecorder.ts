@@ -9,6 +9,7 @@ import {
 } from "@/domain/recording/flightPhase";
 import { findSegmentStartIndexes, isGap, splitAtGaps } from "@/domain/recording/trackGaps";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
+import { findIndexAtTime } from "@/domain/recording/trackWindow";
 import type { Task } from "@/domain/tasks/task";
 import type { Terrain } from "@/domain/terrain/terrain";
 import type { EpochMillis } from "@/domain/time/epoch";
@@ -85,6 +86,12 @@ export class FlightRecorder {
   get isAirborne(): boolean {
     const { state, takeoffAt } = this.flight;
     return state === "recording" && takeoffAt !== null && !getPendingTouchdown(this.phase);
+  }
+
+  /** The altitude at the take-off, or at the newest fix before it. Null without fixes. */
+  get launchAltitudeM(): number | null {
+    const index = findIndexAtTime(this.track, this.flight.takeoffAt ?? Number.POSITIVE_INFINITY);
+    return this.track[index]?.altM ?? null;
   }
 
   /** Returns the track thinned for drawing, with one line for each stretch between gaps. */

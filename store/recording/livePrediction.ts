@@ -52,7 +52,7 @@ async function predictFromPosition(
   { recorder, surroundings }: RecordingSession,
   position: TimedPosition
 ): Promise<LiveLanding | null> {
-  const { flight, track, trackWinds } = recorder;
+  const { flight, trackWinds } = recorder;
   const { inputs } = await loadWindInputs(services, {
     endAt: position.t + MILLIS_PER_HOUR,
     excludeObservationId: flight.id,
@@ -69,7 +69,7 @@ async function predictFromPosition(
     descentAt: useLivePredictionStore.getState().descentAt,
     flight,
     isPremium: flight.isPremium || hasPremium(services.clock.getTime()),
-    launchAltitudeM: track[0].altM,
+    launchAltitudeM: recorder.launchAltitudeM ?? position.altM,
     places: usePilotPlaceStore.getState().places,
     position,
     target: useIntendedFieldStore.getState().field,

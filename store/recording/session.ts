@@ -3,7 +3,7 @@ import { isReserveReached } from "@/domain/consumables/endurance";
 import type { ZoneIndex } from "@/domain/overlays/zoneIndex";
 import { summarizeFlight } from "@/domain/recording/flightSummary";
 import type { HazardHistory } from "@/domain/recording/hazards";
-import { readInstruments } from "@/domain/recording/instruments";
+import { getHeight, readInstruments } from "@/domain/recording/instruments";
 import type { GroundData } from "@/domain/terrain/groundData";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
@@ -64,11 +64,13 @@ export function publishSession(session: RecordingSession | null): void {
   }
   const { recorder, surroundings } = session;
   const reading = readInstruments(recorder.track);
+  const ground = (reading && surroundings?.ground.getElevation(reading.lat, reading.lon)) ?? null;
   useRecordingStore.setState({
     flight: recorder.flight,
     getPath: () => recorder.getPath(),
-    ground: (reading && surroundings?.ground.getElevation(reading.lat, reading.lon)) ?? null,
+    ground,
     hasUnsavedData: recorder.hasUnsavedData,
+    height: reading && getHeight(reading.altM, ground, recorder.launchAltitudeM ?? reading.altM),
     loadStatus: "loaded",
     phase: recorder.phase,
     reading,

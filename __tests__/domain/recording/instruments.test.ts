@@ -1,5 +1,5 @@
-import { isReadingStale, readInstruments } from "@/domain/recording/instruments";
-import { createTrack, START_TIME } from "../../support/flightTracks";
+import { getHeight, isReadingStale, readInstruments } from "@/domain/recording/instruments";
+import { createGround, createTrack, START_TIME } from "../../support/flightTracks";
 
 const [FIRST_POINT] = createTrack([]);
 
@@ -55,4 +55,22 @@ test("no speed is computed across a gap", () => {
 test("a reading is stale when fixes stop", () => {
   expect(isReadingStale(FIRST_POINT, START_TIME + 6000)).toBe(false);
   expect(isReadingStale(FIRST_POINT, START_TIME + 15_000)).toBe(true);
+});
+
+test("1,545 m on 1,545 m terrain is 0 m above the ground", () => {
+  expect(getHeight(1545, createGround(1545), 1500)).toEqual({ heightM: 0, reference: "ground" });
+});
+
+test("well above coarse terrain the height is an estimate", () => {
+  expect(getHeight(900, createGround(300, 140), 400)).toEqual({
+    heightM: 600,
+    reference: "coarseGround",
+  });
+});
+
+test("near coarse terrain the height is above the launch point", () => {
+  expect(getHeight(380, createGround(300, 140), 400)).toEqual({
+    heightM: -20,
+    reference: "launch",
+  });
 });

@@ -16,7 +16,7 @@ const LEVEL_FLIGHT_MS = 0.2;
 const FAST_DESCENT_MS = -3;
 
 function HeightLine({
-  instruments: { color, isHeightEstimate, values },
+  instruments: { color, heightReference, values },
 }: {
   instruments: Instruments;
 }): ReactNode {
@@ -26,9 +26,9 @@ function HeightLine({
   return (
     <AppText color="secondaryText">
       <AppText color={color} variant="subheading">
-        {isHeightEstimate ? text.estimate(values.height.text) : values.height.text}
+        {values.height.text}
       </AppText>
-      {` ${isHeightEstimate ? text.coarseGround : text.aboveGround}`}
+      {` ${text.heightSuffixes[heightReference]}`}
     </AppText>
   );
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ActionPair } from "@/components/fly/ActionPair";
 import { FlightNotices } from "@/components/fly/FlightNotices";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
@@ -17,7 +17,7 @@ import { useServices } from "@/hooks/useServices";
 import { flyText } from "@/i18n/fly";
 import { supplyText } from "@/i18n/supplies";
 import { markLanding } from "@/store/recording/flightActions";
-import { requestConfirmation } from "@/store/useFeedbackStore";
+import { dismissToast, requestConfirmation } from "@/store/useFeedbackStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { FieldElevationRow } from "./FieldElevationRow";
 import { InstrumentCards } from "./InstrumentCards";
@@ -26,13 +26,18 @@ import { RecordingBadge } from "./RecordingBadge";
 
 export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const services = useServices();
-  const { height, width } = useWindowDimensions();
+  const [isLandscape, setIsLandscape] = useState(false);
   const touchdown = useRecordingStore((state) => getPendingTouchdown(state.phase));
   const [openSupplyId, setOpenSupplyId] = useState<string | null>(null);
   const { events, profile } = flight;
   const supplies = profile ? getSupplies(profile, events) : [];
   const hasTakenOff = flight.takeoffAt !== null;
-  const isLandscape = width > height;
+
+  function openEntrySheet(supplyId: string): void {
+    // The previous entry's toast would cover the amounts.
+    dismissToast();
+    setOpenSupplyId(supplyId);
+  }
 
   async function handleEnd(): Promise<void> {
     const { reading } = useRecordingStore.getState();
@@ -53,7 +58,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
       secondary={
         profile && {
           label: supplyText.logActions[profile.type],
-          onPress: () => setOpenSupplyId(findSupplyInUse(supplies, events).id),
+          onPress: () => openEntrySheet(findSupplyInUse(supplies, events).id),
         }
       }
     />
@@ -63,7 +68,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
       {profile ? (
         <SupplyCard
           flight={flight}
-          onSelect={setOpenSupplyId}
+          onSelect={openEntrySheet}
           profile={profile}
           supplies={supplies}
         />
@@ -79,45 +84,52 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   );
 
   return (
-    <Screen
-      actions={<RecordingBadge flight={flight} />}
-      footer={isLandscape ? null : actions}
-      isFullWidth={isLandscape}
-      kind="tab"
-      title={hasTakenOff ? flyText.titles.airborne : flyText.titles.beforeTakeoff}
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setIsLandscape(layout.width > layout.height)
+      }
+      style={styles.fill}
     >
-      <LocationNotice />
-      <FlightNotices />
-      {isLandscape ? (
-        <Row style={styles.columns}>
-          <Column style={styles.column}>
+      <Screen
+        actions={<RecordingBadge flight={flight} />}
+        footer={isLandscape ? null : actions}
+        isFullWidth={isLandscape}
+        kind="tab"
+        title={hasTakenOff ? flyText.titles.airborne : flyText.titles.beforeTakeoff}
+      >
+        <LocationNotice />
+        <FlightNotices />
+        {isLandscape ? (
+          <Row style={styles.columns}>
+            <Column style={styles.fill}>
+              <InstrumentCards />
+            </Column>
+            <Column style={styles.fill}>
+              {actions}
+              {details}
+            </Column>
+          </Row>
+        ) : (
+          <>
             <InstrumentCards />
-          </Column>
-          <Column style={styles.column}>
-            {actions}
             {details}
-          </Column>
-        </Row>
-      ) : (
-        <>
-          <InstrumentCards />
-          {details}
-        </>
-      )}
-      {profile && openSupplyId ? (
-        <SupplyEntrySheet
-          events={events}
-          onClose={() => setOpenSupplyId(null)}
-          onSelect={setOpenSupplyId}
-          profile={profile}
-          supplyId={openSupplyId}
-        />
-      ) : null}
-    </Screen>
+          </>
+        )}
+        {profile && openSupplyId ? (
+          <SupplyEntrySheet
+            events={events}
+            onClose={() => setOpenSupplyId(null)}
+            onSelect={setOpenSupplyId}
+            profile={profile}
+            supplyId={openSupplyId}
+          />
+        ) : null}
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
   columns: { alignItems: "flex-start" },
+  fill: { flex: 1 },
 });

@@ -17,6 +17,9 @@ import { useRecordingStore } from "@/store/useRecordingStore";
 import { FlightSheet, openAssessment } from "./FlightSheet";
 import { FlownTrackLayer, PlannedTrackLayer } from "./FlightTrackLayers";
 
+/** More markers than this hide the ellipses. The assessment screen lists the rest. */
+const MAX_FIELD_COUNT = 3;
+
 function RecordingChip({ flight }: { flight: Flight }): ReactNode {
   return (
     <FloatingChip
@@ -44,6 +47,7 @@ export function FlightMap({
   return (
     <MapScaffold
       focusBounds={focusBounds}
+      isUserPositionHidden
       sheet={<FlightSheet flight={flight} />}
       status={
         <>
@@ -62,7 +66,10 @@ export function FlightMap({
       <FlownTrackLayer path={getPath()} />
       {field ? <IntendedFieldLayer field={field} /> : null}
       {landing?.assessment ? (
-        <FieldMarkers fields={landing.assessment.fields} onSelect={openAssessment} />
+        <FieldMarkers
+          fields={landing.assessment.fields.slice(0, MAX_FIELD_COUNT)}
+          onSelect={openAssessment}
+        />
       ) : null}
       {reading ? (
         <BalloonMarker label={flyText.map.balloon} position={reading} testID="own-balloon" />

@@ -26,16 +26,12 @@ export function openAssessment(fieldId?: string): void {
 }
 
 function InstrumentStrip(): ReactNode {
-  const { color, isHeightEstimate, values } = useInstruments();
+  const { color, heightReference, values } = useInstruments();
   const text = flyText.instruments;
   return (
     <Row gap="sm" isSpread isWrapping>
       <Stat color={color} label={text.altitudeShort} quantity={values.altitude} />
-      <Stat
-        color={color}
-        label={isHeightEstimate ? text.estimatedHeightShort : text.heightShort}
-        quantity={values.height}
-      />
+      <Stat color={color} label={text.heightLabels[heightReference]} quantity={values.height} />
       <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
       <Stat color={color} label={text.speedShort} quantity={values.groundSpeed} />
     </Row>

@@ -9,7 +9,7 @@ import { type Endurance, getEndurance } from "@/domain/consumables/endurance";
 import type { Supply } from "@/domain/consumables/supplies";
 import type { Flight } from "@/domain/recording/flight";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { useInstruments } from "@/hooks/useInstruments";
+import { useFlightTime } from "@/hooks/useInstruments";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
@@ -54,7 +54,7 @@ function describeReserve(
 
 export function SupplyCard(props: SupplyCardProps): ReactNode {
   const { flight, onSelect, profile, supplies } = props;
-  const { now } = useInstruments();
+  const now = useFlightTime();
   const getUnit = useSupplyUnit();
   const endurance = getEndurance(flight, now);
   const isInReserve = endurance !== null && endurance.latestLandingAt <= now;
