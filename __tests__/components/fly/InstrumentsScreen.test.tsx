@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 import { FlyScreen } from "@/components/fly/FlyScreen";
 import { useRecordingStartup } from "@/hooks/useRecordingStartup";
@@ -21,14 +21,12 @@ async function renderFlight() {
       <PaperProvider>{children}</PaperProvider>
     </ServicesContext>
   );
-  renderRouter({ index: FlyRoute }, { wrapper });
+  render(<FlyRoute />, { wrapper });
   await act(() => Promise.resolve());
   return phone;
 }
 
-afterEach(() => {
-  jest.useRealTimers();
-});
+jest.useFakeTimers({ advanceTimers: true });
 
 test("the instruments announce their values with units", async () => {
   await renderFlight();
