@@ -26,7 +26,7 @@ async function renderFlight() {
   return phone;
 }
 
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 test("the instruments announce their values with units", async () => {
   await renderFlight();
