@@ -82,7 +82,7 @@ export const landingText = {
     planLabels: { descent: "Descend at", landing: "Land at" },
     flightLabels: { descent: "Descend in", landing: "Land in" },
     levels: {
-      good: "Nothing mapped speaks against it",
+      good: "No major obstacle mapped",
       unknown: "Check it from the air",
       caution: "Needs care",
       poor: "Poor choice",

@@ -26,12 +26,7 @@ export function FieldMarkers({ fields, onSelect, selectedId }: FieldMarkersProps
     const isSelected = field.id === selectedId;
     return (
       <Fragment key={field.id}>
-        <FieldOutline
-          color={color}
-          isEmphasized={isSelected}
-          outline={outline}
-          testID={isSelected ? "selected-field" : undefined}
-        />
+        <FieldOutline color={color} isEmphasized={isSelected} outline={outline} />
         <DiscMarker
           color={color}
           content={rank}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { PlaceLayer } from "@/components/places/PlaceLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { TrackLine } from "@/components/plan/TrackLine";
+import { addOpacity } from "@/constants/Colors";
 import type { LandingTimeline } from "@/domain/assessment/landingTimeline";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { getBearingDeg, getDestination } from "@/domain/geo/geodesy";
@@ -48,6 +49,15 @@ function TimelineLayer({ timeline }: { timeline: LandingTimeline }): ReactNode {
   );
 }
 
+/** Where the balloon lands if it stays up longer than predicted. */
+function LaterLandingsLine({ assessment, prediction }: AssessedLanding): ReactNode {
+  const { primary } = useColors();
+  const points = assessment.timeline.segments
+    .filter(({ toMin }) => toMin >= prediction.durationMin)
+    .flatMap(({ path }) => path);
+  return <TrackLine color={addOpacity(primary, 0.45)} points={points} width={2} />;
+}
+
 interface LandingLayersProps {
   bounds: Bounds;
   hasTimeline: boolean;
@@ -71,6 +81,7 @@ export function LandingLayers({
   return (
     <>
       <PlaceLayer bounds={bounds} />
+      {hasTimeline ? null : <LaterLandingsLine {...landing} />}
       {hasTimeline ? (
         <TimelineLayer timeline={assessment.timeline} />
       ) : (

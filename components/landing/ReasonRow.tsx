@@ -56,12 +56,13 @@ export function ReasonRow({
   text: ReasonText;
 }): ReactNode {
   const { level } = reason;
+  const isMinorHazard = reason.kind === "hazard" && !isConcern(level);
   return (
     <ListRow
       icon={REASON_ICONS[reason.kind === "hazard" ? reason.hazard.kind : reason.kind]}
       subtitle={isConcern(level) ? `${levelLabels[level]} · ${text.detail}` : text.detail}
       title={text.title}
-      tone={LEVEL_TONES[level]}
+      tone={isMinorHazard ? "neutral" : LEVEL_TONES[level]}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { reverseDirection } from "@/domain/geo/angles";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
-import { getEllipseRadiusM } from "@/domain/landing/ellipse";
 import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import {
   type DescentAdvice,
@@ -20,14 +19,15 @@ import type { PilotPlace } from "./pilotPlace";
 import {
   findReachableFields,
   type ReachableField,
-  selectSearchTouchdowns,
+  SEARCH_WINDOW_MIN,
+  selectTouchdowns,
 } from "./reachableFields";
 
 const RANKED_FIELD_COUNT = 5;
 /** Only this many fields have their approach measured. */
 const SHORTLIST_COUNT = 24;
 const MIN_SEPARATION_M = 200;
-/** Ranked fields are this fraction of the ellipse's radius apart, so that they are real alternatives. */
+/** Ranked fields are this fraction of the wind's error apart, so that they are real alternatives. */
 const SEPARATION_FRACTION = 0.2;
 /** Keeps one cluster of good fields from filling the shortlist. */
 const MAX_SHORTLISTED_NEIGHBOUR_COUNT = 3;
@@ -149,22 +149,20 @@ function orderCandidates(reachableFields: ReachableField[], context: RankingCont
     .sort((first, second) => second.priority - first.priority);
 }
 
-/** Returns how many of `others` are too near `field` to be an alternative to it. */
-function countNeighbours(
-  field: LatLon,
-  others: readonly { field: LatLon }[],
-  { prediction }: RankingInput
-): number {
-  const radiusM = getEllipseRadiusM(prediction.calibrated.ellipse);
-  const separationM = Math.max(MIN_SEPARATION_M, SEPARATION_FRACTION * radiusM);
-  return others.filter((other) => getDistanceM(field, other.field) < separationM).length;
+/** Returns how many of `others` are too near `field` for it to be an alternative to them. */
+function countNeighbours(field: LatLon, others: readonly Omit<RankedField, "rank">[]): number {
+  return others.filter(
+    (other) =>
+      getDistanceM(field, other.field) <
+      Math.max(MIN_SEPARATION_M, SEPARATION_FRACTION * other.descent.radiusM)
+  ).length;
 }
 
-function selectSeparated(scoredFields: ScoredField[], input: RankingInput): RankedField[] {
+function selectSeparated(scoredFields: ScoredField[], context: RankingContext): RankedField[] {
   const rankedFields: RankedField[] = [];
   for (const { score: _score, ...candidate } of scoredFields) {
-    const isSeparate = countNeighbours(candidate.field, rankedFields, input) === 0;
-    const isIntended = candidate.field.id === input.intendedFieldId;
+    const isSeparate = countNeighbours(candidate.field, rankedFields) === 0;
+    const isIntended = candidate.field.id === context.intendedFieldId;
     if (isIntended || (isSeparate && rankedFields.length < RANKED_FIELD_COUNT)) {
       rankedFields.push({ ...candidate, rank: rankedFields.length + 1 });
     }
@@ -178,19 +176,23 @@ export function* createRankingTask(
   options: DescentOptions
 ): Task<RankedField[]> {
   const { ground, prediction } = input;
-  const touchdowns = selectSearchTouchdowns(options.touchdowns, prediction);
-  const context = { ...input, timeLimits: options.timeLimits, touchdowns };
-  const reachableFields = yield* findReachableFields(touchdowns, prediction, ground);
+  const searchTouchdowns = selectTouchdowns(options.touchdowns, prediction, SEARCH_WINDOW_MIN);
+  const context = {
+    ...input,
+    timeLimits: options.timeLimits,
+    // The best descent for a field at the end of the search can lie beyond it.
+    touchdowns: selectTouchdowns(options.touchdowns, prediction, 2 * SEARCH_WINDOW_MIN),
+  };
+  const reachableFields = yield* findReachableFields(searchTouchdowns, prediction, ground);
   const shortlist: ScoredField[] = [];
   for (const { baseScore, field } of orderCandidates(reachableFields, context)) {
     yield;
-    const isInFullCluster =
-      countNeighbours(field, shortlist, input) >= MAX_SHORTLISTED_NEIGHBOUR_COUNT;
+    const isInFullCluster = countNeighbours(field, shortlist) >= MAX_SHORTLISTED_NEIGHBOUR_COUNT;
     const scoredField = isInFullCluster ? null : scoreField(field, baseScore, context);
     if (scoredField && shortlist.push(scoredField) === SHORTLIST_COUNT) {
       break;
     }
   }
   shortlist.sort((first, second) => second.score - first.score);
-  return selectSeparated(shortlist, input);
+  return selectSeparated(shortlist, context);
 }

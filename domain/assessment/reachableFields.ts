@@ -12,7 +12,7 @@ import {
 } from "./localPlane";
 
 /** Fields are looked for this long before and after the predicted descent. */
-const SEARCH_WINDOW_MIN = 15;
+export const SEARCH_WINDOW_MIN = 15;
 /** The search follows every few touchdowns; a shortlisted field is then measured against all. */
 const SEARCH_POINT_COUNT = 6;
 /** Low flight steers a balloon this far, however certain the wind is. */
@@ -31,12 +31,14 @@ interface SearchPoint extends PlanePoint {
   reachM: number;
 }
 
-export function selectSearchTouchdowns(
+/** Returns the touchdowns of the descents within `windowMin` of the predicted one. */
+export function selectTouchdowns(
   touchdowns: readonly Touchdown[],
-  { descentStartMin }: LandingPrediction
+  { descentStartMin }: LandingPrediction,
+  windowMin: number
 ): Touchdown[] {
   return touchdowns.filter(
-    (touchdown) => Math.abs(touchdown.descentStartMin - descentStartMin) <= SEARCH_WINDOW_MIN
+    (touchdown) => Math.abs(touchdown.descentStartMin - descentStartMin) <= windowMin
   );
 }
 

@@ -39,6 +39,12 @@ test("a field 360 m farther along a 2 m/s drift is reached by descending 3 min l
   expect(descent.descentStartMin - subject.prediction.descentStartMin).toBeCloseTo(3, 0);
 });
 
+test("a field just past the searched 15 minutes gets its own landing time", () => {
+  const subject = createSubject(sampleGround, getSamplePosition(700, -1400), NORTH_WIND);
+  const { descent } = findMeadow(assessSubject(sampleGround, subject).fields);
+  expect(descent.landingMin - subject.prediction.durationMin).toBeCloseTo(17, 0);
+});
+
 test("a power line downwind is the field's first reason", () => {
   expect(findMeadow(rankFields({}, { directionDeg: 270 })).reasons[0]).toMatchObject({
     hazard: { distanceM: expect.closeTo(103, -1), kind: "powerLine", side: "downwind" },
