@@ -92,6 +92,8 @@ async function storeForecast(
     entries: [{ ...coverage, id }, ...previousEntries],
     forecasts: { ...forecasts, [id]: forecast },
   }));
+  // Parsing and serializing a large forecast each take most of the 50 ms that one task may block.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   try {
     await writeVersionedFile(services.files, getForecastPath(id), forecast);
   } catch {
