@@ -1,19 +1,30 @@
 import { type ReactNode, useState } from "react";
 import { SyncNotices } from "@/components/account/SyncNotices";
+import { LiveMembersLayer } from "@/components/chase/LiveMembersLayer";
+import { LiveTrackLayer } from "@/components/chase/LiveTrackLayer";
+import { SignalBadge } from "@/components/chase/SignalBadge";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
-import { Column } from "@/components/ui/Stacks";
-import { expandBounds, getBounds } from "@/domain/geo/bounds";
+import { Fill, Row } from "@/components/ui/Stacks";
+import { getBounds } from "@/domain/geo/bounds";
+import type { LatLon } from "@/domain/geo/position";
+import type { ServerData } from "@/hooks/account/useAccountQuery";
 import { useGroupTracks } from "@/hooks/account/useGroups";
+import { useLiveMembers } from "@/hooks/chase/useLiveMembers";
 import { useColors } from "@/hooks/useColors";
+import { useSteadyBounds } from "@/hooks/useSteadyBounds";
+import { chaseText } from "@/i18n/chase";
 import { commonText } from "@/i18n/common";
 import { groupsText } from "@/i18n/groups";
+import type { ApiSchemas } from "@/services/api/client";
 import { getErrorMessage } from "@/services/api/errors";
 import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
+import type { LiveMember } from "@/store/chase/useGroupFeedStore";
 import type { GroupScreenProps } from "./GroupGate";
 import { GroupTracksLayer } from "./GroupTracksLayer";
 import { PilotFilter } from "./PilotFilter";
@@ -21,82 +32,147 @@ import { openGroup } from "./routes";
 import { SharedFlightRow } from "./SharedFlightRow";
 import { getSharingPilots } from "./sharingPilots";
 
+type SharedTrack = ApiSchemas["SharedTrack"];
+
 const text = groupsText.flights;
 const MAX_LISTED_FLIGHT_COUNT = 3;
-const TRACK_MARGIN_M = 300;
+
+/** Returns two corners that stand for all of `tracks`, so that a live update does not scan them again. */
+function getCorners(tracks: SharedTrack[]): LatLon[] {
+  if (tracks.length === 0) {
+    return [];
+  }
+  const { east, north, south, west } = getBounds(tracks.flatMap(({ outline }) => outline));
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+}
+
+function TrackSummary({
+  pilotCount,
+  source,
+}: {
+  pilotCount: number;
+  source: ServerData<SharedTrack[]>;
+}): ReactNode {
+  if (source.error && !source.data) {
+    return (
+      <Notice
+        action={{ label: commonText.retry, onPress: source.refetch }}
+        body={getErrorMessage(source.error)}
+        tone="warning"
+      />
+    );
+  }
+  const summary = source.data?.length
+    ? text.summary(source.data.length, pilotCount)
+    : text.emptyTitle;
+  return (
+    <AppText color="secondaryText" variant="caption">
+      {source.data ? summary : commonText.loading}
+    </AppText>
+  );
+}
+
+function GroupMapRows({
+  groupId,
+  pilotTracks,
+}: {
+  groupId: string;
+  pilotTracks: SharedTrack[];
+}): ReactNode {
+  const isOnHomeMap = useHomeGroupStore((state) => state.groupId === groupId);
+  return (
+    <ListGroup>
+      {pilotTracks.slice(0, MAX_LISTED_FLIGHT_COUNT).map((track) => (
+        <SharedFlightRow key={track.flight.id} track={track} />
+      ))}
+      <ListRow
+        icon="airballoon-outline"
+        onPress={() => openGroup(groupId, "flights")}
+        title={groupsText.detail.flights}
+      />
+      <SwitchRow
+        icon="map-outline"
+        onChange={(isShown) => useHomeGroupStore.setState({ groupId: isShown ? groupId : null })}
+        title={text.showOnHomeMap}
+        value={isOnHomeMap}
+      />
+    </ListGroup>
+  );
+}
 
 export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
   const colors = useColors();
   const source = useGroupTracks(group.id);
-  const isOnHomeMap = useHomeGroupStore((state) => state.groupId === group.id);
+  const allMembers = useLiveMembers(group.id);
   const [pilotId, setPilotId] = useState<string | null>(null);
+  const [clusterIds, setClusterIds] = useState<Set<string> | null>(null);
+
   const allTracks = source.data ?? [];
   const pilots = getSharingPilots(allTracks, colors.series);
-  const selectedPilotId = pilotId && pilots.has(pilotId) ? pilotId : null;
-  const tracks = selectedPilotId
-    ? allTracks.filter(({ flight }) => flight.pilot.id === selectedPilotId)
-    : allTracks;
-  const focusBounds =
-    tracks.length > 0
-      ? expandBounds(getBounds(tracks.flatMap(({ outline }) => outline)), TRACK_MARGIN_M)
-      : null;
-  const summary =
-    allTracks.length > 0 ? text.summary(allTracks.length, pilots.size) : text.emptyTitle;
+  const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);
+  const members = allMembers.filter(({ userId }) => pilotId === null || userId === pilotId);
+  const selectedMember = pilotId ? members.at(0) : undefined;
+  const liveOnlyPilots = allMembers.filter(
+    ({ role, userId }) => role === "pilot" && !pilots.has(userId)
+  );
+  const options = [
+    ...liveOnlyPilots.map(({ displayName, userId }) => ({ color: null, displayName, id: userId })),
+    ...pilots.values(),
+  ];
+  const corners = getCorners(tracks);
+  const focusBounds = useSteadyBounds(
+    clusterIds ? members.filter(({ userId }) => clusterIds.has(userId)) : [...corners, ...members]
+  );
 
+  function selectPilot(id: string | null): void {
+    setPilotId(id);
+    setClusterIds(null);
+  }
+
+  function selectMembers(cluster: LiveMember[]): void {
+    if (cluster.length > 1) {
+      setClusterIds(new Set(cluster.map(({ userId }) => userId)));
+    } else {
+      selectPilot(cluster[0].userId);
+    }
+  }
+
+  const liveBadge =
+    allMembers.length > 0 ? (
+      <Badge icon="access-point" label={chaseText.live.count(allMembers.length)} tone="success" />
+    ) : null;
   const header = (
     <>
-      <Column gap="xs">
-        <AppText role="heading" variant="heading">
-          {group.name}
-        </AppText>
-        {source.data || !source.error ? (
-          <AppText color="secondaryText" variant="caption">
-            {source.data ? summary : commonText.loading}
+      <Row>
+        <Fill>
+          <AppText role="heading" variant="heading">
+            {selectedMember?.displayName ?? group.name}
           </AppText>
-        ) : null}
-      </Column>
-      {source.error && !source.data ? (
-        <Notice
-          action={{ label: commonText.retry, onPress: source.refetch }}
-          body={getErrorMessage(source.error)}
-          tone="warning"
-        />
-      ) : null}
-      {pilots.size > 0 ? (
-        <PilotFilter
-          onSelect={setPilotId}
-          pilots={[...pilots.values()]}
-          selectedPilotId={selectedPilotId}
-        />
+          <TrackSummary pilotCount={pilots.size} source={source} />
+        </Fill>
+        {selectedMember ? <SignalBadge time={selectedMember.t} /> : liveBadge}
+      </Row>
+      {options.length > 0 || pilotId ? (
+        <PilotFilter onSelect={selectPilot} pilots={options} selectedPilotId={pilotId} />
       ) : null}
     </>
   );
   const sheet = (
     <MapSheet header={header}>
       <SyncNotices source={source} />
-      <ListGroup>
-        {(selectedPilotId ? tracks.slice(0, MAX_LISTED_FLIGHT_COUNT) : []).map((track) => (
-          <SharedFlightRow key={track.flight.id} track={track} />
-        ))}
-        {allTracks.length > 0 ? (
-          <ListRow
-            icon="airballoon-outline"
-            onPress={() => openGroup(group.id, "flights")}
-            title={groupsText.detail.flights}
-          />
-        ) : null}
-        <SwitchRow
-          icon="map-outline"
-          onChange={(isShown) => useHomeGroupStore.setState({ groupId: isShown ? group.id : null })}
-          title={text.showOnHomeMap}
-          value={isOnHomeMap}
-        />
-      </ListGroup>
+      <GroupMapRows groupId={group.id} pilotTracks={pilotId ? tracks : []} />
     </MapSheet>
   );
   return (
     <MapScaffold backLabel={groupsText.detail.map} focusBounds={focusBounds} sheet={sheet}>
       <GroupTracksLayer pilots={pilots} tracks={tracks} />
+      {selectedMember?.flightId ? (
+        <LiveTrackLayer flightId={selectedMember.flightId} userId={selectedMember.userId} />
+      ) : null}
+      <LiveMembersLayer members={members} onSelect={selectMembers} />
     </MapScaffold>
   );
 }

@@ -6,11 +6,10 @@ import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { groupsText } from "@/i18n/groups";
-import type { SharingPilot } from "./sharingPilots";
 
 interface PilotFilterProps {
   onSelect: (pilotId: string | null) => void;
-  pilots: SharingPilot[];
+  pilots: { color: string | null; displayName: string; id: string }[];
   selectedPilotId: string | null;
 }
 

@@ -4,7 +4,6 @@ export interface SharingPilot {
   displayName: string;
   id: string;
   color: string;
-  flightCount: number;
 }
 
 /** Returns the pilots of `tracks` by id, in name order, each with the next colour of `seriesColors`. */
@@ -17,12 +16,9 @@ export function getSharingPilots(
     .map(({ flight }) => flight.pilot)
     .sort((first, second) => (first.displayName < second.displayName ? -1 : 1));
   for (const person of people) {
-    const pilot = pilots.get(person.id) ?? {
-      ...person,
-      color: seriesColors[pilots.size % seriesColors.length],
-      flightCount: 0,
-    };
-    pilots.set(person.id, { ...pilot, flightCount: pilot.flightCount + 1 });
+    if (!pilots.has(person.id)) {
+      pilots.set(person.id, { ...person, color: seriesColors[pilots.size % seriesColors.length] });
+    }
   }
   return pilots;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { SharingChip } from "@/components/chase/SharingStatus";
 import { FlightMap } from "@/components/fly/map/FlightMap";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { PlanMap } from "@/components/plan/PlanMap";
@@ -16,10 +17,13 @@ export function HomeScreen(): ReactNode {
       </FlightMap>
     );
   }
-  const HomeMap = isDriver ? MapScaffold : PlanMap;
-  return (
-    <HomeMap>
+  return isDriver ? (
+    <MapScaffold status={<SharingChip />}>
       <CrewLayers />
-    </HomeMap>
+    </MapScaffold>
+  ) : (
+    <PlanMap>
+      <CrewLayers />
+    </PlanMap>
   );
 }

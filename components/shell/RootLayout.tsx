@@ -40,7 +40,7 @@ export function RootLayout(): ReactNode {
                 })}
               />
               <StartupTasks />
-            </PlanResultProvider>{" "}
+            </PlanResultProvider>
           </QueryClientProvider>
         </ThemeProvider>
       </PaperThemeProvider>

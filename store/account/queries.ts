@@ -49,6 +49,12 @@ export const groupsQuery: AccountQuery<Group[]> = {
   key: ["groups"],
 };
 
+export const driverCandidatesQuery: AccountQuery<ApiSchemas["DriverCandidate"][]> = {
+  fetch: ({ api }) =>
+    fetchAllPages((query) => unwrapResponse(api.GET("/chase/candidates", { params: { query } }))),
+  key: ["driverCandidates"],
+};
+
 /** Only admins may read the pending members. */
 export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<Member[]> {
   const states =

@@ -36,6 +36,7 @@ export const useWriteQueueStore = createPersistedStore<WriteQueueState>(
 );
 
 let lastFlush = Promise.resolve();
+let isFlushWaiting = false;
 
 function removeWrite(id: string): void {
   useWriteQueueStore.setState(({ queuedWrites }) => ({
@@ -88,7 +89,14 @@ async function sendQueuedWrites(services: Services): Promise<void> {
 
 /** Sends the queued writes in order, and resolves when the queue is empty or the server does not answer. */
 export function flushWriteQueue(services: Services): Promise<void> {
-  lastFlush = lastFlush.then(() => sendQueuedWrites(services));
+  // One waiting flush covers every later call, so retries do not pile up behind a slow server.
+  if (!isFlushWaiting) {
+    isFlushWaiting = true;
+    lastFlush = lastFlush.then(() => {
+      isFlushWaiting = false;
+      return sendQueuedWrites(services);
+    });
+  }
   return lastFlush;
 }
 

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { SharingChip } from "@/components/chase/SharingStatus";
 import { FlightNotices } from "@/components/fly/FlightNotices";
 import { FieldMarkers } from "@/components/landing/FieldMarkers";
 import { IntendedFieldLayer } from "@/components/landing/IntendedFieldLayer";
@@ -52,6 +53,7 @@ export function FlightMap({
       status={
         <>
           <RecordingChip flight={flight} />
+          <SharingChip />
           <FlightNotices />
         </>
       }

@@ -1,0 +1,1 @@
+export { DriverPickerScreen as default } from "@/components/chase/DriverPickerScreen";

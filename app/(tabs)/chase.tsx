@@ -1,0 +1,1 @@
+export { ChaseScreen as default } from "@/components/chase/ChaseScreen";

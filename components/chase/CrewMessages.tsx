@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Row } from "@/components/ui/Stacks";
+import { getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useCrew } from "@/hooks/chase/useCrew";
+import { useServerNow } from "@/hooks/chase/useSignal";
+import { useServices } from "@/hooks/useServices";
+import { chaseText } from "@/i18n/chase";
+import { formatAge } from "@/i18n/formatter";
+import type { ChaseMessage } from "@/services/realtime/protocol";
+import { useChaseStore } from "@/store/chase/useChaseStore";
+import { useOutboxStore } from "@/store/chase/useOutboxStore";
+import { sendCrewMessage } from "@/store/liveSharing";
+
+const PILOT_MESSAGES: ChaseMessage["kind"][] = ["launching", "landingSoon", "landed", "needHelp"];
+const DRIVER_MESSAGES: ChaseMessage["kind"][] = ["onMyWay", "atTheField"];
+/** A call for help stays until the next message. */
+const MAX_SHOWN_AGE_MILLIS = 10 * MILLIS_PER_MINUTE;
+const text = chaseText.messaging;
+
+function useLatestMessage(isFromPartner: boolean): ChaseMessage | undefined {
+  return useChaseStore(({ accountId, messages }) =>
+    messages.filter(({ senderId }) => (senderId !== accountId) === isFromPartner).at(-1)
+  );
+}
+
+export function PartnerMessage(): ReactNode {
+  const { partner } = useCrew();
+  const message = useLatestMessage(true);
+  const now = useServerNow();
+  if (!(message && partner)) {
+    return null;
+  }
+  const ageMillis = getAgeMillis(message.t, now);
+  const isUrgent = message.kind === "needHelp";
+  return isUrgent || ageMillis <= MAX_SHOWN_AGE_MILLIS ? (
+    <Notice
+      icon={isUrgent ? undefined : "message-text-outline"}
+      title={`${text.received(partner.displayName, chaseText.messages[message.kind])} · ${chaseText.ago(formatAge(ageMillis))}`}
+      tone={isUrgent ? "error" : "primary"}
+    />
+  ) : null;
+}
+
+function DeliveryStatus(): ReactNode {
+  const unsent = useOutboxStore((state) => state.unsentMessages.at(-1));
+  const sent = useLatestMessage(false);
+  const now = useServerNow();
+  if (unsent) {
+    return (
+      <AppText color="warning" variant="caption">
+        {text.unsent(chaseText.messages[unsent.kind])}
+      </AppText>
+    );
+  }
+  return sent ? (
+    <AppText color="secondaryText" variant="caption">
+      {text.sent(chaseText.messages[sent.kind], formatAge(getAgeMillis(sent.t, now)))}
+    </AppText>
+  ) : null;
+}
+
+export function MessageButtons({ linkId }: { linkId: string }): ReactNode {
+  const services = useServices();
+  const { isPilot } = useCrew();
+
+  function sendMessage(kind: ChaseMessage["kind"]): void {
+    services.alerts.playHaptic("action");
+    sendCrewMessage(services, linkId, kind);
+  }
+
+  return (
+    <>
+      <Row gap="sm" isWrapping>
+        {(isPilot ? PILOT_MESSAGES : DRIVER_MESSAGES).map((kind) => (
+          <Button
+            accessibilityLabel={text.send(chaseText.messages[kind])}
+            isLarge
+            key={kind}
+            label={chaseText.messages[kind]}
+            onPress={() => sendMessage(kind)}
+            style={styles.button}
+            variant={kind === "needHelp" ? "danger" : "tonal"}
+          />
+        ))}
+      </Row>
+      <DeliveryStatus />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "45%" } });

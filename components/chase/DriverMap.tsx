@@ -1,0 +1,58 @@
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
+import { IntendedFieldLayer } from "@/components/landing/IntendedFieldLayer";
+import { MapScaffold } from "@/components/map/MapScaffold";
+import { EllipseLayer } from "@/components/plan/EllipseLayer";
+import { PredictionLayer } from "@/components/plan/PredictionLayer";
+import { getEllipseOutline } from "@/domain/geo/geodesy";
+import { useServices } from "@/hooks/useServices";
+import { useSteadyBounds } from "@/hooks/useSteadyBounds";
+import type { ChaseLink } from "@/services/realtime/protocol";
+import { getPilotView } from "@/store/chase/pilotView";
+import { useChaseStore } from "@/store/chase/useChaseStore";
+import { useLocationStore } from "@/store/useLocationStore";
+import { DriverSheet } from "./DriverSheet";
+import { LiveTrackLayer } from "./LiveTrackLayer";
+import { PartnerMarker } from "./PartnerMarker";
+import { SharingChip } from "./SharingStatus";
+
+const OUTLINE_SEGMENT_COUNT = 8;
+
+export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
+  const { lifecycle } = useServices();
+  const chase = useChaseStore();
+  const fix = useLocationStore((state) => state.fix);
+  const view = getPilotView(chase);
+  const { destination, estimate, field } = view;
+  const flightId = chase.partnerPosition?.flightId;
+  const outline = estimate?.calibratedEllipse
+    ? getEllipseOutline(estimate.calibratedEllipse, OUTLINE_SEGMENT_COUNT)
+    : [];
+  const subjects = [chase.partnerPosition, destination?.position, estimate?.track[0], fix].filter(
+    (point) => !!point
+  );
+  const focusBounds = useSteadyBounds([...subjects, ...outline]);
+
+  useFocusEffect(useCallback(() => lifecycle.keepScreenAwake(), [lifecycle]));
+
+  return (
+    <MapScaffold
+      focusBounds={focusBounds}
+      sheet={<DriverSheet link={link} view={view} />}
+      status={<SharingChip />}
+    >
+      {estimate?.calibratedEllipse ? (
+        <EllipseLayer ellipse={estimate.calibratedEllipse} kind="calibrated" />
+      ) : null}
+      {estimate?.nominalEllipse ? (
+        <EllipseLayer ellipse={estimate.nominalEllipse} kind="nominal" />
+      ) : null}
+      {estimate ? (
+        <PredictionLayer hasTimeMarks={false} prediction={null} track={estimate.track} />
+      ) : null}
+      {flightId ? <LiveTrackLayer flightId={flightId} userId={link.pilot.id} /> : null}
+      {field ? <IntendedFieldLayer field={field} /> : null}
+      <PartnerMarker />
+    </MapScaffold>
+  );
+}

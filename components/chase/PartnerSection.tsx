@@ -1,0 +1,116 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Avatar } from "@/components/account/Avatar";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { ListGroup } from "@/components/ui/ListGroup";
+import { ListRow } from "@/components/ui/ListRow";
+import { Section } from "@/components/ui/Section";
+import { Fill, Row } from "@/components/ui/Stacks";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import { useEnqueueWrite, useIsPending } from "@/hooks/account/useAccountQuery";
+import { useCrew } from "@/hooks/chase/useCrew";
+import { useFormatter } from "@/hooks/useFormatter";
+import { usePremium } from "@/hooks/usePremium";
+import { chaseText } from "@/i18n/chase";
+import { useChaseStore } from "@/store/chase/useChaseStore";
+import { useOutboxStore } from "@/store/chase/useOutboxStore";
+import { useLocationStore } from "@/store/useLocationStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
+import { EndedLinkNotice } from "./ChaseRequests";
+import { MessageButtons, PartnerMessage } from "./CrewMessages";
+import { EndChaseButton } from "./EndChaseButton";
+import { SignalBadge } from "./SignalBadge";
+
+const text = chaseText.crew;
+
+interface PartnerProps {
+  linkId: string;
+  name: string;
+}
+
+function WaitingCard({ linkId, name }: PartnerProps): ReactNode {
+  const enqueueWrite = useEnqueueWrite();
+  const isUnsent = useIsPending((write) => write.kind === "requestChase");
+  return (
+    <Card>
+      <Row>
+        <Avatar name={name} />
+        <Fill>
+          <AppText variant="bodyStrong">{text.asked(name)}</AppText>
+        </Fill>
+      </Row>
+      <AppText color="secondaryText" variant="caption">
+        {isUnsent ? text.askedOffline : text.askedHint}
+      </AppText>
+      <Button
+        label={text.withdraw}
+        onPress={() => enqueueWrite({ isRecovered: false, kind: "endChase", linkId })}
+        variant="tonal"
+      />
+    </Card>
+  );
+}
+
+function ActiveCard({ linkId, name }: PartnerProps): ReactNode {
+  const format = useFormatter();
+  const position = useChaseStore((state) => state.partnerPosition);
+  const fix = useLocationStore((state) => state.fix);
+  const hasSharedFlight = useOutboxStore((state) => state.flight !== null);
+  const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
+  return (
+    <>
+      <Card>
+        <Row isWrapping>
+          <Avatar name={name} />
+          <Fill style={{ minWidth: 100 }}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            {fix && position ? (
+              <AppText color="secondaryText" variant="caption">
+                {text.away(format.distance(getDistanceM(fix, position)).text)}
+              </AppText>
+            ) : null}
+          </Fill>
+          <SignalBadge time={position?.t} />
+        </Row>
+        <PartnerMessage />
+        <MessageButtons linkId={linkId} />
+      </Card>
+      <EndChaseButton
+        hasLanded={position?.phase === "landed" || (hasSharedFlight && !isRecording)}
+        linkId={linkId}
+        partnerName={name}
+      />
+    </>
+  );
+}
+
+export function PartnerSection(): ReactNode {
+  const { isPilot, link, partner } = useCrew();
+  const { requirePremium } = usePremium();
+  const hasLocation = useLocationStore((state) => state.permission === "granted");
+  if (link && partner) {
+    const PartnerCard = link.state === "active" ? ActiveCard : WaitingCard;
+    return (
+      <Section title={isPilot ? text.yourDriver : text.yourPilot}>
+        <PartnerCard linkId={link.id} name={partner.displayName} />
+      </Section>
+    );
+  }
+  const chooseDriver = (): void => requirePremium("groups", () => router.push("/choose-driver"));
+  return isPilot ? (
+    <Section title={text.yourDriver}>
+      <EndedLinkNotice />
+      <ListGroup>
+        <ListRow
+          icon="car-outline"
+          onPress={hasLocation ? chooseDriver : undefined}
+          subtitle={text.chooseHint}
+          title={text.choose}
+          tone={hasLocation ? "primary" : "neutral"}
+        />
+      </ListGroup>
+    </Section>
+  ) : null;
+}

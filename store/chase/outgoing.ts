@@ -1,0 +1,135 @@
+import type { LocationFix } from "@/domain/recording/locationFix";
+import { readTrackPage } from "@/services/flights/trackFile";
+import type { ClientMessage, SharedPlan } from "@/services/realtime/protocol";
+import type { Services } from "@/services/services";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { useLivePredictionStore } from "@/store/useLivePredictionStore";
+import { type Audience, hasAudience } from "./audience";
+import { createPosition, createSharedPrediction, pickTimedPosition } from "./payloads";
+import { useOutboxStore } from "./useOutboxStore";
+
+/** The server takes 500 points a message, and a stored point is longer than 32 bytes. */
+const TRACK_PAGE_BYTES = 16_000;
+
+export interface OutgoingMessage {
+  message: ClientMessage;
+  /** Records that the message needs no repeat. */
+  onDelivered: () => void;
+}
+
+/** The latest values of this process, and the sources of what the server has acknowledged. */
+export interface SenderState {
+  deliveredSources: Record<string, unknown[] | undefined>;
+  fix: LocationFix | null;
+  /** Undefined until the planner has run, as in the background task. */
+  plan: SharedPlan | null | undefined;
+}
+
+/** Returns a message of `type`, unless one made from the same `sources` has been delivered. */
+function listIfChanged(
+  sender: SenderState,
+  type: ClientMessage["type"],
+  sources: unknown[],
+  createMessage: () => ClientMessage
+): OutgoingMessage[] {
+  if (sender.deliveredSources[type]?.every((source, index) => source === sources[index])) {
+    return [];
+  }
+  const onDelivered = (): void => {
+    sender.deliveredSources[type] = sources;
+  };
+  return [{ message: createMessage(), onDelivered }];
+}
+
+function listPosition(
+  { createId }: Services,
+  sender: SenderState,
+  { groupIds, isDriver, linkId }: Audience
+): OutgoingMessage[] {
+  const position = createPosition(
+    sender.fix,
+    isDriver,
+    isDriver ? null : (useOutboxStore.getState().flight?.id ?? null)
+  );
+  return position
+    ? listIfChanged(
+        sender,
+        "position",
+        [linkId, groupIds.join(), position.t, position.phase],
+        () => ({ groupIds, id: createId(), position, type: "position" })
+      )
+    : [];
+}
+
+function listLandingUpdates(
+  { clock, createId }: Services,
+  sender: SenderState,
+  linkId: string
+): OutgoingMessage[] {
+  const { plan } = sender;
+  const predictionSources = [
+    linkId,
+    useLivePredictionStore.getState().landing,
+    useIntendedFieldStore.getState().field,
+  ];
+  return [
+    ...listIfChanged(sender, "prediction", predictionSources, () => ({
+      id: createId(),
+      prediction: createSharedPrediction(clock.getTime()),
+      type: "prediction",
+    })),
+    ...(plan === undefined
+      ? []
+      : listIfChanged(sender, "plan", [linkId, plan], () => ({
+          id: createId(),
+          plan,
+          type: "plan",
+        }))),
+  ];
+}
+
+function listCrewMessages(): OutgoingMessage[] {
+  return useOutboxStore.getState().unsentMessages.map((message) => ({
+    message,
+    onDelivered: () =>
+      useOutboxStore.setState(({ unsentMessages }) => ({
+        unsentMessages: unsentMessages.filter(({ id }) => id !== message.id),
+      })),
+  }));
+}
+
+async function listTrackPage({ createId, files }: Services): Promise<OutgoingMessage[]> {
+  const { audienceKey, flight, trackCursor } = useOutboxStore.getState();
+  if (!(flight && audienceKey)) {
+    return [];
+  }
+  const { nextCursor, points } = await readTrackPage(files, flight, trackCursor, TRACK_PAGE_BYTES);
+  const message: ClientMessage = {
+    flightId: flight.id,
+    id: createId(),
+    points: points.map(pickTimedPosition),
+    type: "track_point",
+  };
+  const onDelivered = (): void =>
+    useOutboxStore.setState((outbox) =>
+      outbox.flight?.id === flight.id && outbox.audienceKey === audienceKey
+        ? { trackCursor: nextCursor }
+        : {}
+    );
+  return nextCursor > trackCursor ? [{ message, onDelivered }] : [];
+}
+
+/** Returns what the server lacks, most urgent first: the newest position, and the track's backlog last. */
+export async function listOutgoingMessages(
+  services: Services,
+  sender: SenderState,
+  audience: Audience
+): Promise<OutgoingMessage[]> {
+  const { isDriver, linkId } = audience;
+  return [
+    ...(hasAudience(audience) ? listPosition(services, sender, audience) : []),
+    ...listCrewMessages(),
+    ...(linkId && !isDriver ? listLandingUpdates(services, sender, linkId) : []),
+    ...(isDriver ? [] : await listTrackPage(services)),
+  ];
+}

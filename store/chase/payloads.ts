@@ -1,0 +1,118 @@
+// Builds what this phone shares. Times are moved to the server's clock, so that ages come out right.
+import type { LandingPrediction } from "@/domain/landing/predictLanding";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
+import { sampleTrack } from "@/domain/planning/trackSampling";
+import type { Flight } from "@/domain/recording/flight";
+import type { LocationFix } from "@/domain/recording/locationFix";
+import type { TimedPosition } from "@/domain/recording/trackPoint";
+import type { EpochMillis } from "@/domain/time/epoch";
+import type { ApiSchemas } from "@/services/api/client";
+import type { LivePosition, SharedPlan, SharedPrediction } from "@/services/realtime/protocol";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { useLivePredictionStore } from "@/store/useLivePredictionStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
+import { useChaseStore } from "./useChaseStore";
+
+const MAX_SHARED_TRACK_POINT_COUNT = 40;
+
+export function convertToServerTime(time: EpochMillis): EpochMillis {
+  return Math.round(time + useChaseStore.getState().serverOffsetMillis);
+}
+
+export function pickTimedPosition({ altM, lat, lon, t }: TimedPosition): TimedPosition {
+  return { altM, lat, lon, t: Math.round(t) };
+}
+
+function createEstimate(
+  prediction: LandingPrediction,
+  hasEllipses: boolean
+): ApiSchemas["LandingEstimate"] {
+  return {
+    calibratedEllipse: hasEllipses ? prediction.calibrated.ellipse : null,
+    landing: pickTimedPosition(prediction.landing),
+    nominalEllipse: hasEllipses ? prediction.nominal.ellipse : null,
+    track: sampleTrack(prediction.track, MAX_SHARED_TRACK_POINT_COUNT).map(pickTimedPosition),
+  };
+}
+
+export function createSharedPlan(
+  plan: FlightPlan,
+  prediction: LandingPrediction | null,
+  isPremium: boolean,
+  now: EpochMillis
+): SharedPlan {
+  const { durationMin, launch, launchTime, profile } = plan;
+  return {
+    balloonName: profile?.name ?? null,
+    durationMin,
+    estimate: prediction && createEstimate(prediction, isPremium),
+    launch: pickTimedPosition({ ...launch, altM: launch.elevationM, t: launchTime }),
+    updatedAt: convertToServerTime(now),
+  };
+}
+
+export function createSharedPrediction(now: EpochMillis): SharedPrediction {
+  const { descentAt, landing } = useLivePredictionStore.getState();
+  const estimate = landing && createEstimate(landing.prediction, landing.assessment !== null);
+  return {
+    basis: descentAt === null ? "descendNow" : "pilotTime",
+    computedAt: convertToServerTime(landing?.request.start.t ?? now),
+    estimate: estimate && {
+      ...estimate,
+      landing: { ...estimate.landing, t: convertToServerTime(estimate.landing.t) },
+    },
+    intendedField: useIntendedFieldStore.getState().field,
+  };
+}
+
+function getPilotPhase(
+  flight: Flight | null,
+  sharedFlightId: string | null
+): LivePosition["phase"] {
+  if (flight) {
+    const phaseAfterTakeoff = flight.state === "recording" ? "flying" : "landed";
+    return flight.takeoffAt === null ? "preparing" : phaseAfterTakeoff;
+  }
+  return sharedFlightId ? "landed" : "preparing";
+}
+
+/** Returns the smoothed instruments while a flight is recording, and otherwise `fix`. */
+export function createPosition(
+  fix: LocationFix | null,
+  isDriver: boolean,
+  flightId: string | null
+): LivePosition | null {
+  const { flight, reading } = useRecordingStore.getState();
+  const phase = isDriver ? "driving" : getPilotPhase(flight, flightId);
+  if (flight?.state === "recording" && reading) {
+    const { accuracyM, altM, groundSpeedMs, headingDeg, lat, lon, t, verticalSpeedMs } = reading;
+    return {
+      accuracyM,
+      altM,
+      flightId,
+      headingDeg,
+      lat,
+      lon,
+      phase,
+      speedMs: groundSpeedMs,
+      t: convertToServerTime(t),
+      verticalSpeedMs,
+    };
+  }
+  if (!fix) {
+    return null;
+  }
+  const { accuracyM, headingDeg, lat, lon, speedMs, t } = fix;
+  return {
+    accuracyM,
+    altM: null,
+    flightId,
+    headingDeg,
+    lat,
+    lon,
+    phase,
+    speedMs,
+    t: convertToServerTime(t),
+    verticalSpeedMs: null,
+  };
+}

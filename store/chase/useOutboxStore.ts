@@ -1,0 +1,27 @@
+import type { ApiSchemas } from "@/services/api/client";
+import type { TrackOwner } from "@/services/flights/trackFile";
+import { createPersistedStore } from "@/store/persistence";
+
+/** What still has to reach the server. The track itself stays in the flight's file. */
+interface OutboxState {
+  /** Names the link or the group sharing that `trackCursor` counts for. */
+  audienceKey: string | null;
+  /** The flight being shared. It outlasts the landing, until the recovery ends. */
+  flight: TrackOwner | null;
+  /** The server's reason for refusing the latest update, for the user. */
+  problem: string | null;
+  /** The byte offset in the track file up to which the server has acknowledged. */
+  trackCursor: number;
+  unsentMessages: ApiSchemas["CrewMessage"][];
+}
+
+export const useOutboxStore = createPersistedStore<OutboxState>(
+  { name: "liveOutbox", version: 1 },
+  () => ({
+    audienceKey: null,
+    flight: null,
+    problem: null,
+    trackCursor: 0,
+    unsentMessages: [],
+  })
+);
