@@ -35,6 +35,8 @@ class Audience:
 def load_audiences(transaction: Transaction, user_ids: Collection[str]) -> dict[str, Audience]:
     """The result has no entry for a user whom nobody may see."""
     audiences = {}
+    # Statements on the connection do not flush the session first.
+    transaction.session.flush()
     connection = transaction.session.connection()
     parameters = {"user_ids": list(user_ids), "now": transaction.now}
     for link_id, pilot_id, driver_id in connection.execute(SELECT_LINKS, parameters).all():
