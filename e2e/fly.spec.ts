@@ -75,6 +75,11 @@ test("a flight is predicted live, survives a restart, and is saved at its touchd
   await phone.tap("Start down in 15 min");
   await expect(phone.getText(/Descend in 1\d min/)).toBeVisible();
 
+  await phone.openRoute("/winds");
+  await phone.choose("Measured");
+  await expect(phone.getText("Flight track")).toBeVisible();
+  await phone.openRoute("/");
+
   await phone.run("setBalloon", { hasSignal: false });
   await flyBalloon(phone, 300, 2);
   await expect(phone.getText(/No GPS for \d min/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { refreshLivePrediction } from "@/store/recording/livePrediction";
+import { setDescentTime } from "@/store/recording/livePrediction";
 import { resumeTracking } from "@/store/tracking";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
@@ -24,8 +24,9 @@ export function useRecordingStartup(): void {
     [isRecording, services]
   );
 
+  // A newly chosen field replaces an earlier choice of when to start down.
   useEffect(
-    () => useIntendedFieldStore.subscribe(() => refreshLivePrediction(services)),
+    () => useIntendedFieldStore.subscribe(() => setDescentTime(services, null)),
     [services]
   );
 }

@@ -127,6 +127,8 @@ export const flyText = {
     staleBody: "It returns with the next GPS fix",
     descentChoice: "Start down",
     now: "Now",
+    field: "Field",
+    fieldLabel: "Start down in time for your field",
     inMinutes: (minutes: number): string => `${minutes} min`,
     assess: "Assess landing area",
     descentLabel: (minutes: number): string =>
@@ -137,9 +139,9 @@ export const flyText = {
     climb: (altitude: string): string => `Climb to ${altitude} MSL for your field`,
     descend: (altitude: string): string => `Descend to ${altitude} MSL for your field`,
     startNow: "Start down now for your field",
-    startLater: (duration: string): string => `Start down in ${duration}`,
-    miss: (distance: string): string => `lands about ${distance} from it`,
-    missOnly: (distance: string): string => `Lands about ${distance} from it`,
+    startLater: (duration: string, distance: string): string =>
+      `Start down in ${duration} · likely within ${distance}`,
+    spread: (distance: string): string => `Likely to land within ${distance} of it`,
     unreachable: "Your field is out of reach",
     unreachableBody: (distance: string): string =>
       `The best altitude misses it by ${distance}. Pick another.`,

@@ -3,7 +3,7 @@ import type { LiveLanding } from "@/domain/recording/liveLanding";
 import type { EpochMillis } from "@/domain/time/epoch";
 
 interface LivePredictionState {
-  /** When the pilot means to start down. Null is the assumption "descend now". */
+  /** When the pilot means to start down. Null follows the intended field, or else assumes now. */
   descentAt: EpochMillis | null;
   /** Null on the ground, and until a wind is known. */
   landing: LiveLanding | null;

@@ -1,6 +1,6 @@
 import type { Tone } from "@/constants/Colors";
 import { getDistanceM } from "@/domain/geo/geodesy";
-import type { LiveLanding } from "@/domain/recording/liveLanding";
+import { type LiveLanding, reachesTarget } from "@/domain/recording/liveLanding";
 import { describeVerdict } from "@/i18n/assessment";
 import { flyText } from "@/i18n/fly";
 import { type Formatter, formatDuration } from "@/i18n/formatter";
@@ -15,7 +15,6 @@ const text = flyText.prediction;
 /** Altitude differences below this are within what a pilot can hold. */
 const HOLD_TOLERANCE_M = 30;
 const ALTITUDE_ROUNDING_M = 10;
-const MIN_REACH_M = 200;
 const VERDICT_TONES = {
   caution: "warning",
   good: "primary",
@@ -60,18 +59,19 @@ export function summarizeSteering(
     return null;
   }
   const words = flyText.steering;
-  const miss = format.distance(steering.missM).text;
-  if (steering.missM > Math.max(MIN_REACH_M, steering.radiusM)) {
+  if (!reachesTarget(steering)) {
+    const miss = format.distance(steering.missM).text;
     return { subtitle: words.unreachableBody(miss), title: words.unreachable, tone: "warning" };
   }
+  const spread = format.distance(steering.missM + steering.radiusM).text;
   if (steering.descentStartMin < 0.5) {
-    return { subtitle: words.missOnly(miss), title: words.startNow, tone: "success" };
+    return { subtitle: words.spread(spread), title: words.startNow, tone: "success" };
   }
   const climbM = steering.altitudeM - request.start.altM;
   const change = climbM > 0 ? "climb" : "descend";
   const altitudeM = Math.round(steering.altitudeM / ALTITUDE_ROUNDING_M) * ALTITUDE_ROUNDING_M;
   return {
-    subtitle: `${words.startLater(formatDuration(steering.descentStartMin))} · ${words.miss(miss)}`,
+    subtitle: words.startLater(formatDuration(steering.descentStartMin), spread),
     title: words[Math.abs(climbM) < HOLD_TOLERANCE_M ? "hold" : change](
       format.altitude(altitudeM).text
     ),

@@ -18,7 +18,7 @@ import type { Flight } from "./flight";
 import type { TimedPosition } from "./trackPoint";
 
 export interface LiveLandingInput {
-  /** When the pilot means to start down. Null, or a time that has passed, is now. */
+  /** When the pilot means to start down. A time that has passed is now. */
   descentAt: EpochMillis | null;
   flight: Flight;
   ground: GroundData;
@@ -35,6 +35,8 @@ export interface LiveLandingInput {
 export interface LiveLanding {
   /** Null without premium, which also leaves the prediction's ellipses undrawn. */
   assessment: LandingAssessment | null;
+  /** What the descent follows: the pilot's time, else the advice for the field, else "now". */
+  basis: "chosenTime" | "intendedField" | "assumedNow";
   limits: LandingLimits;
   prediction: LandingPrediction;
   request: FlightRequest;
@@ -45,6 +47,11 @@ export interface LiveLanding {
 const MIN_STEERING_HEIGHT_M = 100;
 const MAX_STEERING_CLIMB_M = 600;
 const MAX_STEERING_MIN = 60;
+const MIN_REACH_M = 200;
+
+export function reachesTarget({ missM, radiusM }: SteeringAdvice): boolean {
+  return missM <= Math.max(MIN_REACH_M, radiusM);
+}
 
 function getLandingLimits(flight: Flight, now: EpochMillis): LandingLimits {
   return {
@@ -92,19 +99,42 @@ function createAdviceTask(
   });
 }
 
-export function* createLiveLandingTask(input: LiveLandingInput): Task<LiveLanding> {
-  const { flight, ground, isPremium, places, position, target, zones } = input;
+/** Predicts the landing without assessing it. */
+function* createCourseTask(input: LiveLandingInput): Task<Omit<LiveLanding, "assessment">> {
+  const { descentAt, flight, isPremium, position, target } = input;
   const request = createFlightRequest(input);
   const limits = getLandingLimits(flight, position.t);
   const prediction = yield* createPredictionTask(request);
-  if (!isPremium) {
-    return { assessment: null, limits, prediction, request, steering: null };
+  const steering =
+    isPremium && target ? yield* createAdviceTask(request, prediction, limits, target) : null;
+  if (descentAt !== null || !(steering && reachesTarget(steering))) {
+    const basis = descentAt === null ? "assumedNow" : "chosenTime";
+    return { basis, limits, prediction, request, steering };
   }
-  const options = yield* createDescentOptionsTask({ limits, prediction, request });
+  const steeredRequest: FlightRequest = {
+    ...request,
+    end: { kind: "descendAfter", startMin: steering.descentStartMin },
+    steps: [{ altitudeM: steering.altitudeM, fromMin: 0 }],
+  };
+  return {
+    basis: "intendedField",
+    limits,
+    prediction: yield* createPredictionTask(steeredRequest),
+    request: steeredRequest,
+    steering,
+  };
+}
+
+export function* createLiveLandingTask(input: LiveLandingInput): Task<LiveLanding> {
+  const { ground, isPremium, places, target, zones } = input;
+  const course = yield* createCourseTask(input);
+  if (!isPremium) {
+    return { ...course, assessment: null };
+  }
+  const options = yield* createDescentOptionsTask(course);
   const assessment = yield* createAssessmentTask(
-    { ground, intendedFieldId: target?.id ?? null, limits, places, prediction, zones },
+    { ...course, ground, intendedFieldId: target?.id ?? null, places, zones },
     options
   );
-  const steering = target && (yield* createAdviceTask(request, prediction, limits, target));
-  return { assessment, limits, prediction, request, steering };
+  return { ...course, assessment };
 }

@@ -6,6 +6,7 @@ import { runTask } from "@/domain/tasks/task";
 import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getTrackWindLayers } from "@/domain/wind/field/trackWinds";
 import { createWindField } from "@/domain/wind/field/windField";
+import type { WindRequest } from "@/domain/wind/windRequest";
 import { loadGroundData } from "@/services/ground/loadGroundData";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import type { Services } from "@/services/services";
@@ -15,7 +16,7 @@ import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { usePilotPlaceStore } from "@/store/usePilotPlaceStore";
 import { useWindObservationStore } from "@/store/useWindObservationStore";
-import { loadWindInputs } from "@/store/windInputs";
+import { fetchWindInputs, loadWindInputs } from "@/store/windInputs";
 import { getSession, publishSession, type RecordingSession } from "./session";
 
 const FOREGROUND_REFRESH_MILLIS = 4000;
@@ -47,6 +48,18 @@ function publishMeasuredWinds(session: RecordingSession, position: TimedPosition
   }
 }
 
+function createWindRequest(position: TimedPosition): WindRequest {
+  return { endAt: position.t + MILLIS_PER_HOUR, position, source: "best", startAt: position.t };
+}
+
+/** The prediction does not wait for the network: a later refresh finds the forecast in the cache. */
+function requestForecast(services: Services, session: RecordingSession, position: TimedPosition) {
+  if (position.t - session.forecastRequestedAt >= MILLIS_PER_HOUR) {
+    session.forecastRequestedAt = position.t;
+    Promise.allSettled([fetchWindInputs(services, createWindRequest(position))]);
+  }
+}
+
 async function predictFromPosition(
   services: Services,
   { recorder, surroundings }: RecordingSession,
@@ -54,11 +67,8 @@ async function predictFromPosition(
 ): Promise<LiveLanding | null> {
   const { flight, trackWinds } = recorder;
   const { inputs } = await loadWindInputs(services, {
-    endAt: position.t + MILLIS_PER_HOUR,
+    ...createWindRequest(position),
     excludeObservationId: flight.id,
-    position,
-    source: "best",
-    startAt: position.t,
   });
   const windField = createWindField(inputs ?? { forecast: null, layers: [] }, trackWinds);
   if (!(windField && surroundings)) {
@@ -84,6 +94,7 @@ async function refreshSession(services: Services, session: RecordingSession): Pr
     return;
   }
   session.refreshedAt = services.clock.getTime();
+  requestForecast(services, session, reading);
   session.surroundings = await loadSurroundings(services, reading);
   const landing = session.recorder.isAirborne
     ? await predictFromPosition(services, session, reading)

@@ -13,6 +13,7 @@ import { useRecordingStore } from "@/store/useRecordingStore";
 
 /** The flight in progress, with what this process has loaded and announced for it. */
 export interface RecordingSession {
+  forecastRequestedAt: EpochMillis;
   hazardHistory: HazardHistory;
   isReserveAnnounced: boolean;
   /** The refresh of the live prediction that is running. */
@@ -45,6 +46,7 @@ export function getSession(services: Services): RecordingSession | null {
 export function createSession(recorder: FlightRecorder): RecordingSession {
   const { flight, track } = recorder;
   return {
+    forecastRequestedAt: 0,
     hazardHistory: {},
     // A crossing before the last stored fix was announced by the process that stored that fix.
     isReserveAnnounced: isReserveReached(flight, track.at(-1)?.t ?? flight.startedAt),

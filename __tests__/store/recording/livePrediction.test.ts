@@ -1,4 +1,4 @@
-import { getBearingDeg, getDestination } from "@/domain/geo/geodesy";
+import { getBearingDeg, getDestination, getDistanceM } from "@/domain/geo/geodesy";
 import { markLanding } from "@/store/recording/flightActions";
 import { refreshLivePrediction, setDescentTime } from "@/store/recording/livePrediction";
 import { useEntitlementStore } from "@/store/useEntitlementStore";
@@ -62,6 +62,24 @@ test("an intended field downwind gets a descent that reaches it", async () => {
   await refreshLivePrediction(phone.services);
   expect(getLanding().steering.missM).toBeLessThan(100);
   expect(getLanding().steering.landingMin).toBeCloseTo(4000 / 3 / 60, -1);
+});
+
+test("without a chosen time, the prediction ends at the intended field", async () => {
+  const phone = await startPhone();
+  const field = { ...getDestination(POSITION, 90, 4000), id: "field-1" };
+  useIntendedFieldStore.getState().setField(field);
+  await phone.deliverPoints(TRACK);
+  expect(getLanding().basis).toBe("intendedField");
+  expect(getDistanceM(getLanding().prediction.landing, field)).toBeLessThan(150);
+});
+
+test("a field upwind leaves the prediction at descending now", async () => {
+  const phone = await startPhone();
+  useIntendedFieldStore
+    .getState()
+    .setField({ ...getDestination(POSITION, 270, 4000), id: "field-1" });
+  await phone.deliverPoints(TRACK);
+  expect(getLanding().basis).toBe("assumedNow");
 });
 
 test("a premium lapse in flight leaves the assessment on", async () => {

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
 import { summarizePrediction, summarizeSteering } from "@/components/fly/predictionSummary";
 import { AppText } from "@/components/ui/AppText";
@@ -18,6 +18,9 @@ import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { DescentChoice } from "./DescentChoice";
 
+/** A narrower strip leaves the speed to the Fly tab, so that it stays on one line. */
+const MIN_FULL_STRIP_WIDTH = 330;
+
 export function openAssessment(fieldId?: string): void {
   router.push({
     pathname: "/landing",
@@ -27,13 +30,21 @@ export function openAssessment(fieldId?: string): void {
 
 function InstrumentStrip(): ReactNode {
   const { color, heightReference, values } = useInstruments();
+  const [width, setWidth] = useState(MIN_FULL_STRIP_WIDTH);
   const text = flyText.instruments;
   return (
-    <Row gap="sm" isSpread isWrapping>
+    <Row
+      gap="sm"
+      isSpread
+      isWrapping
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       <Stat color={color} label={text.altitudeShort} quantity={values.altitude} />
       <Stat color={color} label={text.heightLabels[heightReference]} quantity={values.height} />
       <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
-      <Stat color={color} label={text.speedShort} quantity={values.groundSpeed} />
+      {width >= MIN_FULL_STRIP_WIDTH ? (
+        <Stat color={color} label={text.speedShort} quantity={values.groundSpeed} />
+      ) : null}
     </Row>
   );
 }
@@ -55,7 +66,7 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
   const header = (
     <Column gap="sm">
       <Column gap="xs">
-        <AppText role="heading" variant="heading">
+        <AppText role="heading" variant="subheading">
           {summary.title}
         </AppText>
         <AppText
@@ -83,7 +94,7 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
   }
   return (
     <MapSheet header={header}>
-      <DescentChoice />
+      <DescentChoice landing={landing} />
       <Button
         icon={landing.assessment ? undefined : "lock-outline"}
         isLarge
