@@ -7,6 +7,7 @@ import {
   getDrawnZones,
   MALFORMED_FILE,
   NEW_AREA_ROUTE,
+  startDownload,
 } from "./support/maps";
 import { addPlan } from "./support/plan";
 
@@ -96,7 +97,7 @@ test("the map says when it has no detail, and loads it once the phone is online"
 test("a download that fails is resumed, and the area can be deleted", async ({ phone }) => {
   await phone.start({ route: NEW_AREA_ROUTE });
   await phone.page.route("**/maps/tiles/dark/14/**", (route) => route.abort());
-  await phone.tap(/^Download .*B$/);
+  await startDownload(phone);
   await expect(phone.getText("Download stopped")).toBeVisible({ timeout: 60_000 });
   await expect(phone.getText(/B of .*B stored$/)).toBeVisible();
 

@@ -63,7 +63,7 @@ export const offlineText = {
   },
   winds: {
     title: "Forecast winds",
-    none: "None stored. Open a plan while online.",
+    none: "None stored yet",
     age: (age: string): string => `Newest fetched ${age} ago`,
   },
   picker: {

@@ -5,6 +5,7 @@ import { ZoneSheet } from "@/components/overlays/ZoneSheet";
 import { Space } from "@/constants/Layout";
 import type { Bounds, LatLon } from "@/domain/geo/position";
 import { createPadding, type Padding, type Size, type Viewport } from "@/domain/maps/viewport";
+import { FIESTA_OVERLAY_ID } from "@/domain/overlays/fiestaOverlay";
 import type { Overlay } from "@/domain/overlays/overlay";
 import {
   findPolygonAt,
@@ -31,6 +32,7 @@ const DEFAULT_PADDING = createPadding(Space.xxl);
 const MIN_MAP_ZOOM = 2;
 /** From this zoom on, a pilot could take the overview's empty land for open fields. */
 const MIN_DETAIL_WARNING_ZOOM = 10;
+const MIN_ZONE_WARNING_ZOOM = 7;
 
 export interface MapCanvasHandle {
   moveTo: (bounds: Bounds) => void;
@@ -60,6 +62,12 @@ export interface MapCanvasProps {
 function getTileWarning(status: TileStatus, { zoom }: Viewport): string | false {
   const isRelevant = status === "storageFull" || zoom >= MIN_DETAIL_WARNING_ZOOM;
   return isRelevant && status !== "stored" && mapText.tileStatus[status];
+}
+
+function hasFiestaZones(shapes: readonly LocatedFeature[], { zoom }: Viewport): boolean {
+  return (
+    zoom >= MIN_ZONE_WARNING_ZOOM && shapes.some(({ overlayId }) => overlayId === FIESTA_OVERLAY_ID)
+  );
 }
 
 function MapSurface({
@@ -119,6 +127,7 @@ function MapSurface({
 
   const warnings = [
     hasUnreadableZones && mapText.zonesUnreadable,
+    !overlays && hasFiestaZones(visibleFeatures.shapes, viewport) && mapText.approximateZones,
     visibleFeatures.isTruncated && mapText.zoomInForZones,
     hasTileWarnings && getTileWarning(tileStatus, viewport),
   ].filter((warning) => warning !== false);

@@ -14,7 +14,7 @@ import { MapMarker } from "./MapMarker";
 
 const MIN_RING_RADIUS_POINTS = 6;
 const MIN_LABEL_SPACING_POINTS = 26;
-const LABEL_BEARING_DEG = 180;
+const LABEL_BEARING_DEG = 315;
 
 interface RingLayerProps {
   center: LatLon;

@@ -48,8 +48,18 @@ export function getDrawnZones(phone: Phone) {
   return phone.page.getByTestId("overlay-zone").filter({ visible: true });
 }
 
+/** The button is disabled whenever the map settles on new bounds, so a tap can miss it. */
+export function startDownload(phone: Phone) {
+  return expect(async () => {
+    if (phone.page.url().includes("/new")) {
+      await phone.tap(/^Download .*B$/);
+    }
+    await expect(phone.page).toHaveURL(/offline-areas$/, { timeout: 5000 });
+  }).toPass({ timeout: 60_000 });
+}
+
 export async function downloadHomeArea(phone: Phone) {
   await phone.openRoute(NEW_AREA_ROUTE);
-  await phone.tap(/^Download .*B$/);
+  await startDownload(phone);
   await expect(phone.getText("Ready offline")).toBeVisible({ timeout: 60_000 });
 }
