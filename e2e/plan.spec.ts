@@ -154,7 +154,7 @@ test("pasted winds become a saved plan and its briefing", async ({ phone }) => {
   await paper.setContent(content);
   await expect(paper.getByRole("heading", { name: "Sunday passengers" })).toBeVisible();
   await expect(paper.getByText("53.58162, 13.17500")).toBeVisible();
-  await expect(paper.getByText("A & B 83 kg")).toBeVisible();
+  await expect(paper.getByText("A & B: 83 kg")).toBeVisible();
   const pdf = await paper.pdf({ format: "Letter" });
   expect(pdf.toString("latin1")).toContain("/Count 1\n");
 });

@@ -12,6 +12,7 @@ import type { MissingLoadFigure } from "@/domain/planning/loadSheet";
 import type { BriefingItem } from "@/domain/planning/planDraft";
 import type { SunTimes } from "@/domain/planning/sun";
 import type { EpochMillis } from "@/domain/time/epoch";
+import type { WindStatus } from "@/domain/wind/windStatus";
 import { describeReason, describeVerdict } from "./assessment";
 import { type Formatter, formatCount, formatDuration, formatTime } from "./formatter";
 import { describeWindStatus, windsText } from "./winds";
@@ -219,7 +220,7 @@ function describeWindAge(check: WindAgeCheck, now: EpochMillis): CheckDescriptio
   const details = {
     stale: "Older than 3 h: get fresh winds",
     offline: "You’re offline, so newer winds may exist",
-    none: "Less than 3 h old",
+    none: "Fresh enough to plan with",
   };
   return { title, detail: details[windStatus.warning ?? "none"] };
 }
@@ -281,4 +282,10 @@ export function describeCheck(
     default:
       return describeBriefing(check.openItems);
   }
+}
+
+/** Names the winds by their time rather than their age, for text that is kept or printed. */
+export function describeRecordedWinds({ source, updatedAt }: WindStatus, timeZone: string): string {
+  const name = windsText.source[source];
+  return updatedAt === null ? name : `${name} of ${formatTime(updatedAt, "dateTime", timeZone)}`;
 }

@@ -29,7 +29,6 @@ export const savedPlanText = {
   copyName: (name: string): string => `${name} (copy)`,
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteBody: "Its track and winds are deleted with it.",
-  savedAt: (time: string, winds: string): string => `Saved ${time} with: ${winds}`,
   rerun: {
     action: "Rerun with fresh winds",
     moved: (displacement: string): string => `Now lands ${displacement}`,
@@ -43,5 +42,5 @@ export const savedPlanText = {
 export function describeSavedPlan(summary: SavedPlanSummary, format: Formatter): string {
   const { distanceM, durationMin, launchTime, timeZone } = summary;
   const launch = `${formatTime(launchTime, "day", timeZone)}, ${formatTime(launchTime, "time", timeZone)}`;
-  return `${launch} · ${formatDuration(durationMin)} · ${format.distance(distanceM).text}`;
+  return `${launch}\n${formatDuration(durationMin)} · ${format.distance(distanceM).text}`;
 }

@@ -14,7 +14,7 @@ import { createWindRequest } from "@/domain/planning/planRequest";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { createWindField } from "@/domain/wind/field/windField";
 import type { WindProblem, WindStatus } from "@/domain/wind/windStatus";
-import { describeCheck } from "@/i18n/planChecks";
+import { describeCheck, describeRecordedWinds } from "@/i18n/planChecks";
 import { loadGroundData } from "@/services/ground/loadGroundData";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import type { Services } from "@/services/services";
@@ -43,8 +43,14 @@ export function recordPlan(
   const isPremium = hasPremium(now);
   const context = { format: getFormatter(), now, timeZone: plan.timeZone };
   const checks = listPlanChecks(plan, outcome, { coverage: null, isPremium, now, windStatus });
+  const checkNotes = checks.map((check) => {
+    const { detail, title } = describeCheck(check, context);
+    const recordedTitle =
+      check.kind === "windAge" ? describeRecordedWinds(windStatus, plan.timeZone) : title;
+    return { detail, status: check.status, title: recordedTitle };
+  });
   return createPlanRecord({
-    checkNotes: checks.map((check) => ({ ...describeCheck(check, context), status: check.status })),
+    checkNotes,
     draft: { ...draft, launchTime: plan.launchTime, profileId: plan.profile?.id ?? null },
     isPremium,
     outcome,

@@ -20,7 +20,7 @@ describe("createBriefingHtml", () => {
     ["the winds", "From 270° · 11 km/h"],
     ["the take-off mass", "<td>Take-off mass</td><td>520 kg</td>"],
     ["the endurance", "<td>Endurance</td><td>2 h</td>"],
-    ["the sunrise in the launch site's time zone", "<td>Sunrise</td><td>04:3"],
+    ["the sunrise in the launch site's time zone", "Sunrise 04:3"],
     ["the landing coordinates", formatCoordinates(getRecordedLanding(record))],
   ])("holds %s", (_, expected) => {
     expect(renderBriefing(record)).toContain(expected);

@@ -10,7 +10,7 @@ import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { briefingText as text } from "@/i18n/briefing";
 import { type Formatter, formatDuration, formatTime } from "@/i18n/formatter";
 import { describeDisplacement, describeElevation, describeTimeZone, loadText } from "@/i18n/plan";
-import { CHECK_STATUS_TEXT } from "@/i18n/planChecks";
+import { CHECK_STATUS_TEXT, describeRecordedWinds } from "@/i18n/planChecks";
 import {
   describeLiftBasis,
   describeSurfaceWindFigure,
@@ -21,15 +21,18 @@ import {
   listMassFigures,
   listSunFigures,
 } from "@/i18n/planFigures";
-import { describeWind, describeWindStatus } from "@/i18n/winds";
+import { describeWind } from "@/i18n/winds";
 import { html, type Markup } from "./markup";
 import { drawRouteSketch } from "./routeSketch";
 
+/** With more steps and people than this, the page is set smaller. */
+const MAX_FULL_SIZE_ENTRY_COUNT = 12;
 const colors = Colors.light;
 
 const STYLE = html`<style>
   @page { margin: 11mm; }
   body { margin: 0; color: ${colors.text}; font: 8.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
+  .compact { zoom: 0.8; }
   header { border-bottom: 2pt solid ${colors.primary}; margin-bottom: 8pt; padding-bottom: 5pt; }
   h1 { font-size: 17pt; margin: 0; }
   h2 { color: ${colors.primary}; font-size: 8pt; letter-spacing: 0.06em; margin: 0 0 2pt; text-transform: uppercase; }
@@ -38,7 +41,7 @@ const STYLE = html`<style>
   section { break-inside: avoid; margin-bottom: 8pt; }
   .columns { display: flex; gap: 14pt; }
   .columns > * { flex: 1; min-width: 0; }
-  svg { border: 0.5pt solid ${colors.outlineStrong}; border-radius: 6pt; font-size: 9px; width: 100%; }
+  svg { border: 0.5pt solid ${colors.outlineStrong}; border-radius: 6pt; font-size: 9px; max-height: 175pt; width: 100%; }
   table { border-collapse: collapse; width: 100%; }
   td { border-bottom: 0.5pt solid ${colors.outline}; padding: 1.2pt 0; vertical-align: top; }
   .figures td + td { padding-left: 6pt; text-align: right; }
@@ -85,14 +88,12 @@ function renderEndpoints(record: PlanRecord, format: Formatter): Markup[] {
   ];
 }
 
-function renderWinds({ recordedAt, winds, windStatus }: PlanRecord, format: Formatter): Markup {
-  const figures = [...winds]
-    .reverse()
-    .map((wind) => ({
-      label: `${format.altitude(wind.altitudeM).text} MSL`,
-      value: describeWind(wind, "from", format),
-    }));
-  return renderFigures(text.winds, figures, describeWindStatus(windStatus, recordedAt));
+function renderWinds({ plan, winds, windStatus }: PlanRecord, format: Formatter): Markup {
+  const figures = [...winds].reverse().map((wind) => ({
+    label: `${format.altitude(wind.altitudeM).text} MSL`,
+    value: describeWind(wind, "from", format),
+  }));
+  return renderFigures(text.winds, figures, describeRecordedWinds(windStatus, plan.timeZone));
 }
 
 /** Steps and people run on as text, so that the longest lists still fit the page. */
@@ -114,31 +115,28 @@ function listSteps(plan: FlightPlan, format: Formatter): string[] {
 
 function listPeople({ load }: FlightPlan, format: Formatter): string[] {
   return load.occupants.map(
-    ({ massKg, name }, index) => `${name || loadText.name(index + 1)} ${format.mass(massKg).text}`
+    ({ massKg, name }, index) => `${name || loadText.name(index + 1)}: ${format.mass(massKg).text}`
   );
 }
 
-function renderLoad({ plan }: PlanRecord, format: Formatter): Markup | null {
+function renderBalloon(record: PlanRecord, format: Formatter): Markup | null {
+  const { plan, track } = record;
   const { profile } = plan;
   if (!profile) {
     return null;
   }
   const sheet = getLoadSheet(plan, profile);
-  return html`<div>
-    ${renderFigures(text.load, listMassFigures(sheet, profile.type === "gas", format))}
-    ${renderFigures(loadText.lift, listLiftFigures(sheet, profile.maxTakeoffMassKg, format), describeLiftBasis(profile, format))}
-  </div>`;
-}
-
-function renderConsumables({ plan, track }: PlanRecord, format: Formatter): Markup | null {
-  const { profile } = plan;
-  if (profile?.type === "gas") {
-    return renderFigures(
-      text.ballast,
-      listBallastFigures(checkBallast(plan, profile, track), format)
-    );
-  }
-  return profile && renderFigures(text.fuel, listFuelFigures(checkFuel(plan, profile), format));
+  const consumables =
+    profile.type === "gas"
+      ? renderFigures(text.ballast, listBallastFigures(checkBallast(plan, profile, track), format))
+      : renderFigures(text.fuel, listFuelFigures(checkFuel(plan, profile), format));
+  const masses = renderFigures(text.load, listMassFigures(sheet, profile.type === "gas", format));
+  const lift = renderFigures(
+    loadText.lift,
+    listLiftFigures(sheet, profile.maxTakeoffMassKg, format),
+    describeLiftBasis(profile, format)
+  );
+  return html`<div>${masses}${consumables}</div><div>${lift}</div>`;
 }
 
 function renderChecks({ checkNotes }: PlanRecord): Markup {
@@ -162,21 +160,23 @@ export function createBriefingHtml(
     formatDuration(durationMin),
     format.distance(distanceM).text,
   ];
-  const sunFigures = listSunFigures(getSunTimes(launch, launchTime, timeZone), timeZone);
+  const sunTimes = listSunFigures(getSunTimes(launch, launchTime, timeZone), timeZone).map(
+    ({ label, value }) => `${label} ${value}`
+  );
+  const entryCount = plan.altitudeSteps.length + plan.load.occupants.length;
   return html`<!DOCTYPE html>
 <html lang="en">
 <head><meta charset="utf-8"><title>${text.title}: ${name}</title>${STYLE}</head>
-<body>
+<body class="${entryCount > MAX_FULL_SIZE_ENTRY_COUNT ? "compact" : ""}">
   <header><h2>${text.title}</h2><h1>${name}</h1><p>${facts.filter(Boolean).join(" · ")}</p></header>
   <div class="columns">
     <section>${drawRouteSketch(record, hasEllipses, format)}${hasEllipses ? html`<p>${text.ellipses}</p>` : null}</section>
-    <div>${renderEndpoints(record, format)}</div>
+    <div>${renderEndpoints(record, format)}${renderList(text.sun, sunTimes)}</div>
   </div>
   ${renderList(text.altitudes, listSteps(plan, format))}
   <div class="columns">
     <div>${renderWinds(record, format)}</div>
-    ${renderLoad(record, format)}
-    <div>${renderConsumables(record, format)}${renderFigures(text.sun, sunFigures)}</div>
+    ${renderBalloon(record, format)}
   </div>
   ${renderList(loadText.people, listPeople(plan, format))}
   ${renderChecks(record)}

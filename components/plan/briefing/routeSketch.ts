@@ -4,7 +4,7 @@ import { getEllipseOutline } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { getOffset } from "@/domain/landing/offset";
 import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
-import { listTimeMarks } from "@/domain/planning/timeMarks";
+import { listTimeMarks, type TimeMark } from "@/domain/planning/timeMarks";
 import { convertFromBaseUnit, convertToBaseUnit } from "@/domain/units/units";
 import { briefingText } from "@/i18n/briefing";
 import { type Formatter, formatDuration } from "@/i18n/formatter";
@@ -12,7 +12,8 @@ import { html, type Markup } from "./markup";
 
 const WIDTH = 360;
 const HEIGHT = 250;
-const PADDING = 32;
+const PADDING = 28;
+const END_LABEL_DISTANCE = 13;
 const MIN_EXTENT_M = 1000;
 const colors = Colors.light;
 
@@ -64,11 +65,19 @@ export function drawRouteSketch(
   const projection = createProjection(plan.launch, [...track, ...outlines.flat()]);
   const formatPoints = (positions: readonly LatLon[]): string =>
     positions.map(projection.project).join(" ");
-  const drawMark = (position: LatLon, label: string, color: string, radius: number): Markup => {
+  const landing = getRecordedLanding(record);
+  const drawMark = (
+    position: LatLon,
+    label: string,
+    color: string,
+    offset: TimeMark["labelOffset"]
+  ): Markup => {
     const [x, y] = projection.project(position);
-    return html`<circle cx="${x}" cy="${y}" r="${radius}" fill="${color}" stroke="${colors.background}"/>
-      <text x="${x}" y="${y + 16}" text-anchor="middle">${label}</text>`;
+    return html`<circle cx="${x}" cy="${y}" r="4.5" fill="${color}" stroke="${colors.background}"/>
+      <text x="${x + offset.x}" y="${y + offset.y + 3}" text-anchor="middle">${label}</text>`;
   };
+  // The labels of both ends lie on the side away from the track.
+  const launchLabelY = landing.lat > plan.launch.lat ? END_LABEL_DISTANCE : -END_LABEL_DISTANCE;
   const ellipses = outlines.map(
     (
       outline,
@@ -76,15 +85,16 @@ export function drawRouteSketch(
     ) => html`<polygon points="${formatPoints(outline)}" fill="${colors.primary}" fill-opacity="0.1"
       stroke="${colors.primary}" stroke-dasharray="${index === 0 ? "none" : "5 4"}"/>`
   );
-  const timeMarks = listTimeMarks(track, projection.metersPerPixel).map(({ minute, position }) =>
-    drawMark(position, formatDuration(minute), colors.primary, 3.5)
+  const timeMarks = listTimeMarks(track, projection.metersPerPixel).map(
+    ({ labelOffset, minute, position }) =>
+      drawMark(position, formatDuration(minute), colors.primary, labelOffset)
   );
   return html`<svg viewBox="0 0 ${WIDTH} ${HEIGHT}" role="img" aria-label="${briefingText.route}">
     ${ellipses}
     <polyline points="${formatPoints(track)}" fill="none" stroke="${colors.primary}" stroke-width="2.5"/>
     ${timeMarks}
-    ${drawMark(plan.launch, briefingText.launch, colors.balloon, 6)}
-    ${drawMark(getRecordedLanding(record), briefingText.landingMark, colors.primary, 6)}
+    ${drawMark(plan.launch, briefingText.launch, colors.balloon, { x: 0, y: launchLabelY })}
+    ${drawMark(landing, briefingText.landingMark, colors.primary, { x: 0, y: -launchLabelY })}
     <path d="M18 10 l5 14 l-5 -3 l-5 3 z" fill="${colors.text}"/>
     <text x="18" y="36" text-anchor="middle">${briefingText.north}</text>
     ${drawScaleBar(projection, format)}

@@ -20,6 +20,7 @@ import { useSavedPlan, useSavedPlanWriter } from "@/hooks/useSavedPlans";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
 import { describeDisplacement, planText } from "@/i18n/plan";
+import { describeRecordedWinds } from "@/i18n/planChecks";
 import { savedPlanText as text } from "@/i18n/savedPlans";
 import { describeWindStatus, windsText } from "@/i18n/winds";
 import { type SavedPlan, writeSavedPlan } from "@/services/plans/savedPlans";
@@ -117,10 +118,7 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
     <MapSheet footer={footer} header={header}>
       {fresh ? null : (
         <AppText color="secondaryText" variant="caption">
-          {text.savedAt(
-            formatTime(saved.recordedAt, "dateTime", timeZone),
-            describeWindStatus(saved.windStatus, saved.recordedAt)
-          )}
+          {describeRecordedWinds(saved.windStatus, timeZone)}
         </AppText>
       )}
       <CheckWarnings record={shown} />
