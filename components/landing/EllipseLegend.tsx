@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
-import { getFloatingStyle } from "@/components/ui/floatingStyle";
 import { Row } from "@/components/ui/Stacks";
-import { Radius, Space } from "@/constants/Layout";
+import { Space } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { landingText } from "@/i18n/landing";
 
@@ -13,9 +12,9 @@ const LINE_WIDTH = 20;
 export function EllipseLegend(): ReactNode {
   const colors = useColors();
   return (
-    <View style={[styles.legend, getFloatingStyle(colors)]}>
+    <Row gap="xs" isWrapping>
       {(["nominal", "calibrated"] as const).map((kind) => (
-        <Row gap="sm" key={kind}>
+        <Row gap="xs" key={kind} style={styles.item}>
           <Svg aria-hidden height={4} width={LINE_WIDTH}>
             <Line
               stroke={colors.primary}
@@ -32,16 +31,8 @@ export function EllipseLegend(): ReactNode {
           </AppText>
         </Row>
       ))}
-    </View>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  legend: {
-    alignSelf: "flex-start",
-    borderRadius: Radius.icon,
-    paddingHorizontal: Space.sm,
-    paddingVertical: Space.xs,
-    pointerEvents: "none",
-  },
-});
+const styles = StyleSheet.create({ item: { marginRight: Space.sm } });

@@ -3,6 +3,7 @@ import { MapScaffold } from "@/components/map/MapScaffold";
 import { openNewPlace } from "@/components/places/placeNavigation";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Column } from "@/components/ui/Stacks";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { containsPosition } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
@@ -14,7 +15,12 @@ import { FieldList } from "./FieldList";
 import { FieldSheet } from "./FieldSheet";
 import { IntendedFieldButton } from "./IntendedFieldButton";
 import { LandingLayers } from "./LandingLayers";
-import { getAreaBounds, getFieldBounds, getTimelineBounds } from "./landingBounds";
+import {
+  getAreaBounds,
+  getFieldBounds,
+  getRankingBounds,
+  getTimelineBounds,
+} from "./landingBounds";
 import { ReasonList } from "./ReasonList";
 import { TimelinePanel } from "./TimelinePanel";
 import { VerdictSummary } from "./VerdictSummary";
@@ -32,8 +38,11 @@ function getFocusBounds(
   if (selectedField) {
     return getFieldBounds(selectedField);
   }
-  return view === "timeline"
-    ? getTimelineBounds(prediction, assessment.timeline)
+  if (view === "timeline") {
+    return getTimelineBounds(prediction, assessment.timeline);
+  }
+  return view === "fields"
+    ? getRankingBounds(prediction, assessment.fields)
     : getAreaBounds(prediction, assessment.fields);
 }
 
@@ -41,7 +50,7 @@ interface LandingScreenProps {
   initialFieldId?: string;
   isInFlight: boolean;
   landing: AssessedLanding;
-  /** Takes the legend's position over the map. */
+  /** Shown over the map. */
   warning?: ReactNode;
 }
 
@@ -66,7 +75,7 @@ export function LandingScreen({
   const areaBounds = getAreaBounds(prediction, assessment.fields);
 
   // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
-  const cameraKey = selectedField?.field.id ?? String(view === "timeline");
+  const cameraKey = selectedField?.field.id ?? view;
   const [camera, setCamera] = useState({
     bounds: getFocusBounds(landing, view, selectedField),
     key: cameraKey,
@@ -85,7 +94,12 @@ export function LandingScreen({
           <IntendedFieldButton isInFlight={isInFlight} ranked={suggestedField} />
         ) : null
       }
-      header={<VerdictSummary assessment={assessment} />}
+      header={
+        <Column gap="sm">
+          <VerdictSummary assessment={assessment} />
+          {view === "timeline" ? null : <EllipseLegend />}
+        </Column>
+      }
     >
       <SegmentedControl
         label={landingText.views.label}
@@ -127,7 +141,7 @@ export function LandingScreen({
           overview
         )
       }
-      status={warning ?? (selectedField || view === "timeline" ? null : <EllipseLegend />)}
+      status={warning}
     >
       <LandingLayers
         bounds={areaBounds}

@@ -7,16 +7,29 @@ import type { LandingPrediction } from "@/domain/landing/predictLanding";
 
 const ELLIPSE_SEGMENT_COUNT = 16;
 const MARGIN_M = 150;
+/** At the scale of a larger ellipse, fields are specks and their markers overlap. */
+const MAX_FRAMED_SEMI_MAJOR_M = 3000;
 
 export function getAreaBounds(
   prediction: LandingPrediction,
-  fields: readonly RankedField[]
+  fields: readonly RankedField[],
+  spread: "calibrated" | "nominal" = "calibrated"
 ): Bounds {
-  const outline = getEllipseOutline(prediction.calibrated.ellipse, ELLIPSE_SEGMENT_COUNT);
+  const outline = getEllipseOutline(prediction[spread].ellipse, ELLIPSE_SEGMENT_COUNT);
   return expandBounds(
     getBounds([prediction.landing, ...outline, ...fields.map(({ field }) => field)]),
     MARGIN_M
   );
+}
+
+/** Returns the whole landing area where it is small, and otherwise the part with the ranked fields. */
+export function getRankingBounds(
+  prediction: LandingPrediction,
+  fields: readonly RankedField[]
+): Bounds {
+  const isWhole =
+    fields.length === 0 || prediction.calibrated.ellipse.semiMajorM <= MAX_FRAMED_SEMI_MAJOR_M;
+  return getAreaBounds(prediction, fields, isWhole ? "calibrated" : "nominal");
 }
 
 export function getFieldBounds({ field, outline }: RankedField): Bounds {
