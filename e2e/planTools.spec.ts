@@ -23,7 +23,7 @@ test("a compared profile is edited and becomes the plan", async ({ phone }) => {
 test("a launch time from the window becomes the plan's", async ({ phone }) => {
   await startWithPlan(phone);
   await phone.tap(/Launch window/);
-  await expect(phone.getText(/launch times fail no check/)).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getText(/have no failed check/)).toBeVisible({ timeout: 60_000 });
   await phone.choose(/^\w+ 10:00, lands/);
   await phone.tap(/^Launch \w+ 10:00/);
   await expect(phone.getButton(/10:00/)).toBeVisible();

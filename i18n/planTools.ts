@@ -25,11 +25,12 @@ export const compareText = {
   profiles: "Altitude profiles",
   name: (letter: string): string => `Profile ${letter}`,
   yourPlan: "Your plan",
-  columns: { lands: "Lands", wind: "Wind", open: "Open" },
+  columns: { lands: "Lands", wind: "Wind", avoid: "Avoid" },
   row: (name: string, altitudes: string, drift: string): string =>
     `${name}, ${altitudes}, lands ${drift}`,
-  rowFigures: (wind: string, open: string, status: string): string =>
-    `landing wind ${wind}, open land ${open}, ${status}`,
+  rowFigures: (wind: string, avoid: string, status: string): string =>
+    `landing wind ${wind}, ground to avoid ${avoid}, ${status}`,
+  legend: "Dashed: the landing area if the wind shifts. Avoid: its share of forest, water and town.",
   notAssessed: "not assessed",
   toBearing: (bearing: string): string => `to ${bearing}`,
   add: "Add a profile",
@@ -54,7 +55,7 @@ export const windowText = {
   slot: (time: string, drift: string, status: string): string =>
     `${time}, lands ${drift}, ${status}`,
   overview: (clearCount: number, count: number): string =>
-    `${clearCount} of ${formatCount(count, "launch time")} fail no check`,
+    `${clearCount} of ${formatCount(count, "launch time")} have no failed check`,
   progress: (doneCount: number, count: number): string =>
     `Checking ${doneCount} of ${count} launch times`,
   use: (time: string): string => `Launch ${time}`,

@@ -11,9 +11,6 @@ export const STEP_SECONDS = 10;
 export const ERROR_CORRELATION_SECONDS = 3600;
 export const ERROR_CORRELATION_HEIGHT_M = 1000;
 
-/** In level flight the wind changes slowly, so one lookup serves this long. */
-const WIND_REUSE_MILLIS = MILLIS_PER_MINUTE;
-
 /** A point of a simulated track. It holds the whole state, so a simulation can resume from it. */
 export interface SimulatedPoint extends WindQuery {
   /** The length of the track so far. */
@@ -56,18 +53,22 @@ export function createStartPoint(
   };
 }
 
-/** Returns the point `seconds` after `from`, at `altM`, drifting with the wind at mid-altitude. */
+/**
+ * Returns the point `seconds` after `from`, at `altM`, drifting with the wind at mid-altitude. In
+ * level flight the wind changes slowly, so one lookup serves for `windReuseMillis`.
+ */
 export function advancePoint(
   conditions: FlightConditions,
   from: SimulatedPoint,
   altM: number,
-  seconds: number
+  seconds: number,
+  windReuseMillis = MILLIS_PER_MINUTE
 ): SimulatedPoint {
   const t = from.t + seconds * MILLIS_PER_SECOND;
   const climbM = altM - from.altM;
   let { wind, windExpiresAt } = from;
   if (climbM !== 0 || t > windExpiresAt) {
-    windExpiresAt = climbM === 0 ? Math.max(t, from.t + WIND_REUSE_MILLIS) : t;
+    windExpiresAt = climbM === 0 ? Math.max(t, from.t + windReuseMillis) : t;
     wind = conditions.windField.getWind({
       altM: from.altM + climbM / 2,
       groundM: from.groundM,

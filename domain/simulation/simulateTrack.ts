@@ -11,6 +11,8 @@ import {
 import { type FlightRequest, getEndMin, validateFlightRequest } from "./flightRequest";
 
 const STEPS_PER_YIELD = 120;
+/** A level wind is reused for one minute per 12 h of flight, and for at least one. */
+const SECONDS_PER_REUSE_MINUTE = 12 * 3600;
 /** The landing elevation depends on the descent and the reverse, so the two are iterated. */
 const MAX_DESCENT_ATTEMPTS = 4;
 const TOUCHDOWN_TOLERANCE_M = 5;
@@ -26,6 +28,7 @@ export interface SimulatedTrack {
 function* followSteps(request: FlightRequest, stepSeconds: number): Task<SimulatedPoint[]> {
   const steps = [...request.steps].sort((first, second) => first.fromMin - second.fromMin);
   const endSeconds = (getEndMin(request.end) * MILLIS_PER_MINUTE) / MILLIS_PER_SECOND;
+  const windReuseMillis = Math.max(1, Math.round(endSeconds / SECONDS_PER_REUSE_MINUTE)) * MILLIS_PER_MINUTE;
   let point = createStartPoint(request, request.start);
   const track = [point];
   let targetM = point.altM;
@@ -38,7 +41,7 @@ function* followSteps(request: FlightRequest, stepSeconds: number): Task<Simulat
       stepIndex += 1;
     }
     const altM = approachAltitude(request, point.altM, targetM, seconds);
-    point = advancePoint(request, point, altM, seconds);
+    point = advancePoint(request, point, altM, seconds, windReuseMillis);
     track.push(point);
     if (track.length % STEPS_PER_YIELD === 0) {
       yield;

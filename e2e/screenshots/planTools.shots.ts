@@ -14,7 +14,7 @@ test("compare profiles and launch window", async ({ phone }) => {
   await phone.tap(/^Back, Compare/);
 
   await phone.tap(/Launch window/);
-  await expect(phone.getText(/launch times fail no check/)).toBeVisible({ timeout: 60_000 });
+  await expect(phone.getText(/have no failed check/)).toBeVisible({ timeout: 60_000 });
   await captureScreen(phone, "tools-window");
   await phone.choose(/^\w+ 08:30/);
   await phone.choose(/^\w+ 08:00/);

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode, useMemo, useState } from "react";
 import { createAltitudeDisplay } from "@/components/plan/altitude/chartScales";
 import { TrackLine } from "@/components/plan/TrackLine";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { getEllipseOutline } from "@/domain/geo/geodesy";
@@ -67,6 +68,7 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
     >
       <ProfileActions onSelect={setChosenIndex} plan={plan} selectedIndex={selectedIndex} />
       {selected ? <VariantChecks variant={selected} /> : null}
+      <AppText color="secondaryText" variant="caption">{compareText.legend}</AppText>
     </MapSheet>
   );
 
@@ -87,6 +89,7 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
       ) : null}
       {variants.map(({ landing, track }, index) => (
         <Fragment key={PROFILE_LETTERS[index]}>
+<TrackLine color={colors.background} points={track} width={index === selectedIndex ? 8 : 6} />
           <TrackLine
             color={colors.series[index]}
             points={track}

@@ -49,11 +49,13 @@ function Cell({ column, detail, isHeading = false, text }: CellProps): ReactNode
   );
 }
 
-/** Returns null where the ground is not assessed. */
-function formatOpenShare(summary: VariantSummary | null): string | null {
-  return summary && summary.area.verdict.kind !== "notAssessed"
-    ? formatShare(summary.area.shares.cover.open)
-    : null;
+/** Returns the share of forest, water and town within the assessed ground, or null without any. */
+function formatAvoidShare(summary: VariantSummary | null): string | null {
+  if (!summary || summary.area.verdict.kind === "notAssessed" || summary.area.shares.notAssessed >= 1) {
+    return null;
+  }
+  const { cover, notAssessed } = summary.area.shares;
+  return formatShare((cover.forest + cover.water + cover.builtUp) / (1 - notAssessed));
 }
 
 interface ProfileTableProps {
@@ -79,7 +81,7 @@ export function ProfileTable({
         <Cell column="profile" isHeading text={display.label} />
         <Cell column="lands" isHeading text={columns.lands} />
         <Cell column="figure" isHeading text={columns.wind} />
-        <Cell column="figure" isHeading text={columns.open} />
+        <Cell column="figure" isHeading text={columns.avoid} />
         <View style={styles.status} />
       </View>
       <View aria-label={compareText.profiles} role="radiogroup">
@@ -91,7 +93,7 @@ export function ProfileTable({
             .join(" › ");
           const drift = describeDrift(variant, format);
           const wind = summary ? format.speed(summary.landingWind.speedMs).text : UNKNOWN_FIGURE;
-          const open = formatOpenShare(summary);
+          const avoid = formatAvoidShare(summary);
           const status = getVariantStatus(summary);
           const name = compareText.row(
             compareText.name(letter),
@@ -102,7 +104,7 @@ export function ProfileTable({
           return (
             <Touchable
               aria-checked={isSelected}
-              aria-label={`${name}, ${compareText.rowFigures(wind, open ?? compareText.notAssessed, status.label)}`}
+              aria-label={`${name}, ${compareText.rowFigures(wind, avoid ?? compareText.notAssessed, status.label)}`}
               key={letter}
               onPress={() => onSelect(index)}
               role="radio"
@@ -128,7 +130,7 @@ export function ProfileTable({
                 text={drift.distance}
               />
               <Cell column="figure" text={wind} />
-              <Cell column="figure" text={open ?? UNKNOWN_FIGURE} />
+              <Cell column="figure" text={avoid ?? UNKNOWN_FIGURE} />
               <Icon
                 color={getToneColors(colors, status.tone).content}
                 name={status.icon}
