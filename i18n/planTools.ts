@@ -30,7 +30,8 @@ export const compareText = {
     `${name}, ${altitudes}, lands ${drift}`,
   rowFigures: (wind: string, avoid: string, status: string): string =>
     `landing wind ${wind}, ground to avoid ${avoid}, ${status}`,
-  legend: "Dashed: the landing area if the wind shifts. Avoid: its share of forest, water and town.",
+  legend:
+    "Dashed: the landing area if the wind shifts. Avoid: its share of forest, water and town.",
   notAssessed: "not assessed",
   toBearing: (bearing: string): string => `to ${bearing}`,
   add: "Add a profile",
@@ -83,10 +84,10 @@ export const reachText = {
   heading: (duration: string): string => `Within ${duration}`,
   hint: "Tap a place to get the altitudes that lead there.",
   farthest: "Farthest",
-  directions: "Directions, to",
+  directions: "Drift toward",
   anyDirection: "Any",
   levelLanding: (altitude: string): string => `Landing after the whole flight at ${altitude} AGL`,
-  legend: "The labels show where one height for the whole flight lands.",
+  legend: "Labels: where a whole flight at that height AGL lands.",
   action: "Fly to a target",
 };
 
@@ -105,8 +106,8 @@ export const targetText = {
     miss: (distance: string): string => `Lands ${distance} from the target if the wind holds`,
     unreachable: "Out of reach",
     closest: (distance: string): string => `The closest landing is ${distance} from the target`,
-    from: (time: string): string => `From ${time}`,
-    afterLaunch: "After launch",
+    goTo: (altitude: string): string => `Go to ${altitude}`,
+    atLaunch: "at launch",
     after: (time: string): string => `after ${time}`,
     descend: "Start down",
     land: "Land",

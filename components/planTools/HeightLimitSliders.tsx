@@ -69,4 +69,4 @@ export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexBasis: 150, flexGrow: 1 } });
+const styles = StyleSheet.create({ slider: { flexBasis: 135, flexGrow: 1 } });

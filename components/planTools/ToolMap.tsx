@@ -20,7 +20,7 @@ interface ToolMapProps
   title: string;
 }
 
-/** The map of a planning tool, with the launch point and the age of the wind. */
+/** The map of a planning tool, with the launch point and any warning about the wind. */
 export function ToolMap({
   children,
   focusPoints,
@@ -34,7 +34,7 @@ export function ToolMap({
       {...props}
       backLabel={title}
       focusBounds={expandBounds(getBounds([launch, ...focusPoints]), FOCUS_MARGIN_M)}
-      status={<WindStatusChip floating status={windStatus} />}
+      status={windStatus.warning ? <WindStatusChip floating status={windStatus} /> : null}
     >
       {children}
       <BalloonMarker label={planText.launchPoint} position={launch} />

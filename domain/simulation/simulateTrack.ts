@@ -28,7 +28,8 @@ export interface SimulatedTrack {
 function* followSteps(request: FlightRequest, stepSeconds: number): Task<SimulatedPoint[]> {
   const steps = [...request.steps].sort((first, second) => first.fromMin - second.fromMin);
   const endSeconds = (getEndMin(request.end) * MILLIS_PER_MINUTE) / MILLIS_PER_SECOND;
-  const windReuseMillis = Math.max(1, Math.round(endSeconds / SECONDS_PER_REUSE_MINUTE)) * MILLIS_PER_MINUTE;
+  const windReuseMillis =
+    Math.max(1, Math.round(endSeconds / SECONDS_PER_REUSE_MINUTE)) * MILLIS_PER_MINUTE;
   let point = createStartPoint(request, request.start);
   const track = [point];
   let targetM = point.altM;

@@ -5,7 +5,7 @@ import type { AltitudeProfile, DriftModel } from "./profileDrift";
 import { createWindTable } from "./windTable";
 
 export const ALTITUDE_INCREMENT_M = 10;
-const MIN_DURATION_MIN = 10;
+const MIN_DURATION_MIN = 5;
 
 /** The altitudes, MSL, between which the pilot is willing to cruise. */
 export interface AltitudeLimits {

@@ -48,6 +48,7 @@ test("planning tools without their prerequisites", async ({ phone }) => {
   await phone.run("addSamplePlan");
   await expect(phone.getButton(/Type/)).toBeVisible();
   await captureScreen(phone, "tools-no-wind");
+  await phone.setSimulator({ isOffline: false });
   await phone.run("lapseSubscription");
   await expect(phone.getButton("See Premium")).toBeVisible();
   await captureScreen(phone, "tools-locked");

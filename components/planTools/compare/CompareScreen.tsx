@@ -3,7 +3,7 @@ import { createAltitudeDisplay } from "@/components/plan/altitude/chartScales";
 import { TrackLine } from "@/components/plan/TrackLine";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { MapSheet } from "@/components/ui/MapSheet";
+import { ToolSheet } from "../ToolSheet";
 import { getEllipseOutline } from "@/domain/geo/geodesy";
 import { applyHeightSteps, convertToHeightSteps } from "@/domain/solvers/comparison";
 import { goBack } from "@/hooks/navigation";
@@ -49,7 +49,7 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
   }
 
   const sheet = (
-    <MapSheet
+    <ToolSheet
       footer={
         selectedIndex === 0 ? (
           <Button label={compareText.keep} onPress={goBack} variant="secondary" />
@@ -68,8 +68,10 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
     >
       <ProfileActions onSelect={setChosenIndex} plan={plan} selectedIndex={selectedIndex} />
       {selected ? <VariantChecks variant={selected} /> : null}
-      <AppText color="secondaryText" variant="caption">{compareText.legend}</AppText>
-    </MapSheet>
+      <AppText color="secondaryText" variant="caption">
+        {compareText.legend}
+      </AppText>
+    </ToolSheet>
   );
 
   return (
@@ -89,7 +91,11 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
       ) : null}
       {variants.map(({ landing, track }, index) => (
         <Fragment key={PROFILE_LETTERS[index]}>
-<TrackLine color={colors.background} points={track} width={index === selectedIndex ? 8 : 6} />
+          <TrackLine
+            color={colors.background}
+            points={track}
+            width={index === selectedIndex ? 8 : 6}
+          />
           <TrackLine
             color={colors.series[index]}
             points={track}

@@ -51,7 +51,11 @@ function Cell({ column, detail, isHeading = false, text }: CellProps): ReactNode
 
 /** Returns the share of forest, water and town within the assessed ground, or null without any. */
 function formatAvoidShare(summary: VariantSummary | null): string | null {
-  if (!summary || summary.area.verdict.kind === "notAssessed" || summary.area.shares.notAssessed >= 1) {
+  if (
+    !summary ||
+    summary.area.verdict.kind === "notAssessed" ||
+    summary.area.shares.notAssessed >= 1
+  ) {
     return null;
   }
   const { cover, notAssessed } = summary.area.shares;

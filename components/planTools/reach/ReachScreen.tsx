@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { TrackLine } from "@/components/plan/TrackLine";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { MapSheet } from "@/components/ui/MapSheet";
+import { ToolSheet } from "../ToolSheet";
 import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { getDistanceM } from "@/domain/geo/geodesy";
@@ -52,7 +52,7 @@ function Reach({ inputs, plan }: PlanToolProps): ReactNode {
     : reachText.anyDirection;
 
   const sheet = (
-    <MapSheet
+    <ToolSheet
       footer={<Button label={reachText.action} onPress={() => router.push("/plan/target")} />}
       header={
         <>
@@ -71,7 +71,7 @@ function Reach({ inputs, plan }: PlanToolProps): ReactNode {
       <AppText color="secondaryText" variant="caption">
         {reachText.legend}
       </AppText>
-    </MapSheet>
+    </ToolSheet>
   );
 
   return (

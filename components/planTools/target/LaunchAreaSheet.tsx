@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
-import { MapSheet } from "@/components/ui/MapSheet";
+import { ToolSheet } from "../ToolSheet";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { LaunchSite } from "@/domain/planning/launchSite";
@@ -33,7 +33,7 @@ export function LaunchAreaSheet({
   const { target } = choice;
   const time = formatTime(plan.launchTime, "weekdayTime", plan.timeZone);
   return (
-    <MapSheet
+    <ToolSheet
       header={
         <>
           <TargetControls {...choice} />
@@ -71,6 +71,6 @@ export function LaunchAreaSheet({
         </AppText>
       ) : null}
       <HeightLimitSliders plan={plan} />
-    </MapSheet>
+    </ToolSheet>
   );
 }

@@ -1,10 +1,14 @@
 import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { createAltitudeDisplay } from "@/components/plan/altitude/chartScales";
-import { FigureTable } from "@/components/plan/FigureTable";
+import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { MapSheet } from "@/components/ui/MapSheet";
+import { Card } from "@/components/ui/Card";
+import { ToolSheet } from "../ToolSheet";
+import { Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { TargetSolution } from "@/domain/solvers/flyToTarget";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -26,15 +30,26 @@ function StepList({ plan, solution }: { plan: FlightPlan; solution: TargetSoluti
   const { units } = useFormatter();
   const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
   const display = createAltitudeDisplay(plan, reference, units.altitude);
-  const figures = [
+  const rows = [
     ...solution.steps.map(({ altitudeM, fromMin }) => ({
-      label: fromMin === 0 ? text.afterLaunch : text.from(formatDuration(fromMin)),
-      value: `${formatNumber(display.toFigure(altitudeM))} ${display.label}`,
+      label: text.goTo(`${formatNumber(display.toFigure(altitudeM))} ${display.label}`),
+      minute: fromMin,
     })),
-    { label: text.descend, value: text.after(formatDuration(solution.flight.descentStartMin)) },
-    { label: text.land, value: text.after(formatDuration(solution.durationMin)) },
+    { label: text.descend, minute: solution.flight.descentStartMin },
+    { label: text.land, minute: solution.durationMin },
   ];
-  return <FigureTable figures={figures.map((figure) => ({ ...figure, isTotal: true }))} />;
+  return (
+    <Card style={styles.steps}>
+      {rows.map(({ label, minute }) => (
+        <Row gap="xs" isSpread isWrapping key={`${minute} ${label}`}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText color="secondaryText">
+            {minute === 0 ? text.atLaunch : text.after(formatDuration(minute))}
+          </AppText>
+        </Row>
+      ))}
+    </Card>
+  );
 }
 
 interface StepsSheetProps extends PlanToolProps {
@@ -101,7 +116,7 @@ export function StepsSheet({
   }
 
   return (
-    <MapSheet
+    <ToolSheet
       footer={footer}
       header={
         <>
@@ -113,6 +128,8 @@ export function StepsSheet({
       {solution?.isReachable ? <StepList plan={plan} solution={solution} /> : null}
       <HeightLimitSliders plan={plan} />
       {variant ? <VariantChecks variant={variant} /> : null}
-    </MapSheet>
+    </ToolSheet>
   );
 }
+
+const styles = StyleSheet.create({ steps: { gap: Space.sm, paddingVertical: Space.md } });

@@ -32,6 +32,10 @@ function TargetTool({ choice, inputs, plan }: PlanToolProps & { choice: TargetCh
   );
   const launchOutline = useLaunchArea(plan, inputs, mode === "launch" ? target : null);
   const sites = launchOutline && savedSites.filter((site) => isInsideOutline(launchOutline, site));
+  // The balloon already marks a site that is the launch point.
+  const labeledSites = sites?.filter(
+    ({ lat, lon }) => lat !== plan.launch.lat || lon !== plan.launch.lon
+  );
   const outline = mode === "steps" ? reachableArea?.outline : launchOutline;
 
   function launchFrom(point: Parameters<typeof setLaunch>[0]): void {
@@ -82,7 +86,7 @@ function TargetTool({ choice, inputs, plan }: PlanToolProps & { choice: TargetCh
           width={2}
         />
       ) : null}
-      {sites?.map((site) => (
+      {labeledSites?.map((site) => (
         <LabelMarker
           color={colors.success}
           key={site.id}

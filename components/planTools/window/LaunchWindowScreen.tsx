@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
-import { MapSheet } from "@/components/ui/MapSheet";
+import { ToolSheet } from "../ToolSheet";
 import { Screen } from "@/components/ui/Screen";
 import { findLaunchIndex } from "@/domain/solvers/launchWindow";
 import { goBack } from "@/hooks/navigation";
@@ -50,7 +50,7 @@ function WindowMap({
   }
 
   const sheet = (
-    <MapSheet
+    <ToolSheet
       footer={<Button label={windowText.use(time)} onPress={applyLaunchTime} />}
       header={
         <>
@@ -65,7 +65,7 @@ function WindowMap({
     >
       <WindowOverview onSelect={selectSlot} selectedIndex={selectedIndex} variants={variants} />
       <VariantChecks variant={selected} />
-    </MapSheet>
+    </ToolSheet>
   );
   return (
     <ToolMap
