@@ -1,4 +1,5 @@
 import type { LocationFix } from "@/domain/recording/locationFix";
+import type { ApiSchemas } from "@/services/api/client";
 import { readTrackPage } from "@/services/flights/trackFile";
 import type { ClientMessage, SharedPlan } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
@@ -6,6 +7,7 @@ import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { type Audience, hasAudience } from "./audience";
 import { createPosition, createSharedPrediction, pickTimedPosition } from "./payloads";
+import { useChaseStore } from "./useChaseStore";
 import { useOutboxStore } from "./useOutboxStore";
 
 /** The server takes 500 points a message, and a stored point is longer than 32 bytes. */
@@ -88,14 +90,22 @@ function listLandingUpdates(
   ];
 }
 
-function listCrewMessages(): OutgoingMessage[] {
-  return useOutboxStore.getState().unsentMessages.map((message) => ({
-    message,
-    onDelivered: () =>
-      useOutboxStore.setState(({ unsentMessages }) => ({
-        unsentMessages: unsentMessages.filter(({ id }) => id !== message.id),
-      })),
+/** The server does not echo a message to its sender, so a delivered one joins the conversation here. */
+function markMessageSent({ id, kind, linkId, t }: ApiSchemas["CrewMessage"]): void {
+  useOutboxStore.setState(({ unsentMessages }) => ({
+    unsentMessages: unsentMessages.filter((message) => message.id !== id),
   }));
+  useChaseStore.setState(({ accountId, link, messages }) =>
+    link?.id === linkId && !messages.some((message) => message.id === id)
+      ? { messages: [...messages, { id, kind, linkId, senderId: accountId ?? "", t }] }
+      : {}
+  );
+}
+
+function listCrewMessages(): OutgoingMessage[] {
+  return useOutboxStore
+    .getState()
+    .unsentMessages.map((message) => ({ message, onDelivered: () => markMessageSent(message) }));
 }
 
 async function listTrackPage({ createId, files }: Services): Promise<OutgoingMessage[]> {

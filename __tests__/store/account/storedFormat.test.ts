@@ -3,6 +3,8 @@ import { createMemoryStorage } from "@/dev/createMemoryServices";
 import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
 import { useSessionStore } from "@/store/account/useSessionStore";
 import { useWriteQueueStore } from "@/store/account/writeQueue";
+import { useChaseStore } from "@/store/chase/useChaseStore";
+import { useOutboxStore } from "@/store/chase/useOutboxStore";
 import { loadPersistedStores } from "@/store/persistence";
 import { useEntitlementStore } from "@/store/useEntitlementStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
@@ -12,6 +14,8 @@ test.each([
   ["store/entitlement", useEntitlementStore],
   ["store/session", useSessionStore],
   ["store/writeQueue", useWriteQueueStore],
+  ["store/chase", useChaseStore],
+  ["store/liveOutbox", useOutboxStore],
   ["store/homeGroup", useHomeGroupStore],
 ])("version 1 of %s opens whole", async (key, store) => {
   await loadPersistedStores(

@@ -1,0 +1,169 @@
+import {
+  createFix,
+  createTrack,
+  DESCENT_LEG,
+  LAUNCH_LEGS,
+  START_TIME,
+} from "@/__tests__/support/flightTracks";
+import { createRecordingPhone } from "@/__tests__/support/recordingPhone";
+import { getAgeMillis } from "@/domain/time/epoch";
+import { readTrack } from "@/services/flights/trackFile";
+import { useSessionStore } from "@/store/account/useSessionStore";
+import { enqueueWrite } from "@/store/account/writeQueue";
+import { handleEvent } from "@/store/chase/handleEvent";
+import { useChaseStore } from "@/store/chase/useChaseStore";
+import { sendCrewMessage, shareTrackedFixes, syncLiveSharing } from "@/store/liveSharing";
+import { markLanding, saveRecording } from "@/store/recording/flightActions";
+import { useRecordingStore } from "@/store/useRecordingStore";
+
+const PILOT = { displayName: "Test Pilot", id: "pilot" };
+const DRIVER = { displayName: "Test Driver", id: "driver" };
+const LINK = { driver: DRIVER, id: "link", pilot: PILOT, state: "active" };
+const TRACK = createTrack([...LAUNCH_LEGS, { seconds: 1800, speedMs: 3 }, DESCENT_LEG]);
+
+/** Returns a phone without a React tree or a socket, and a server that acknowledges what reaches it. */
+async function createLinkedPhone(account = PILOT, crew = { link: LINK }) {
+  const phone = await createRecordingPhone();
+  const server = { isReachable: true, messages: [] };
+  phone.services.network.fetch = async (request) => {
+    if (!(server.isReachable && request.url.endsWith("/live/messages"))) {
+      throw new TypeError("Network request failed");
+    }
+    const { messages } = await request.json();
+    server.messages.push(...messages);
+    return Response.json({
+      events: messages.map(({ id }) => ({
+        id,
+        refusal: null,
+        serverTime: phone.state.now,
+        type: "ack",
+      })),
+    });
+  };
+  useSessionStore.setState({ account });
+  useChaseStore.setState({ accountId: account.id, ...crew });
+  const getMessages = (type) => server.messages.filter((message) => message.type === type);
+  return { getMessages, phone, server };
+}
+
+describe("the pilot's phone", () => {
+  async function flyThroughOutage() {
+    const linked = await createLinkedPhone();
+    await linked.phone.start();
+    await linked.phone.deliverPoints(TRACK.slice(0, 100));
+    linked.server.isReachable = false;
+    await linked.phone.deliverPoints(TRACK.slice(100, 900));
+    linked.phone.killProcess();
+    linked.server.isReachable = true;
+    const outageIndex = linked.server.messages.length;
+    await linked.phone.deliverPoints(TRACK.slice(900, 901));
+    return { ...linked, outageIndex };
+  }
+
+  test("sends the newest position first after an outage", async () => {
+    const { outageIndex, server } = await flyThroughOutage();
+    expect(server.messages[outageIndex]).toMatchObject({
+      position: { phase: "flying", t: TRACK[900].t },
+      type: "position",
+    });
+  });
+
+  test("sends every recorded point once, with its original time, across an outage and a kill", async () => {
+    const { getMessages, phone } = await flyThroughOutage();
+    const recordedPoints = await readTrack(
+      phone.services.files,
+      useRecordingStore.getState().flight
+    );
+    expect(getMessages("track_point").flatMap(({ points }) => points.map(({ t }) => t))).toEqual(
+      recordedPoints.map(({ t }) => t)
+    );
+  });
+
+  test("shares its landing prediction while the screen is locked", async () => {
+    const { getMessages, phone } = await createLinkedPhone();
+    await phone.start();
+    phone.state.isForeground = false;
+    await phone.deliverPoints(TRACK.slice(0, 300));
+    await phone.deliverPoints(TRACK.slice(300, 305));
+    expect(getMessages("prediction").at(-1).prediction).toMatchObject({
+      basis: "descendNow",
+      estimate: { landing: { lat: expect.any(Number) } },
+    });
+  });
+
+  test("keeps tracking after the flight is saved, until the recovery ends", async () => {
+    const { phone } = await createLinkedPhone();
+    await phone.start();
+    await phone.deliverPoints(TRACK);
+    await markLanding(phone.services);
+    await saveRecording(phone.services, { name: "", notes: "" });
+    await syncLiveSharing(phone.services);
+    expect(await phone.services.location.isTracking()).toBe(true);
+    await enqueueWrite(phone.services, { isRecovered: true, kind: "endChase", linkId: "link" });
+    await syncLiveSharing(phone.services);
+    expect(await phone.services.location.isTracking()).toBe(false);
+  });
+
+  test("leaves a group out at once, while the request to stop still waits", async () => {
+    const { getMessages, phone } = await createLinkedPhone(PILOT, {
+      sharedGroupIds: ["club", "event"],
+    });
+    await phone.start();
+    await enqueueWrite(phone.services, { groupId: "event", kind: "stopLiveShare" });
+    await phone.deliverPoints(TRACK.slice(0, 5));
+    expect(getMessages("position").at(-1).groupIds).toEqual(["club"]);
+  });
+
+  test("shows no position to a group outside a flight", async () => {
+    const { phone, server } = await createLinkedPhone(PILOT, { sharedGroupIds: ["club"] });
+    await shareTrackedFixes(phone.services, [createFix(TRACK[0])]);
+    expect(server.messages).toEqual([]);
+  });
+
+  test("keeps a message through an outage", async () => {
+    const { getMessages, phone, server } = await createLinkedPhone();
+    server.isReachable = false;
+    await sendCrewMessage(phone.services, "link", "needHelp");
+    server.isReachable = true;
+    await syncLiveSharing(phone.services);
+    expect(getMessages("message")).toMatchObject([{ kind: "needHelp" }]);
+  });
+});
+
+describe("the driver's phone", () => {
+  const createPositionEvent = (t) => ({
+    position: { flightId: null, lat: 50, lon: 11.5, phase: "flying", t },
+    type: "position",
+    userId: "pilot",
+  });
+  const createPredictionEvent = (lat) => ({
+    prediction: { estimate: { landing: { lat, lon: 11.5 } }, intendedField: null },
+    type: "prediction",
+    userId: "pilot",
+  });
+
+  test("keeps the marker at 10:05 when 10:01 arrives late", async () => {
+    const { phone } = await createLinkedPhone(DRIVER);
+    handleEvent(phone.services, createPositionEvent(START_TIME + 300_000));
+    handleEvent(phone.services, createPositionEvent(START_TIME + 60_000));
+    expect(useChaseStore.getState().partnerPosition.t).toBe(START_TIME + 300_000);
+  });
+
+  test("gives the true age of a position although its own clock is an hour slow", async () => {
+    const { phone } = await createLinkedPhone(DRIVER);
+    const serverTime = START_TIME + 3_600_000;
+    handleEvent(phone.services, { id: "ping", refusal: null, serverTime, type: "ack" });
+    const serverNow = phone.state.now + useChaseStore.getState().serverOffsetMillis;
+    expect(getAgeMillis(serverTime - 40_000, serverNow)).toBe(40_000);
+  });
+
+  test("announces the landing area only once it has moved far", async () => {
+    const { phone } = await createLinkedPhone(DRIVER);
+    phone.services.alerts.showNotification.mockResolvedValue();
+    handleEvent(phone.services, createPositionEvent(START_TIME));
+    for (const lat of [50.1, 50.11, 50.13]) {
+      handleEvent(phone.services, createPredictionEvent(lat));
+    }
+    expect(phone.getAlertTitles()).toEqual(["The landing area moved 3.3 km north"]);
+  });
+});

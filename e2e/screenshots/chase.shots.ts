@@ -1,0 +1,46 @@
+import { captureScreen } from "../support/capture";
+import { acceptChase, askDriver, startCrew } from "../support/chase";
+import { expect, test } from "../support/fixtures";
+import { flyBalloon, landBalloon, startRecording } from "../support/flight";
+import { addPlan } from "../support/plan";
+
+test("chase", async ({ phone: pilot, secondPhone: driver }) => {
+  const { group } = await startCrew(pilot, driver);
+  await addPlan(pilot);
+  await captureScreen(driver, "chase-waiting");
+  await askDriver(pilot);
+  await captureScreen(pilot, "crew-waiting");
+  await captureScreen(driver, "chase-request");
+  await pilot.page.getByRole("switch", { name: "Morning crew" }).click();
+  await acceptChase(pilot, driver);
+  await expect(driver.getText(/^Planned: launch/)).toBeVisible();
+  await captureScreen(driver, "chase-plan");
+
+  await startRecording(pilot);
+  await flyBalloon(pilot, 0, 1);
+  await flyBalloon(pilot, 600, 14);
+  await expect(driver.getText(/assumes they start down now/)).toBeVisible();
+  await captureScreen(driver, "chase-live");
+  await driver.tap("Send: On my way");
+  await driver.tap(/^More/);
+  await captureScreen(driver, "chase-menu");
+  await driver.tap("Close");
+  await driver.openRoute(`/groups/${group.id}/map`);
+  await captureScreen(driver, "group-map-live");
+  await driver.tap(/^Back/);
+  await pilot.openTab("Map");
+  await captureScreen(pilot, "flight-map-with-driver");
+  await pilot.openRoute("/crew");
+  await captureScreen(pilot, "crew-active");
+  await pilot.tap("Back");
+  await pilot.openTab("Fly");
+  await flyBalloon(pilot, 200, 6);
+  await landBalloon(pilot);
+  await pilot.tap("Confirm landing");
+  await expect(driver.getText(/^On the ground at/)).toBeVisible();
+  await captureScreen(driver, "chase-landed");
+  await driver.setSimulator({ isOffline: true });
+  await driver.run("advanceTime", 8 * 60_000);
+  await expect(driver.getText(/^Signal lost/)).toBeVisible();
+  await captureScreen(driver, "chase-signal-lost");
+});
