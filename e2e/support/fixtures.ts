@@ -8,6 +8,8 @@ const NETWORK_LOG = /^Failed to load resource|^WebSocket connection to/;
 const SVG_ATTRIBUTE_LOG = /^Invalid DOM property.*transform-origin/;
 
 function preparePage(page: Page, problems: string[]) {
+  // Interception starts asynchronously, so a listener added just before a tap can miss its picker.
+  page.on("filechooser", () => undefined);
   page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
   page.on("console", (message) => {
     if (
