@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { Row } from "@/components/ui/Stacks";
+import { getDistanceM } from "@/domain/geo/geodesy";
+import type { LatLon } from "@/domain/geo/position";
+import type { PlannedFlight } from "@/domain/recording/flight";
+import { type FlightSummary, getTrackDistanceM } from "@/domain/recording/flightSummary";
+import { getEndpoints } from "@/domain/recording/trackWindow";
+import { useFormatter } from "@/hooks/useFormatter";
+import { commonText } from "@/i18n/common";
+import { formatDuration } from "@/i18n/formatter";
+import { formatFlightDuration, logbookText } from "@/i18n/logbook";
+
+const text = logbookText.plan;
+
+interface PlanComparisonProps {
+  landing: LatLon;
+  plan: PlannedFlight;
+  summary: FlightSummary;
+}
+
+export function PlanComparison({ landing, plan, summary }: PlanComparisonProps): ReactNode {
+  const format = useFormatter();
+  const missM = getDistanceM(getEndpoints(plan.track).last, landing);
+  const rows = [
+    {
+      flown: formatFlightDuration(summary.durationMillis),
+      label: logbookText.flight.duration,
+      planned: formatDuration(plan.durationMin),
+    },
+    {
+      flown: format.distance(summary.distanceM).text,
+      label: logbookText.flight.distance,
+      planned: format.distance(getTrackDistanceM(plan.track)).text,
+    },
+    {
+      flown:
+        summary.maxAltitudeM === null
+          ? commonText.unknown
+          : format.altitude(summary.maxAltitudeM).text,
+      label: logbookText.flight.highest,
+      planned: format.altitude(Math.max(...plan.track.map(({ altM }) => altM))).text,
+    },
+  ];
+  return (
+    <Section title={text.title}>
+      <Card title={text.miss(format.distance(missM).text)}>
+        <Row aria-hidden gap="xs" style={styles.headings}>
+          <AppText color="secondaryText" style={styles.figure} variant="label">
+            {text.planned}
+          </AppText>
+          <AppText color="secondaryText" style={styles.figure} variant="label">
+            {text.flown}
+          </AppText>
+        </Row>
+        {rows.map(({ flown, label, planned }) => (
+          <Row
+            accessible
+            aria-label={text.comparison(label, planned, flown)}
+            gap="xs"
+            key={label}
+            role="group"
+          >
+            <AppText color="secondaryText" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText style={styles.figure}>{planned}</AppText>
+            <AppText style={styles.figure} variant="bodyStrong">
+              {flown}
+            </AppText>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { textAlign: "right", width: "30%" },
+  headings: { justifyContent: "flex-end" },
+  label: { flex: 1 },
+});
