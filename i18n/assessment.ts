@@ -56,13 +56,6 @@ export function listCoverShares({ cover, notAssessed }: LandingShares) {
     .filter(({ share }) => share > 0);
 }
 
-/** Returns "Open 71% · Forest 17% · Built-up 12%". */
-export function describeShares(shares: LandingShares): string {
-  return listCoverShares(shares)
-    .map(({ kind, share }) => `${coverLabels[kind]} ${formatShare(share)}`)
-    .join(" · ");
-}
-
 function describeLandings(share: number): string {
   const text = `${formatShare(share)} of landings`;
   return text[0].toUpperCase() + text.slice(1);
