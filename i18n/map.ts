@@ -12,7 +12,7 @@ export const mapText = {
     storageFull: "Phone is full: map can’t be stored",
   },
   zoomInForZones: "Zoom in to see every zone",
-  approximateZones: "Fiesta zones are approximate and unofficial",
+  approximateZones: "Approximate, unofficial zones",
   zonesUnreadable: "Some zones couldn’t be loaded",
   noMapKey: {
     title: "No map in this build",

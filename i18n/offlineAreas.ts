@@ -53,7 +53,7 @@ export const offlineText = {
   cache: {
     title: "Recently viewed map",
     subtitle: (byteCount: number): string =>
-      byteCount > 0 ? `${formatByteCount(byteCount)} · older parts make way for newer` : "Empty",
+      byteCount > 0 ? `${formatByteCount(byteCount)} · temporary` : "Empty",
     clear: "Clear",
     confirmClear: {
       title: "Clear the recently viewed map?",

@@ -47,8 +47,8 @@ export interface MapCanvasProps {
   focusBounds?: Bounds | null;
   /** The margins that controls cover, which `focusBounds` stays clear of. */
   focusPadding?: Padding;
-  /** False where the screen has its own words for a missing detailed map. */
-  hasTileWarnings?: boolean;
+  /** False where the screen has its own words for missing detail and approximate zones. */
+  hasAccuracyWarnings?: boolean;
   onLongPress?: (position: LatLon) => void;
   /** Without it, a tap on a zone shows the zone's details. */
   onPress?: (position: LatLon) => void;
@@ -75,7 +75,7 @@ function MapSurface({
   children,
   focusBounds = null,
   focusPadding = DEFAULT_PADDING,
-  hasTileWarnings = true,
+  hasAccuracyWarnings = true,
   onLongPress,
   onPress,
   onViewportChange,
@@ -127,9 +127,11 @@ function MapSurface({
 
   const warnings = [
     hasUnreadableZones && mapText.zonesUnreadable,
-    !overlays && hasFiestaZones(visibleFeatures.shapes, viewport) && mapText.approximateZones,
+    hasAccuracyWarnings &&
+      hasFiestaZones(visibleFeatures.shapes, viewport) &&
+      mapText.approximateZones,
     visibleFeatures.isTruncated && mapText.zoomInForZones,
-    hasTileWarnings && getTileWarning(tileStatus, viewport),
+    hasAccuracyWarnings && getTileWarning(tileStatus, viewport),
   ].filter((warning) => warning !== false);
 
   return (

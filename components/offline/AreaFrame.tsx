@@ -31,7 +31,7 @@ export function AreaFrame({ children, ...canvasProps }: AreaFrameProps): ReactNo
   const { map } = useServices();
   return (
     <View onTouchStart={Keyboard.dismiss} style={styles.map}>
-      <MapCanvas focusPadding={FOCUS_PADDING} hasTileWarnings={false} {...canvasProps} />
+      <MapCanvas focusPadding={FOCUS_PADDING} hasAccuracyWarnings={false} {...canvasProps} />
       {map ? (
         <View
           style={[

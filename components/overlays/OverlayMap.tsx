@@ -25,7 +25,7 @@ export function OverlayMap({ overlay }: { overlay: Overlay }): ReactNode {
       <MapCanvas
         focusBounds={getFeaturesBounds(overlay.features)}
         focusPadding={PADDING}
-        hasTileWarnings={false}
+        hasAccuracyWarnings={false}
         overlays={overlays}
       />
     </View>
