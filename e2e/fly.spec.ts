@@ -12,7 +12,7 @@ test("acceptance 2: 35 kg from a 40 kg tank shows 5 kg in red and fires an alert
   await startRecording(phone);
 
   await phone.tap("Log fuel");
-  await phone.getField("Other amount used").fill("35");
+  await phone.getField("Other amount").fill("35");
   await phone.tap("Log this amount");
 
   const gauge = phone.getButton("Tank 1 · Critical, 5 kg left");
@@ -47,7 +47,7 @@ test("fuel is logged in two taps, refused above the remainder, and undone", asyn
   await phone.tap("Tank 2, 30 kg left");
   await phone.tap("Log 10 kg used");
   await phone.tap("Tank 2, 20 kg left");
-  await phone.getField("Other amount used").fill("20,5");
+  await phone.getField("Other amount").fill("20,5");
   await phone.tap("Log this amount");
   await expect(phone.getText("Tank 2 has only 20 kg left")).toBeVisible();
 

@@ -29,7 +29,7 @@ export const supplyText = {
       used: (amount: string): string => `Log ${amount} used`,
       remaining: (amount: string): string => `Log ${amount} left`,
     },
-    other: { used: "Other amount used", remaining: "Other reading" },
+    other: { used: "Other amount", remaining: "Other reading" },
     submit: "Log",
     submitLabel: "Log this amount",
     undoLast: "Undo last entry",

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PartnerMessage } from "@/components/chase/CrewMessages";
 import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_ACCURACY_M } from "@/domain/recording/fixFilter";
@@ -49,7 +50,7 @@ function SignalNotice(): ReactNode {
   ) : null;
 }
 
-/** What the pilot must know at once: hazards ahead, and anything that stops the recording. */
+/** What the pilot must know at once: hazards, anything that stops the recording, and the crew's word. */
 export function FlightNotices(): ReactNode {
   const format = useFormatter();
   const { isStale } = useInstruments();
@@ -69,6 +70,7 @@ export function FlightNotices(): ReactNode {
         <Notice icon="content-save-alert-outline" tone="error" {...flyText.storageFull} />
       ) : null}
       <SignalNotice />
+      <PartnerMessage />
     </>
   );
 }

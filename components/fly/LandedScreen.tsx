@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { Formik } from "formik";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { SharingCard } from "@/components/chase/SharingStatus";
 import { TextField } from "@/components/forms/TextField";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { AppText } from "@/components/ui/AppText";
@@ -100,6 +101,7 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
           title={flight.takeoffAt === null ? flyText.titles.stopped : flyText.titles.landed}
         >
           {summary ? <SummaryCard summary={summary} /> : null}
+          <SharingCard />
           <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />
           <TextField
             label={text.notes}

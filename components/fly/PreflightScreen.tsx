@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { SharingCard } from "@/components/chase/SharingStatus";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Illustration } from "@/components/ui/Illustration";
@@ -93,6 +94,7 @@ export function PreflightScreen(): ReactNode {
           />
         )}
       </ListGroup>
+      <SharingCard />
     </Screen>
   );
 }

@@ -19,7 +19,7 @@ test("hot-air flight", async ({ phone }) => {
   await flyBalloon(phone, 150, 6);
   await flyBalloon(phone, 600, 12);
   await phone.tap("Log fuel");
-  await phone.getField("Other amount used").fill("25");
+  await phone.getField("Other amount").fill("25");
   await phone.tap("Log this amount");
   await phone.tap(/^Tank 2/);
   await captureScreen(phone, "fly-log-fuel");

@@ -12,6 +12,7 @@ import { flyText } from "@/i18n/fly";
 import { HeadingArrow } from "./HeadingArrow";
 
 const text = flyText.instruments;
+const ARROW_SIZE = 24;
 const LEVEL_FLIGHT_MS = 0.2;
 const FAST_DESCENT_MS = -3;
 
@@ -36,14 +37,14 @@ function HeightLine({
 function TrendArrow({ verticalSpeedMs }: { verticalSpeedMs: number | null }): ReactNode {
   const colors = useColors();
   if (verticalSpeedMs === null || Math.abs(verticalSpeedMs) < LEVEL_FLIGHT_MS) {
-    return <Icon name="minus-thick" size={24} />;
+    return <View style={styles.arrowSpace} />;
   }
   const color = verticalSpeedMs < FAST_DESCENT_MS ? colors.warning : colors.primary;
   return (
     <Icon
       color={color}
       name={verticalSpeedMs > 0 ? "arrow-up-bold" : "arrow-down-bold"}
-      size={24}
+      size={ARROW_SIZE}
     />
   );
 }
@@ -88,6 +89,7 @@ export function InstrumentCards(): ReactNode {
 
 const styles = StyleSheet.create({
   altitudeCard: { gap: 0, paddingVertical: Space.md },
+  arrowSpace: { height: ARROW_SIZE },
   half: {
     flexBasis: 0,
     flexGrow: 1,

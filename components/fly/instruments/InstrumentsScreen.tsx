@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { SharingCard } from "@/components/chase/SharingStatus";
 import { ActionPair } from "@/components/fly/ActionPair";
 import { FlightNotices } from "@/components/fly/FlightNotices";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
@@ -32,6 +33,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const { events, profile } = flight;
   const supplies = profile ? getSupplies(profile, events) : [];
   const hasTakenOff = flight.takeoffAt !== null;
+  const isAirborne = hasTakenOff && !touchdown;
 
   function openEntrySheet(supplyId: string): void {
     // The previous entry's toast would cover the amounts.
@@ -74,11 +76,10 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
         />
       ) : null}
       {hasTakenOff ? null : <FieldElevationRow offsetM={flight.altitudeOffsetM} />}
-      {hasTakenOff && !touchdown ? (
-        <>
-          <PredictionRows />
-          <Button label={flyText.stopRecording} onPress={handleEnd} variant="text" />
-        </>
+      {isAirborne ? <PredictionRows /> : null}
+      <SharingCard />
+      {isAirborne ? (
+        <Button label={flyText.stopRecording} onPress={handleEnd} variant="text" />
       ) : null}
     </>
   );
