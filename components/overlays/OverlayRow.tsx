@@ -30,7 +30,7 @@ export function OverlayRow({ overlay }: { overlay: StoredOverlay }): ReactNode {
     <ListRow
       actions={
         <Switch
-          aria-label={overlayText.useOverlay(overlay.name)}
+          accessibilityLabel={overlayText.useOverlay(overlay.name)}
           hitSlop={Space.md}
           onValueChange={(isVisible) =>
             updateOverlay(services, overlay.id, { isVisible }).catch(showSaveFailure)

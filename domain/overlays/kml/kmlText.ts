@@ -1,5 +1,6 @@
-import { getBOMEncoding, isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { type UnzipFileInfo, unzipSync } from "fflate";
+import { getXmlEncoding } from "@/domain/xml/xmlEncoding";
 import { OverlayFileError } from "../overlayFileError";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -8,8 +9,6 @@ const MAX_EXPANDED_BYTES = 20 * BYTES_PER_MEGABYTE;
 
 const ZIP_SIGNATURE = "PK";
 const KML_ENTRY_NAME = /^(?!__MACOSX\/).*\.kml$/i;
-const DECLARATION_BYTE_COUNT = 120;
-const DECLARED_ENCODING = /<\?xml[^>]*encoding\s*=\s*["'](iso-8859-\d+|windows-\d+|latin\d)/i;
 
 export function checkOverlayFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
@@ -20,8 +19,7 @@ export function checkOverlayFileSize(sizeBytes: number): void {
 }
 
 function decodeXml(bytes: Uint8Array): string {
-  const declaration = isomorphicDecode(bytes.subarray(0, DECLARATION_BYTE_COUNT));
-  const encoding = getBOMEncoding(bytes) ?? declaration.match(DECLARED_ENCODING)?.[1] ?? "utf-8";
+  const encoding = getXmlEncoding(bytes);
   try {
     return new TextDecoder(encoding, { fatal: true }).decode(bytes).trim();
   } catch (cause) {
