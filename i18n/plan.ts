@@ -37,7 +37,7 @@ export const planText = {
     landingWind: "Landing wind",
     estimatedLandingWind: "Est. landing wind",
     lands: (displacement: string): string => `Lands ${displacement}`,
-    after: (time: string, distance: string): string => `${time}, after ${distance} of track`,
+    after: (time: string, distance: string): string => `${time} · ${distance} flown`,
     copy: "Copy landing coordinates",
     copied: "Coordinates copied",
     assess: "Assess landing area",
@@ -89,7 +89,7 @@ export const altitudeText = {
   formTitle: "Duration and altitude",
   duration: "Duration",
   reference: "Altitudes are measured from",
-  references: { agl: "Above launch (AGL)", msl: "Sea level (MSL)" } satisfies Record<
+  references: { agl: "Launch (AGL)", msl: "Sea level (MSL)" } satisfies Record<
     AltitudeReference,
     string
   >,

@@ -132,7 +132,7 @@ function describeSurfaceWind(check: SurfaceWindCheck, format: Formatter): CheckD
   };
 }
 
-export function describeSunTimes({ polar, sunrise, sunset }: SunTimes, timeZone: string): string {
+function describeSunTimes({ polar, sunrise, sunset }: SunTimes, timeZone: string): string {
   if (polar) {
     return polar === "day" ? "The sun doesn’t set" : "The sun doesn’t rise";
   }

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { EllipseLegend } from "@/components/landing/EllipseLegend";
+import { SharingChip } from "@/components/chase/SharingStatus";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { WindStatusChip } from "@/components/winds/WindStatusChip";
 import type { LatLon } from "@/domain/geo/position";
@@ -57,7 +57,7 @@ export function PlanMap({ children }: { children: ReactNode }): ReactNode {
       status={
         <>
           {plan ? <WindStatusChip floating status={windStatus} /> : null}
-          {prediction && isPremium ? <EllipseLegend /> : null}
+          <SharingChip />
         </>
       }
     >

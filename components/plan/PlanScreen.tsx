@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { SharingCard } from "@/components/chase/SharingStatus";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -56,6 +57,7 @@ export function PlanScreen(): ReactNode {
       <AltitudeCard onDraggingChange={setIsDragging} plan={plan} />
       <CheckList plan={plan} />
       {outcome ? <PlanActions outcome={outcome} plan={plan} /> : null}
+      <SharingCard />
       <PlanTools />
     </Screen>
   );

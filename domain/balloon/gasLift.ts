@@ -4,7 +4,7 @@ import type { GasProfile, GasType } from "./balloonProfile";
 type GasEnvelope = Pick<GasProfile, "envelopeVolumeM3" | "gasM3" | "gasType">;
 
 /** At sea level in the standard atmosphere. */
-export const GAS_LIFT_KG_PER_M3: Record<GasType, number> = { helium: 1.056, hydrogen: 1.14 };
+const GAS_LIFT_KG_PER_M3: Record<GasType, number> = { helium: 1.056, hydrogen: 1.14 };
 
 /** Returns the altitude at which the expanding gas fills the envelope. */
 export function getPressureHeightM(envelope: GasEnvelope, launchElevationM: number): number {

@@ -3,7 +3,7 @@ import type { HotAirProfile } from "./balloonProfile";
 
 const ZERO_CELSIUS_K = 273.15;
 /** 100 Pa/hPa divided by the gas constant of dry air, in kg·K/(m³·hPa). */
-export const AIR_DENSITY_FACTOR = 0.3484;
+const AIR_DENSITY_FACTOR = 0.3484;
 
 export interface LiftConditions {
   altitudeM: number;

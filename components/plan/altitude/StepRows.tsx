@@ -9,6 +9,8 @@ import { altitudeText } from "@/i18n/plan";
 import type { AltitudeDisplay } from "./chartScales";
 import { createStepRow, getTimeUnit, type StepFormValues } from "./stepForm";
 
+const FIELD_WEIGHTS = [3, 4];
+
 /** The `steps` of the enclosing form. `plan` holds its last valid values. */
 export function StepRows({
   display,
@@ -41,6 +43,7 @@ export function StepRows({
               ? { label: altitudeText.removeStep(index + 1), onPress: () => removeRow(rowId) }
               : undefined
           }
+          weights={FIELD_WEIGHTS}
         >
           <NumberField
             label={altitudeText.stepStart(index + 1)}

@@ -66,7 +66,7 @@ export function checkBallast(
   const ballastKg = getConsumableKg(profile, plan.load);
   const climbKg = getClimbBallastKg(profile, elevationM, getMaxPlannedAltitudeM(plan));
   const nightCount = countSunsets(track, profile.reserveMin);
-  const nightsKg = nightCount * NIGHT_BALLAST_KG_PER_M3 * profile.envelopeVolumeM3;
+  const nightsKg = nightCount * NIGHT_BALLAST_KG_PER_M3 * profile.gasM3;
   const landingKg = LANDING_BALLAST_SHARE * profile.ballastKg;
   const requiredKg = climbKg + nightsKg + landingKg;
   return {
