@@ -43,7 +43,7 @@ export const accountText = {
   remove: {
     action: "Delete account",
     title: "Delete your account?",
-    body: "Your shared flights and memberships are deleted from the server for good. Groups you own pass to another member. Your logbook stays on this phone, and a subscription is cancelled in your app store.",
+    body: "Your shared flights and memberships are deleted from the server for good. Groups you own pass to another member. Your logbook stays on this phone. A subscription keeps running until you cancel it in your app store.",
     done: "Your account is deleted.",
   },
   sync: {

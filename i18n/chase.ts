@@ -72,6 +72,7 @@ export const chaseText = {
     body: "Start navigation again for the new route.",
   },
   driver: {
+    ownPosition: "Your position",
     distance: "Distance",
     bearing: "Bearing",
     landingIn: "Landing in",

@@ -141,7 +141,7 @@ export const groupsText = {
     submit: "Find group",
   },
   join: {
-    invalidTitle: "This invite doesn’t work",
+    invalidTitle: "Invite not found",
     action: "Ask to join",
     signIn: "Sign in to join",
     hint: "An admin of the group approves each request.",

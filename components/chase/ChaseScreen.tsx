@@ -37,7 +37,7 @@ export function ChaseScreen(): ReactNode {
           title={title}
         />
       )}
-      <SharingCard />
+      {requests.length > 0 ? null : <SharingCard />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { getEllipseOutline } from "@/domain/geo/geodesy";
 import { useServices } from "@/hooks/useServices";
 import { useSteadyBounds } from "@/hooks/useSteadyBounds";
+import { chaseText } from "@/i18n/chase";
 import type { ChaseLink } from "@/services/realtime/protocol";
 import { getPilotView } from "@/store/chase/pilotView";
 import { useChaseStore } from "@/store/chase/useChaseStore";
@@ -14,6 +15,7 @@ import { useLocationStore } from "@/store/useLocationStore";
 import { DriverSheet } from "./DriverSheet";
 import { LiveTrackLayer } from "./LiveTrackLayer";
 import { PartnerMarker } from "./PartnerMarker";
+import { PersonMarker } from "./PersonMarker";
 import { SharingChip } from "./SharingStatus";
 
 const OUTLINE_SEGMENT_COUNT = 8;
@@ -38,6 +40,7 @@ export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
   return (
     <MapScaffold
       focusBounds={focusBounds}
+      isUserPositionHidden
       sheet={<DriverSheet link={link} view={view} />}
       status={<SharingChip />}
     >
@@ -52,6 +55,9 @@ export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
       ) : null}
       {flightId ? <LiveTrackLayer flightId={flightId} userId={link.pilot.id} /> : null}
       {field ? <IntendedFieldLayer field={field} /> : null}
+      {fix ? (
+        <PersonMarker content="driver" label={chaseText.driver.ownPosition} position={fix} />
+      ) : null}
       <PartnerMarker />
     </MapScaffold>
   );

@@ -77,7 +77,7 @@ function MembershipRow({ group }: { group: Group }): ReactNode {
     <ListRow
       leading={<GroupAvatar group={group} />}
       onPress={() => openGroup(group.id)}
-      subtitle={`${groupsText.types[group.type]} · ${groupsText.memberCount(group.memberCount)} · ${groupsText.flightCount(group.flightCount)}`}
+      subtitle={`${groupsText.types[group.type]} · ${groupsText.memberCount(group.memberCount)}`}
       title={group.name}
       trailing={<GroupBadge fallback={requestBadge} group={group} />}
     />

@@ -61,7 +61,7 @@ test("joining", async ({ phone }) => {
   await captureScreen(phone, "scan-camera-denied");
   await phone.getField("Invite code").fill("AAAAA-AAAAA");
   await phone.tap("Find group");
-  await expect(phone.getText("This invite doesn’t work")).toBeVisible();
+  await expect(phone.getText("Invite not found")).toBeVisible();
   await captureScreen(phone, "join-invalid");
   await signIn(phone, "Test Driver");
   await phone.openRoute(`/join/${group.invite.code}`);
