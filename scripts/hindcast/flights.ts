@@ -3,7 +3,6 @@ import path from "node:path";
 import Papa from "papaparse";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { EpochMillis } from "@/domain/time/epoch";
-import { parseDecimal } from "@/domain/units/parseDecimal";
 
 export interface RecordedFlight {
   /** Flights of one group shared their weather, so cross-validation keeps them together. */
@@ -26,32 +25,36 @@ const TIME_ZONE_SUFFIX = /(Z|[+-]\d\d:?\d\d)$/i;
 function readRows(filePath: string): Row[] {
   const { data } = Papa.parse<Row["cells"]>(readFileSync(filePath, "utf8"), {
     header: true,
+    // Cells are trimmed, so this also reads CRLF and mixed line ends.
+    newline: "\n",
     skipEmptyLines: "greedy",
     transform: (value) => value.trim(),
     transformHeader: (header) => header.trim().toLowerCase(),
   });
+  if (data.length === 0) {
+    throw new Error(`${filePath} has no data rows.`);
+  }
   return data.map((cells, index) => ({ cells, location: `${filePath}, data row ${index + 1}` }));
 }
 
 function getText({ cells, location }: Row, column: string): string {
   const text = cells[column];
   if (!text) {
-    throw new Error(`${location}: column ${column} is missing or empty.`);
+    throw new Error(
+      `${location}: ${column} is empty, or missing from the header in the first line.`
+    );
   }
   return text;
 }
 
 function getNumber(row: Row, column: string): number {
   const text = getText(row, column);
-  const result = parseDecimal(text);
-  if (result.kind === "number") {
-    return result.value;
+  // A track logger does not group digits, so a comma can only mark decimals.
+  const value = Number(text.replace(",", "."));
+  if (!Number.isFinite(value)) {
+    throw new Error(`${row.location}: ${column} must be a number, got "${text}".`);
   }
-  // A track logger does not group digits, so "46.434" has three decimals.
-  if (result.kind === "ambiguous") {
-    return result.asDecimal;
-  }
-  throw new Error(`${row.location}: ${column} must be a number, got "${text}".`);
+  return value;
 }
 
 function getTime(row: Row, column: string): EpochMillis {

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { TrackLine } from "@/components/plan/TrackLine";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ToolSheet } from "../ToolSheet";
 import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { getDistanceM } from "@/domain/geo/geodesy";
@@ -20,6 +19,7 @@ import { LabelMarker } from "../LabelMarker";
 import { PlanToolGate, type PlanToolProps } from "../PlanToolGate";
 import { SheetHeading } from "../SheetHeading";
 import { ToolMap } from "../ToolMap";
+import { ToolSheet } from "../ToolSheet";
 
 /** Labels nearer to each other than this fraction of the reach would overlap. */
 const MIN_LABEL_SPACING_FRACTION = 0.28;

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
-import { ToolSheet } from "../ToolSheet";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { LaunchSite } from "@/domain/planning/launchSite";
@@ -11,6 +10,7 @@ import { formatDuration, formatTime } from "@/i18n/formatter";
 import { planToolsText, targetText } from "@/i18n/planTools";
 import { HeightLimitSliders } from "../HeightLimitSliders";
 import { SheetHeading } from "../SheetHeading";
+import { ToolSheet } from "../ToolSheet";
 import { type TargetChoice, TargetControls } from "./TargetControls";
 
 const text = targetText.launch;
