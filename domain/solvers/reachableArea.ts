@@ -24,6 +24,8 @@ export interface LevelLanding extends LatLon {
 }
 
 export interface ReachableArea {
+  /** The outermost landings, which `outline` encloses with a margin. */
+  extremes: LatLon[];
   /** In ascending altitude. */
   levelLandings: LevelLanding[];
   /** A closed, convex ring. */
@@ -80,18 +82,19 @@ function* findDrifts(request: SolverRequest, landingAltitudeM: number) {
     drift: estimateDrift(model, profile),
   }));
   yield;
-  return { hull: addMargin(getConvexHull(drifts)), levelDrifts };
+  return { hull: getConvexHull(drifts), levelDrifts };
 }
 
 /** Returns everywhere the balloon can land within the request's duration and altitude limits. */
 export function* createReachableAreaTask(request: SolverRequest): Task<ReachableArea> {
   const { hull, levelDrifts } = yield* findDrifts(request, request.fallbackGroundM);
   return {
+    extremes: hull.map((drift) => applyDrift(request.start, drift)),
     levelLandings: levelDrifts.map(({ altitudeM, drift }) => ({
       ...applyDrift(request.start, drift),
       altitudeM,
     })),
-    outline: hull.map((drift) => applyDrift(request.start, drift)),
+    outline: addMargin(hull).map((drift) => applyDrift(request.start, drift)),
   };
 }
 
@@ -110,7 +113,7 @@ export function* createLaunchAreaTask(request: SolverRequest, field: LatLon): Ta
   const { drift } = levelDrifts[Math.floor(levelDrifts.length / 2)];
   const fromUpwind = moveLaunch(request, applyDrift(field, reverseDrift(drift)));
   const { hull } = yield* findDrifts(fromUpwind, fieldElevationM);
-  return hull.map((hullDrift) => applyDrift(field, reverseDrift(hullDrift)));
+  return addMargin(hull).map((hullDrift) => applyDrift(field, reverseDrift(hullDrift)));
 }
 
 /** Returns whether `position` is inside a closed `outline`, which may cross the antimeridian. */
@@ -121,14 +124,14 @@ export function isInsideOutline(outline: readonly LatLon[], position: LatLon): b
 }
 
 /** Returns how far `area` extends from `launch`, and its bearings from left to right. */
-export function measureReach({ levelLandings, outline }: ReachableArea, launch: LatLon) {
+export function measureReach({ extremes, levelLandings, outline }: ReachableArea, launch: LatLon) {
   const middleDeg = getBearingDeg(launch, levelLandings[Math.floor(levelLandings.length / 2)]);
-  const turnsDeg = outline.map((point) => getTurnDeg(middleDeg, getBearingDeg(launch, point)));
+  const turnsDeg = extremes.map((point) => getTurnDeg(middleDeg, getBearingDeg(launch, point)));
   return {
     /** Null when the area surrounds the launch. */
     bearings: isInsideOutline(outline, launch)
       ? null
       : { leftDeg: middleDeg + Math.min(...turnsDeg), rightDeg: middleDeg + Math.max(...turnsDeg) },
-    farthestM: Math.max(...outline.map((point) => getDistanceM(launch, point))),
+    farthestM: Math.max(...extremes.map((point) => getDistanceM(launch, point))),
   };
 }

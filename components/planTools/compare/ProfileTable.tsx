@@ -12,6 +12,7 @@ import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { PlanVariant } from "@/hooks/usePlanVariants";
 import { formatShare } from "@/i18n/assessment";
+import { commonText } from "@/i18n/common";
 import { formatNumber } from "@/i18n/formatter";
 import { compareText } from "@/i18n/planTools";
 import { ColorLabel } from "../LabelMarker";
@@ -96,7 +97,7 @@ export function ProfileTable({
             .map((step) => formatNumber(display.toFigure(step.altitudeM)))
             .join(" › ");
           const drift = describeDrift(variant, format);
-          const wind = summary ? format.speed(summary.landingWind.speedMs).text : UNKNOWN_FIGURE;
+          const wind = summary && format.speed(summary.landingWind.speedMs);
           const avoid = formatAvoidShare(summary);
           const status = getVariantStatus(summary);
           const name = compareText.row(
@@ -108,7 +109,7 @@ export function ProfileTable({
           return (
             <Touchable
               aria-checked={isSelected}
-              aria-label={`${name}, ${compareText.rowFigures(wind, avoid ?? compareText.notAssessed, status.label)}`}
+              aria-label={`${name}, ${compareText.rowFigures(wind?.text ?? commonText.unknown, avoid ?? compareText.notAssessed, status.label)}`}
               key={letter}
               onPress={() => onSelect(index)}
               role="radio"
@@ -133,7 +134,7 @@ export function ProfileTable({
                 detail={compareText.toBearing(drift.bearing)}
                 text={drift.distance}
               />
-              <Cell column="figure" text={wind} />
+              <Cell column="figure" detail={wind?.unit} text={wind?.value ?? UNKNOWN_FIGURE} />
               <Cell column="figure" text={avoid ?? UNKNOWN_FIGURE} />
               <Icon
                 color={getToneColors(colors, status.tone).content}
