@@ -1,11 +1,14 @@
+import { SAMPLE_HOT_AIR_BALLOON } from "@/dev/sampleBalloons";
 import { useSimulatorStore } from "@/dev/simulator";
 import { getDestination } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
-import { createFlight } from "@/domain/recording/flight";
+import { createImportedFlightTask } from "@/domain/logbook/importedFlight";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
+import { runTask } from "@/domain/tasks/task";
 import { MILLIS_PER_DAY, MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import { importFlight } from "@/services/flights/savedFlights";
 import type { Services } from "@/services/services";
+import { refetchLogbook } from "@/store/logbook";
 
 const FIX_INTERVAL_SECONDS = 10;
 
@@ -51,16 +54,9 @@ export async function addSampleFlight(
   } = options;
   const startedAt = services.clock.getTime() - ageDays * MILLIS_PER_DAY;
   const points = createSampleTrack(startedAt, durationMin, bearingDeg);
-  const endedAt = points.at(-1)?.t;
-  const flight = createFlight({
-    endedAt,
-    id: services.createId(),
-    name,
-    notes,
-    source: "imported",
-    startedAt,
-    takeoffAt: startedAt,
-  });
-  await importFlight(services.files, flight, points);
+  const source = { landingAt: points.at(-1)?.t ?? null, name, notes, points, takeoffAt: startedAt };
+  const flight = runTask(createImportedFlightTask(services.createId(), source));
+  await importFlight(services.files, { ...flight, profile: SAMPLE_HOT_AIR_BALLOON }, points);
+  await refetchLogbook();
   return flight.id;
 }

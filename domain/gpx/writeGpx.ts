@@ -4,7 +4,6 @@ import type { Flight } from "@/domain/recording/flight";
 import { isGap } from "@/domain/recording/trackGaps";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { findIndexAtTime } from "@/domain/recording/trackWindow";
-import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
 import type { Task } from "@/domain/tasks/task";
 import type { EpochMillis } from "@/domain/time/epoch";
 
@@ -28,6 +27,11 @@ function formatPoint(tagName: string, { altM, lat, lon, t }: TimedPosition, chil
   const longitude = normalizeLongitude(Number(lon.toFixed(6))).toFixed(6);
   const time = new Date(t).toISOString().replace(".000Z", "Z");
   return `<${tagName} lat="${lat.toFixed(6)}" lon="${longitude}"><ele>${altM.toFixed(1)}</ele><time>${time}</time>${children}</${tagName}>`;
+}
+
+function formatTrackPoint(point: TimedPosition, previous: TimedPosition | undefined): string {
+  const segmentBreak = previous && isGap(previous, point) ? "</trkseg>\n<trkseg>\n" : "";
+  return segmentBreak + formatPoint("trkpt", point);
 }
 
 function formatWaypoint(
@@ -54,16 +58,15 @@ export function* createGpxWriteTask(
     ...formatTextElement("desc", flight.notes),
     "<trkseg>",
   ];
-  let text = lines.join("\n");
-  yield* forEachInSteps(
-    points,
-    (point, index) => {
-      if (index > 0 && isGap(points[index - 1], point)) {
-        text += "\n</trkseg>\n<trkseg>";
-      }
-      text += `\n${formatPoint("trkpt", point)}`;
-    },
-    POINTS_PER_STEP
-  );
-  return `${text}\n</trkseg>\n</trk>\n</gpx>\n`;
+  // Joining each step's lines at once keeps the garbage collector's pauses short.
+  for (let startIndex = 0; startIndex < points.length; startIndex += POINTS_PER_STEP) {
+    const stepPoints = points.slice(startIndex, startIndex + POINTS_PER_STEP);
+    lines.push(
+      stepPoints
+        .map((point, offset) => formatTrackPoint(point, points[startIndex + offset - 1]))
+        .join("\n")
+    );
+    yield;
+  }
+  return [...lines, "</trkseg>", "</trk>", "</gpx>", ""].join("\n");
 }

@@ -18,6 +18,7 @@ import { addTrackFix, EMPTY_TRACK_WINDS, getTrackWindLayers } from "@/domain/win
 import type { WindLayer } from "@/domain/wind/windLayer";
 
 const PHASE_INTERVAL_MILLIS = 10_000;
+const REST_RADIUS_M = 10;
 const POINTS_PER_STEP = 25;
 const COMPARED_POINT_COUNT = 100;
 /** Allows for the rounding of coordinates by other programs. */
@@ -28,6 +29,17 @@ const MAX_COPY_OFFSET_MILLIS = 1000;
 interface FlightTimes {
   endedAt: EpochMillis;
   takeoffAt: EpochMillis | null;
+}
+
+/** Returns when the track reached `touchdown`. A logger can write too few points at rest to detect it. */
+function findArrivalTime(points: readonly TrackPoint[], touchdown: TimedPosition): EpochMillis {
+  const isAtTouchdown = (point: TrackPoint): boolean =>
+    Math.hypot(getDistanceM(point, touchdown), point.altM - touchdown.altM) <= REST_RADIUS_M;
+  let index = findIndexAtTime(points, touchdown.t);
+  while (index > 0 && isAtTouchdown(points[index - 1])) {
+    index -= 1;
+  }
+  return points[index].t;
 }
 
 /** Applies the recorder's take-off and landing detection to a finished track. */
@@ -46,10 +58,12 @@ function* detectFlightTimes(points: readonly TrackPoint[]): Task<FlightTimes> {
     },
     POINTS_PER_STEP
   );
-  const endedAt = (getPendingTouchdown(phase) ?? findTouchdown(points)).t;
-  return phase.kind !== "beforeTakeoff" && endedAt > phase.takeoffAt
-    ? { endedAt, takeoffAt: phase.takeoffAt }
-    : { endedAt: getEndpoints(points).last.t, takeoffAt: null };
+  const wholeTrack = { endedAt: getEndpoints(points).last.t, takeoffAt: null };
+  if (phase.kind === "beforeTakeoff") {
+    return wholeTrack;
+  }
+  const endedAt = findArrivalTime(points, getPendingTouchdown(phase) ?? findTouchdown(points));
+  return endedAt > phase.takeoffAt ? { endedAt, takeoffAt: phase.takeoffAt } : wholeTrack;
 }
 
 function* measureWinds(points: readonly TrackPoint[], times: FlightTimes): Task<WindLayer[]> {

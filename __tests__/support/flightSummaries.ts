@@ -1,0 +1,19 @@
+import { LAUNCH, START_TIME } from "./flightTracks";
+
+export function createSummary(fields = {}) {
+  return {
+    balloonName: null,
+    balloonType: null,
+    distanceM: 12_000,
+    durationMillis: 3_600_000,
+    id: "flight",
+    maxAltitudeM: 1000,
+    name: "",
+    notes: "",
+    pointCount: 1800,
+    source: "recorded",
+    startedAt: START_TIME,
+    thumbnail: [LAUNCH],
+    ...fields,
+  };
+}
