@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import { sortFixes } from "@/domain/recording/fixFilter";
 import type { LocationFix } from "@/domain/recording/locationFix";
 import type { Services } from "@/services/services";
@@ -10,9 +9,6 @@ import { recordFixes } from "./recording/recordFixes";
 import { updateSession, updateSlot } from "./recording/session";
 import { setTrackingReason } from "./trackingReasons";
 
-// Sharing has a queue of its own, so that a slow network never delays the next write to disk.
-const shareExclusively = pLimit(1);
-
 /** Handles one batch from the location task. It needs no React tree, and calls can overlap. */
 export async function handleTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
   const sortedFixes = sortFixes(fixes, services.clock.getTime());
@@ -21,8 +17,9 @@ export async function handleTrackedFixes(services: Services, fixes: LocationFix[
   try {
     await updateSession(services, (session) => recordFixes(services, session, sortedFixes));
   } finally {
+    // These run outside the recorder's queue, so that a slow network never delays a write to disk.
     await Promise.all([
-      shareExclusively(() => shareTrackedFixes(services, sortedFixes)),
+      shareTrackedFixes(services, sortedFixes),
       refreshLivePredictionIfDue(services),
     ]);
   }

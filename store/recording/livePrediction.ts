@@ -53,8 +53,13 @@ function createWindRequest(position: TimedPosition): WindRequest {
 }
 
 /** The prediction does not wait for the network: a later refresh finds the forecast in the cache. */
-function requestForecast(services: Services, session: RecordingSession, position: TimedPosition) {
-  if (position.t - session.forecastRequestedAt >= MILLIS_PER_HOUR) {
+async function requestForecast(
+  services: Services,
+  session: RecordingSession,
+  position: TimedPosition
+) {
+  const isDue = position.t - session.forecastRequestedAt >= MILLIS_PER_HOUR;
+  if (isDue && (await services.network.isConnected())) {
     session.forecastRequestedAt = position.t;
     Promise.allSettled([fetchWindInputs(services, createWindRequest(position))]);
   }
@@ -94,7 +99,7 @@ async function refreshSession(services: Services, session: RecordingSession): Pr
     return;
   }
   session.refreshedAt = services.clock.getTime();
-  requestForecast(services, session, reading);
+  await requestForecast(services, session, reading);
   session.surroundings = await loadSurroundings(services, reading);
   const landing = session.recorder.isAirborne
     ? await predictFromPosition(services, session, reading)
