@@ -5,6 +5,7 @@ from sqlmodel import col, delete, select
 
 from driftline.auth.models import AccessToken
 from driftline.auth.schemas import SignInResult
+from driftline.chase.service import end_own_link
 from driftline.clock import DAY_MILLIS, SECOND_MILLIS
 from driftline.errors import UnauthorizedError
 from driftline.realtime.models import LiveShare
@@ -34,9 +35,10 @@ def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInR
 
 
 def sign_out(transaction: Transaction, token: AccessToken) -> None:
-    """Revoke the token, and stop showing the user to groups. A chase link stays."""
+    """Revoke the token, and stop showing the user to groups and to a chase partner."""
     revoke_token(transaction, token.id)
     stop_live_shares(transaction, col(LiveShare.user_id) == token.user_id)
+    end_own_link(transaction, token.user_id)
 
 
 def decode_token_id(settings: Settings, encoded_token: str) -> str:

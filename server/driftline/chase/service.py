@@ -2,12 +2,15 @@
 
 from collections.abc import Collection
 
+from sqlmodel import col, delete
+
 from driftline.chase.models import ChaseLink, EndReason
 from driftline.chase.schemas import ChaseLinkCreation, ChaseRequestEvent
 from driftline.chase.state import describe_link, list_open_links, publish_chase_states
 from driftline.errors import ConflictError, ForbiddenError, NotFoundError
 from driftline.groups.access import select_common_groups
 from driftline.groups.models import Group
+from driftline.realtime.models import LiveDocument
 from driftline.realtime.retention import delete_unshared_live_data
 from driftline.subscriptions.entitlement import require_premium
 from driftline.transaction import Transaction
@@ -27,7 +30,7 @@ def request_link(transaction: Transaction, pilot: User, creation: ChaseLinkCreat
     if common_group is None or creation.driver_id == pilot.id:
         raise NotFoundError("driver_not_found", "Choose a driver from one of your active groups.")
     require_no_active_link(transaction, pilot)
-    cancel_own_request(transaction, pilot)
+    end_own_link(transaction, pilot.id)
 
     link = ChaseLink(
         id=creation.id,
@@ -50,7 +53,7 @@ def accept_link(transaction: Transaction, driver: User, link_id: str) -> None:
     if link.state == "active":
         return
     require_no_active_link(transaction, driver)
-    cancel_own_request(transaction, driver)
+    end_own_link(transaction, driver.id)
     link.state = "active"
     publish_chase_states(transaction, link)
 
@@ -63,6 +66,15 @@ def end_link(transaction: Transaction, user: User, link_id: str, is_recovered: b
         close_link(transaction, link, reason, user.id)
     elif link.state == "active":
         close_link(transaction, link, "recovered" if is_recovered else "ended", user.id)
+
+
+def end_own_link(transaction: Transaction, user_id: str) -> None:
+    """End the user's active link, or cancel their request. Requests to the user keep waiting."""
+    for link in list_open_links(transaction, [user_id]):
+        if link.state == "active":
+            close_link(transaction, link, "ended", user_id)
+        elif link.pilot_id == user_id:
+            close_link(transaction, link, "cancelled", user_id)
 
 
 def end_links_without_common_group(transaction: Transaction, user_ids: Collection[str]) -> None:
@@ -85,15 +97,14 @@ def require_no_active_link(transaction: Transaction, user: User) -> None:
         raise ConflictError("link_active", "End your current chase before you start another.")
 
 
-def cancel_own_request(transaction: Transaction, user: User) -> None:
-    for link in list_open_links(transaction, [user.id]):
-        if link.pilot_id == user.id:
-            close_link(transaction, link, "cancelled", user.id)
-
-
 def close_link(
     transaction: Transaction, link: ChaseLink, reason: EndReason, ended_by: str | None
 ) -> None:
+    if link.state == "active":
+        # A live share keeps the other live data, but the next driver must not get this landing.
+        transaction.session.exec(
+            delete(LiveDocument).where(col(LiveDocument.user_id) == link.pilot_id)
+        )
     link.state = "ended"
     link.ended_at = transaction.now
     link.ended_by = ended_by

@@ -45,11 +45,13 @@ def end_membership(transaction: Transaction, group: Group, membership: Membershi
     user_id = membership.user_id
     membership.state = "removed"
     membership.role = "member"
-    transaction.session.exec(
+    deletion = transaction.session.exec(
         delete(FlightShare).where(
             col(FlightShare.group_id) == group.id, col(FlightShare.user_id) == user_id
         )
     )
+    if deletion.rowcount > 0:
+        notify_members(transaction, group, "flights")
     stop_live_shares(
         transaction, col(LiveShare.group_id) == group.id, col(LiveShare.user_id) == user_id
     )

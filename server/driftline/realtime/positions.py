@@ -1,6 +1,7 @@
 """Stores each user's newest position."""
 
 from collections.abc import Collection
+from typing import NamedTuple
 
 from sqlmodel import col, insert, select
 
@@ -8,15 +9,26 @@ from driftline.clock import SECOND_MILLIS
 from driftline.realtime.audience import USER_IDS, Audience
 from driftline.realtime.events import PositionEvent
 from driftline.realtime.messages import PositionMessage
-from driftline.realtime.models import LivePosition
+from driftline.realtime.models import LivePosition, Phase
+from driftline.realtime.payloads import Position
+from driftline.realtime.retention import delete_live_data
 from driftline.transaction import Transaction
 
 CLOCK_TOLERANCE_MILLIS = 30 * SECOND_MILLIS
 
-SELECT_TIMESTAMPS = select(
-    LivePosition.user_id, LivePosition.fixed_at, LivePosition.received_at
+# While one device reports a flight, the same pilot's idle second device is ignored.
+FLIGHT_PRIORITY_MILLIS = 60 * SECOND_MILLIS
+
+SELECT_STORED_POSITIONS = select(
+    LivePosition.user_id, LivePosition.fixed_at, LivePosition.received_at, col(LivePosition.phase)
 ).where(col(LivePosition.user_id).in_(USER_IDS))
 UPSERT_POSITIONS = insert(LivePosition).prefix_with("OR REPLACE")
+
+
+class StoredPosition(NamedTuple):
+    fixed_at: int
+    received_at: int
+    phase: Phase
 
 
 class PositionWriter:
@@ -26,17 +38,20 @@ class PositionWriter:
         self._transaction = transaction
         self._rows: dict[str, dict[str, object]] = {}
         parameters = {"user_ids": list(user_ids)}
-        stored = transaction.session.connection().execute(SELECT_TIMESTAMPS, parameters).all()
-        self._timestamps = {user_id: (fixed, received) for user_id, fixed, received in stored}
+        rows = transaction.session.connection().execute(SELECT_STORED_POSITIONS, parameters).all()
+        self._stored = {user_id: StoredPosition(*values) for user_id, *values in rows}
 
     def add_position(self, user_id: str, audience: Audience, message: PositionMessage) -> None:
+        if message.position is None:
+            self._delete_position(user_id)
+            return
         now = self._transaction.now
         fixed_at = message.position.t
-        if self._is_superseded(user_id, fixed_at):
+        if user_id in self._stored and is_superseded(message.position, self._stored[user_id], now):
             return
         # A viewer computes the age from `t`, so it must not be in the future.
         position = message.position.model_copy(update={"t": min(fixed_at, now)})
-        self._timestamps[user_id] = (fixed_at, now)
+        self._stored[user_id] = StoredPosition(fixed_at, now, position.phase)
         self._rows[user_id] = position.model_dump(by_alias=False) | {
             "user_id": user_id,
             "group_ids": message.group_ids,
@@ -52,10 +67,16 @@ class PositionWriter:
             connection = self._transaction.session.connection()
             connection.execute(UPSERT_POSITIONS, list(self._rows.values()))
 
-    def _is_superseded(self, user_id: str, fixed_at: int) -> bool:
-        if user_id not in self._timestamps:
-            return False
-        stored_fixed_at, stored_received_at = self._timestamps[user_id]
-        # A position from a wrong clock would otherwise hide every later one.
-        was_in_future = stored_fixed_at > stored_received_at + CLOCK_TOLERANCE_MILLIS
-        return fixed_at < stored_fixed_at and not was_in_future
+    def _delete_position(self, user_id: str) -> None:
+        self._rows.pop(user_id, None)
+        self._stored.pop(user_id, None)
+        delete_live_data(self._transaction, [user_id])
+
+
+def is_superseded(position: Position, stored: StoredPosition, now: int) -> bool:
+    is_idle = position.phase == "preparing" and position.flight_id is None
+    if is_idle and stored.phase in ("flying", "landed"):
+        return now - stored.received_at < FLIGHT_PRIORITY_MILLIS
+    # A position from a wrong clock would otherwise hide every later one.
+    was_in_future = stored.fixed_at > stored.received_at + CLOCK_TOLERANCE_MILLIS
+    return position.t < stored.fixed_at and not was_in_future

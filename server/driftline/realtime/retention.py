@@ -16,9 +16,12 @@ LIVE_TABLES = (LivePosition, LiveTrackPoint, LiveDocument)
 
 
 def delete_unshared_live_data(transaction: Transaction, user_ids: Collection[str]) -> None:
-    unshared_ids = set(user_ids) - load_audiences(transaction, user_ids).keys()
+    delete_live_data(transaction, set(user_ids) - load_audiences(transaction, user_ids).keys())
+
+
+def delete_live_data(transaction: Transaction, user_ids: Collection[str]) -> None:
     for table in LIVE_TABLES:
-        transaction.session.exec(delete(table).where(col(table.user_id).in_(unshared_ids)))
+        transaction.session.exec(delete(table).where(col(table.user_id).in_(user_ids)))
 
 
 def delete_old_live_data(transaction: Transaction) -> None:

@@ -7,7 +7,6 @@ from dataclasses import dataclass, field
 import anyio
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from fastapi.security.utils import get_authorization_scheme_param
-from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import DatabaseError
 
 from driftline.auth.tokens import decode_token_id, get_valid_token
@@ -18,14 +17,13 @@ from driftline.dependencies import (
     RateLimiterDependency,
     SettingsDependency,
 )
-from driftline.errors import ApiError, InvalidInputError, UnauthorizedError
+from driftline.errors import ApiError, UnauthorizedError
 from driftline.rate_limits import SOCKET_MESSAGES_PER_USER, RateLimiter
 from driftline.realtime.connections import CloseCode, Connection
 from driftline.realtime.events import AckEvent, ServerEvent, create_ack
 from driftline.realtime.hub import Hub, load_state_events
-from driftline.realtime.messages import ClientMessage, Message, Update, WatchGroupsMessage
+from driftline.realtime.messages import Update, WatchGroupsMessage, find_message_id, parse_message
 from driftline.realtime.router import HubDependency
-from driftline.schema import describe_validation_errors
 from driftline.transaction import Transaction
 
 CLOSE_TIMEOUT_S = 5
@@ -34,7 +32,6 @@ MAX_PENDING_ACK_COUNT = 16
 
 PendingAck = AckEvent | asyncio.Future[AckEvent]
 
-message_adapter: TypeAdapter[ClientMessage] = TypeAdapter(ClientMessage)
 router = APIRouter()
 
 
@@ -132,18 +129,3 @@ class SocketSession:
         if isinstance(message, WatchGroupsMessage):
             self.hub.group_feed.watch_groups(self.connection, message.group_ids)
         return create_ack(message.id, now)
-
-
-def parse_message(text: str) -> ClientMessage:
-    try:
-        return message_adapter.validate_json(text)
-    except ValidationError as error:
-        description = describe_validation_errors(error.errors())
-        raise InvalidInputError("invalid_request", description) from error
-
-
-def find_message_id(text: str) -> str | None:
-    try:
-        return Message.model_validate_json(text).id
-    except ValidationError:
-        return None

@@ -65,6 +65,8 @@ def require_audience(audience: Audience | None, update: Update) -> Audience:
     if isinstance(update, CrewMessage) and (audience is None or audience.link_id != update.link_id):
         raise ConflictError("link_ended", "This chase has ended, so the message was not sent.")
     if audience is None:
+        if isinstance(update, PositionMessage) and update.position is None:
+            return Audience()
         raise ConflictError("no_audience", "You are not sharing your position with anyone.")
     is_pilot = audience.has_driver or audience.shares_as_pilot
     if not is_pilot and not isinstance(update, PositionMessage | CrewMessage):

@@ -193,3 +193,17 @@ def test_requested_driver_sees_nothing_before_accepting(pilot, member, group_id,
     pilot.send_messages(create_position_message())
 
     assert get_partner_position(member) is None
+
+
+def test_invalid_message_over_http_does_not_hold_back_the_others(pilot):
+    refusals = pilot.send_messages(create_track_message(range(501)), create_position_message())
+
+    assert refusals == ["invalid_request", None]
+
+
+def test_idle_second_device_does_not_replace_flying_position(pilot, driver):
+    pilot.send_messages(create_position_message(START_TIME - 1000))
+
+    pilot.send_messages(create_position_message(START_TIME, phase="preparing", flightId=None))
+
+    assert driver.get_json("/chase")["partnerPosition"]["phase"] == "flying"
