@@ -93,8 +93,7 @@ export function useChaseStartup(): void {
       ),
       useChaseStore.subscribe(
         (state, previous) =>
-          (state.link !== previous.link || state.sharedGroupIds !== previous.sharedGroupIds) &&
-          sync()
+          (state.link !== previous.link || state.shares !== previous.shares) && sync()
       ),
       useWriteQueueStore.subscribe(sync),
       useSessionStore.subscribe((state, previous) => {

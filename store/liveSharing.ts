@@ -3,7 +3,7 @@ import type { ChaseMessage, SharedPlan } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
 import { getSignedInAccount } from "./account/useSessionStore";
 import { flushWriteQueue, useWriteQueueStore } from "./account/writeQueue";
-import { resolveAudience, updateTrackingReasons } from "./chase/audience";
+import { hasAudience, resolveAudience, updateTrackingReasons } from "./chase/audience";
 import { listOutgoingMessages, type OutgoingMessage, type SenderState } from "./chase/outgoing";
 import { convertToServerTime } from "./chase/payloads";
 import { sendMessages } from "./chase/transport";
@@ -11,6 +11,8 @@ import { useOutboxStore } from "./chase/useOutboxStore";
 
 /** Refusals after which the same message can succeed later. */
 const TEMPORARY_REFUSALS = ["storage_unavailable", "rate_limited", "no_audience", "pilot_required"];
+/** A fix from a cell tower would send the crew to the wrong field. */
+const MAX_SHARED_ACCURACY_M = 100;
 const MAX_BATCH_SIZE = 50;
 /** Bounds one call, so that a long backlog never holds the background task past its time limit. */
 const MAX_ROUND_COUNT = 5;
@@ -55,10 +57,11 @@ async function deliverMessages(services: Services, batch: OutgoingMessage[]): Pr
 
 async function sendOutgoingMessages(services: Services, sender: SenderState): Promise<void> {
   for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
-    const batch = (await listOutgoingMessages(services, sender, resolveAudience())).slice(
-      0,
-      MAX_BATCH_SIZE
-    );
+    const audience = resolveAudience();
+    if (hasAudience(audience) && !useOutboxStore.getState().hasSharedPosition) {
+      useOutboxStore.setState({ hasSharedPosition: true });
+    }
+    const batch = (await listOutgoingMessages(services, sender, audience)).slice(0, MAX_BATCH_SIZE);
     if (batch.length === 0 || !(await deliverMessages(services, batch))) {
       return;
     }
@@ -80,7 +83,7 @@ export async function syncLiveSharing(services: Services): Promise<void> {
 /** Shares the newest of `fixes`, which are in time order, after the recorder has stored them. */
 export function shareTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
   const sender = getSender(services);
-  const fix = fixes.at(-1);
+  const fix = fixes.filter(({ accuracyM }) => (accuracyM ?? 0) <= MAX_SHARED_ACCURACY_M).at(-1);
   if (fix && !(sender.fix && sender.fix.t > fix.t && sender.fix.t <= services.clock.getTime())) {
     sender.fix = fix;
   }

@@ -1,14 +1,13 @@
 import { useShallow } from "zustand/react/shallow";
 import type { ApiSchemas } from "@/services/api/client";
-import type { CrewState } from "@/services/realtime/crewState";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { useWriteQueueStore } from "@/store/account/writeQueue";
+import { type ResolvedCrew, resolveCrew } from "@/store/chase/crew";
 import { getPartner } from "@/store/chase/notices";
-import { resolveCrew, useChaseStore } from "@/store/chase/useChaseStore";
+import { useChaseStore } from "@/store/chase/useChaseStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
 
-export interface Crew extends CrewState {
-  /** The user's side of the link, or their mode when there is none. */
+export interface Crew extends ResolvedCrew {
   isPilot: boolean;
   isSignedIn: boolean;
   partner: ApiSchemas["Person"] | null;
@@ -16,20 +15,20 @@ export interface Crew extends CrewState {
 
 export function useCrew(): Crew {
   const account = useSessionStore(getSignedInAccount);
-  const isPilotMode = usePreferencesStore((state) => state.mode !== "driver");
+  const isDriverMode = usePreferencesStore((state) => state.mode === "driver");
   const queuedWrites = useWriteQueueStore((state) => state.queuedWrites);
   const confirmedCrew = useChaseStore(
-    useShallow(({ accountId, link, requests, sharedGroupIds }) => ({
+    useShallow(({ accountId, link, requests, shares }) => ({
       accountId,
       link,
       requests,
-      sharedGroupIds,
+      shares,
     }))
   );
-  const crew = resolveCrew(confirmedCrew, queuedWrites, account);
+  const crew = resolveCrew(confirmedCrew, queuedWrites, account, isDriverMode);
   return {
     ...crew,
-    isPilot: crew.link ? crew.link.pilot.id === account?.id : isPilotMode,
+    isPilot: !crew.isDriver,
     isSignedIn: account !== null,
     partner: crew.link && getPartner(crew.link, account?.id),
   };

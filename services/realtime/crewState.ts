@@ -8,7 +8,7 @@ export interface CrewState {
   link: ChaseLink | null;
   /** Pilots who ask the user to drive. */
   requests: ChaseLink[];
-  sharedGroupIds: string[];
+  shares: Pick<ApiSchemas["LiveShareView"], "groupId" | "role">[];
 }
 
 function createRequestedLink(
@@ -34,7 +34,9 @@ export function applyWriteToCrew(
   write: Write,
   user: ApiSchemas["Person"]
 ): CrewState {
-  const { link, requests, sharedGroupIds } = crew;
+  const { link, requests, shares } = crew;
+  const omitShare = (groupId: string): CrewState["shares"] =>
+    shares.filter((share) => share.groupId !== groupId);
   switch (write.kind) {
     case "requestChase":
       return link?.id === write.linkId
@@ -57,16 +59,16 @@ export function applyWriteToCrew(
         requests: requests.filter(({ id }) => id !== write.linkId),
       };
     case "startLiveShare":
-      return { ...crew, sharedGroupIds: [...new Set([...sharedGroupIds, write.groupId])] };
+      return {
+        ...crew,
+        shares: [...omitShare(write.groupId), { groupId: write.groupId, role: write.role }],
+      };
     case "stopLiveShare":
     case "leaveGroup":
     case "deleteGroup":
-      return {
-        ...crew,
-        sharedGroupIds: sharedGroupIds.filter((groupId) => groupId !== write.groupId),
-      };
+      return { ...crew, shares: omitShare(write.groupId) };
     case "stopAllLiveShares":
-      return { ...crew, sharedGroupIds: [] };
+      return { ...crew, shares: [] };
     default:
       return crew;
   }

@@ -55,6 +55,10 @@ export const driverCandidatesQuery: AccountQuery<ApiSchemas["DriverCandidate"][]
   key: ["driverCandidates"],
 };
 
+export function getMembersKey(groupId: string): string[] {
+  return ["members", groupId];
+}
+
 /** Only admins may read the pending members. */
 export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<Member[]> {
   const states =
@@ -72,7 +76,7 @@ export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<M
       );
       return (await Promise.all(lists)).flat();
     },
-    key: ["members", groupId],
+    key: getMembersKey(groupId),
   };
 }
 
@@ -125,7 +129,7 @@ function updateCache<Data>(key: string[], update: (data: Data) => Data): void {
 export function applyWriteToCache(write: Write, account: Account): void {
   updateCache<Group[]>(groupsQuery.key, (groups) => applyWriteToGroups(groups, write, account));
   if ("groupId" in write) {
-    updateCache<Member[]>(["members", write.groupId], (members) =>
+    updateCache<Member[]>(getMembersKey(write.groupId), (members) =>
       applyWriteToMembers(members, write, write.groupId)
     );
   }

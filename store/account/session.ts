@@ -7,6 +7,7 @@ import { useEntitlementStore } from "@/store/useEntitlementStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
 import { callSignedIn } from "./connection";
 import { ACCOUNT_QUERY_KEY, refetchAccountData } from "./queries";
+import { syncDeletedFlights } from "./sharedCopies";
 import { useHomeGroupStore } from "./useHomeGroupStore";
 import { type Account, getSignedInAccount, useSessionStore } from "./useSessionStore";
 import { enqueueWrite, useWriteQueueStore } from "./writeQueue";
@@ -88,7 +89,11 @@ export async function startSession(
   await services.tokenStore.setToken(token);
   saveAccount(account);
   useSessionStore.setState({ hasTokenToRevoke: false, isExpired: false });
-  await Promise.all([syncPreferences(services), syncPurchase(services)]);
+  await Promise.all([
+    syncPreferences(services),
+    syncPurchase(services),
+    syncDeletedFlights(services),
+  ]);
   refetchAccountData();
 }
 

@@ -3,11 +3,13 @@ import { sendWrite } from "@/services/account/sendWrite";
 import type { Write } from "@/services/account/writes";
 import { getErrorMessage, isTemporaryError } from "@/services/api/errors";
 import type { Services } from "@/services/services";
+import { applyWriteToChaseState } from "@/store/chase/useChaseStore";
 import { createPersistedStore, flushPersistedStores } from "@/store/persistence";
 import { showToast } from "@/store/useFeedbackStore";
 import { callSignedIn, isUnauthorizedError } from "./connection";
 import { applyWriteToCache, refetchAccountData } from "./queries";
-import { getSignedInAccount } from "./useSessionStore";
+import { type Account, getSignedInAccount, useSessionStore } from "./useSessionStore";
+import { addSharedCopy, removeSharedCopy } from "./useSharedCopyStore";
 
 export interface QueuedWrite {
   /** The idempotency key. */
@@ -54,6 +56,19 @@ function recordRefusal({ id, write }: QueuedWrite, error: unknown): void {
   showToast(`${refusal.title}. ${refusal.reason}`);
 }
 
+/** A sign-out, or the deletion of a flight, can discard a write while it is being sent. */
+function isQueued(queuedWrite: QueuedWrite): boolean {
+  return useWriteQueueStore.getState().queuedWrites.includes(queuedWrite);
+}
+
+function applyAcceptedWrite(write: Write, account: Account): void {
+  applyWriteToCache(write, account);
+  applyWriteToChaseState(write, account);
+  if (write.kind === "deleteFlight") {
+    removeSharedCopy(account.id, write.flightId);
+  }
+}
+
 /** Returns whether the server has answered, so that the next write may follow. */
 async function sendFirstWrite(services: Services): Promise<boolean> {
   const account = getSignedInAccount();
@@ -65,12 +80,16 @@ async function sendFirstWrite(services: Services): Promise<boolean> {
     await callSignedIn(services, (connection) =>
       sendWrite(connection, queuedWrite.write, queuedWrite.id)
     );
-    applyWriteToCache(queuedWrite.write, account);
+    if (isQueued(queuedWrite)) {
+      applyAcceptedWrite(queuedWrite.write, account);
+    }
   } catch (error) {
     if (isTemporaryError(error) || isUnauthorizedError(error)) {
       return false;
     }
-    recordRefusal(queuedWrite, error);
+    if (isQueued(queuedWrite)) {
+      recordRefusal(queuedWrite, error);
+    }
   }
   removeWrite(queuedWrite.id);
   return true;
@@ -102,6 +121,10 @@ export function flushWriteQueue(services: Services): Promise<void> {
 
 /** Stores `write` and starts sending it. Resolves as `flushWriteQueue` does, and never rejects. */
 export function enqueueWrite(services: Services, write: Write): Promise<void> {
+  const { account } = useSessionStore.getState();
+  if (account && write.kind === "shareFlight") {
+    addSharedCopy(account.id, write.flightId);
+  }
   useWriteQueueStore.setState(({ queuedWrites }) => ({
     queuedWrites: [...queuedWrites, { id: services.createId(), write }],
   }));

@@ -1,52 +1,69 @@
+import type { ChaseLink } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
-import { getSignedInAccount } from "@/store/account/useSessionStore";
+import { useSessionStore } from "@/store/account/useSessionStore";
 import { setTrackingReason, useTrackingStore } from "@/store/trackingReasons";
 import { useLocationStore } from "@/store/useLocationStore";
-import { usePreferencesStore } from "@/store/usePreferencesStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
-import { getCrew } from "./useChaseStore";
-import { useOutboxStore } from "./useOutboxStore";
+import { getCrew } from "./crew";
+import { useChaseStore } from "./useChaseStore";
+import { type SharedFlight, useOutboxStore } from "./useOutboxStore";
 
 /** Who gets this phone's position now. */
 export interface Audience {
   groupIds: string[];
+  /** True while a queued write changes the audience, which can make the server delete the track. */
+  hasPendingChange: boolean;
   isDriver: boolean;
+  /** True while the server still has another active link than `linkId`. */
+  isLinkPending: boolean;
   /** The active chase link. */
   linkId: string | null;
+}
+
+function getActiveLinkId(link: ChaseLink | null): string | null {
+  return link?.state === "active" ? link.id : null;
+}
+
+/** Returns the flight being recorded, or else `previous` if a recovery follows it. */
+function resolveSharedFlight(previous: SharedFlight | null): SharedFlight | null {
+  const { flight, loadStatus } = useRecordingStore.getState();
+  if (flight) {
+    const { altitudeOffsetM, id, takeoffAt } = flight;
+    return { altitudeOffsetM, hasTakenOff: takeoffAt !== null, id };
+  }
+  return loadStatus !== "loaded" || previous?.hasTakenOff ? previous : null;
 }
 
 /** Starts the track again for a new audience or a new flight, and forgets a flight whose recovery is over. */
 function updateSharedFlight(audienceKey: string | null): void {
   const outbox = useOutboxStore.getState();
-  const { flight, loadStatus } = useRecordingStore.getState();
-  const ownFlight = flight && { altitudeOffsetM: flight.altitudeOffsetM, id: flight.id };
-  if (audienceKey !== outbox.audienceKey) {
-    useOutboxStore.setState({ audienceKey, flight: ownFlight, problem: null, trackCursor: 0 });
-  } else if (
-    loadStatus === "loaded" &&
-    ownFlight &&
-    JSON.stringify(ownFlight) !== JSON.stringify(outbox.flight)
-  ) {
-    useOutboxStore.setState({
-      flight: ownFlight,
-      trackCursor: ownFlight.id === outbox.flight?.id ? outbox.trackCursor : 0,
-    });
+  const isSameAudience = audienceKey === outbox.audienceKey;
+  const flight = resolveSharedFlight(isSameAudience ? outbox.flight : null);
+  if (!isSameAudience || flight?.id !== outbox.flight?.id) {
+    useOutboxStore.setState({ audienceKey, flight, problem: null, trackCursor: 0 });
+  } else if (JSON.stringify(flight) !== JSON.stringify(outbox.flight)) {
+    useOutboxStore.setState({ flight });
   }
 }
 
 /** Groups see a pilot from the start of a recording until the flight is saved and the recovery is over. */
 export function resolveAudience(): Audience {
-  const { link, sharedGroupIds } = getCrew();
-  const activeLink = link?.state === "active" ? link : null;
-  const linkId = activeLink?.id ?? null;
-  const isDriver = activeLink
-    ? activeLink.driver.id === getSignedInAccount()?.id
-    : usePreferencesStore.getState().mode === "driver";
-  updateSharedFlight(linkId ?? (sharedGroupIds.length > 0 ? "groups" : null));
+  const { hasPendingChange, isDriver, link, sharedGroupIds } = getCrew();
+  const linkId = getActiveLinkId(link);
+  // The link outlasts an expired session, and so does its recovery.
+  if (!useSessionStore.getState().isExpired) {
+    updateSharedFlight(linkId ?? ([...sharedGroupIds].sort().join() || null));
+  }
   const isOnFlight =
     useRecordingStore.getState().flight !== null ||
     (linkId !== null && useOutboxStore.getState().flight !== null);
-  return { groupIds: isDriver || isOnFlight ? sharedGroupIds : [], isDriver, linkId };
+  return {
+    groupIds: isDriver || isOnFlight ? sharedGroupIds : [],
+    hasPendingChange,
+    isDriver,
+    isLinkPending: linkId !== getActiveLinkId(useChaseStore.getState().link),
+    linkId,
+  };
 }
 
 export function hasAudience({ groupIds, linkId }: Audience): boolean {

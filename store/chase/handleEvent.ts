@@ -2,35 +2,23 @@ import type { EpochMillis } from "@/domain/time/epoch";
 import type { ApiSchemas } from "@/services/api/client";
 import type { LivePosition, ServerEvent } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
-import { refetchAccountData } from "@/store/account/queries";
+import { scheduleGroupRefetch } from "@/store/account/groupRefetch";
 import { getSignedInAccount } from "@/store/account/useSessionStore";
 import { addLiveTrackPoints, updateLiveTrack } from "./liveTracks";
 import { announceChanges, announceGroupChange } from "./notices";
-import { type ChaseState, useChaseStore } from "./useChaseStore";
+import { type ChaseState, claimChaseState, useChaseStore } from "./useChaseStore";
 import { applyGroupPositions } from "./useGroupFeedStore";
 
 /** A smaller difference is as likely to be network delay as a wrong clock. */
 const MIN_CLOCK_OFFSET_MILLIS = 10_000;
-/** Many members can act at once, and one read covers them all. */
-const REFETCH_DELAY_MILLIS = 1000;
-
-let isRefetchScheduled = false;
-
-function scheduleRefetch(): void {
-  if (!isRefetchScheduled) {
-    isRefetchScheduled = true;
-    setTimeout(() => {
-      isRefetchScheduled = false;
-      refetchAccountData();
-    }, REFETCH_DELAY_MILLIS);
-  }
-}
 
 function updateServerOffset({ clock }: Services, serverTime: EpochMillis): void {
   const offsetMillis = serverTime - clock.getTime();
-  const serverOffsetMillis = Math.abs(offsetMillis) < MIN_CLOCK_OFFSET_MILLIS ? 0 : offsetMillis;
-  if (serverOffsetMillis !== useChaseStore.getState().serverOffsetMillis) {
-    useChaseStore.setState({ serverOffsetMillis });
+  const changeMillis = offsetMillis - useChaseStore.getState().serverOffsetMillis;
+  if (Math.abs(changeMillis) >= MIN_CLOCK_OFFSET_MILLIS) {
+    useChaseStore.setState({
+      serverOffsetMillis: Math.abs(offsetMillis) < MIN_CLOCK_OFFSET_MILLIS ? 0 : offsetMillis,
+    });
   }
 }
 
@@ -67,8 +55,12 @@ function applyChaseState(
   previous: ChaseState
 ): void {
   const { serverTime, type: _type, ...state } = event;
-  const isSameLink = state.link?.id === previous.link?.id;
-  useChaseStore.setState(isSameLink ? state : { ...state, landingAnchor: null, landingMove: null });
+  const isSameFlight =
+    state.link?.id === previous.link?.id &&
+    state.partnerPosition?.flightId === previous.partnerPosition?.flightId;
+  useChaseStore.setState(
+    isSameFlight ? state : { ...state, landingAnchor: null, landingMove: null }
+  );
   updateServerOffset(services, serverTime);
   fetchPartnerTrack(services);
 }
@@ -86,7 +78,9 @@ function applyEvent(services: Services, event: ServerEvent, previous: ChaseState
     case "chase_request":
       return useChaseStore.setState({ requests: appendOnce(previous.requests, event.link) });
     case "live_shares":
-      return useChaseStore.setState({ sharedGroupIds: event.shares.map(({ groupId }) => groupId) });
+      return useChaseStore.setState({
+        shares: event.shares.map(({ groupId, role }) => ({ groupId, role })),
+      });
     case "position":
       return applyPosition(services, event.position, previous.partnerPosition);
     case "track_point":
@@ -100,7 +94,7 @@ function applyEvent(services: Services, event: ServerEvent, previous: ChaseState
     case "group_positions":
       return applyGroupPositions(event);
     case "group_changed":
-      scheduleRefetch();
+      scheduleGroupRefetch(event);
       return announceGroupChange(services, event);
     default:
       return event satisfies never;
@@ -113,10 +107,7 @@ export function handleEvent(services: Services, event: ServerEvent): void {
   if (!account) {
     return;
   }
-  if (useChaseStore.getState().accountId !== account.id) {
-    useChaseStore.setState({ ...useChaseStore.getInitialState(), accountId: account.id });
-  }
-  const previous = useChaseStore.getState();
+  const previous = claimChaseState(account.id);
   applyEvent(services, event, previous);
   announceChanges(services, previous);
 }

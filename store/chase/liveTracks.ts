@@ -16,6 +16,7 @@ interface LiveTrack {
 export const useLiveTrackStore = create<Record<string, LiveTrack | undefined>>(() => ({}));
 
 const fetchExclusively = pLimit(1);
+const waitingReads = new Map<string, Promise<void>>();
 
 export function addLiveTrackPoints(
   flightId: string,
@@ -51,5 +52,13 @@ export function updateLiveTrack(
   userId: string,
   flightId: string
 ): Promise<void> {
-  return fetchExclusively(() => fetchNewPages(services, userId, flightId)).catch(() => undefined);
+  // One waiting read covers every later call, so reads do not pile up on a dead connection.
+  const read =
+    waitingReads.get(flightId) ??
+    fetchExclusively(() => {
+      waitingReads.delete(flightId);
+      return fetchNewPages(services, userId, flightId);
+    }).catch(() => undefined);
+  waitingReads.set(flightId, read);
+  return read;
 }

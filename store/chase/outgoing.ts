@@ -5,6 +5,7 @@ import type { ClientMessage, SharedPlan } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
 import { type Audience, hasAudience } from "./audience";
 import { createPosition, createSharedPrediction, pickTimedPosition } from "./payloads";
 import { useChaseStore } from "./useChaseStore";
@@ -57,37 +58,38 @@ function listPosition(
     ? listIfChanged(
         sender,
         "position",
-        [linkId, groupIds.join(), position.t, position.phase],
+        [linkId, groupIds.join(), position.t, position.phase, position.flightId],
         () => ({ groupIds, id: createId(), position, type: "position" })
       )
     : [];
 }
 
-function listLandingUpdates(
+function listPrediction(
   { clock, createId }: Services,
   sender: SenderState,
   linkId: string
 ): OutgoingMessage[] {
-  const { plan } = sender;
-  const predictionSources = [
+  // Saving a flight clears its intended field, whose road access the driver still needs.
+  if (useOutboxStore.getState().flight && !useRecordingStore.getState().flight) {
+    return [];
+  }
+  const sources = [
     linkId,
     useLivePredictionStore.getState().landing,
     useIntendedFieldStore.getState().field,
   ];
-  return [
-    ...listIfChanged(sender, "prediction", predictionSources, () => ({
-      id: createId(),
-      prediction: createSharedPrediction(clock.getTime()),
-      type: "prediction",
-    })),
-    ...(plan === undefined
-      ? []
-      : listIfChanged(sender, "plan", [linkId, plan], () => ({
-          id: createId(),
-          plan,
-          type: "plan",
-        }))),
-  ];
+  return listIfChanged(sender, "prediction", sources, () => ({
+    id: createId(),
+    prediction: createSharedPrediction(clock.getTime()),
+    type: "prediction",
+  }));
+}
+
+function listPlan({ createId }: Services, sender: SenderState, linkId: string): OutgoingMessage[] {
+  const { plan } = sender;
+  return plan === undefined
+    ? []
+    : listIfChanged(sender, "plan", [linkId, plan], () => ({ id: createId(), plan, type: "plan" }));
 }
 
 /** The server does not echo a message to its sender, so a delivered one joins the conversation here. */
@@ -110,7 +112,7 @@ function listCrewMessages(): OutgoingMessage[] {
 
 async function listTrackPage({ createId, files }: Services): Promise<OutgoingMessage[]> {
   const { audienceKey, flight, trackCursor } = useOutboxStore.getState();
-  if (!(flight && audienceKey)) {
+  if (!flight) {
     return [];
   }
   const { nextCursor, points } = await readTrackPage(files, flight, trackCursor, TRACK_PAGE_BYTES);
@@ -129,17 +131,37 @@ async function listTrackPage({ createId, files }: Services): Promise<OutgoingMes
   return nextCursor > trackCursor ? [{ message, onDelivered }] : [];
 }
 
+/** Without this, groups would keep seeing the last position and the track after the flight. */
+function listWithdrawal({ createId }: Services, sender: SenderState): OutgoingMessage[] {
+  const onDelivered = (): void => {
+    sender.deliveredSources = {};
+    useOutboxStore.setState({ hasSharedPosition: false });
+  };
+  return useOutboxStore.getState().hasSharedPosition
+    ? [{ message: { groupIds: [], id: createId(), position: null, type: "position" }, onDelivered }]
+    : [];
+}
+
 /** Returns what the server lacks, most urgent first: the newest position, and the track's backlog last. */
 export async function listOutgoingMessages(
   services: Services,
   sender: SenderState,
   audience: Audience
 ): Promise<OutgoingMessage[]> {
-  const { isDriver, linkId } = audience;
+  const { hasPendingChange, isDriver, isLinkPending, linkId } = audience;
+  // The server would relay to the partner of an ended chase, or refuse messages for an accepted one.
+  if (isLinkPending) {
+    return [];
+  }
+  if (!hasAudience(audience)) {
+    return [...listWithdrawal(services, sender), ...listCrewMessages()];
+  }
   return [
-    ...(hasAudience(audience) ? listPosition(services, sender, audience) : []),
+    ...listPosition(services, sender, audience),
     ...listCrewMessages(),
-    ...(linkId && !isDriver ? listLandingUpdates(services, sender, linkId) : []),
-    ...(isDriver ? [] : await listTrackPage(services)),
+    ...(linkId && !isDriver
+      ? [...listPrediction(services, sender, linkId), ...listPlan(services, sender, linkId)]
+      : []),
+    ...(isDriver || hasPendingChange ? [] : await listTrackPage(services)),
   ];
 }

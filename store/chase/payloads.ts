@@ -14,6 +14,13 @@ import { useRecordingStore } from "@/store/useRecordingStore";
 import { useChaseStore } from "./useChaseStore";
 
 const MAX_SHARED_TRACK_POINT_COUNT = 40;
+/** The server refuses an outline of more than 500 points. */
+const MAX_SHARED_OUTLINE_POINT_COUNT = 200;
+const SHARED_BASES = {
+  assumedNow: "descendNow",
+  chosenTime: "pilotTime",
+  intendedField: "descendNow",
+} as const;
 
 export function convertToServerTime(time: EpochMillis): EpochMillis {
   return Math.round(time + useChaseStore.getState().serverOffsetMillis);
@@ -52,16 +59,20 @@ export function createSharedPlan(
 }
 
 export function createSharedPrediction(now: EpochMillis): SharedPrediction {
-  const { descentAt, landing } = useLivePredictionStore.getState();
+  const { landing } = useLivePredictionStore.getState();
+  const { field } = useIntendedFieldStore.getState();
   const estimate = landing && createEstimate(landing.prediction, landing.assessment !== null);
   return {
-    basis: descentAt === null ? "descendNow" : "pilotTime",
+    basis: SHARED_BASES[landing?.basis ?? "assumedNow"],
     computedAt: convertToServerTime(landing?.request.start.t ?? now),
     estimate: estimate && {
       ...estimate,
       landing: { ...estimate.landing, t: convertToServerTime(estimate.landing.t) },
     },
-    intendedField: useIntendedFieldStore.getState().field,
+    intendedField: field && {
+      ...field,
+      outline: sampleTrack(field.outline, MAX_SHARED_OUTLINE_POINT_COUNT),
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { LatLon } from "@/domain/geo/position";
 import type { EpochMillis } from "@/domain/time/epoch";
+import type { Write } from "@/services/account/writes";
 import { applyWriteToCrew, type CrewState } from "@/services/realtime/crewState";
 import type {
   ChaseLink,
@@ -8,8 +9,7 @@ import type {
   SharedPlan,
   SharedPrediction,
 } from "@/services/realtime/protocol";
-import { type Account, getSignedInAccount } from "@/store/account/useSessionStore";
-import { type QueuedWrite, useWriteQueueStore } from "@/store/account/writeQueue";
+import type { Account } from "@/store/account/useSessionStore";
 import { createPersistedStore } from "@/store/persistence";
 
 /** What the server last said. It is stored, so the last known position outlasts a restart without signal. */
@@ -42,32 +42,23 @@ export const useChaseStore = createPersistedStore<ChaseState>(
     partnerPrediction: null,
     requests: [],
     serverOffsetMillis: 0,
-    sharedGroupIds: [],
+    shares: [],
   })
 );
 
-const NO_CREW: CrewState = { link: null, requests: [], sharedGroupIds: [] };
-
-/** Applies the queued writes, so that stopping takes effect on the phone at once, also offline. */
-export function resolveCrew(
-  state: CrewState & Pick<ChaseState, "accountId">,
-  queuedWrites: QueuedWrite[],
-  account: Account | null
-): CrewState {
-  if (!account) {
-    return NO_CREW;
+/** Returns the stored state, after dropping one that belongs to another account. */
+export function claimChaseState(accountId: string): ChaseState {
+  if (useChaseStore.getState().accountId !== accountId) {
+    useChaseStore.setState({ ...useChaseStore.getInitialState(), accountId });
   }
-  const confirmedCrew = state.accountId === account.id ? state : NO_CREW;
-  return queuedWrites.reduce(
-    (crew, { write }) => applyWriteToCrew(crew, write, account),
-    confirmedCrew
-  );
+  return useChaseStore.getState();
 }
 
-export function getCrew(): CrewState {
-  return resolveCrew(
-    useChaseStore.getState(),
-    useWriteQueueStore.getState().queuedWrites,
-    getSignedInAccount()
-  );
+/** Keeps an accepted write in force until the server's event confirms it. */
+export function applyWriteToChaseState(write: Write, account: Account): void {
+  const state = claimChaseState(account.id);
+  // The event can also come first, and a declined request must stay declined.
+  if (!("linkId" in write && write.linkId === state.endedLink?.id)) {
+    useChaseStore.setState(applyWriteToCrew(state, write, account));
+  }
 }

@@ -2,12 +2,18 @@ import type { ApiSchemas } from "@/services/api/client";
 import type { TrackOwner } from "@/services/flights/trackFile";
 import { createPersistedStore } from "@/store/persistence";
 
+export interface SharedFlight extends TrackOwner {
+  hasTakenOff: boolean;
+}
+
 /** What still has to reach the server. The track itself stays in the flight's file. */
 interface OutboxState {
-  /** Names the link or the group sharing that `trackCursor` counts for. */
+  /** Names the link or the groups that `trackCursor` counts for. */
   audienceKey: string | null;
   /** The flight being shared. It outlasts the landing, until the recovery ends. */
-  flight: TrackOwner | null;
+  flight: SharedFlight | null;
+  /** True while the server may hold a position from this phone. */
+  hasSharedPosition: boolean;
   /** The server's reason for refusing the latest update, for the user. */
   problem: string | null;
   /** The byte offset in the track file up to which the server has acknowledged. */
@@ -20,6 +26,7 @@ export const useOutboxStore = createPersistedStore<OutboxState>(
   () => ({
     audienceKey: null,
     flight: null,
+    hasSharedPosition: false,
     problem: null,
     trackCursor: 0,
     unsentMessages: [],

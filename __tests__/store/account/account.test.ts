@@ -1,7 +1,8 @@
 import { createMemoryServices } from "@/dev/createMemoryServices";
 import { createFlight } from "@/domain/recording/flight";
-import { importFlight, listFlightSummaries } from "@/services/flights/savedFlights";
+import { deleteFlight, importFlight, listFlightSummaries } from "@/services/flights/savedFlights";
 import { revokeStoredToken, signOut, startSession } from "@/store/account/session";
+import { deleteSharedCopy } from "@/store/account/sharedCopies";
 import { getSignedInAccount } from "@/store/account/useSessionStore";
 import { enqueueWrite, flushWriteQueue, useWriteQueueStore } from "@/store/account/writeQueue";
 import { loadPersistedStores } from "@/store/persistence";
@@ -153,6 +154,39 @@ test("sharing a flight sends its track and none of its notes", async () => {
   await enqueueWrite(services, { flightId: "flight", groupId: "first", kind: "shareFlight" });
   expect(JSON.parse(server.uploads[0]).points).toHaveLength(2);
   expect(JSON.stringify(server)).not.toContain("Private remark");
+});
+
+describe("deleting a flight", () => {
+  const SHARE_FLIGHT = { flightId: "flight", groupId: "first", kind: "shareFlight" };
+
+  test("that was never shared sends nothing", async () => {
+    const { server, services } = await createSignedInPhone();
+    await deleteSharedCopy(services, "flight");
+    expect(server.requests).toEqual([]);
+  });
+
+  test("whose share still waits reports no refusal", async () => {
+    const { server, services } = await createSignedInPhone();
+    await addFlight(services);
+    server.respond = failToConnect;
+    await enqueueWrite(services, SHARE_FLIGHT);
+    await deleteFlight(services.files, "flight");
+    server.respond = accept;
+    await deleteSharedCopy(services, "flight");
+    expect(useWriteQueueStore.getState()).toEqual({ queuedWrites: [], refusals: [] });
+  });
+
+  test("while signed out deletes the server's copy at the next sign-in", async () => {
+    const { server, services } = await createSignedInPhone();
+    await addFlight(services);
+    server.respond = ({ method }) =>
+      method === "GET" ? Response.json({ groupIds: [], trackId: null }) : accept();
+    await enqueueWrite(services, SHARE_FLIGHT);
+    await signOut(services);
+    await deleteSharedCopy(services, "flight");
+    await startSession(services, { account: ACCOUNT, isNewAccount: false, token: "token" });
+    expect(server.requests.at(-1).line).toBe("DELETE /flights/flight");
+  });
 });
 
 describe("usage counts", () => {

@@ -2,6 +2,7 @@ import storedValues from "@/__tests__/fixtures/formats/v1/account-stores.json";
 import { createMemoryStorage } from "@/dev/createMemoryServices";
 import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
 import { useSessionStore } from "@/store/account/useSessionStore";
+import { useSharedCopyStore } from "@/store/account/useSharedCopyStore";
 import { useWriteQueueStore } from "@/store/account/writeQueue";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { useOutboxStore } from "@/store/chase/useOutboxStore";
@@ -16,6 +17,7 @@ test.each([
   ["store/writeQueue", useWriteQueueStore],
   ["store/chase", useChaseStore],
   ["store/liveOutbox", useOutboxStore],
+  ["store/sharedCopies", useSharedCopyStore],
   ["store/homeGroup", useHomeGroupStore],
 ])("version 1 of %s opens whole", async (key, store) => {
   await loadPersistedStores(

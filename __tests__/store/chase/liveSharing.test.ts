@@ -1,50 +1,19 @@
+import { createFix, START_TIME } from "@/__tests__/support/flightTracks";
 import {
-  createFix,
-  createTrack,
-  DESCENT_LEG,
-  LAUNCH_LEGS,
-  START_TIME,
-} from "@/__tests__/support/flightTracks";
-import { createRecordingPhone } from "@/__tests__/support/recordingPhone";
+  createLinkedPhone,
+  createShare,
+  DRIVER,
+  PILOT,
+  TRACK,
+} from "@/__tests__/support/linkedPhone";
 import { getAgeMillis } from "@/domain/time/epoch";
 import { readTrack } from "@/services/flights/trackFile";
-import { useSessionStore } from "@/store/account/useSessionStore";
 import { enqueueWrite } from "@/store/account/writeQueue";
 import { handleEvent } from "@/store/chase/handleEvent";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { sendCrewMessage, shareTrackedFixes, syncLiveSharing } from "@/store/liveSharing";
 import { markLanding, saveRecording } from "@/store/recording/flightActions";
 import { useRecordingStore } from "@/store/useRecordingStore";
-
-const PILOT = { displayName: "Test Pilot", id: "pilot" };
-const DRIVER = { displayName: "Test Driver", id: "driver" };
-const LINK = { driver: DRIVER, id: "link", pilot: PILOT, state: "active" };
-const TRACK = createTrack([...LAUNCH_LEGS, { seconds: 1800, speedMs: 3 }, DESCENT_LEG]);
-
-/** Returns a phone without a React tree or a socket, and a server that acknowledges what reaches it. */
-async function createLinkedPhone(account = PILOT, crew = { link: LINK }) {
-  const phone = await createRecordingPhone();
-  const server = { isReachable: true, messages: [] };
-  phone.services.network.fetch = async (request) => {
-    if (!(server.isReachable && request.url.endsWith("/live/messages"))) {
-      throw new TypeError("Network request failed");
-    }
-    const { messages } = await request.json();
-    server.messages.push(...messages);
-    return Response.json({
-      events: messages.map(({ id }) => ({
-        id,
-        refusal: null,
-        serverTime: phone.state.now,
-        type: "ack",
-      })),
-    });
-  };
-  useSessionStore.setState({ account });
-  useChaseStore.setState({ accountId: account.id, ...crew });
-  const getMessages = (type) => server.messages.filter((message) => message.type === type);
-  return { getMessages, phone, server };
-}
 
 describe("the pilot's phone", () => {
   async function flyThroughOutage() {
@@ -106,7 +75,7 @@ describe("the pilot's phone", () => {
 
   test("leaves a group out at once, while the request to stop still waits", async () => {
     const { getMessages, phone } = await createLinkedPhone(PILOT, {
-      sharedGroupIds: ["club", "event"],
+      shares: [createShare("club"), createShare("event")],
     });
     await phone.start();
     await enqueueWrite(phone.services, { groupId: "event", kind: "stopLiveShare" });
@@ -115,7 +84,7 @@ describe("the pilot's phone", () => {
   });
 
   test("shows no position to a group outside a flight", async () => {
-    const { phone, server } = await createLinkedPhone(PILOT, { sharedGroupIds: ["club"] });
+    const { phone, server } = await createLinkedPhone(PILOT, { shares: [createShare("club")] });
     await shareTrackedFixes(phone.services, [createFix(TRACK[0])]);
     expect(server.messages).toEqual([]);
   });
