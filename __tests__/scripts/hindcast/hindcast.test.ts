@@ -36,6 +36,20 @@ describe("cases", () => {
     expect(pastTrack.at(-1).t).toBe(cutoffAt);
   });
 
+  it("are predicted the same when every position after the cutoff moves", () => {
+    const [{ cutoffAt }] = createCases(flight);
+    const movedTrack = flight.track.map((fix) =>
+      fix.t > cutoffAt ? { ...fix, lat: fix.lat + 0.1 } : fix
+    );
+    const [original, moved] = [flight.track, movedTrack].map((track) => {
+      const [{ calibratedEllipse, lat, lon }] = createEvaluator(createCases({ ...flight, track }))(
+        WIND_ERROR_MODEL
+      );
+      return { calibratedEllipse, lat, lon };
+    });
+    expect(moved).toEqual(original);
+  });
+
   it("are skipped where a gap touches them", () => {
     const legs = [
       { seconds: 600, speedMs: 4 },
