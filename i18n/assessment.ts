@@ -1,9 +1,10 @@
 import type { LandingCondition } from "@/domain/assessment/landingConditions";
 import type { LandingShares } from "@/domain/assessment/landingShares";
 import { STEEP_SLOPE_PERCENT } from "@/domain/assessment/landingShares";
-import type { Level } from "@/domain/assessment/level";
+import { isConcern, type Level } from "@/domain/assessment/level";
 import type { GroundReason, Reason, Verdict, VerdictKind } from "@/domain/assessment/verdict";
 import { type LandCover, POWER_LINE_RADIUS_M } from "@/domain/terrain/groundData";
+import { CALM_SPEED_MS } from "@/domain/wind/windTable";
 import { type Formatter, formatBearing, formatDuration } from "./formatter";
 
 export interface ReasonText {
@@ -63,22 +64,20 @@ function describeLandings(share: number): string {
 
 function describePowerLines(share: number, level: Level, format: Formatter): ReasonText {
   const radius = format.distance(POWER_LINE_RADIUS_M).text;
+  const landings = `${describeLandings(share)} within ${radius}`;
+  const advice = "Small lines are often missing from the map. Look for poles.";
+  if (isConcern(level)) {
+    return { title: "Power line in the landing area", detail: landings };
+  }
   return share > 0
-    ? {
-        title:
-          level === "good" ? "Few landings near a power line" : "Power line in the landing area",
-        detail: `${describeLandings(share)} within ${radius}`,
-      }
-    : {
-        title: "No power line mapped",
-        detail: "Small lines are often missing from the map. Look for poles.",
-      };
+    ? { title: "Some landings near a power line", detail: `${landings}. ${advice}` }
+    : { title: "No power line mapped", detail: advice };
 }
 
-function describeZones(share: number, zoneNames: string[]): ReasonText {
+function describeZones(share: number, level: Level, zoneNames: string[]): ReasonText {
   return share > 0
     ? {
-        title: "Prohibited zone in the landing area",
+        title: `Prohibited zone ${isConcern(level) ? "in" : "near"} the landing area`,
         detail: `${describeLandings(share)} in ${zoneNames.join(", ")}`,
       }
     : {
@@ -91,10 +90,16 @@ function describeGroundReason(reason: GroundReason, format: Formatter): ReasonTe
   if (reason.kind === "slopeUnknown") {
     return { title: "Slope unknown", detail: "The map here has no fine elevation" };
   }
+  if (reason.kind === "noZones") {
+    return {
+      title: "Prohibited zones not checked",
+      detail: "No overlay with zones is switched on",
+    };
+  }
   const landings = describeLandings(reason.share);
   switch (reason.kind) {
     case "zone":
-      return describeZones(reason.share, reason.zoneNames);
+      return describeZones(reason.share, reason.level, reason.zoneNames);
     case "powerLine":
       return describePowerLines(reason.share, reason.level, format);
     case "steepSlope":
@@ -137,7 +142,10 @@ function describeSurfaceWind(
     wind.isEstimate && `taken from ${format.altitude(wind.dataHeightAglM).text} AGL`,
   ];
   return {
-    title: `Landing wind ${format.speed(wind.speedMs).text} from ${formatBearing(wind.directionDeg)}`,
+    title:
+      wind.speedMs < CALM_SPEED_MS
+        ? "Landing wind calm"
+        : `Landing wind ${format.speed(wind.speedMs).text} from ${formatBearing(wind.directionDeg)}`,
     detail: details.filter(Boolean).join(" · "),
   };
 }
@@ -149,7 +157,7 @@ function describeDaylight({ light, untilSunsetMin }: Condition<"daylight">): Rea
     night: "Lands in the dark",
   }[light];
   if (untilSunsetMin === null) {
-    return { title, detail: "No sunset on this day" };
+    return { title, detail: `The sun doesn’t ${light === "day" ? "set" : "rise"} on this day` };
   }
   if (untilSunsetMin < 0) {
     return { title, detail: `${formatDuration(-untilSunsetMin)} after sunset` };
@@ -188,6 +196,19 @@ function describeEndurance({
   };
 }
 
+function describeBallast(
+  { remainingKg, reserveKg }: Condition<"ballast">,
+  format: Formatter
+): ReasonText {
+  const amount = format.mass(Math.abs(remainingKg)).text;
+  return remainingKg <= 0
+    ? { title: "Ballast runs out first", detail: `About ${amount} short for the climb and nights` }
+    : {
+        title: `Lands with about ${amount} of ballast`,
+        detail: `Keep ${format.mass(reserveKg).text} for the landing`,
+      };
+}
+
 export function describeReason(reason: Reason, format: Formatter): ReasonText {
   switch (reason.kind) {
     case "surfaceWind":
@@ -196,6 +217,8 @@ export function describeReason(reason: Reason, format: Formatter): ReasonText {
       return describeDaylight(reason);
     case "endurance":
       return describeEndurance(reason);
+    case "ballast":
+      return describeBallast(reason, format);
     default:
       return describeGroundReason(reason, format);
   }

@@ -39,7 +39,7 @@ const FIXED_REASONS = {
 } satisfies Partial<Record<FieldReason["kind"], ReasonText>>;
 
 /** A descent this close is announced as "now". */
-const IMMEDIATE_DESCENT_MIN = 0.5;
+export const IMMEDIATE_DESCENT_MIN = 0.5;
 const NOTABLE_MISS_M = 500;
 
 /** Returns "Meadow, 6.2 ha". */

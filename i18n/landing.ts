@@ -1,6 +1,7 @@
 import type { LandingWindow, TimelineKind } from "@/domain/assessment/landingTimeline";
 import type { Level } from "@/domain/assessment/level";
 import { coverLabels, formatShare } from "./assessment";
+import { IMMEDIATE_DESCENT_MIN } from "./fields";
 import { formatDuration } from "./formatter";
 
 const MAX_SHORT_RANGE_MIN = 180;
@@ -39,7 +40,20 @@ export const landingText = {
   title: "Landing area",
   assessing: "Assessing the ground",
   openShare: (share: number): string => `${formatShare(share)} open`,
-  ellipses: { nominal: "If the wind holds", calibrated: "If the wind shifts" },
+  ellipses: {
+    nominal: "If the wind holds",
+    calibrated: "If the wind shifts",
+    unsteered: "If the wind shifts, no steering",
+  },
+  basis: (descentStartMin: number): string =>
+    descentStartMin < IMMEDIATE_DESCENT_MIN
+      ? "If you descend now"
+      : `If you descend in ${formatDuration(descentStartMin)}`,
+  tooWide: {
+    title: "Too far ahead to choose a field",
+    body: (radius: string): string =>
+      `The wind could shift this landing by ${radius}. Fields and the timeline follow in flight, as the landing comes closer.`,
+  },
   views: { label: "Show", fields: "Fields", timeline: "Timeline", reasons: "Reasons" },
   noPlan: {
     title: "No landing to assess yet",
@@ -105,8 +119,8 @@ export const landingText = {
     },
   },
   timeline: {
-    captionPlan: "The ground you’d land on, by minutes after launch",
-    captionFlight: "The ground you’d land on, by minutes from now",
+    captionPlan: "Your landing if the wind holds, by minutes after launch",
+    captionFlight: "Your landing if the wind holds, by minutes from now",
     chart: (segments: string[]): string => `Landing timeline. ${segments.join(". ")}`,
     predicted: "Landing",
     limits: {
@@ -126,6 +140,6 @@ export const landingText = {
   },
   method: {
     title: "How this is worked out",
-    body: "Driftline flies your descent 500 times with varied winds and looks up the ground under each landing in OpenStreetMap. The dashed ellipse holds nine in ten of them, and assumes you don’t steer.",
+    body: "Driftline flies your descent 500 times with varied winds and looks up the ground under each landing in OpenStreetMap. The dashed ellipse holds nine in ten of them, and assumes you don’t steer. Its size was checked on real flights up to 30 minutes ahead, with winds measured in flight. From a forecast it’s an estimate.",
   },
 };

@@ -36,7 +36,7 @@ test("no verdict or reason says safe, or shows a missing figure", () => {
 });
 
 test("the absence of power lines is a statement about the map", () => {
-  expect(describeReason({ kind: "powerLine", level: "good", share: 0 }, format).title).toBe(
+  expect(describeReason({ kind: "powerLine", level: "unknown", share: 0 }, format).title).toBe(
     "No power line mapped"
   );
 });
@@ -50,4 +50,15 @@ test("the power line radius is in the pilot's units", () => {
 
 test("a rare share is not rounded to zero", () => {
   expect(formatShare(0.002)).toBe("under 1%");
+});
+
+test("polar night is described as a day without sunrise", () => {
+  const reason = { kind: "daylight", level: "poor", light: "night", untilSunsetMin: null };
+  expect(describeReason(reason, format).detail).toBe("The sun doesn’t rise on this day");
+});
+
+test("calm air has no direction", () => {
+  const wind = { directionDeg: 0, gustMs: null, isEstimate: false, speedMs: 0 };
+  const reason = { kind: "surfaceWind", level: "good", limitMs: 5, wind };
+  expect(describeReason(reason, format).title).toBe("Landing wind calm");
 });

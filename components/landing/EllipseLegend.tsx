@@ -9,8 +9,10 @@ import { landingText } from "@/i18n/landing";
 
 const LINE_WIDTH = 20;
 
-export function EllipseLegend(): ReactNode {
+export function EllipseLegend({ isInFlight }: { isInFlight: boolean }): ReactNode {
   const colors = useColors();
+  const { calibrated, nominal, unsteered } = landingText.ellipses;
+  const labels = { calibrated: isInFlight ? calibrated : unsteered, nominal };
   return (
     <Row gap="xs" isWrapping>
       {(["nominal", "calibrated"] as const).map((kind) => (
@@ -26,8 +28,8 @@ export function EllipseLegend(): ReactNode {
               y2={2}
             />
           </Svg>
-          <AppText color="secondaryText" variant="caption">
-            {landingText.ellipses[kind]}
+          <AppText color="secondaryText" style={styles.label} variant="caption">
+            {labels[kind]}
           </AppText>
         </Row>
       ))}
@@ -35,4 +37,7 @@ export function EllipseLegend(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ item: { marginRight: Space.sm } });
+const styles = StyleSheet.create({
+  item: { marginRight: Space.sm, maxWidth: "100%" },
+  label: { flexShrink: 1 },
+});

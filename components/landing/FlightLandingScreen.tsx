@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingChip } from "@/components/ui/FloatingChip";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { getAgeMillis } from "@/domain/time/epoch";
@@ -40,14 +41,19 @@ export function FlightLandingScreen({ initialFieldId }: { initialFieldId?: strin
       initialFieldId={initialFieldId}
       isInFlight
       landing={{ ...landing, assessment }}
-      warning={
+      status={
         ageMillis > STALE_AGE_MILLIS ? (
           <Notice
             body={landingText.stale.body}
             title={landingText.stale.title(formatAge(ageMillis))}
             tone="warning"
           />
-        ) : null
+        ) : (
+          <FloatingChip
+            icon="airballoon-outline"
+            label={landingText.basis(landing.prediction.descentStartMin)}
+          />
+        )
       }
     />
   );

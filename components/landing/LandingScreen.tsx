@@ -1,19 +1,14 @@
 import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { openNewPlace } from "@/components/places/placeNavigation";
-import { MapSheet } from "@/components/ui/MapSheet";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Column } from "@/components/ui/Stacks";
+import { isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { containsPosition } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
 import { landingText } from "@/i18n/landing";
-import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
-import { EllipseLegend } from "./EllipseLegend";
-import { FieldList } from "./FieldList";
 import { FieldSheet } from "./FieldSheet";
-import { IntendedFieldButton } from "./IntendedFieldButton";
 import { LandingLayers } from "./LandingLayers";
 import {
   getAreaBounds,
@@ -21,14 +16,10 @@ import {
   getRankingBounds,
   getTimelineBounds,
 } from "./landingBounds";
-import { ReasonList } from "./ReasonList";
-import { TimelinePanel } from "./TimelinePanel";
-import { VerdictSummary } from "./VerdictSummary";
+import { type LandingView, OverviewSheet } from "./OverviewSheet";
 
-const VIEWS = ["fields", "timeline", "reasons"] as const;
-const VIEW_OPTIONS = VIEWS.map((value) => ({ label: landingText.views[value], value }));
-
-type LandingView = (typeof VIEWS)[number];
+/** In points at the standard text size. On a shorter screen, the sheet's footer would hide the fields. */
+const MIN_REGULAR_HEIGHT = 700;
 
 function getFocusBounds(
   { assessment, prediction }: AssessedLanding,
@@ -38,7 +29,7 @@ function getFocusBounds(
   if (selectedField) {
     return getFieldBounds(selectedField);
   }
-  if (view === "timeline") {
+  if (view === "timeline" && !isLandingAreaTooWide(prediction)) {
     return getTimelineBounds(prediction, assessment.timeline);
   }
   return view === "fields"
@@ -51,27 +42,25 @@ interface LandingScreenProps {
   isInFlight: boolean;
   landing: AssessedLanding;
   /** Shown over the map. */
-  warning?: ReactNode;
+  status: ReactNode;
 }
 
 export function LandingScreen({
   initialFieldId,
   isInFlight,
   landing,
-  warning,
+  status,
 }: LandingScreenProps): ReactNode {
   const { assessment, prediction } = landing;
   const [view, setView] = useState<LandingView>("fields");
   const [selectedId, setSelectedId] = useState(initialFieldId);
-  const intendedId = useIntendedFieldStore((state) => state.field?.id);
-  const findField = (id: string | undefined) =>
-    assessment.fields.find(({ field }) => field.id === id);
-  const selectedField = findField(selectedId);
+  const [isCompact, setIsCompact] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const selectedField = assessment.fields.find(({ field }) => field.id === selectedId);
   if (selectedId && !selectedField) {
     // The field has left the ranking. Its sheet must not reopen by itself if it returns.
     setSelectedId(undefined);
   }
-  const suggestedField = findField(intendedId) ?? assessment.fields[0];
   const areaBounds = getAreaBounds(prediction, assessment.fields);
 
   // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
@@ -87,69 +76,48 @@ export function LandingScreen({
     setCamera({ bounds: getFocusBounds(landing, view, selectedField), key: cameraKey });
   }
 
-  const overview = (
-    <MapSheet
-      footer={
-        suggestedField && view === "fields" ? (
-          <IntendedFieldButton isInFlight={isInFlight} ranked={suggestedField} />
-        ) : null
-      }
-      header={
-        <Column gap="sm">
-          <VerdictSummary assessment={assessment} />
-          {view === "timeline" ? null : <EllipseLegend />}
-        </Column>
-      }
-    >
-      <SegmentedControl
-        label={landingText.views.label}
-        onChange={setView}
-        options={VIEW_OPTIONS}
-        value={view}
-      />
-      {view === "fields" && (
-        <FieldList
-          assessment={assessment}
-          bounds={areaBounds}
-          isInFlight={isInFlight}
-          onSelect={setSelectedId}
-        />
-      )}
-      {view === "timeline" && (
-        <TimelinePanel
-          isInFlight={isInFlight}
-          landingMin={prediction.durationMin}
-          timeline={assessment.timeline}
-        />
-      )}
-      {view === "reasons" && <ReasonList reasons={assessment.verdict.reasons} />}
-    </MapSheet>
-  );
   return (
-    <MapScaffold
-      backLabel={landingText.title}
-      focusBounds={camera.bounds}
-      onLongPress={openNewPlace}
-      sheet={
-        selectedField ? (
-          <FieldSheet
-            isInFlight={isInFlight}
-            onClose={() => setSelectedId(undefined)}
-            ranked={selectedField}
-          />
-        ) : (
-          overview
-        )
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsCompact(nativeEvent.layout.height / fontScale < MIN_REGULAR_HEIGHT)
       }
-      status={warning}
+      style={styles.screen}
     >
-      <LandingLayers
-        bounds={areaBounds}
-        hasTimeline={view === "timeline" && !selectedField}
-        landing={landing}
-        onSelectField={setSelectedId}
-        selectedField={selectedField}
-      />
-    </MapScaffold>
+      <MapScaffold
+        backLabel={landingText.title}
+        focusBounds={camera.bounds}
+        onLongPress={openNewPlace}
+        sheet={
+          selectedField ? (
+            <FieldSheet
+              isInFlight={isInFlight}
+              onClose={() => setSelectedId(undefined)}
+              ranked={selectedField}
+            />
+          ) : (
+            <OverviewSheet
+              bounds={areaBounds}
+              isCompact={isCompact}
+              isInFlight={isInFlight}
+              landing={landing}
+              onSelectField={setSelectedId}
+              onViewChange={setView}
+              view={view}
+            />
+          )
+        }
+        status={status}
+      >
+        <LandingLayers
+          bounds={areaBounds}
+          hasTimeline={view === "timeline" && !selectedField && !isLandingAreaTooWide(prediction)}
+          landing={landing}
+          onSelectField={setSelectedId}
+          selectedField={selectedField}
+        />
+      </MapScaffold>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { MissingWindNotice } from "@/components/plan/MissingWindNotice";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { WindStatusChip } from "@/components/winds/WindStatusChip";
 import type { LandingSubject } from "@/domain/assessment/landingSubject";
 import { useLandingAssessment } from "@/hooks/useLandingAssessment";
 import { usePlanResult } from "@/hooks/usePlanResult";
@@ -26,8 +27,13 @@ export function LockedLandingScreen(): ReactNode {
 
 function AssessedPlanScreen({ subject }: { subject: LandingSubject }): ReactNode {
   const landing = useLandingAssessment(subject);
+  const { windStatus } = usePlanResult();
   return landing ? (
-    <LandingScreen isInFlight={false} landing={landing} />
+    <LandingScreen
+      isInFlight={false}
+      landing={landing}
+      status={windStatus.warning ? <WindStatusChip floating status={windStatus} /> : null}
+    />
   ) : (
     <Screen title={landingText.title}>
       <LoadingState label={landingText.assessing} />

@@ -12,6 +12,7 @@ type ReasonKind = Exclude<(Reason | FieldReason)["kind"], "hazard">;
 
 const REASON_ICONS: Record<ReasonKind | HazardKind, IconName> = {
   access: "car-outline",
+  ballast: "weight-kilogram",
   builtUp: "home-group",
   clearLength: "arrow-expand-horizontal",
   daylight: "weather-sunset",
@@ -21,6 +22,7 @@ const REASON_ICONS: Record<ReasonKind | HazardKind, IconName> = {
   mast: "radio-tower",
   motorway: "highway",
   noObstacleMapped: "transmission-tower",
+  noZones: "map-marker-question-outline",
   outsideDaylight: "weather-night",
   outsideMap: "map-outline",
   pastEndurance: "gauge-empty",

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { addOpacity } from "@/constants/Colors";
 import { Radius, Space } from "@/constants/Layout";
+import { clipToTimeLimits } from "@/domain/assessment/descentOptions";
 import type { LandingTimeline } from "@/domain/assessment/landingTimeline";
 import { useColors } from "@/hooks/useColors";
 import { useGroundColors } from "@/hooks/useGroundColors";
@@ -31,13 +32,14 @@ export function TimelineChart({
 }): ReactNode {
   const colors = useColors();
   const groundColors = useGroundColors();
-  const { reserveStartMin, segments, sunriseMin, sunsetMin } = timeline;
+  const { segments } = timeline;
   const startMin = segments[0].fromMin;
   const endMin = Math.max(startMin + 1, ...segments.map(({ toMin }) => toMin));
   const scale = scaleLinear([startMin, endMin], [0, 100]).clamp(true);
   const getLeft = (minute: number): DimensionValue => `${scale(minute)}%`;
   const getSpan = (fromMin: number, toMin: number) =>
     ({ left: getLeft(fromMin), right: `${100 - scale(toMin)}%` }) as const;
+  const usable = clipToTimeLimits({ fromMin: startMin, toMin: endMin }, timeline);
   const fade = { backgroundColor: addOpacity(colors.background, 0.6) };
   const description = segments.map(
     (segment) => `${formatMinuteRange(segment)}: ${timelineLabels[segment.kind]}`
@@ -56,13 +58,9 @@ export function TimelineChart({
             style={[styles.span, getSpan(fromMin, endMin), { backgroundColor: groundColors[kind] }]}
           />
         ))}
-        <View style={[styles.span, getSpan(startMin, sunriseMin ?? startMin), fade]} />
+        <View style={[styles.span, getSpan(startMin, usable.fromMin), fade]} />
         <View
-          style={[
-            styles.span,
-            getSpan(Math.min(reserveStartMin ?? endMin, sunsetMin ?? endMin), endMin),
-            fade,
-          ]}
+          style={[styles.span, getSpan(Math.max(usable.fromMin, usable.toMin), endMin), fade]}
         />
       </View>
       {marks

@@ -7,7 +7,6 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
-import type { TimeLimits } from "@/domain/assessment/descentOptions";
 import { findLandingWindows, type LandingTimeline } from "@/domain/assessment/landingTimeline";
 import { describeDescent } from "@/i18n/fields";
 import { formatMinute, formatMinuteRange, landingText, timelineLabels } from "@/i18n/landing";
@@ -15,7 +14,7 @@ import { GroundLegend } from "./GroundLegend";
 import { TimelineChart, type TimelineMark } from "./TimelineChart";
 
 const text = landingText.timeline;
-const LIMIT_ICONS: [keyof TimeLimits, IconName][] = [
+const LIMIT_ICONS: [keyof typeof text.limits, IconName][] = [
   ["sunriseMin", "weather-sunset-up"],
   ["reserveStartMin", "gauge-low"],
   ["enduranceMin", "gauge-empty"],

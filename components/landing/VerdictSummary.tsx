@@ -7,8 +7,7 @@ import { Column, Row } from "@/components/ui/Stacks";
 import { getToneColors } from "@/constants/Colors";
 import { Radius } from "@/constants/Layout";
 import type { AreaAssessment } from "@/domain/assessment/assessLandingArea";
-import { isConcern } from "@/domain/assessment/level";
-import type { Reason } from "@/domain/assessment/verdict";
+import { findMainConcern, type Reason } from "@/domain/assessment/verdict";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useGroundColors } from "@/hooks/useGroundColors";
@@ -42,7 +41,7 @@ export function VerdictSummary({ assessment }: { assessment: AreaAssessment }): 
   const groundColors = useGroundColors();
   const { shares, verdict } = assessment;
   const coverShares = listCoverShares(shares);
-  const concern = verdict.reasons.find(({ level }) => isConcern(level));
+  const concern = findMainConcern(verdict);
   return (
     <Column gap="sm">
       <Row gap="xs" isSpread isWrapping>

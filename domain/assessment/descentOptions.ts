@@ -16,6 +16,8 @@ const DEFAULT_MIN_AFTER_DESCENT = 30;
 /** Minutes after the start of the request. Null when the limit is unknown or does not occur. */
 export interface TimeLimits {
   enduranceMin: number | null;
+  /** The sun does not rise on the day of the landing. */
+  isPolarNight: boolean;
   reserveStartMin: number | null;
   sunriseMin: number | null;
   sunsetMin: number | null;
@@ -30,14 +32,37 @@ export interface DescentOptions {
 function getTimeLimits({ landing, track }: LandingPrediction, limits: LandingLimits): TimeLimits {
   const toMinutes = (time: EpochMillis | null) =>
     time === null ? null : (time - track[0].t) / MILLIS_PER_MINUTE;
-  const { sunrise, sunset } = getSunTimes(landing, landing.t, getTimeZone(landing));
+  const { polar, sunrise, sunset } = getSunTimes(landing, landing.t, getTimeZone(landing));
   const enduranceMin = toMinutes(limits.enduranceEndsAt);
   return {
     enduranceMin,
+    isPolarNight: polar === "night",
     reserveStartMin: enduranceMin === null ? null : enduranceMin - limits.reserveMin,
     sunriseMin: toMinutes(sunrise),
     sunsetMin: toMinutes(sunset),
   };
+}
+
+export interface MinuteRange {
+  fromMin: number;
+  toMin: number;
+}
+
+/** Returns the part of `range` with the sun up. `fromMin` exceeds `toMin` when there is none. */
+export function clipToDaylight(range: MinuteRange, limits: TimeLimits): MinuteRange {
+  const { isPolarNight, sunriseMin, sunsetMin } = limits;
+  return {
+    fromMin: Math.max(range.fromMin, sunriseMin ?? range.fromMin),
+    toMin: isPolarNight
+      ? Number.NEGATIVE_INFINITY
+      : Math.min(range.toMin, sunsetMin ?? range.toMin),
+  };
+}
+
+/** Returns the part of `range` in daylight and before the reserve, as `clipToDaylight` does. */
+export function clipToTimeLimits(range: MinuteRange, limits: TimeLimits): MinuteRange {
+  const { fromMin, toMin } = clipToDaylight(range, limits);
+  return { fromMin, toMin: Math.min(toMin, limits.reserveStartMin ?? toMin) };
 }
 
 export function* createDescentOptionsTask({

@@ -3,7 +3,7 @@ import {
   type CandidateField,
   POWER_LINE_RADIUS_M,
 } from "@/domain/terrain/groundData";
-import type { TimeLimits } from "./descentOptions";
+import { clipToDaylight, type TimeLimits } from "./descentOptions";
 import type { FieldApproach, Hazard, HazardKind } from "./fieldApproach";
 import { STEEP_SLOPE_PERCENT } from "./landingShares";
 import { getLevel, type Level, sortBySeverity } from "./level";
@@ -77,7 +77,8 @@ function assessTiming({ landingMin, timeLimits }: FieldFacts): FieldReason[] {
   } else if (isAfter(timeLimits.reserveStartMin)) {
     reasons.push({ kind: "inReserve", level: "caution" });
   }
-  if (isAfter(timeLimits.sunsetMin) || landingMin < (timeLimits.sunriseMin ?? landingMin)) {
+  const daylight = clipToDaylight({ fromMin: landingMin, toMin: landingMin }, timeLimits);
+  if (daylight.fromMin > daylight.toMin) {
     reasons.push({ kind: "outsideDaylight", level: "caution" });
   }
   return reasons;

@@ -10,7 +10,16 @@ import type { Level } from "./level";
 const WIND_CAUTION_FRACTION = 0.8;
 const SUNSET_MARGIN_MIN = 15;
 
+export interface BallastBudget {
+  /** Negative when the ballast runs out before the landing. */
+  remainingKg: number;
+  /** What the landing itself needs. */
+  reserveKg: number;
+}
+
 export interface LandingLimits {
+  /** A gas plan has this in place of `enduranceEndsAt`, as ballast is not used at a steady rate. */
+  ballastBudget?: BallastBudget;
   consumable: "fuel" | "ballast";
   /** When the fuel or ballast runs out. Null when it is unknown. */
   enduranceEndsAt: EpochMillis | null;
@@ -30,6 +39,7 @@ export type LandingCondition = { level: Level } & (
       remainingMin: number | null;
       reserveMin: number;
     }
+  | ({ kind: "ballast" } & BallastBudget)
 );
 
 export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): LandingCondition {
@@ -55,15 +65,23 @@ export function assessDaylight(landing: TimedPosition): LandingCondition {
   return { kind: "daylight", level, light, untilSunsetMin };
 }
 
+function getSupplyLevel(remaining: number, reserve: number): Level {
+  if (remaining <= 0) {
+    return "poor";
+  }
+  return remaining < reserve ? "caution" : "good";
+}
+
 export function assessEndurance(landingTime: EpochMillis, limits: LandingLimits): LandingCondition {
-  const { consumable, enduranceEndsAt, reserveMin } = limits;
+  const { ballastBudget, consumable, enduranceEndsAt, reserveMin } = limits;
+  if (ballastBudget) {
+    const level = getSupplyLevel(ballastBudget.remainingKg, ballastBudget.reserveKg);
+    return { kind: "ballast", level, ...ballastBudget };
+  }
   if (enduranceEndsAt === null) {
     return { kind: "endurance", level: "unknown", consumable, remainingMin: null, reserveMin };
   }
   const remainingMin = (enduranceEndsAt - landingTime) / MILLIS_PER_MINUTE;
-  let level: Level = remainingMin < reserveMin ? "caution" : "good";
-  if (remainingMin <= 0) {
-    level = "poor";
-  }
+  const level = getSupplyLevel(remainingMin, reserveMin);
   return { kind: "endurance", level, consumable, remainingMin, reserveMin };
 }

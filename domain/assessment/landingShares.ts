@@ -7,6 +7,8 @@ export const STEEP_SLOPE_PERCENT = 15;
 /** Fractions of all runs. `cover` and `notAssessed` add up to 1. */
 export interface LandingShares {
   cover: Record<LandCover, number>;
+  /** False when no overlay with zones is switched on, so that an `inZone` of 0 says nothing. */
+  hasZones: boolean;
   inZone: number;
   /** Null when no run ends on the detailed map. */
   nearPowerLine: number | null;
@@ -54,6 +56,7 @@ export function measureShares(
       water: toShare(coverCounts.water),
       builtUp: toShare(coverCounts.builtUp),
     },
+    hasZones: zones.zones.length > 0,
     inZone: toShare(counts.inZone),
     nearPowerLine: counts.assessed > 0 ? toShare(counts.nearPowerLine) : null,
     notAssessed: toShare(runs.length - counts.assessed),

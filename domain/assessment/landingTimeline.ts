@@ -3,7 +3,7 @@ import type { Touchdown } from "@/domain/landing/touchdowns";
 import { findZonesAt, type ZoneIndex } from "@/domain/overlays/zoneIndex";
 import type { Task } from "@/domain/tasks/task";
 import type { GroundData, LandCover } from "@/domain/terrain/groundData";
-import type { DescentOptions, TimeLimits } from "./descentOptions";
+import { clipToTimeLimits, type DescentOptions, type TimeLimits } from "./descentOptions";
 import { createLocalPlane } from "./localPlane";
 
 export type TimelineKind = LandCover | "powerLine" | "zone" | "notAssessed";
@@ -131,15 +131,14 @@ export function findLandingWindows(timeline: LandingTimeline): LandingWindow[] {
       windows.push({ descentStartMin, fromMin, hasUnmappedGround: kind === "unmapped", toMin });
     }
   }
-  const { reserveStartMin, sunriseMin, sunsetMin } = timeline;
   return windows
     .map((window) => {
-      const fromMin = Math.max(window.fromMin, sunriseMin ?? window.fromMin);
+      const { fromMin, toMin } = clipToTimeLimits(window, timeline);
       return {
         ...window,
         descentStartMin: window.descentStartMin + fromMin - window.fromMin,
         fromMin,
-        toMin: Math.min(window.toMin, reserveStartMin ?? window.toMin, sunsetMin ?? window.toMin),
+        toMin,
       };
     })
     .filter(({ fromMin, toMin }) => toMin - fromMin >= MIN_WINDOW_MIN);

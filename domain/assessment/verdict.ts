@@ -27,6 +27,7 @@ export type GroundReason = { level: Level } & (
   | { kind: ShareKind | "unmapped" | "outsideMap"; share: number }
   | { kind: "zone"; share: number; zoneNames: string[] }
   | { kind: "slopeUnknown" }
+  | { kind: "noZones" }
 );
 
 export type Reason = GroundReason | LandingCondition;
@@ -91,19 +92,28 @@ function getVerdictKind({ cover, inZone, notAssessed }: LandingShares): VerdictK
   return clearShare >= MIXED_SHARE ? "mixed" : "fewFields";
 }
 
-function gradeShare(kind: ShareKind, share: number): GroundReason {
+function gradeShare(kind: ShareKind, share: number): GroundReason & { share: number } {
   return { kind, level: getLevel(share, SHARE_THRESHOLDS[kind]), share };
+}
+
+function limitToUnknown(reason: GroundReason): GroundReason {
+  return { ...reason, level: getWorstLevel([reason.level, "unknown"]) };
+}
+
+function gradeZones({ hasZones, inZone, zoneNames }: LandingShares): GroundReason {
+  if (!hasZones) {
+    return { kind: "noZones", level: "unknown" };
+  }
+  const level = getLevel(inZone, ZONE_THRESHOLDS);
+  const reason: GroundReason = { kind: "zone", level, share: inZone, zoneNames };
+  return inZone > 0 ? limitToUnknown(reason) : reason;
 }
 
 /** When the ground is not mostly clear, the largest obstruction is the reason, whatever its share. */
 function listCoverReasons({ cover }: LandingShares, verdictKind: VerdictKind): GroundReason[] {
   const isObstructed = verdictKind === "mixed" || verdictKind === "fewFields";
   return (["water", "builtUp", "forest"] as const)
-    .map((kind) => ({
-      kind,
-      level: getLevel(cover[kind], SHARE_THRESHOLDS[kind]),
-      share: cover[kind],
-    }))
+    .map((kind) => gradeShare(kind, cover[kind]))
     .sort((first, second) => second.share - first.share)
     .map((reason, index) =>
       isObstructed && index === 0
@@ -114,10 +124,8 @@ function listCoverReasons({ cover }: LandingShares, verdictKind: VerdictKind): G
 }
 
 function listGroundReasons(shares: LandingShares, verdictKind: VerdictKind): GroundReason[] {
-  const { cover, inZone, nearPowerLine, notAssessed, onSteepSlope, zoneNames } = shares;
-  const reasons: GroundReason[] = [
-    { kind: "zone", level: getLevel(inZone, ZONE_THRESHOLDS), share: inZone, zoneNames },
-  ];
+  const { cover, nearPowerLine, notAssessed, onSteepSlope } = shares;
+  const reasons = [gradeZones(shares)];
   if (notAssessed >= MIN_UNKNOWN_SHARE) {
     reasons.unshift({ kind: "outsideMap", level: "unknown", share: notAssessed });
   }
@@ -125,10 +133,8 @@ function listGroundReasons(shares: LandingShares, verdictKind: VerdictKind): Gro
     return reasons;
   }
   const hazards: GroundReason[] = [
-    // Many small lines are not mapped.
-    nearPowerLine === 0
-      ? { kind: "powerLine", level: "unknown", share: 0 }
-      : gradeShare("powerLine", nearPowerLine),
+    // Many small lines are not mapped, so a low share is never good.
+    limitToUnknown(gradeShare("powerLine", nearPowerLine)),
     onSteepSlope === null
       ? { kind: "slopeUnknown", level: "unknown" }
       : gradeShare("steepSlope", onSteepSlope),
@@ -144,13 +150,30 @@ function listGroundReasons(shares: LandingShares, verdictKind: VerdictKind): Gro
   return reasons;
 }
 
+/** The reason that a kind of verdict states already. */
+const IMPLIED_REASONS: Partial<Record<VerdictKind, Reason["kind"]>> = {
+  mostlyBuiltUp: "builtUp",
+  mostlyForest: "forest",
+  mostlyWater: "water",
+  prohibitedZone: "zone",
+};
+
+/** Returns the most severe concern that `verdict.kind` does not state. */
+export function findMainConcern({ kind, reasons }: Verdict): Reason | undefined {
+  return reasons.find((reason) => isConcern(reason.level) && reason.kind !== IMPLIED_REASONS[kind]);
+}
+
 export function createVerdict(
   shares: LandingShares,
   conditions: readonly LandingCondition[]
 ): Verdict {
   const kind = getVerdictKind(shares);
   const groundReasons = sortBySeverity(listGroundReasons(shares, kind));
-  const groundLevel = getWorstLevel([KIND_LEVELS[kind], ...listKnownLevels(groundReasons)]);
+  const groundLevel = getWorstLevel([
+    KIND_LEVELS[kind],
+    shares.notAssessed >= MIN_UNKNOWN_SHARE ? "unknown" : "good",
+    ...listKnownLevels(groundReasons),
+  ]);
   return {
     groundLevel,
     groundReasons,

@@ -1,6 +1,7 @@
 import { createSubject, createZones, SUMMER_MORNING } from "@/__tests__/support/landingAssessment";
 import { getSampleBox, getSamplePosition, sampleGround } from "@/__tests__/support/sampleGround";
 import { assessLandingArea } from "@/domain/assessment/assessLandingArea";
+import { findMainConcern } from "@/domain/assessment/verdict";
 import { createZoneIndex } from "@/domain/overlays/zoneIndex";
 
 const MEADOW = [700, 650];
@@ -11,6 +12,7 @@ const LAKE = [1800, 2500];
 const TOWN = [3000, 1000];
 const HILLSIDE = [2000, 3500];
 const OUTSIDE = [9000, 1000];
+const TOWN_ZONE = createZones(getSampleBox(2900, 900, 3100, 1100));
 
 /** Assesses one run at each of `points`. */
 function assessRuns(points, { zones = createZoneIndex([]), ...options } = {}) {
@@ -77,13 +79,38 @@ test("an area without a mapped power line is not rated free of them", () => {
   expect(findReason(assessRuns([MEADOW]), "powerLine").level).toBe("unknown");
 });
 
+test("a few landings near a power line are not rated good", () => {
+  const assessment = assessRuns([...new Array(19).fill(MEADOW), BY_POWER_LINE]);
+  expect(findReason(assessment, "powerLine").level).toBe("unknown");
+});
+
+test("an area is not rated clear of zones when none is loaded", () => {
+  expect(findReason(assessRuns([MEADOW]), "noZones").level).toBe("unknown");
+});
+
+test("a single landing in a zone is not rated good", () => {
+  const assessment = assessRuns([...new Array(199).fill(MEADOW), TOWN], { zones: TOWN_ZONE });
+  expect(findReason(assessment, "zone").level).toBe("unknown");
+});
+
+test("open fields are not rated good when many landings are off the map", () => {
+  const { verdict } = assessRuns([MEADOW, MEADOW, OUTSIDE]);
+  expect(verdict).toMatchObject({ groundLevel: "unknown", kind: "mostlyOpen" });
+});
+
+test("the main concern does not repeat the verdict", () => {
+  expect(findMainConcern(assessRuns([FOREST, FOREST, FOREST, LAKE]).verdict).kind).toBe("water");
+});
+
 describe("without a detailed map", () => {
   test("power lines and slope are unknown rather than zero", () => {
     expect(assessRuns([OUTSIDE]).shares).toMatchObject({ nearPowerLine: null, onSteepSlope: null });
   });
 
   test("zones, wind, daylight and fuel are still reported", () => {
-    const kinds = assessRuns([OUTSIDE]).verdict.reasons.map(({ kind }) => kind);
+    const kinds = assessRuns([OUTSIDE], { zones: TOWN_ZONE }).verdict.reasons.map(
+      ({ kind }) => kind
+    );
     expect(kinds).toEqual(["outsideMap", "zone", "surfaceWind", "daylight", "endurance"]);
   });
 
@@ -131,4 +158,13 @@ test.each([
   expect(findReason(assessRuns([MEADOW], { limits: { enduranceEndsAt } }), "endurance").level).toBe(
     level
   );
+});
+
+test.each([
+  [120, "good"],
+  [40, "caution"],
+  [-10, "poor"],
+])("%d kg of ballast against a reserve of 70 kg is %s", (remainingKg, level) => {
+  const limits = { ballastBudget: { remainingKg, reserveKg: 70 } };
+  expect(findReason(assessRuns([MEADOW], { limits }), "ballast").level).toBe(level);
 });

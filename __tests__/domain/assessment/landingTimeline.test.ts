@@ -65,3 +65,15 @@ test("there is no landing window in the dark", () => {
     findLandingWindows(createTimeline({ startTime: Date.parse("2026-06-20T00:30:00Z") }))
   ).toEqual([]);
 });
+
+test("there is no landing window in polar night", () => {
+  const longyearbyen = { lat: 78.2167, lon: 15.6333 };
+  const openGround = {
+    ...sampleGround,
+    getSurface: () => ({ cover: "open", isNearPowerLine: false }),
+  };
+  const subject = createSubject(openGround, longyearbyen, {
+    startTime: Date.parse("2026-12-25T11:00:00Z"),
+  });
+  expect(findLandingWindows(assessSubject(openGround, subject).timeline)).toEqual([]);
+});
