@@ -15,8 +15,7 @@ export const logbookText = {
   title: "Logbook",
   empty: {
     title: "No flights yet",
-    pilotBody:
-      "Every flight you record lands here, with its track, altitudes and winds. You can bring earlier flights too.",
+    pilotBody: "Every flight you record lands here, with its track, altitudes and winds.",
     driverBody: "Bring in the GPX file of a flight you crewed, and replay it here.",
     record: "Record a flight",
   },
@@ -68,7 +67,7 @@ export const logbookText = {
     imported: "Imported",
     missing: {
       title: "This flight isn’t in your logbook",
-      body: "It may have been deleted, or recorded on another phone.",
+      body: "It may have been deleted, or it was recorded on another phone.",
     },
     openLogbook: "Open logbook",
     failed: {
@@ -126,6 +125,7 @@ export const logbookText = {
     title: "Name and notes",
     action: "Edit name and notes",
     name: "Name",
+    nameHint: "Optional",
     failed: "Your changes aren’t saved yet. The phone may be full: free some space and save again.",
   },
   share: {

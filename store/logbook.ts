@@ -2,8 +2,7 @@ import type { Flight } from "@/domain/recording/flight";
 import type { FileStore } from "@/services/files";
 import { deleteFlight, updateSavedFlight } from "@/services/flights/savedFlights";
 import type { Services } from "@/services/services";
-import { useSessionStore } from "./account/useSessionStore";
-import { enqueueWrite } from "./account/writeQueue";
+import { deleteSharedCopy } from "./account/sharedCopies";
 import { queryClient } from "./queryClient";
 
 export const LOGBOOK_QUERY_KEY = "logbook";
@@ -21,10 +20,8 @@ export async function editLogbookFlight(
   await refetchLogbook();
 }
 
-/** Deletes the flight from the phone and, while an account exists, from its groups. */
+/** Deletes the flight from the phone and queues its removal from its groups. */
 export async function deleteLogbookFlight(services: Services, flightId: string): Promise<void> {
   await deleteFlight(services.files, flightId);
-  if (useSessionStore.getState().account) {
-    enqueueWrite(services, { flightId, kind: "deleteFlight" });
-  }
+  deleteSharedCopy(services, flightId);
 }

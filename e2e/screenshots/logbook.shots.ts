@@ -6,12 +6,12 @@ import { createGpxFile, tapReplayChart } from "../support/logbook";
 import { addPlan } from "../support/plan";
 
 const SAMPLE_FLIGHTS = [
-  { ageDays: 2.1, bearingDeg: 200, durationMin: 75, name: "Lake crossing" },
+  { ageDays: 2.1, bearingDeg: 30, durationMin: 75, name: "Lake crossing" },
   { ageDays: 5.7, bearingDeg: 80, durationMin: 48, name: "" },
   {
     ageDays: 40,
-    bearingDeg: 300,
-    durationMin: 130,
+    bearingDeg: 0,
+    durationMin: 65,
     name: "Anniversary flight with the whole family and two guests",
   },
 ];
@@ -52,6 +52,7 @@ test("flight detail", async ({ phone }) => {
   await phone.tap("Confirm landing");
   await phone.tap("Save flight");
   await tapReplayChart(phone, 0.55);
+  await expect(phone.getButton("Undo")).toBeHidden();
   await captureScreen(phone, "logbook-flight");
   await phone.tap("Edit name and notes");
   await phone
@@ -82,4 +83,20 @@ test("shared flight", async ({ phone }) => {
   await phone.openRoute(`/shared-flight?pilotId=${pilot.account.id}&flightId=${flightId}`);
   await tapReplayChart(phone, 0.4);
   await captureScreen(phone, "logbook-shared-flight");
+});
+
+test("three-day flight, and a flight without a track", async ({ phone }) => {
+  await phone.start({ route: "/logbook" });
+  await phone.run("addSampleFlight", { ageDays: 9, durationMin: 72 * 60, name: "Distance race" });
+  await phone.tap(/Distance race/);
+  await tapReplayChart(phone, 0.6);
+  await captureScreen(phone, "logbook-long-flight");
+  await phone.tap("Back");
+
+  await phone.run("setBalloon", { hasSignal: false });
+  await startRecording(phone);
+  await phone.tap("Stop recording");
+  await phone.tap("Save flight");
+  await expect(phone.getText("No track to replay")).toBeVisible();
+  await captureScreen(phone, "logbook-no-track");
 });

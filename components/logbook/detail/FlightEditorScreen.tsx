@@ -43,7 +43,12 @@ function FlightEditor({ flight: { id, name, notes } }: { flight: Flight }): Reac
         kind="modal"
         title={text.edit.title}
       >
-        <TextField label={text.edit.name} maxLength={MAX_NAME_LENGTH} name="name" />
+        <TextField
+          label={text.edit.name}
+          maxLength={MAX_NAME_LENGTH}
+          name="name"
+          placeholder={text.edit.nameHint}
+        />
         <TextField
           label={text.notes.title}
           maxLength={MAX_NOTES_LENGTH}

@@ -101,7 +101,7 @@ export function ReplayCard({
               valueText={formatElapsed(elapsedMillis)}
             />
           </View>
-          <Row>
+          <Row gap="sm">
             <Touchable
               aria-label={isPlaying ? text.pause : text.play}
               onPress={togglePlaying}

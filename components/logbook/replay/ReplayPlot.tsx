@@ -20,7 +20,7 @@ const MIN_RANGE_M = 100;
 const RANGE_PADDING = 0.08;
 const TICK_COUNT = 3;
 /** A time label needs this much room before the one at the end of the axis. */
-const MIN_END_LABEL_DISTANCE = 84;
+const MIN_END_LABEL_DISTANCE = 72;
 
 export interface PlotScales {
   /** Epoch milliseconds to pixels. */
