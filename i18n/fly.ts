@@ -14,6 +14,12 @@ export const flyText = {
     title: "Can’t open the flight in progress",
     body: "It’s still stored on this phone. Unlock the phone and try again.",
   },
+  abandon: "Start a new flight instead",
+  abandonQuestion: {
+    title: "Give up the earlier flight?",
+    body: "It won’t be in the logbook, and you can record again.",
+    confirmLabel: "Give it up",
+  },
   preflight: {
     title: "Ready when you are",
     body: "Start before you inflate. Take-off and landing are found for you, and recording carries on with the screen locked.",
@@ -82,6 +88,10 @@ export const flyText = {
       body: "The phone’s location service is off. Turn it on to carry on.",
     },
   },
+  clockAhead: (offset: string) => ({
+    title: `The phone’s clock is ${offset} fast`,
+    body: "This flight’s times follow it. Correct it before you start the next one.",
+  }),
   storageFull: {
     title: "Phone storage is full",
     body: "The flight isn’t being saved. Free some space and keep Driftline open: it will catch up.",

@@ -1,5 +1,9 @@
 import { getTotalRemaining, type Supply } from "@/domain/consumables/supplies";
-import { convertFromSupplyAmount, type SupplyUnit } from "@/domain/consumables/supplyUnits";
+import {
+  convertFromSupplyAmount,
+  roundSupplyValue,
+  type SupplyUnit,
+} from "@/domain/consumables/supplyUnits";
 import { type Formatter, formatNumber, type Quantity } from "./formatter";
 
 export const supplyText = {
@@ -14,6 +18,8 @@ export const supplyText = {
   landBy: (time: string, countdown: string, reserveMin: number): string =>
     `Land by ${time} (in ${countdown}) for ${reserveMin} min reserve`,
   averageUse: (time: string): string => `Land by ${time} at your average use`,
+  longEndurance: (days: number): string =>
+    `Over ${days} days at your use so far. Nights take more.`,
   belowReserve: (reserveMin: number): string => `Less than your ${reserveMin} min reserve`,
   enduranceUnknown: "Endurance shows after an hour of ballast use",
   reserveNote: (reserveMin: number): string => `Includes your ${reserveMin} min reserve`,
@@ -49,8 +55,8 @@ export function getSupplyName(supply: Supply, supplies: readonly Supply[]): stri
 }
 
 export function formatSupplyAmount(amount: number, unit: SupplyUnit, supply: Supply): Quantity {
-  const tenths = Math.round(convertFromSupplyAmount(amount, unit, supply) * 10);
-  const value = formatNumber(tenths / 10, tenths % 10 === 0 || tenths >= 200 ? 0 : 1);
+  const rounded = roundSupplyValue(convertFromSupplyAmount(amount, unit, supply));
+  const value = formatNumber(rounded, Number.isInteger(rounded) ? 0 : 1);
   return { text: unit === "%" ? `${value}%` : `${value} ${unit}`, unit, value };
 }
 

@@ -2,6 +2,7 @@ import { ACTIVE_FLIGHT_PATH } from "@/services/flights/paths";
 import { listFlightSummaries } from "@/services/flights/savedFlights";
 import { readTrack } from "@/services/flights/trackFile";
 import {
+  abandonUnreadableFlight,
   continueRecording,
   discardRecording,
   markLanding,
@@ -146,7 +147,49 @@ describe("fixes", () => {
   });
 });
 
+describe("with the phone's clock an hour fast", () => {
+  const track = createTrack([{ seconds: 20 }]);
+
+  async function deliverWithFastClock(phone, points) {
+    for (const point of points) {
+      await phone.deliverPoints([point], { t: point.t - 3_600_000 });
+    }
+  }
+
+  test("fixes are recorded at the phone's time after the first seconds", async () => {
+    const phone = await startPhone();
+    await deliverWithFastClock(phone, track);
+    expect(await readStoredTimes(phone)).toEqual(track.slice(3).map(({ t }) => t));
+  });
+
+  test("the correction survives a kill", async () => {
+    const phone = await startPhone();
+    await deliverWithFastClock(phone, track.slice(0, -1));
+    phone.killProcess();
+    await deliverWithFastClock(phone, track.slice(-1));
+    expect(getState().reading.t).toBe(track.at(-1).t);
+  });
+});
+
 describe("after a kill", () => {
+  test("a truncated flight record is read from its backup", async () => {
+    const phone = await startPhone();
+    const { flight } = getState();
+    await phone.services.files.write(ACTIVE_FLIGHT_PATH, '{"version":1,"con');
+    phone.killProcess();
+    await resumeTracking(phone.services);
+    expect(getState().flight).toEqual(flight);
+  });
+
+  test("giving up a flight that cannot be read allows a new one", async () => {
+    const phone = await startPhone();
+    await phone.services.files.write(ACTIVE_FLIGHT_PATH, '{"version":2}');
+    phone.killProcess();
+    await resumeTracking(phone.services);
+    await abandonUnreadableFlight(phone.services);
+    expect(await phone.start()).toBe("started");
+  });
+
   test("the background task alone resumes the flight, with the gap as a gap", async () => {
     const phone = await startPhone();
     const track = createTrack([...LAUNCH_LEGS, { seconds: 300, speedMs: 3 }]);
@@ -221,6 +264,15 @@ describe("landing", () => {
     expect(await phone.services.files.list("flights")).toEqual([
       { isDirectory: false, name: "index.json" },
     ]);
+  });
+
+  test("a flight can be discarded to free a full disk", async () => {
+    const phone = await startPhone();
+    await phone.deliverPoints(LANDED_TRACK);
+    await markLanding(phone.services);
+    phone.state.isDiskFull = true;
+    await discardRecording(phone.services);
+    expect(await phone.services.files.list("flights")).toEqual([]);
   });
 
   test("tracking continues until sharing ends too", async () => {

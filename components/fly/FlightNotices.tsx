@@ -4,6 +4,7 @@ import type { IconName } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_ACCURACY_M } from "@/domain/recording/fixFilter";
 import type { Hazard } from "@/domain/recording/hazards";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useInstruments } from "@/hooks/useInstruments";
 import { useServices } from "@/hooks/useServices";
@@ -50,6 +51,20 @@ function SignalNotice(): ReactNode {
   ) : null;
 }
 
+/** It is of no use in the air, so it shows only before the take-off. */
+function ClockNotice(): ReactNode {
+  const offsetMillis = useRecordingStore(({ flight }) =>
+    flight?.takeoffAt === null ? flight.clockOffsetMillis : 0
+  );
+  return offsetMillis >= MILLIS_PER_MINUTE ? (
+    <Notice
+      icon="clock-alert-outline"
+      tone="warning"
+      {...flyText.clockAhead(formatAge(offsetMillis))}
+    />
+  ) : null;
+}
+
 /** What the pilot must know at once: hazards, anything that stops the recording, and the crew's word. */
 export function FlightNotices(): ReactNode {
   const format = useFormatter();
@@ -70,6 +85,7 @@ export function FlightNotices(): ReactNode {
         <Notice icon="content-save-alert-outline" tone="error" {...flyText.storageFull} />
       ) : null}
       <SignalNotice />
+      <ClockNotice />
       <PartnerMessage />
     </>
   );

@@ -1,28 +1,45 @@
 import type { ReactNode } from "react";
+import { Button } from "@/components/ui/Button";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { flyText } from "@/i18n/fly";
+import { abandonUnreadableFlight } from "@/store/recording/flightActions";
 import { resumeTracking } from "@/store/tracking";
+import { requestConfirmation, showToast } from "@/store/useFeedbackStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { InstrumentsScreen } from "./instruments/InstrumentsScreen";
 import { LandedScreen } from "./LandedScreen";
 import { PreflightScreen } from "./PreflightScreen";
 
-export function FlyScreen(): ReactNode {
+function UnreadableFlight(): ReactNode {
   const services = useServices();
+
+  async function handleAbandon(): Promise<void> {
+    if (await requestConfirmation({ ...flyText.abandonQuestion, isDestructive: true })) {
+      await abandonUnreadableFlight(services).catch(() => showToast(commonText.unexpectedError));
+    }
+  }
+
+  return (
+    <EmptyState
+      action={{ label: commonText.retry, onPress: () => resumeTracking(services) }}
+      icon="alert-outline"
+      {...flyText.loadFailed}
+    >
+      <Button label={flyText.abandon} onPress={handleAbandon} variant="text" />
+    </EmptyState>
+  );
+}
+
+export function FlyScreen(): ReactNode {
   const flight = useRecordingStore((state) => state.flight);
   const loadStatus = useRecordingStore((state) => state.loadStatus);
   if (loadStatus !== "loaded") {
-    const action = { label: commonText.retry, onPress: () => resumeTracking(services) };
     return (
       <Screen kind="tab" title={flyText.titles.preflight}>
-        {loadStatus === "failed" ? (
-          <EmptyState action={action} icon="alert-outline" {...flyText.loadFailed} />
-        ) : (
-          <LoadingState label={flyText.loading} />
-        )}
+        {loadStatus === "failed" ? <UnreadableFlight /> : <LoadingState label={flyText.loading} />}
       </Screen>
     );
   }

@@ -1,6 +1,7 @@
 import type { Tone } from "@/constants/Colors";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import { type LiveLanding, reachesTarget } from "@/domain/recording/liveLanding";
+import { convertToBaseUnit } from "@/domain/units/units";
 import { describeVerdict } from "@/i18n/assessment";
 import { flyText } from "@/i18n/fly";
 import { type Formatter, formatDuration } from "@/i18n/formatter";
@@ -14,7 +15,7 @@ export interface RowSummary {
 const text = flyText.prediction;
 /** Altitude differences below this are within what a pilot can hold. */
 const HOLD_TOLERANCE_M = 30;
-const ALTITUDE_ROUNDING_M = 10;
+const ALTITUDE_STEPS = { ft: 50, m: 10 };
 const VERDICT_TONES = {
   caution: "warning",
   good: "primary",
@@ -69,7 +70,8 @@ export function summarizeSteering(
   }
   const climbM = steering.altitudeM - request.start.altM;
   const change = climbM > 0 ? "climb" : "descend";
-  const altitudeM = Math.round(steering.altitudeM / ALTITUDE_ROUNDING_M) * ALTITUDE_ROUNDING_M;
+  const stepM = convertToBaseUnit(ALTITUDE_STEPS[format.units.altitude], format.units.altitude);
+  const altitudeM = Math.round(steering.altitudeM / stepM) * stepM;
   return {
     subtitle: words.startLater(formatDuration(steering.descentStartMin), spread),
     title: words[Math.abs(climbM) < HOLD_TOLERANCE_M ? "hold" : change](

@@ -34,3 +34,16 @@ export function convertFromSupplyAmount(amount: number, unit: SupplyUnit, supply
   const unitSize = getUnitSize(unit, supply);
   return unitSize > 0 ? amount / unitSize : 0;
 }
+
+/** Rounds `value`, in the pilot's unit, as it is displayed: to tenths below 20, else to integers. */
+export function roundSupplyValue(value: number): number {
+  const tenths = Math.round(value * 10);
+  return tenths >= 200 ? Math.round(tenths / 10) : tenths / 10;
+}
+
+/** Converts a typed `value`. The displayed remainder means all of it, though it can be rounded up. */
+export function convertTypedAmount(value: number, unit: SupplyUnit, supply: Supply): number {
+  return value === roundSupplyValue(convertFromSupplyAmount(supply.remaining, unit, supply))
+    ? Math.min(supply.remaining, convertToSupplyAmount(value, unit, supply))
+    : convertToSupplyAmount(value, unit, supply);
+}

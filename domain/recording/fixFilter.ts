@@ -12,11 +12,30 @@ const JITTER_MILLIS = 500;
 const MIN_INTERVAL_FRACTION = 0.75;
 const MAX_CLOCK_SKEW_MILLIS = 5000;
 
-/** Returns `fixes` in time order. A fix dated in the future gets the time `now`. */
+/** Returns `fixes` in time order. Those dated in the future keep their intervals and end at `now`. */
 export function sortFixes(fixes: readonly LocationFix[], now: EpochMillis): LocationFix[] {
+  const skewMillis = Math.max(...fixes.map(({ t }) => t)) - now;
   return fixes
-    .map((fix) => (fix.t > now + MAX_CLOCK_SKEW_MILLIS ? { ...fix, t: now } : fix))
+    .map((fix) => (fix.t > now + MAX_CLOCK_SKEW_MILLIS ? { ...fix, t: fix.t - skewMillis } : fix))
     .sort((first, second) => first.t - second.t);
+}
+
+/** Receivers can start with a cached fix from another position, which such a `time` identifies. */
+export function isBeforeStart(time: EpochMillis, startedAt: EpochMillis): boolean {
+  return time < startedAt - MAX_CLOCK_SKEW_MILLIS;
+}
+
+/**
+ * Returns how far the phone's clock is ahead of the receiver's, given a fix for an empty track.
+ * A cached fix arrives at once, so a later one that still predates the start shows a clock error.
+ */
+export function measureClockOffsetMillis(
+  fixTime: EpochMillis,
+  startedAt: EpochMillis,
+  now: EpochMillis
+): number {
+  const isCacheDrained = now - startedAt > MAX_CLOCK_SKEW_MILLIS;
+  return isCacheDrained && isBeforeStart(fixTime, startedAt) ? now - fixTime : 0;
 }
 
 /** Returns null for a fix that has no altitude, or an accuracy that is unknown or worse than 50 m. */

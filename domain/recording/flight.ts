@@ -22,6 +22,8 @@ export interface PlannedFlight {
 export interface Flight {
   /** Added to every GPS altitude, so that the launch point reads its known elevation. */
   altitudeOffsetM: number;
+  /** Added to every GPS time, when the phone's clock was ahead of it at the start. */
+  clockOffsetMillis: number;
   /** The touchdown, or the end of a recording that had none. Null while recording. */
   endedAt: EpochMillis | null;
   events: ConsumableEvent[];
@@ -56,6 +58,7 @@ export function createPlannedFlight(
 export function createFlight(fields: Pick<Flight, "id" | "startedAt"> & Partial<Flight>): Flight {
   return {
     altitudeOffsetM: 0,
+    clockOffsetMillis: 0,
     endedAt: null,
     events: [],
     isPremium: false,

@@ -5,6 +5,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { Flight } from "./flight";
 import type { TimedPosition } from "./trackPoint";
+import { findIndexAtTime } from "./trackWindow";
 
 /** What the logbook's list, totals and search need, without the track file. */
 export interface FlightSummary {
@@ -66,7 +67,10 @@ function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
 export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]): FlightSummary {
   const startedAt = flight.takeoffAt ?? flight.startedAt;
   const endedAt = flight.endedAt ?? points.at(-1)?.t ?? startedAt;
-  const flownPoints = points.filter((point) => point.t >= startedAt && point.t <= endedAt);
+  const flownPoints = points.slice(
+    findIndexAtTime(points, startedAt - 1) + 1,
+    findIndexAtTime(points, endedAt) + 1
+  );
   return {
     balloonName: flight.profile?.name ?? null,
     balloonType: flight.profile?.type ?? null,

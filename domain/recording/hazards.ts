@@ -30,7 +30,10 @@ const MIN_TERRAIN_RISE_M = 30;
 const POWER_LINE_SECONDS = 90;
 const MIN_POWER_LINE_RANGE_M = 150;
 const POWER_LINE_CLEARANCE_M = 75;
+const POWER_LINE_ID = "powerLine";
 const QUIET_MILLIS = 2 * MILLIS_PER_MINUTE;
+/** All power lines share one id, and the next line can follow soon after the last. */
+const POWER_LINE_QUIET_MILLIS = 40 * MILLIS_PER_SECOND;
 
 function projectPosition(reading: InstrumentReading, seconds: number): TimedPosition {
   const distanceM = reading.headingDeg === null ? 0 : (reading.groundSpeedMs ?? 0) * seconds;
@@ -82,7 +85,7 @@ function findPowerLine(reading: InstrumentReading, ground: HazardGround): Hazard
         isLowOverGround(projectPosition(reading, distanceM / groundSpeedMs), ground)
     );
   return distancesM.length > 0
-    ? [{ distanceM: Math.min(...distancesM), id: "powerLine", kind: "powerLine" }]
+    ? [{ distanceM: Math.min(...distancesM), id: POWER_LINE_ID, kind: "powerLine" }]
     : [];
 }
 
@@ -129,14 +132,17 @@ export function findHazards(
   return [...findPowerLine(reading, ground), ...findRisingTerrain(course, ground), ...zoneHazards];
 }
 
-/** A hazard is announced when it appears, and again only after two minutes without it. */
+/** A hazard is announced when it appears, and again only after a quiet period without it. */
 export function selectNewHazards(
   hazards: readonly Hazard[],
   history: HazardHistory,
   now: EpochMillis
 ): { history: HazardHistory; newHazards: Hazard[] } {
   const recent = Object.fromEntries(
-    Object.entries(history).filter(([, seenAt]) => now - seenAt < QUIET_MILLIS)
+    Object.entries(history).filter(
+      ([id, seenAt]) =>
+        now - seenAt < (id === POWER_LINE_ID ? POWER_LINE_QUIET_MILLIS : QUIET_MILLIS)
+    )
   );
   return {
     history: { ...recent, ...Object.fromEntries(hazards.map(({ id }) => [id, now])) },

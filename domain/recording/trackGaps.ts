@@ -8,7 +8,7 @@ export function isGap(previous: TimedPosition, next: TimedPosition): boolean {
 }
 
 /** Returns the index of each point that starts the track or follows a gap. */
-export function findSegmentStartIndexes(points: readonly TimedPosition[]): number[] {
+function findSegmentStartIndexes(points: readonly TimedPosition[]): number[] {
   const startIndexes = points.length > 0 ? [0] : [];
   for (let index = 1; index < points.length; index += 1) {
     if (isGap(points[index - 1], points[index])) {
@@ -16,6 +16,21 @@ export function findSegmentStartIndexes(points: readonly TimedPosition[]): numbe
     }
   }
   return startIndexes;
+}
+
+/** Returns `startIndexes` updated for the point that was inserted into `points` at `index`. */
+export function updateSegmentStartIndexes(
+  points: readonly TimedPosition[],
+  startIndexes: readonly number[],
+  index: number
+): number[] {
+  return [
+    ...startIndexes.filter((startIndex) => startIndex < index),
+    ...[index, index + 1].filter(
+      (candidate) => candidate === 0 || isGap(points[candidate - 1], points[candidate])
+    ),
+    ...startIndexes.filter((startIndex) => startIndex > index).map((startIndex) => startIndex + 1),
+  ];
 }
 
 /**

@@ -1,4 +1,4 @@
-import { findInsertionIndex } from "@/domain/recording/fixFilter";
+import { findInsertionIndex, isBeforeStart } from "@/domain/recording/fixFilter";
 import type { Flight } from "@/domain/recording/flight";
 import {
   advancePhase,
@@ -7,12 +7,14 @@ import {
   findTouchdown,
   getPendingTouchdown,
 } from "@/domain/recording/flightPhase";
-import { findSegmentStartIndexes, isGap, splitAtGaps } from "@/domain/recording/trackGaps";
+import { isGap, splitAtGaps, updateSegmentStartIndexes } from "@/domain/recording/trackGaps";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { findIndexAtTime } from "@/domain/recording/trackWindow";
+import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
 import type { Task } from "@/domain/tasks/task";
 import type { Terrain } from "@/domain/terrain/terrain";
 import type { EpochMillis } from "@/domain/time/epoch";
+import { MAX_SAMPLE_AGE_MILLIS } from "@/domain/wind/field/driftSamples";
 import {
   addTrackFix,
   createTrackWinds,
@@ -32,10 +34,8 @@ import { deleteFlight, saveFlight } from "./savedFlights";
 import { appendTrackPoints, readTrack } from "./trackFile";
 
 const MAX_POINTS_PER_WRITE = 200;
-const POINTS_PER_RESTORE_STEP = 500;
+const POINTS_PER_RESTORE_STEP = 100;
 const MAX_PATH_POINT_COUNT = 600;
-/** Receivers can start with a cached fix from another place. */
-const MAX_AGE_AT_START_MILLIS = 5000;
 
 /**
  * The flight in progress. Every change is on disk when its promise resolves, unless
@@ -102,14 +102,19 @@ export class FlightRecorder {
   /** Stores `point` unless a stored fix is within `intervalMillis` of it. */
   async addPoint(point: TrackPoint, intervalMillis: number, terrain: Terrain | null) {
     const index = findInsertionIndex(this.track, point.t, intervalMillis);
-    if (index === null || point.t < this.flight.startedAt - MAX_AGE_AT_START_MILLIS) {
+    if (index === null || isBeforeStart(point.t, this.flight.startedAt)) {
       return;
     }
     if (index < this.track.length) {
       this.track.splice(index, 0, point);
-      this.segmentStartIndexes = findSegmentStartIndexes(this.track);
+      this.segmentStartIndexes = updateSegmentStartIndexes(
+        this.track,
+        this.segmentStartIndexes,
+        index
+      );
     } else {
       this.appendPoint(point);
+      this.measureWind(point);
       const ground = terrain?.getElevation(point.lat, point.lon) ?? null;
       this.setPhase(advancePhase(this.phase, this.track, ground));
     }
@@ -170,12 +175,13 @@ export class FlightRecorder {
   }
 
   private *createRestoreTask(track: readonly TrackPoint[]): Task<void> {
-    for (let index = 0; index < track.length; index += 1) {
-      this.appendPoint(track[index]);
-      if (index % POINTS_PER_RESTORE_STEP === 0) {
-        yield;
-      }
-    }
+    yield* forEachInSteps(track, (point) => this.appendPoint(point));
+    const oldestWindAt = (track.at(-1)?.t ?? 0) - MAX_SAMPLE_AGE_MILLIS;
+    yield* forEachInSteps(
+      track.slice(findIndexAtTime(track, oldestWindAt) + 1),
+      (point) => this.measureWind(point),
+      POINTS_PER_RESTORE_STEP
+    );
   }
 
   private appendPoint(point: TrackPoint): void {
@@ -184,6 +190,9 @@ export class FlightRecorder {
       this.segmentStartIndexes.push(this.track.length);
     }
     this.track.push(point);
+  }
+
+  private measureWind(point: TrackPoint): void {
     // After the touchdown the phone measures the crew's movement, not the wind.
     if (point.t <= (getPendingTouchdown(this.phase)?.t ?? point.t)) {
       this.trackWinds = addTrackFix(this.trackWinds, point);

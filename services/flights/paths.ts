@@ -1,6 +1,7 @@
 export const FLIGHTS_DIRECTORY = "flights";
 export const INDEX_PATH = `${FLIGHTS_DIRECTORY}/index.json`;
 export const ACTIVE_FLIGHT_PATH = `${FLIGHTS_DIRECTORY}/active.json`;
+export const ACTIVE_FLIGHT_BACKUP_PATH = `${FLIGHTS_DIRECTORY}/active.backup.json`;
 
 export function getFlightDirectory(flightId: string): string {
   return `${FLIGHTS_DIRECTORY}/${flightId}`;

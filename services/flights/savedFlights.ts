@@ -40,22 +40,14 @@ async function rebuildIndex(files: FileStore): Promise<FlightSummary[]> {
   return sortNewestFirst(summaries);
 }
 
-async function replaceIndexEntry(
-  files: FileStore,
-  flightId: string,
-  summary: FlightSummary | null
-): Promise<void> {
-  const others = (await listFlightSummaries(files)).filter(({ id }) => id !== flightId);
-  await writeVersionedFile(
-    files,
-    INDEX_PATH,
-    summary ? sortNewestFirst([...others, summary]) : others
-  );
+async function listOtherSummaries(files: FileStore, flightId: string): Promise<FlightSummary[]> {
+  return (await listFlightSummaries(files)).filter(({ id }) => id !== flightId);
 }
 
 async function writeSavedFlight(files: FileStore, saved: SavedFlight): Promise<SavedFlight> {
   await writeVersionedFile(files, getFlightPath(saved.flight.id), saved);
-  await replaceIndexEntry(files, saved.flight.id, saved.summary);
+  const others = await listOtherSummaries(files, saved.flight.id);
+  await writeVersionedFile(files, INDEX_PATH, sortNewestFirst([...others, saved.summary]));
   return saved;
 }
 
@@ -121,7 +113,9 @@ export function deleteFlight(files: FileStore, flightId: string): Promise<void> 
     if (!FLIGHT_ID_PATTERN.test(flightId)) {
       throw new Error(`flightId "${flightId}" is not a valid id.`);
     }
-    await replaceIndexEntry(files, flightId, null);
+    const others = await listOtherSummaries(files, flightId);
+    // On a full disk the index cannot be rewritten. Without it, the next read rebuilds it.
+    await writeVersionedFile(files, INDEX_PATH, others).catch(() => files.delete(INDEX_PATH));
     await files.delete(getFlightDirectory(flightId));
   });
 }

@@ -28,6 +28,7 @@ type TrackRecord = [
   accuracyM: number | null,
 ];
 
+const FIELD_COUNT = 7;
 const NUMBER = "-?(?:0|[1-9]\\d*)(?:\\.\\d+)?";
 /** Matches only valid JSON, so a damaged record is skipped and costs no other. */
 const COMPLETE_RECORD = new RegExp(
@@ -54,9 +55,19 @@ function encodePoint(point: TrackPoint, altitudeOffsetM: number): string {
   ])}`;
 }
 
+/** Returns null when `text` has a damaged record. It is much faster than `COMPLETE_RECORD`. */
+function parseIntactRecords(text: string): TrackRecord[] | null {
+  try {
+    const records: TrackRecord[] = JSON.parse(`[${text.slice(1).replaceAll("\n", ",")}]`);
+    return records.every((record) => record.length === FIELD_COUNT) ? records : null;
+  } catch {
+    return null;
+  }
+}
+
 function decodePoints(text: string, altitudeOffsetM: number): TrackPoint[] {
-  const lines = text.match(COMPLETE_RECORD) ?? [];
-  const records: TrackRecord[] = JSON.parse(`[${lines.join(",")}]`);
+  const records: TrackRecord[] =
+    parseIntactRecords(text) ?? JSON.parse(`[${(text.match(COMPLETE_RECORD) ?? []).join(",")}]`);
   // Indexing is several times faster than array destructuring without a JIT.
   return records.map((record) => ({
     t: record[0],

@@ -2,8 +2,10 @@ import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { createLaunchEvents } from "@/domain/consumables/supplies";
 import { createFlight, type Flight, type PlannedFlight } from "@/domain/recording/flight";
 import { readInstruments } from "@/domain/recording/instruments";
+import { deleteActiveFlight } from "@/services/flights/activeFlightFile";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
 import type { Services } from "@/services/services";
+import { resumeTracking } from "@/store/tracking";
 import { setTrackingReason } from "@/store/trackingReasons";
 import { hasPremium } from "@/store/useEntitlementStore";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
@@ -11,7 +13,7 @@ import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { requestLocationPermission } from "@/store/useLocationStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { useWindObservationStore } from "@/store/useWindObservationStore";
-import { cancelAlerts, scheduleReserveAlert } from "./flightAlerts";
+import { cancelAlerts, requestAlertPermission, scheduleReserveAlert } from "./flightAlerts";
 import { createSession, updateSession, updateSlot } from "./session";
 
 export interface FlightSetup {
@@ -42,8 +44,7 @@ export async function startRecording(services: Services, setup: FlightSetup): Pr
   if ((await requestLocationPermission(services.location)) !== "granted") {
     return "noPermission";
   }
-  // Without this permission the alerts still sound and show in the app.
-  await Promise.allSettled([services.alerts.requestNotificationPermission()]);
+  await requestAlertPermission(services);
   return updateSlot(services, async (slot): Promise<StartResult> => {
     if (slot.session) {
       return "started";
@@ -126,4 +127,13 @@ export function discardRecording(services: Services): Promise<void> {
       useWindObservationStore.getState().removeObservation(recorder.flight.id);
     }
   });
+}
+
+/** Gives up a flight whose record cannot be read, which would prevent every new recording. */
+export async function abandonUnreadableFlight(services: Services): Promise<void> {
+  if (useRecordingStore.getState().loadStatus === "failed") {
+    await deleteActiveFlight(services.files);
+    await cancelAlerts(services, "reserve");
+    await resumeTracking(services);
+  }
 }

@@ -1,12 +1,14 @@
 import { getEndurance, isReserveReached } from "@/domain/consumables/endurance";
 import { findHazards, selectNewHazards } from "@/domain/recording/hazards";
 import { readInstruments } from "@/domain/recording/instruments";
+import type { EpochMillis } from "@/domain/time/epoch";
 import { describeHazard, flyText } from "@/i18n/fly";
 import type { AppNotification } from "@/services/alerts";
 import type { Services } from "@/services/services";
 import { getFormatter } from "@/store/usePreferencesStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import type { RecordingSession } from "./session";
+import { useReserveAlertStore } from "./useReserveAlertStore";
 
 type AlertKind = "hazard" | "landing" | "reserve" | "storage" | "supply";
 
@@ -36,7 +38,21 @@ export async function raiseAlert({ alerts }: Services, kind: AlertKind, text: Al
 }
 
 export async function cancelAlerts({ alerts }: Services, ...kinds: AlertKind[]): Promise<void> {
+  if (kinds.includes("reserve")) {
+    useReserveAlertStore.setState({ scheduledAt: null });
+  }
   await Promise.allSettled(kinds.map((kind) => alerts.cancelNotification(getNotificationId(kind))));
+}
+
+export async function requestAlertPermission({ alerts }: Services): Promise<void> {
+  // Without this permission the alerts still sound and show in the app.
+  const hasNotificationPermission = await alerts.requestNotificationPermission().catch(() => false);
+  useReserveAlertStore.setState({ hasNotificationPermission });
+}
+
+function hasSystemShownReserveAlert(now: EpochMillis): boolean {
+  const { hasNotificationPermission, scheduledAt } = useReserveAlertStore.getState();
+  return hasNotificationPermission && scheduledAt !== null && scheduledAt <= now;
 }
 
 /** Alerts once each time the flight passes its latest landing time. */
@@ -46,8 +62,11 @@ export async function checkReserve(services: Services, session: RecordingSession
     return;
   }
   const wasAnnounced = session.isReserveAnnounced;
-  session.isReserveAnnounced = isReserveReached(flight, services.clock.getTime());
-  if (session.isReserveAnnounced && !wasAnnounced) {
+  const now = services.clock.getTime();
+  session.isReserveAnnounced = isReserveReached(flight, now);
+  if (session.isReserveAnnounced && !wasAnnounced && !hasSystemShownReserveAlert(now)) {
+    // On Android an immediate notification leaves a scheduled one with the same id in force.
+    await cancelAlerts(services, "reserve");
     await raiseAlert(services, "reserve", flyText.reserveAlert(flight.profile.reserveMin));
   }
 }
@@ -65,7 +84,10 @@ export async function scheduleReserveAlert(services: Services, session: Recordin
       flyText.reserveAlert(flight.profile.reserveMin)
     );
     const time = endurance.latestLandingAt + SCHEDULED_ALERT_DELAY_MILLIS;
-    await Promise.allSettled([services.alerts.showNotification(notification, time)]);
+    const [{ status }] = await Promise.allSettled([
+      services.alerts.showNotification(notification, time),
+    ]);
+    useReserveAlertStore.setState({ scheduledAt: status === "fulfilled" ? time : null });
   }
 }
 

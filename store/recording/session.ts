@@ -1,12 +1,13 @@
 import pLimit, { type LimitFunction } from "p-limit";
 import { isReserveReached } from "@/domain/consumables/endurance";
 import type { ZoneIndex } from "@/domain/overlays/zoneIndex";
-import { summarizeFlight } from "@/domain/recording/flightSummary";
+import { type FlightSummary, summarizeFlight } from "@/domain/recording/flightSummary";
 import type { HazardHistory } from "@/domain/recording/hazards";
 import { getHeight, readInstruments } from "@/domain/recording/instruments";
 import type { GroundData } from "@/domain/terrain/groundData";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
+import { loadGeoidModel } from "@/services/flights/geoidModel";
 import type { Services } from "@/services/services";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
@@ -45,6 +46,8 @@ export function getSession(services: Services): RecordingSession | null {
 
 export function createSession(recorder: FlightRecorder): RecordingSession {
   const { flight, track } = recorder;
+  // Starting and resuming both show progress, which the first fix would not.
+  loadGeoidModel();
   return {
     forecastRequestedAt: 0,
     hazardHistory: {},
@@ -56,6 +59,15 @@ export function createSession(recorder: FlightRecorder): RecordingSession {
     surroundings: null,
     windsPublishedAt: 0,
   };
+}
+
+/** Fixes still arrive after the landing while the pilot shares, and a long track is slow to summarize. */
+function getLandedSummary({ flight, track }: FlightRecorder): FlightSummary | null {
+  if (flight.state !== "landed") {
+    return null;
+  }
+  const published = useRecordingStore.getState();
+  return published.flight === flight ? published.summary : summarizeFlight(flight, track);
 }
 
 export function publishSession(session: RecordingSession | null): void {
@@ -76,8 +88,7 @@ export function publishSession(session: RecordingSession | null): void {
     loadStatus: "loaded",
     phase: recorder.phase,
     reading,
-    summary:
-      recorder.flight.state === "landed" ? summarizeFlight(recorder.flight, recorder.track) : null,
+    summary: getLandedSummary(recorder),
   });
 }
 

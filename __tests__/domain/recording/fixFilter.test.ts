@@ -63,3 +63,10 @@ test("a fix dated next year gets the current time", () => {
   const fix = createFix(POINT, { t: Date.UTC(2027, 6, 2) });
   expect(sortFixes([fix], START_TIME)[0].t).toBe(START_TIME);
 });
+
+test("a batch on a phone whose clock is an hour slow keeps its intervals", () => {
+  const fixes = createTimes(3, 5000).map((t) =>
+    createFix(POINT, { t: START_TIME + 3_600_000 + t })
+  );
+  expect(sortFixes(fixes, START_TIME).map(({ t }) => t - START_TIME)).toEqual([-10_000, -5000, 0]);
+});

@@ -91,16 +91,43 @@ test("a plan with part-filled tanks starts the gauges at its fuel", async () => 
 
 describe("20 kg at 30 kg/h with a 30 min reserve", () => {
   const track = createTrack([...LAUNCH_LEGS, { seconds: 900, speedMs: 3 }]);
+  /** The first fixes after the latest landing time, and before the scheduled alert. */
+  const CROSSING_INDEX = 338;
 
   test("alerts once from background fixes, also across a kill", async () => {
     const phone = await startPhone(createHotAirProfile(20));
     phone.state.isForeground = false;
     await phone.deliverPoints(track.slice(0, 300));
     expect(phone.getAlertTitles()).toEqual([]);
-    await phone.deliverPoints(track.slice(300, 400));
+    await phone.deliverPoints(track.slice(300, CROSSING_INDEX));
+    phone.killProcess();
+    await phone.deliverPoints(track.slice(CROSSING_INDEX));
+    expect(phone.getAlertTitles()).toEqual([RESERVE_TITLE]);
+  });
+
+  test("an alert from a fix cancels the scheduled one", async () => {
+    const phone = await startPhone(createHotAirProfile(20));
+    await phone.deliverPoints(track.slice(0, 300));
+    phone.services.alerts.cancelNotification = jest.fn();
+    await phone.deliverPoints(track.slice(300, CROSSING_INDEX));
+    expect(phone.services.alerts.cancelNotification).toHaveBeenCalledWith("flight/reserve");
+  });
+
+  test("fixes that return after the scheduled alert do not repeat it", async () => {
+    const phone = await startPhone(createHotAirProfile(20));
+    await phone.deliverPoints(track.slice(0, 300));
     phone.killProcess();
     await phone.deliverPoints(track.slice(400));
-    expect(phone.getAlertTitles()).toEqual([RESERVE_TITLE]);
+    expect(phone.getAlertTitles()).toEqual([]);
+  });
+
+  test("without notification permission, fixes that return raise the alert", async () => {
+    const phone = await createRecordingPhone();
+    phone.services.alerts.requestNotificationPermission = () => Promise.resolve(false);
+    await phone.start({ profile: createHotAirProfile(20) });
+    await phone.deliverPoints(track.slice(0, 300));
+    await phone.deliverPoints(track.slice(400));
+    expect(phone.services.alerts.playAlertSound).toHaveBeenCalledTimes(1);
   });
 
   test("schedules the alert at take-off, for when fixes stop", async () => {

@@ -8,7 +8,7 @@ import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { type Endurance, getEndurance } from "@/domain/consumables/endurance";
 import type { Supply } from "@/domain/consumables/supplies";
 import type { Flight } from "@/domain/recording/flight";
-import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { type EpochMillis, MILLIS_PER_DAY, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFlightTime } from "@/hooks/useInstruments";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { formatDuration, formatTime } from "@/i18n/formatter";
@@ -20,6 +20,13 @@ interface SupplyCardProps {
   onSelect: (supplyId: string) => void;
   profile: BalloonProfile;
   supplies: Supply[];
+}
+
+/** A few hours of light ballast use extrapolate to weeks, which no weekday names and no flight lasts. */
+const MAX_ENDURANCE_DAYS = 4;
+
+function isBeyondAnyFlight({ endsAt }: Endurance, now: EpochMillis): boolean {
+  return endsAt - now > MAX_ENDURANCE_DAYS * MILLIS_PER_DAY;
 }
 
 function formatTimeLeft(time: EpochMillis, now: EpochMillis): string {
@@ -43,6 +50,9 @@ function describeReserve(
   if (latestLandingAt <= now) {
     return supplyText.inReserve(profile.reserveMin);
   }
+  if (isBeyondAnyFlight(endurance, now)) {
+    return supplyText.longEndurance(MAX_ENDURANCE_DAYS);
+  }
   return profile.type === "gas"
     ? supplyText.averageUse(formatTime(latestLandingAt, "weekdayTime"))
     : supplyText.landBy(
@@ -58,7 +68,7 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   const getUnit = useSupplyUnit();
   const endurance = getEndurance(flight, now);
   const isInReserve = endurance !== null && endurance.latestLandingAt <= now;
-  const timeLeft = endurance && (
+  const timeLeft = endurance && !isBeyondAnyFlight(endurance, now) && (
     <AppText color="secondaryText" variant="caption">
       <AppText color={isInReserve ? "error" : "text"} variant="bodyStrong">
         {formatTimeLeft(endurance.endsAt, now)}

@@ -13,7 +13,11 @@ import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import type { ConsumableEvent } from "@/domain/consumables/consumableEvent";
 import { getEntryPresets } from "@/domain/consumables/entryPresets";
 import { getSupplies, getSupplyId, type SupplyEntry } from "@/domain/consumables/supplies";
-import { convertFromSupplyAmount, convertToSupplyAmount } from "@/domain/consumables/supplyUnits";
+import {
+  convertFromSupplyAmount,
+  convertToSupplyAmount,
+  convertTypedAmount,
+} from "@/domain/consumables/supplyUnits";
 import { useServices } from "@/hooks/useServices";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { commonText } from "@/i18n/common";
@@ -139,7 +143,7 @@ export function SupplyEntrySheet({
       </Row>
       <OtherAmountForm
         label={text.other[mode]}
-        onSubmit={(value) => logEntry({ mode, value: convertToSupplyAmount(value, unit, supply) })}
+        onSubmit={(value) => logEntry({ mode, value: convertTypedAmount(value, unit, supply) })}
         unit={unit}
       />
       {supply.kind === "fuel" ? (
