@@ -38,7 +38,7 @@ export const accountText = {
     action: "Sign out",
     title: "Sign out?",
     body: (changeCount: number): string =>
-      `${changeCount > 0 ? `${formatCount(changeCount, "change")} that couldn’t be sent will be discarded. ` : ""}Live sharing stops. Your flights and plans stay on this phone.`,
+      `${changeCount > 0 ? `${formatCount(changeCount, "change")} that couldn’t be sent will be discarded. ` : ""}Live sharing stops, and any chase ends. Your flights and plans stay on this phone.`,
   },
   remove: {
     action: "Delete account",

@@ -83,6 +83,8 @@ export const chaseText = {
     trendArrows: { climbing: " ↑", descending: " ↓", level: "" },
     bases: {
       descendNow: "The pilot hasn’t named a landing time, so this assumes they start down now.",
+      intendedField:
+        "The pilot hasn’t named a landing time, so this assumes they steer for their field.",
       pilotTime: "By the pilot’s own landing time.",
     },
     noPrediction: "The pilot’s phone has no landing prediction yet.",

@@ -25,11 +25,11 @@ export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
   const chase = useChaseStore();
   const fix = useLocationStore((state) => state.fix);
   const view = getPilotView(chase);
-  const { destination, estimate, field } = view;
+  const { destination, estimate, field, phase } = view;
   const flightId = chase.partnerPosition?.flightId;
-  const outline = estimate?.calibratedEllipse
-    ? getEllipseOutline(estimate.calibratedEllipse, OUTLINE_SEGMENT_COUNT)
-    : [];
+  // A plan's calibrated ellipse is so wide that the track would be tiny inside it.
+  const ellipse = phase === "flying" ? estimate?.calibratedEllipse : estimate?.nominalEllipse;
+  const outline = ellipse ? getEllipseOutline(ellipse, OUTLINE_SEGMENT_COUNT) : [];
   const subjects = [chase.partnerPosition, destination?.position, estimate?.track[0], fix].filter(
     (point) => !!point
   );

@@ -11,11 +11,14 @@ import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Fill, Row } from "@/components/ui/Stacks";
-import { getBounds } from "@/domain/geo/bounds";
+import { getSignalState } from "@/domain/chase/signal";
 import type { LatLon } from "@/domain/geo/position";
+import { getOutlineCorners } from "@/domain/groups/trackOutlines";
+import { getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { ServerData } from "@/hooks/account/useAccountQuery";
 import { useGroupTracks } from "@/hooks/account/useGroups";
 import { useLiveMembers } from "@/hooks/chase/useLiveMembers";
+import { useServerNow } from "@/hooks/chase/useSignal";
 import { useColors } from "@/hooks/useColors";
 import { useSteadyBounds } from "@/hooks/useSteadyBounds";
 import { chaseText } from "@/i18n/chase";
@@ -30,24 +33,12 @@ import { GroupTracksLayer } from "./GroupTracksLayer";
 import { PilotFilter } from "./PilotFilter";
 import { openGroup } from "./routes";
 import { SharedFlightRow } from "./SharedFlightRow";
-import { getSharingPilots } from "./sharingPilots";
+import { getSharingPilots, type SharingPilot } from "./sharingPilots";
 
 type SharedTrack = ApiSchemas["SharedTrack"];
 
 const text = groupsText.flights;
 const MAX_LISTED_FLIGHT_COUNT = 3;
-
-/** Returns two corners that stand for all of `tracks`, so that a live update does not scan them again. */
-function getCorners(tracks: SharedTrack[]): LatLon[] {
-  if (tracks.length === 0) {
-    return [];
-  }
-  const { east, north, south, west } = getBounds(tracks.flatMap(({ outline }) => outline));
-  return [
-    { lat: south, lon: west },
-    { lat: north, lon: east },
-  ];
-}
 
 function TrackSummary({
   pilotCount,
@@ -103,16 +94,35 @@ function GroupMapRows({
   );
 }
 
-export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
-  const colors = useColors();
-  const source = useGroupTracks(group.id);
-  const allMembers = useLiveMembers(group.id);
-  const [pilotId, setPilotId] = useState<string | null>(null);
-  const [clusterIds, setClusterIds] = useState<Set<string> | null>(null);
+function LiveCountBadge({ members }: { members: LiveMember[] }): ReactNode {
+  const now = useServerNow(MILLIS_PER_MINUTE);
+  const count = members.filter(({ t }) => getSignalState(getAgeMillis(t, now)) !== "lost").length;
+  return count > 0 ? (
+    <Badge icon="access-point" label={chaseText.live.count(count)} tone="success" />
+  ) : null;
+}
 
-  const allTracks = source.data ?? [];
-  const pilots = getSharingPilots(allTracks, colors.series);
-  const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);
+interface LiveGroupMapProps extends GroupScreenProps {
+  corners: LatLon[];
+  onSelectPilot: (pilotId: string | null) => void;
+  pilotId: string | null;
+  pilots: Map<string, SharingPilot>;
+  source: ServerData<SharedTrack[]>;
+  tracks: SharedTrack[];
+}
+
+/** Renders at every live update, so whatever follows from the shared tracks comes in as props. */
+function LiveGroupMap({
+  corners,
+  group,
+  onSelectPilot,
+  pilotId,
+  pilots,
+  source,
+  tracks,
+}: LiveGroupMapProps): ReactNode {
+  const allMembers = useLiveMembers(group.id);
+  const [clusterIds, setClusterIds] = useState<Set<string> | null>(null);
   const members = allMembers.filter(({ userId }) => pilotId === null || userId === pilotId);
   const selectedMember = pilotId ? members.at(0) : undefined;
   const liveOnlyPilots = allMembers.filter(
@@ -122,13 +132,12 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
     ...liveOnlyPilots.map(({ displayName, userId }) => ({ color: null, displayName, id: userId })),
     ...pilots.values(),
   ];
-  const corners = getCorners(tracks);
   const focusBounds = useSteadyBounds(
     clusterIds ? members.filter(({ userId }) => clusterIds.has(userId)) : [...corners, ...members]
   );
 
   function selectPilot(id: string | null): void {
-    setPilotId(id);
+    onSelectPilot(id);
     setClusterIds(null);
   }
 
@@ -140,10 +149,6 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
     }
   }
 
-  const liveBadge =
-    allMembers.length > 0 ? (
-      <Badge icon="access-point" label={chaseText.live.count(allMembers.length)} tone="success" />
-    ) : null;
   const header = (
     <>
       <Row>
@@ -153,7 +158,11 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
           </AppText>
           <TrackSummary pilotCount={pilots.size} source={source} />
         </Fill>
-        {selectedMember ? <SignalBadge time={selectedMember.t} /> : liveBadge}
+        {selectedMember ? (
+          <SignalBadge time={selectedMember.t} />
+        ) : (
+          <LiveCountBadge members={allMembers} />
+        )}
       </Row>
       {options.length > 0 || pilotId ? (
         <PilotFilter onSelect={selectPilot} pilots={options} selectedPilotId={pilotId} />
@@ -174,5 +183,24 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
       ) : null}
       <LiveMembersLayer members={members} onSelect={selectMembers} />
     </MapScaffold>
+  );
+}
+
+export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
+  const colors = useColors();
+  const source = useGroupTracks(group.id);
+  const [pilotId, setPilotId] = useState<string | null>(null);
+  const allTracks = source.data ?? [];
+  const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);
+  return (
+    <LiveGroupMap
+      corners={getOutlineCorners(tracks.map(({ outline }) => outline))}
+      group={group}
+      onSelectPilot={setPilotId}
+      pilotId={pilotId}
+      pilots={getSharingPilots(allTracks, colors.series)}
+      source={source}
+      tracks={tracks}
+    />
   );
 }

@@ -9,18 +9,17 @@ import { useLiveMembers } from "@/hooks/chase/useLiveMembers";
 import { useColors } from "@/hooks/useColors";
 import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
 
-function HomeGroupLayers({ groupId }: { groupId: string }): ReactNode {
+function HomeGroupTracks({ groupId }: { groupId: string }): ReactNode {
   const colors = useColors();
   const tracks = useGroupTracks(groupId).data ?? [];
+  return <GroupTracksLayer pilots={getSharingPilots(tracks, colors.series)} tracks={tracks} />;
+}
+
+function HomeGroupMembers({ groupId }: { groupId: string }): ReactNode {
   const members = useLiveMembers(groupId);
   const { link, partner } = useCrew();
   const partnerId = link?.state === "active" ? partner?.id : null;
-  return (
-    <>
-      <GroupTracksLayer pilots={getSharingPilots(tracks, colors.series)} tracks={tracks} />
-      <LiveMembersLayer members={members.filter(({ userId }) => userId !== partnerId)} />
-    </>
-  );
+  return <LiveMembersLayer members={members.filter(({ userId }) => userId !== partnerId)} />;
 }
 
 /** The other people on the home map: the chase partner, and the group that the user has chosen to see. */
@@ -28,7 +27,8 @@ export function CrewLayers(): ReactNode {
   const groupId = useHomeGroupStore((state) => state.groupId);
   return (
     <>
-      {groupId ? <HomeGroupLayers groupId={groupId} /> : null}
+      {groupId ? <HomeGroupTracks groupId={groupId} /> : null}
+      {groupId ? <HomeGroupMembers groupId={groupId} /> : null}
       <PartnerMarker />
     </>
   );

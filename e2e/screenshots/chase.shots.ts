@@ -1,3 +1,4 @@
+import { createGroup, signIn } from "../support/account";
 import { captureScreen } from "../support/capture";
 import { acceptChase, askDriver, startCrew } from "../support/chase";
 import { expect, test } from "../support/fixtures";
@@ -43,4 +44,18 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await driver.run("advanceTime", 8 * 60_000);
   await expect(driver.getText(/^Signal lost/)).toBeVisible();
   await captureScreen(driver, "chase-signal-lost");
+});
+
+test("fiesta", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  const pilot = await signIn(phone, "Test Pilot");
+  const group = await createGroup(pilot, "Autumn fiesta", { type: "event" });
+  await phone.openRoute(`/groups/${group.id}/map`);
+  // The server's empty answers can still be on their way, and replace the sample.
+  await expect(async () => {
+    await phone.run("showSampleFiesta", group.id);
+    await expect(phone.page.getByTestId("shared-track")).toHaveCount(550);
+    await expect(phone.getText("550 live now")).toBeVisible();
+  }).toPass();
+  await captureScreen(phone, "group-map-fiesta");
 });

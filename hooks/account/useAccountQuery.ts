@@ -38,6 +38,9 @@ export function useAccountQuery<Data>(
     persister: createQueryPersister(services.files).persisterFn,
     queryFn: () => callSignedIn(services, (query as AccountQuery<Data>).fetch),
     queryKey: [ACCOUNT_QUERY_KEY, ...(query?.key ?? [])],
+    structuralSharing:
+      (query?.reuseUnchanged as ((previous: unknown, next: unknown) => unknown) | undefined) ??
+      true,
   });
   const isRefused = error instanceof ApiRefusalError && !isTemporaryError(error);
   const visibleData = isRefused || !isSignedIn ? undefined : data;

@@ -18,6 +18,8 @@ import type { Account } from "./useSessionStore";
 export interface AccountQuery<Data> {
   fetch: (connection: Connection) => Promise<Data>;
   key: string[];
+  /** Replaces the default deep comparison, which reuses the unchanged parts of `previous`. */
+  reuseUnchanged?: (previous: Data | undefined, next: Data) => Data;
 }
 
 export const ACCOUNT_QUERY_KEY = "account";
@@ -80,6 +82,18 @@ export function createMembersQuery({ id: groupId, role }: Group): AccountQuery<M
   };
 }
 
+/** A track file never changes, and comparing an event's outlines point by point would block. */
+export function reuseOutlines(
+  previous: ApiSchemas["SharedTrack"][] | undefined,
+  next: ApiSchemas["SharedTrack"][]
+): ApiSchemas["SharedTrack"][] {
+  const outlines = new Map(previous?.map(({ flight, outline }) => [flight.trackId, outline]));
+  return next.map(({ flight, outline }) => ({
+    flight,
+    outline: outlines.get(flight.trackId) ?? outline,
+  }));
+}
+
 export function createTracksQuery(groupId: string): AccountQuery<ApiSchemas["SharedTrack"][]> {
   return {
     fetch: ({ api }) =>
@@ -89,6 +103,7 @@ export function createTracksQuery(groupId: string): AccountQuery<ApiSchemas["Sha
         )
       ),
     key: ["tracks", groupId],
+    reuseUnchanged: reuseOutlines,
   };
 }
 

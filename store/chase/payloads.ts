@@ -19,7 +19,7 @@ const MAX_SHARED_OUTLINE_POINT_COUNT = 200;
 const SHARED_BASES = {
   assumedNow: "descendNow",
   chosenTime: "pilotTime",
-  intendedField: "descendNow",
+  intendedField: "intendedField",
 } as const;
 
 export function convertToServerTime(time: EpochMillis): EpochMillis {

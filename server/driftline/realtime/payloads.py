@@ -61,7 +61,7 @@ class SharedPrediction(Schema):
     """`estimate` is null while the phone has no winds. `basis` is what its landing time assumes."""
 
     computed_at: EpochMillis
-    basis: Literal["pilotTime", "descendNow"]
+    basis: Literal["pilotTime", "intendedField", "descendNow"]
     estimate: LandingEstimate | None
     intended_field: SharedField | None
 

@@ -1,0 +1,28 @@
+import { getBounds } from "@/domain/geo/bounds";
+import type { LatLon } from "@/domain/geo/position";
+import { sampleTrack } from "@/domain/planning/trackSampling";
+
+const MAX_DRAWN_POINT_COUNT = 8000;
+const MIN_POINTS_PER_TRACK = 8;
+
+/** Returns how many points of each track are drawn, so that an event's map stays light. */
+export function getPointsPerTrack(trackCount: number): number {
+  return Math.max(
+    MIN_POINTS_PER_TRACK,
+    Math.floor(MAX_DRAWN_POINT_COUNT / Math.max(1, trackCount))
+  );
+}
+
+/** Returns two corners that stand for all of `outlines`, so that a live update does not scan them again. */
+export function getOutlineCorners(outlines: readonly LatLon[][]): LatLon[] {
+  const pointCount = getPointsPerTrack(outlines.length);
+  const points = outlines.flatMap((outline) => sampleTrack(outline, pointCount));
+  if (points.length === 0) {
+    return [];
+  }
+  const { east, north, south, west } = getBounds(points);
+  return [
+    { lat: south, lon: west },
+    { lat: north, lon: east },
+  ];
+}
