@@ -26,8 +26,8 @@ interface PendingAnswer {
  * A message without an answer drops the connection, so regular pings act as its heartbeat.
  */
 export class LiveSocket {
-  isOpen = false;
   private failureCount = 0;
+  private isAuthenticated = false;
   private readonly options: LiveSocketOptions;
   private readonly pendingAnswers = new Map<string, PendingAnswer>();
   private socket: WebSocket | null = null;
@@ -35,6 +35,11 @@ export class LiveSocket {
 
   constructor(options: LiveSocketOptions) {
     this.options = options;
+  }
+
+  get isOpen(): boolean {
+    // A closing socket discards messages, and its close event can come much later.
+    return this.isAuthenticated && this.socket?.readyState === WebSocket.OPEN;
   }
 
   /** Connects at once, unless a connection is open or being opened. */
@@ -62,7 +67,7 @@ export class LiveSocket {
   close(): void {
     const { socket } = this;
     this.socket = null;
-    this.isOpen = false;
+    this.isAuthenticated = false;
     clearTimeout(this.timer);
     socket?.close();
     for (const [id, { reject }] of this.pendingAnswers) {
@@ -86,10 +91,10 @@ export class LiveSocket {
   private handleEvent(event: ServerEvent): void {
     this.options.onEvent(event);
     // The server sends its first event only after it has accepted the token.
-    if (!this.isOpen && this.socket) {
+    if (!this.isAuthenticated && this.socket) {
       clearTimeout(this.timer);
       this.failureCount = 0;
-      this.isOpen = true;
+      this.isAuthenticated = true;
       this.options.onOpen();
     }
     if (event.type === "ack" && event.id) {

@@ -8,6 +8,7 @@ function connectSocket() {
     const socket = Object.assign(new EventTarget(), {
       close: jest.fn(),
       emit: (type, fields) => socket.dispatchEvent(Object.assign(new Event(type), fields)),
+      readyState: WebSocket.OPEN,
       receive: (event) => socket.emit("message", { data: JSON.stringify(event) }),
       send: jest.fn(),
     });
@@ -43,6 +44,13 @@ test("a message without an answer replaces the connection", async () => {
   jest.advanceTimersByTime(9000);
   await expect(answer).rejects.toThrow("closed before");
   expect(sockets).toHaveLength(2);
+});
+
+test("a socket that has begun to close is not open", () => {
+  const { liveSocket, sockets } = connectSocket();
+  expect(liveSocket.isOpen).toBe(true);
+  sockets[0].readyState = WebSocket.CLOSING;
+  expect(liveSocket.isOpen).toBe(false);
 });
 
 test("the delay grows with each failed connection", () => {
