@@ -1,5 +1,7 @@
 import { expect, test } from "./support/fixtures";
-import { addPlan } from "./support/plan";
+import { flyBalloon, startRecording } from "./support/flight";
+import { addGasPlan } from "./support/landing";
+import { addBalloon, addPlan } from "./support/plan";
 
 async function openAssessment(phone, planChanges = {}) {
   await phone.start({ isPremium: true });
@@ -51,6 +53,29 @@ test("without a detailed map the ground is not assessed, and the rest still is",
   await expect(phone.getText(/^Landing wind/)).toBeVisible();
   await expect(phone.getText(/^Lands with .* of fuel/)).toBeVisible();
   await expect(phone.getText("No power line mapped")).toBeHidden();
+});
+
+test("a 72 h gas plan is assessed without suggesting a field", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addGasPlan(phone);
+  await phone.openRoute("/landing");
+  await expect(phone.getText("Too far ahead to choose a field")).toBeVisible();
+  await phone.choose("Reasons");
+  await expect(phone.getText(/[Bb]allast/)).toBeVisible();
+});
+
+test("in flight, a prediction without a newer fix is marked as out of date", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addBalloon(phone);
+  await startRecording(phone);
+  await flyBalloon(phone, 300, 6);
+  await phone.openRoute("/landing?source=flight");
+  await expect(phone.getText("If you descend now")).toBeVisible();
+
+  await phone.run("setBalloon", { hasSignal: false });
+  await phone.run("advanceTime", 120_000);
+
+  await expect(phone.getText(/^From your position .* ago/)).toBeVisible();
 });
 
 test("a free pilot is offered Premium instead of the assessment", async ({ phone }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
+import { flyBalloon, startRecording } from "./support/flight";
 import type { Phone } from "./support/phone";
-import { addPlan } from "./support/plan";
+import { addBalloon, addPlan } from "./support/plan";
 import {
   enterUniformSounding,
   fillPibalReading,
@@ -118,4 +119,49 @@ test("the forecast survives a restart offline, and warns of its age", async ({ p
 
   await expect(phone.getText("These winds are more than 3 hours old")).toBeVisible();
   await expect(phone.getText(/^Steering/)).toBeVisible();
+});
+
+test("a sounding is edited in the heights that it was typed in", async ({ phone }) => {
+  await openWinds(phone, true);
+  await openWindEntry(phone, "Type a sounding");
+  await enterUniformSounding(phone, { directionDeg: 270, speedMs: 5 });
+
+  await phone.tap(/Current · 1 layer/);
+  await phone.tap(/^Edit$/);
+  await expect(phone.getField(/^Height 1,/)).toHaveValue("0");
+  await fillSoundingRow(phone, 1, [0, 240]);
+  await phone.tap("Save sounding");
+
+  await expect(phone.getText("From 240° · 5.0 m/s")).toBeVisible();
+  await expect(phone.getText(/Replaced/)).toBeHidden();
+});
+
+test("the deletion of a sounding can be undone", async ({ phone }) => {
+  await openWinds(phone, true);
+  await openWindEntry(phone, "Type a sounding");
+  await enterUniformSounding(phone, { directionDeg: 270, speedMs: 5 });
+
+  await phone.tap(/Current · 1 layer/);
+  await phone.tap(/^Delete$/);
+  await expect(phone.getText("From 270° · 5.0 m/s")).toBeHidden();
+  await phone.tap("Undo");
+
+  await expect(phone.getText("From 270° · 5.0 m/s")).toBeVisible();
+});
+
+test("in flight, a reading is filled in from the instruments and joins the track's winds", async ({
+  phone,
+}) => {
+  await phone.start({ isPremium: true, preferences: METRIC });
+  await addBalloon(phone);
+  await startRecording(phone);
+  await flyBalloon(phone, 300, 6);
+  await phone.openRoute("/winds");
+
+  await openWindEntry(phone, "In-flight reading");
+  await expect(phone.getField(/^Speed 1,/)).toHaveValue(/\d/);
+  await phone.tap(/^Save/);
+
+  await expect(phone.getButton(/Flight track.*In use/)).toBeVisible();
+  await expect(phone.getButton(/In-flight reading.*In use/)).toBeVisible();
 });

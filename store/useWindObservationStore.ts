@@ -1,7 +1,9 @@
+import { shallow } from "zustand/shallow";
 import type { LatLon } from "@/domain/geo/position";
-import { thinLayers, type WindObservation } from "@/domain/wind/observation";
+import { applySiteElevation, thinLayers, type WindObservation } from "@/domain/wind/observation";
 import type { WindLayer } from "@/domain/wind/windLayer";
 import { createPersistedStore } from "./persistence";
+import { usePlanDraftStore } from "./usePlanDraftStore";
 
 const MAX_OBSERVATIONS_PER_KIND = 20;
 
@@ -63,3 +65,15 @@ export const useWindObservationStore = createPersistedStore<WindObservationState
       set({ observations: get().observations.filter((observation) => observation.id !== id) }),
   })
 );
+
+// Winds that were entered above the ground follow the pilot's correction of the launch elevation.
+usePlanDraftStore.subscribe(({ draft: { launch } }, previous) => {
+  if (!launch || launch.elevationM === null || launch === previous.draft.launch) {
+    return;
+  }
+  const stored = useWindObservationStore.getState().observations;
+  const observations = applySiteElevation(stored, launch, launch.elevationM);
+  if (!shallow(observations, stored)) {
+    useWindObservationStore.setState({ observations });
+  }
+});

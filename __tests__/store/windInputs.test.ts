@@ -137,6 +137,23 @@ describe("observations", () => {
     expect(usePlanDraftStore.getState().draft.windSource).toBe("manual");
   });
 
+  it.each([
+    ["moves a pibal at the launch point", { groundM: 50 }, [180, 480]],
+    ["leaves MSL winds", {}, [100, 400]],
+    [
+      "leaves a pibal taken elsewhere",
+      { groundM: 50, position: { lat: 53.51, lon: 13.2 } },
+      [100, 400],
+    ],
+  ])("%s when the launch elevation is corrected", (_, overrides, expectedAltitudes) => {
+    saveObservation(createObservation(overrides));
+
+    usePlanDraftStore.getState().setLaunch({ ...WIND_POSITION, elevationM: 130 });
+
+    const [{ layers }] = useWindObservationStore.getState().observations;
+    expect(layers.map((layer) => layer.altitudeM)).toEqual(expectedAltitudes);
+  });
+
   it("keeps one set of winds for each flight", () => {
     const { layers } = createObservation();
     const { publishFlightWinds } = useWindObservationStore.getState();

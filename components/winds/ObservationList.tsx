@@ -12,6 +12,7 @@ import {
   findSounding,
   getMeasurementUse,
   type ObservationKind,
+  rebaseObservation,
   type WindObservation,
 } from "@/domain/wind/observation";
 import { useNow } from "@/hooks/useNow";
@@ -88,7 +89,12 @@ function ObservationSheet({
       {kind === "sounding" && !isInUse ? (
         <Button
           label={text.useHere}
-          onPress={closeAfter(() => saveObservation({ ...observation, position: context.site }))}
+          onPress={closeAfter(() =>
+            saveObservation({
+              ...rebaseObservation(observation, context.site.groundM),
+              position: context.site,
+            })
+          )}
         />
       ) : null}
       {kind === "sounding" && use !== "tooFar" && layers.length <= MAX_FORM_ROWS ? (

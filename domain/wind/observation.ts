@@ -9,6 +9,8 @@ import { STALE_WIND_AGE_MILLIS } from "./windStatus";
 export const MEASUREMENT_RANGE_M = 30_000;
 /** A sounding is entered for a flying area, and the pilot chooses it as the plan's source. */
 export const SOUNDING_RANGE_M = 150_000;
+/** Covers the rounding of coordinates that the pilot edits together with the elevation. */
+const SAME_SITE_DISTANCE_M = 50;
 const MAX_LAYER_COUNT = 100;
 const MIN_LAYER_SPACING_M = 10;
 const LAYER_SPACING_FRACTION = 0.06;
@@ -24,6 +26,8 @@ export interface WindObservation {
   observedAt: EpochMillis;
   /** In ascending altitude. */
   layers: WindLayer[];
+  /** The elevation that the layers' heights were counted from. Absent when they were given as MSL. */
+  groundM?: number;
 }
 
 export type MeasurementUse = "used" | "tooFar" | "tooOld";
@@ -49,6 +53,32 @@ export function getMeasurementUse(
   return Math.abs(request.startAt - observation.observedAt) > STALE_WIND_AGE_MILLIS
     ? "tooOld"
     : "used";
+}
+
+/** Moves layers that were given above the ground so that they keep their heights over `groundM`. */
+export function rebaseObservation(observation: WindObservation, groundM: number): WindObservation {
+  if (observation.groundM === undefined || observation.groundM === groundM) {
+    return observation;
+  }
+  const shiftM = groundM - observation.groundM;
+  const layers = observation.layers.map((layer) => ({
+    ...layer,
+    altitudeM: layer.altitudeM + shiftM,
+  }));
+  return { ...observation, groundM, layers };
+}
+
+/** Rebases the observations that were entered at `site` to its corrected elevation. */
+export function applySiteElevation(
+  observations: readonly WindObservation[],
+  site: LatLon,
+  elevationM: number
+): WindObservation[] {
+  return observations.map((observation) =>
+    getDistanceM(observation.position, site) <= SAME_SITE_DISTANCE_M
+      ? rebaseObservation(observation, elevationM)
+      : observation
+  );
 }
 
 /** Thins a high-resolution sounding, keeping the layers densest near the ground. */

@@ -1,6 +1,7 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { flyBalloon, startRecording } from "../support/flight";
+import { addGasPlan } from "../support/landing";
 import { addBalloon, addPlan } from "../support/plan";
 
 test("landing area", async ({ phone }) => {
@@ -52,4 +53,12 @@ test("landing area in flight", async ({ phone }) => {
   await captureScreen(phone, "landing-flight");
   await phone.tap(/^Field 1: .*Descend/);
   await captureScreen(phone, "landing-flight-field");
+});
+
+test("landing area of a gas plan", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addGasPlan(phone);
+  await phone.openRoute("/landing");
+  await expect(phone.getText("Too far ahead to choose a field")).toBeVisible();
+  await captureScreen(phone, "landing-gas");
 });

@@ -57,6 +57,9 @@ function ImportForm({ context }: { context: WindContext }): ReactNode {
   const saveAndClose = useSaveObservation(content.trim() !== "");
   const stations = table ? getStations(table) : [];
   const unstatedKeys = ALL_CONVENTIONS.filter((key) => table?.rows.some((row) => !row.stated[key]));
+  const isAgl = table?.rows.every(
+    ({ stated }) => (stated.altitudeReference ?? choices.altitudeReference) === "agl"
+  );
   const validAt = table?.validAt ?? now;
 
   function changeContent(newContent: string, isReplaced: boolean): void {
@@ -75,6 +78,7 @@ function ImportForm({ context }: { context: WindContext }): ReactNode {
           onPress={() =>
             layers &&
             saveAndClose({
+              groundM: isAgl ? groundM : undefined,
               kind: "sounding",
               layers,
               observedAt: Math.min(validAt, now),

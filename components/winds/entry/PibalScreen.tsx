@@ -72,6 +72,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
     );
     const layers = getPibalLayers({ ...ascent, groundM: site.groundM, releasedAt });
     saveAndClose({
+      groundM: site.groundM,
       kind: "pibal",
       layers,
       observedAt: releasedAt + durationMillis,

@@ -47,8 +47,14 @@ function getInitialValues(
   }
   const { directionSense } = useWindPreferencesStore.getState();
   if (editedSounding) {
-    return createSoundingValues(editedSounding.layers, units, {
-      altitudeReference: "msl",
+    const { groundM } = context.site;
+    const isAgl = editedSounding.groundM === groundM;
+    const editedLevels = editedSounding.layers.map((layer) => ({
+      ...layer,
+      altitudeM: layer.altitudeM - (isAgl ? groundM : 0),
+    }));
+    return createSoundingValues(editedLevels, units, {
+      altitudeReference: isAgl ? "agl" : "msl",
       directionSense,
     });
   }
@@ -80,7 +86,8 @@ function SoundingForm(props: SoundingFormProps): ReactNode {
       source: kind === "sounding" ? ("manual" as const) : ("measured" as const),
       validAt: observedAt,
     }));
-    saveAndClose({ id: editedSounding?.id, kind, layers, observedAt, position: site });
+    const groundM = values.conventions.altitudeReference === "agl" ? site.groundM : undefined;
+    saveAndClose({ groundM, id: editedSounding?.id, kind, layers, observedAt, position: site });
   }
 
   const { hint, save, title } = windEntryText[kind];
