@@ -41,6 +41,12 @@ def test_tags_are_classified(tmp_path, positions, tags, expected_kinds):
     } == expected_kinds
 
 
+def test_building_mapped_as_a_node_gets_an_outline(tmp_path):
+    [building] = read_features(tmp_path, (POINT, {"building": "barn"}))
+    assert building.kind is Kind.BUILDING
+    assert building.geometry.contains(shapely.Point(POINT[0]).buffer(0.00001))
+
+
 def test_underground_power_line_is_omitted(tmp_path):
     features = read_features(tmp_path, ROAD, (LINE, {"power": "line", "location": "underground"}))
     assert [feature.kind for feature in features] == [Kind.TRACK]

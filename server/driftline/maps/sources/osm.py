@@ -21,6 +21,8 @@ from driftline.maps.sources.sea import derive_sea_polygons
 from driftline.maps.tiling import WORLD_BOUNDS, Bounds
 
 AIRFIELD_RADIUS_DEGREES = 0.02
+# 11 m
+POINT_BUILDING_SIZE_DEGREES = 0.0001
 DRIVER_OPTIONS = {
     "CONFIG_FILE": str(Path(__file__).with_name("osmconf.ini")),
     "TAGS_FORMAT": "JSON",
@@ -112,10 +114,25 @@ def create_feature(kind: Kind, geometry: shapely.Geometry, tags: Tags) -> Featur
     )
 
 
+def create_building_outline(point: shapely.Geometry) -> shapely.Polygon:
+    """Return a square of typical size for a building that is mapped as one node."""
+    [(longitude, latitude)] = shapely.get_coordinates(point)
+    half_height = POINT_BUILDING_SIZE_DEGREES / 2
+    half_width = half_height / np.cos(np.radians(latitude))
+    return shapely.box(
+        longitude - half_width,
+        latitude - half_height,
+        longitude + half_width,
+        latitude + half_height,
+    )
+
+
 def read_points(path: Path) -> Iterator[Feature]:
     for geometry, tags in read_layer(path, "points"):
         if kind := osm_tags.match_kind(tags, osm_tags.POINT_RULES):
             yield create_feature(kind, geometry, tags)
+        if osm_tags.is_building(tags):
+            yield create_feature(Kind.BUILDING, create_building_outline(geometry), tags)
 
 
 def read_lines(path: Path) -> Iterator[Feature]:

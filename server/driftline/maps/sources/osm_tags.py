@@ -98,9 +98,12 @@ def match_kind(tags: Tags, rules: Rules) -> Kind | None:
     return None
 
 
+def is_building(tags: Tags) -> bool:
+    return tags.get("building", "no") != "no"
+
+
 def classify_area(tags: Tags) -> list[Kind]:
-    is_building = tags.get("building", "no") != "no"
-    cover = Kind.BUILDING if is_building else match_kind(tags, AREA_RULES)
+    cover = Kind.BUILDING if is_building(tags) else match_kind(tags, AREA_RULES)
     return [kind for kind in (cover, match_kind(tags, DESIGNATION_RULES)) if kind]
 
 
