@@ -102,7 +102,7 @@ function readContainer(document: Document): ParsedOverlay {
 
 /** `parseOverlayFile` as a task that yields after each placemark. */
 export function* createOverlayParseTask(bytes: Uint8Array): Task<ParsedOverlay> {
-  const { otherFileNames, text } = readKmlText(bytes);
+  const { otherFileNames, text } = yield* readKmlText(bytes);
   const placemarkTexts: string[] = [];
   let containerText = "";
   let offset = 0;

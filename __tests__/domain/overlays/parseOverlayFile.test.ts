@@ -135,6 +135,13 @@ describe("refusals", () => {
     expect(() => parseOverlayFile(createBytes())).toThrow(errorWithCode(code));
   });
 
+  test("a KMZ that declares less than it expands to is too large", () => {
+    const archive = Buffer.from(zipSync({ "doc.kml": new Uint8Array(21 * 1024 * 1024) }));
+    const declaredSizeOffset = archive.lastIndexOf("PK\x01\x02") + 24;
+    archive.writeUInt32LE(1000, declaredSizeOffset);
+    expect(() => parseOverlayFile(archive)).toThrow(errorWithCode("archiveTooLarge"));
+  });
+
   test("a file with a part cut out parses or fails with a named cause", () => {
     const offsets = fc.nat(KML.length);
     fc.assert(

@@ -1,14 +1,11 @@
 import { isomorphicDecode, TextDecoder } from "@exodus/bytes/encoding-lite.js";
-import { type UnzipFileInfo, unzipSync } from "fflate";
+import type { Task } from "@/domain/tasks/task";
 import { getXmlEncoding } from "@/domain/xml/xmlEncoding";
 import { OverlayFileError } from "../overlayFileError";
+import { expandEntry, listKmlEntries } from "./kmzArchive";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
-const MAX_FILE_BYTES = 5 * BYTES_PER_MEGABYTE;
-const MAX_EXPANDED_BYTES = 20 * BYTES_PER_MEGABYTE;
-
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
 const ZIP_SIGNATURE = "PK";
-const KML_ENTRY_NAME = /^(?!__MACOSX\/).*\.kml$/i;
 
 export function checkOverlayFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
@@ -30,35 +27,8 @@ function decodeXml(bytes: Uint8Array): string {
   }
 }
 
-function unzipEntries(bytes: Uint8Array, filter: (entry: UnzipFileInfo) => boolean) {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch (cause) {
-    throw new OverlayFileError("archiveDamaged", {
-      cause,
-      message: "The KMZ archive cannot be expanded.",
-    });
-  }
-}
-
-/** Returns the names of the archive's KML files, without expanding anything. */
-function listKmlEntries(bytes: Uint8Array): string[] {
-  const entries: UnzipFileInfo[] = [];
-  unzipEntries(bytes, (entry) => {
-    entries.push(entry);
-    return false;
-  });
-  const expandedBytes = entries.reduce((sum, entry) => sum + entry.originalSize, 0);
-  if (expandedBytes > MAX_EXPANDED_BYTES) {
-    throw new OverlayFileError("archiveTooLarge", {
-      message: `The KMZ archive expands to ${expandedBytes} bytes; the limit is ${MAX_EXPANDED_BYTES}.`,
-    });
-  }
-  return entries.map(({ name }) => name).filter((name) => KML_ENTRY_NAME.test(name));
-}
-
 /** Returns the text of a KML file, or of a KMZ archive's main document and the names of its others. */
-export function readKmlText(bytes: Uint8Array): { otherFileNames: string[]; text: string } {
+export function* readKmlText(bytes: Uint8Array): Task<{ otherFileNames: string[]; text: string }> {
   checkOverlayFileSize(bytes.length);
   if (isomorphicDecode(bytes.subarray(0, ZIP_SIGNATURE.length)) !== ZIP_SIGNATURE) {
     return { otherFileNames: [], text: decodeXml(bytes) };
@@ -72,6 +42,6 @@ export function readKmlText(bytes: Uint8Array): { otherFileNames: string[]; text
   const mainName = names.includes("doc.kml") ? "doc.kml" : names[0];
   return {
     otherFileNames: names.filter((name) => name !== mainName),
-    text: decodeXml(unzipEntries(bytes, ({ name }) => name === mainName)[mainName]),
+    text: decodeXml(yield* expandEntry(bytes, mainName)),
   };
 }
