@@ -2,13 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MapLabel } from "@/components/map/MapLabel";
 import { MapMarker } from "@/components/map/MapMarker";
-import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
-import { Radius } from "@/constants/Layout";
+import { DISC_SIZE_POINTS, MarkerDisc } from "@/components/map/MarkerDisc";
 import type { LatLon } from "@/domain/geo/position";
 import { useColors } from "@/hooks/useColors";
 
-const DISC_SIZE = 36;
+const ICONS = { driver: "car", pilot: "airballoon" } as const;
 const CAPTION_HEIGHT = 26;
 
 interface PersonMarkerProps {
@@ -39,19 +37,10 @@ export function PersonMarker({
       {...markerProps}
     >
       <View style={[styles.marker, caption ? styles.captioned : null]}>
-        <View style={[styles.disc, { backgroundColor: color, borderColor: colors.background }]}>
-          {typeof content === "number" ? (
-            <AppText allowFontScaling={false} color="onAccent" variant="captionStrong">
-              {content}
-            </AppText>
-          ) : (
-            <Icon
-              color={colors.onAccent}
-              name={content === "driver" ? "car" : "airballoon"}
-              size={20}
-            />
-          )}
-        </View>
+        <MarkerDisc
+          color={color}
+          content={typeof content === "number" ? content : ICONS[content]}
+        />
         {caption ? <MapLabel text={caption} /> : null}
       </View>
     </MapMarker>
@@ -60,14 +49,6 @@ export function PersonMarker({
 
 const styles = StyleSheet.create({
   // The same space above the disc as the caption takes below keeps the disc on its position.
-  captioned: { height: DISC_SIZE + 2 * CAPTION_HEIGHT, paddingTop: CAPTION_HEIGHT },
-  disc: {
-    alignItems: "center",
-    borderRadius: Radius.pill,
-    borderWidth: 2,
-    height: DISC_SIZE,
-    justifyContent: "center",
-    width: DISC_SIZE,
-  },
+  captioned: { height: DISC_SIZE_POINTS + 2 * CAPTION_HEIGHT, paddingTop: CAPTION_HEIGHT },
   marker: { alignItems: "center", gap: 2 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { MapMarker } from "@/components/map/MapMarker";
+import { MarkerDisc } from "@/components/map/MarkerDisc";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { Radius, Space } from "@/constants/Layout";
 import type { LatLon } from "@/domain/geo/position";
 import { MARK_LABEL_SIZE, type TimeMark } from "@/domain/planning/timeMarks";
@@ -84,27 +84,12 @@ export function BalloonMarker({ label, position, testID }: BalloonMarkerProps): 
       testID={testID}
       zIndex={2}
     >
-      <View
-        style={[
-          styles.balloon,
-          { backgroundColor: colors.balloon, borderColor: colors.background },
-        ]}
-      >
-        <Icon color={colors.onAccent} name="airballoon" size={20} />
-      </View>
+      <MarkerDisc color={colors.balloon} content="airballoon" />
     </MapMarker>
   );
 }
 
 const styles = StyleSheet.create({
-  balloon: {
-    alignItems: "center",
-    borderRadius: Radius.pill,
-    borderWidth: 2,
-    height: 36,
-    justifyContent: "center",
-    width: 36,
-  },
   dot: { borderRadius: Radius.pill, borderWidth: 2.5, height: 12, width: 12 },
   label: {
     ...MARK_LABEL_SIZE,
