@@ -1,20 +1,4 @@
-import { normalizeBearing } from "@/domain/geo/angles";
-import { formatCount } from "./formatter";
-
-const COMPASS_POINTS = [
-  "north",
-  "north-east",
-  "east",
-  "south-east",
-  "south",
-  "south-west",
-  "west",
-  "north-west",
-];
-
-function getCompassPoint(bearingDeg: number): string {
-  return COMPASS_POINTS[Math.round(normalizeBearing(bearingDeg) / 45) % COMPASS_POINTS.length];
-}
+import { formatCompassPoint, formatCount } from "./formatter";
 
 export const chaseText = {
   title: "Chase",
@@ -68,7 +52,7 @@ export const chaseText = {
   },
   moved: {
     title: (distance: string, bearingDeg: number): string =>
-      `The landing area moved ${distance} ${getCompassPoint(bearingDeg)}`,
+      `The landing area moved ${distance} ${formatCompassPoint(bearingDeg)}`,
     body: "Start navigation again for the new route.",
   },
   driver: {

@@ -61,6 +61,21 @@ export function formatBearing(bearingDeg: number): string {
   return `${String(normalizeBearing(Math.round(bearingDeg))).padStart(3, "0")}°`;
 }
 
+const COMPASS_POINTS = [
+  "north",
+  "north-east",
+  "east",
+  "south-east",
+  "south",
+  "south-west",
+  "west",
+  "north-west",
+];
+
+export function formatCompassPoint(bearingDeg: number): string {
+  return COMPASS_POINTS[Math.round(normalizeBearing(bearingDeg) / 45) % COMPASS_POINTS.length];
+}
+
 /** Returns "45 min" or "2 h 05 min". */
 export function formatDuration(durationMin: number): string {
   const totalMin = Math.round(durationMin);

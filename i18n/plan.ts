@@ -6,7 +6,13 @@ import type { AltitudeReference } from "@/domain/planning/planDraft";
 import { getSunTimes } from "@/domain/planning/sun";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getLocalMoment } from "@/domain/time/timeZone";
-import { type Formatter, formatCount, formatDuration, formatTime } from "./formatter";
+import {
+  type Formatter,
+  formatCompassPoint,
+  formatCount,
+  formatDuration,
+  formatTime,
+} from "./formatter";
 
 export const planText = {
   title: "Plan",
@@ -178,23 +184,12 @@ export function describeElevation(
     : `${elevationSource === "estimate" ? "About " : ""}${format.altitude(elevationM).text} MSL`;
 }
 
-const COMPASS_POINTS = [
-  "north",
-  "north-east",
-  "east",
-  "south-east",
-  "south",
-  "south-west",
-  "west",
-  "north-west",
-];
 const MIN_DISPLACEMENT_M = 25;
 
 /** Returns where `to` lies from `from`, such as "3.4 km north-east". */
 export function describeDisplacement(from: LatLon, to: LatLon, format: Formatter): string {
   const distanceM = getDistanceM(from, to);
-  const compassPoint =
-    COMPASS_POINTS[Math.round(getBearingDeg(from, to) / 45) % COMPASS_POINTS.length];
+  const compassPoint = formatCompassPoint(getBearingDeg(from, to));
   return distanceM < MIN_DISPLACEMENT_M
     ? "in the same place"
     : `${format.distance(distanceM).text} ${compassPoint}`;
