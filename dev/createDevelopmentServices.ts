@@ -56,7 +56,7 @@ export function createDevelopmentServices(): Services {
     lifecycle,
     links: recordedLinks,
     location: simulatedLocation,
-    map: leafletMap,
+    map: useSimulatorStore.getState().hasMapKey ? leafletMap : null,
     network: browserNetwork,
     pickers: browserPickers,
     scanner: simulatedScanner,

@@ -10,6 +10,8 @@ export type BillingOutcome = "success" | "cancel" | "failure";
 export interface SimulatorState {
   billingOutcome: BillingOutcome;
   clockOffsetMillis: number;
+  /** False simulates an Android build without a Google Maps key. It is read at start. */
+  hasMapKey: boolean;
   isCameraAllowed: boolean;
   isDiskFull: boolean;
   isForeground: boolean;
@@ -30,6 +32,7 @@ export const useSimulatorStore = create<SimulatorState>()(
     (): SimulatorState => ({
       billingOutcome: "success",
       clockOffsetMillis: 0,
+      hasMapKey: true,
       isCameraAllowed: true,
       isDiskFull: false,
       isForeground: true,

@@ -6,6 +6,8 @@ export const mapText = {
   staleUserPosition: (age: string): string => `Your position ${age} ago`,
   scale: (distance: string): string => `Scale bar: ${distance}`,
   ring: (distance: string): string => `Distance ring: ${distance}`,
+  nearestTown: (distance: string, direction: string, town: string): string =>
+    `About ${distance} ${direction} of ${town}`,
   tileStatus: {
     unavailable: "Overview only: power lines not shown",
     missing: "Detailed map not on this phone",

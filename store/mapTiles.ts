@@ -1,14 +1,16 @@
 import { containsPosition, getBoundsCenter } from "@/domain/geo/bounds";
 import { getTileAt, getTileKey } from "@/domain/geo/tiles";
 import type { MapRegion, TileLayer } from "@/domain/maps/mapRegion";
+import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/visibleOverview";
 import type { Viewport } from "@/domain/maps/viewport";
 import { listVisibleTiles } from "@/domain/maps/visibleTiles";
 import type { FileStore } from "@/services/files";
-import { BUNDLE_LAYERS, bundleExtractor } from "@/services/maps/bundle";
+import { BUNDLE_LAYERS, bundleExtractor, WORLD_LAYER } from "@/services/maps/bundle";
 import { cacheByFileStore } from "@/services/maps/cacheByFileStore";
 import type { MapServices } from "@/services/maps/regionCatalog";
 import { cacheTiles } from "@/services/maps/tileCache";
 import { hasTileFile } from "@/services/maps/tileFiles";
+import { writeLandTiles } from "@/services/maps/vectorOverview";
 import { incrementRevision } from "./useMapDataStore";
 
 /**
@@ -30,6 +32,12 @@ export async function loadBundledTiles(
   viewport: Viewport,
   theme: TileLayer
 ): Promise<void> {
+  if (
+    viewport.zoom >= MIN_VECTOR_OVERVIEW_ZOOM &&
+    (await writeLandTiles(files, listVisibleTiles(viewport, WORLD_LAYER), theme))
+  ) {
+    incrementRevision("bundleRevision");
+  }
   const names = BUNDLE_LAYERS.flatMap((layer) =>
     listVisibleTiles(viewport, layer).map((tile) => `${layer.id}/${theme}/${getTileKey(tile)}`)
   );

@@ -20,11 +20,13 @@ import { useMapComponents } from "@/hooks/useMapComponents";
 import { useMapOverlays } from "@/hooks/useMapOverlays";
 import { type TileStatus, useMapTiles } from "@/hooks/useMapTiles";
 import { useServices } from "@/hooks/useServices";
+import { useVectorOverview } from "@/hooks/useVectorOverview";
 import { mapText } from "@/i18n/map";
 import { convertFromLatLng } from "./coordinates";
 import { MapFooter } from "./MapFooter";
 import { MapUnavailable } from "./MapUnavailable";
 import { OverlayLayer } from "./OverlayLayer";
+import { OverviewLayer } from "./OverviewLayer";
 import { RingLayer } from "./RingLayer";
 import { TileLayers } from "./TileLayers";
 
@@ -100,6 +102,7 @@ function MapSurface({
     size: { height: size.height - bottomInset, width: size.width },
   });
   const { isLoading, status: tileStatus } = useMapTiles(viewport);
+  const overview = useVectorOverview(viewport, tileStatus === "missing");
   const { hasUnreadableZones, ringOverlays, zoneOverlays } = useMapOverlays(overlays);
   const features = useMemo(() => locateFeatures(zoneOverlays), [zoneOverlays]);
   const visibleFeatures = useMemo(
@@ -157,7 +160,8 @@ function MapSurface({
         toolbarEnabled={false}
         userInterfaceStyle={theme}
       >
-        <TileLayers />
+        <TileLayers zoom={viewport.zoom} />
+        {overview ? <OverviewLayer overview={overview} /> : null}
         {ringOverlays.map(({ id, ringCenter, ringRadiiM }) =>
           ringCenter ? (
             <RingLayer center={ringCenter} key={id} radiiM={ringRadiiM} viewport={viewport} />
@@ -169,6 +173,7 @@ function MapSurface({
       <MapFooter
         bottom={bottomInset}
         isLoading={isLoading}
+        nearestTown={overview?.nearestTown ?? null}
         viewport={viewport}
         warnings={warnings}
       />

@@ -1,17 +1,20 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { addOpacity } from "@/constants/Colors";
 import { Radius, Space } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
+import { getBoundsCenter } from "@/domain/geo/bounds";
+import { getBearingDeg, getDistanceM } from "@/domain/geo/geodesy";
 import { findRegions } from "@/domain/maps/offlineArea";
+import type { OverviewPlace } from "@/domain/maps/overview/vectorTile";
 import { getScaleBar } from "@/domain/maps/scaleBar";
 import { getMetersPerPoint, type Viewport } from "@/domain/maps/viewport";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useMapRegions } from "@/hooks/useMapRegions";
-import { formatNumber } from "@/i18n/formatter";
+import { formatCompassPoint, formatNumber, formatQuantity } from "@/i18n/formatter";
 import { mapText } from "@/i18n/map";
 import { BUNDLE_ATTRIBUTION } from "@/services/maps/bundle";
 
@@ -19,16 +22,30 @@ const MAX_SCALE_WIDTH_POINTS = 84;
 /** The platform's own logo is at the bottom left and must stay visible. */
 const VENDOR_LOGO_WIDTH_POINTS = 80;
 
+interface Note {
+  color: string;
+  icon: IconName;
+  text: string;
+}
+
 interface MapFooterProps {
   bottom: number;
   isLoading: boolean;
+  /** Tells where the map is when it shows no town. */
+  nearestTown: OverviewPlace | null;
   viewport: Viewport;
   /** What the map is not showing. */
   warnings: string[];
 }
 
 /** The scale bar, the credits, and warnings about the map itself. */
-export function MapFooter({ bottom, isLoading, viewport, warnings }: MapFooterProps): ReactNode {
+export function MapFooter({
+  bottom,
+  isLoading,
+  nearestTown,
+  viewport,
+  warnings,
+}: MapFooterProps): ReactNode {
   const colors = useColors();
   const { units } = useFormatter();
   const regions = useMapRegions();
@@ -37,6 +54,21 @@ export function MapFooter({ bottom, isLoading, viewport, warnings }: MapFooterPr
   const credits = findRegions(regions, viewport.bounds)
     .filter(({ minZoom }) => Math.round(viewport.zoom) >= minZoom)
     .map(({ attribution }) => attribution);
+  const notes = warnings.map(
+    (text): Note => ({ color: colors.warning, icon: "alert-outline", text })
+  );
+  if (nearestTown) {
+    const center = getBoundsCenter(viewport.bounds);
+    notes.unshift({
+      color: colors.secondaryText,
+      icon: "map-marker-outline",
+      text: mapText.nearestTown(
+        formatQuantity(getDistanceM(nearestTown, center), units.distance).text,
+        formatCompassPoint(getBearingDeg(nearestTown, center)),
+        nearestTown.name
+      ),
+    });
+  }
   const backdrop = [styles.backdrop, { backgroundColor: addOpacity(colors.background, 0.88) }];
   return (
     <View style={[styles.footer, { bottom: bottom + Space.xs }]}>
@@ -45,15 +77,15 @@ export function MapFooter({ bottom, isLoading, viewport, warnings }: MapFooterPr
           <ActivityIndicator color={colors.primary} size="small" />
         </View>
       ) : null}
-      {warnings.map((warning) => (
-        <View key={warning} style={backdrop}>
-          <Icon color={colors.warning} name="alert-outline" size={14} />
+      {notes.map(({ color, icon, text }) => (
+        <View key={text} style={backdrop}>
+          <Icon color={color} name={icon} size={14} />
           <AppText
             maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             style={styles.text}
             variant="captionStrong"
           >
-            {warning}
+            {text}
           </AppText>
         </View>
       ))}

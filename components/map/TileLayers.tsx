@@ -1,39 +1,47 @@
 import type { ReactNode } from "react";
+import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/visibleOverview";
 import { MAX_MAP_ZOOM } from "@/domain/maps/visibleTiles";
 import { useColorScheme } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import { useServices } from "@/hooks/useServices";
-import { BUNDLE_LAYERS } from "@/services/maps/bundle";
+import { BUNDLE_LAYERS, WORLD_LAYER } from "@/services/maps/bundle";
 import { BUNDLE_DIRECTORY } from "@/services/maps/bundleExtractor";
 import { getDetailDirectory } from "@/services/maps/tileFiles";
+import { LAND_DIRECTORY } from "@/services/maps/vectorOverview";
 import { useMapDataStore } from "@/store/useMapDataStore";
 
 const DETAIL_TILE_SIZE_PIXELS = 768;
 
 /**
- * The bundled layers and the detailed one above them, all read from the disk.
+ * The bundled layers and the detailed one above them, all read from the disk. Where the world
+ * tiles would blur, plain land replaces them, and `OverviewLayer` draws on it.
  *
  * In offline mode `urlTemplate` is never requested, but a change to it makes both platforms read
- * the files again. iOS then moves that layer to the top, so the revision of each layer includes
- * those of the layers below it.
+ * the files again. iOS then moves that layer above the other tile layers and keeps the shapes
+ * on top (`update` in AIRMapUrlTile.m), so each layer's revision includes those of the layers below.
  */
-export function TileLayers(): ReactNode {
+export function TileLayers({ zoom }: { zoom: number }): ReactNode {
   const { UrlTile } = useMapComponents();
   const { files } = useServices();
   const theme = useColorScheme();
   const bundleRevision = useMapDataStore((state) => state.bundleRevision);
   const detailRevision = useMapDataStore((state) => state.detailRevision);
+  const isPlainLand = zoom >= MIN_VECTOR_OVERVIEW_ZOOM;
+  const baseRevision = `${isPlainLand ? "land" : "world"}-${bundleRevision}`;
   const layers = [
     ...BUNDLE_LAYERS.map((layer) => ({
       ...layer,
-      directory: `${BUNDLE_DIRECTORY}/${layer.id}/${theme}`,
-      revision: bundleRevision,
+      directory:
+        layer === WORLD_LAYER && isPlainLand
+          ? `${LAND_DIRECTORY}/${theme}`
+          : `${BUNDLE_DIRECTORY}/${layer.id}/${theme}`,
+      revision: baseRevision,
     })),
     {
       directory: getDetailDirectory(theme),
       id: "detail",
       maxZoom: MAX_MAP_ZOOM,
-      revision: bundleRevision + detailRevision,
+      revision: `${baseRevision}-${detailRevision}`,
       tileSize: DETAIL_TILE_SIZE_PIXELS,
     },
   ];

@@ -63,6 +63,23 @@ test("fiesta map", async ({ phone }) => {
   await captureScreen(phone, "offline-new-no-detail");
 });
 
+test("overview map", async ({ phone }) => {
+  await phone.start({ simulator: { position: { altitudeM: 450, lat: 47.72, lon: 9.25 } } });
+  await expect(phone.getText(/^About .* of /)).toBeVisible();
+  await captureScreen(phone, "map-overview");
+  await phone.page.mouse.move(180, 330);
+  for (const name of ["map-overview-district", "map-overview-country"]) {
+    await phone.page.mouse.wheel(0, 400);
+    await captureScreen(phone, name);
+  }
+});
+
+test("build without a map key", async ({ phone }) => {
+  await phone.start({ simulator: { hasMapKey: false } });
+  await expect(phone.getText("No map in this build")).toBeVisible();
+  await captureScreen(phone, "map-no-key");
+});
+
 test("offline areas", async ({ phone }) => {
   await phone.start({ route: "/offline-areas" });
   await captureScreen(phone, "offline-empty");

@@ -9,6 +9,9 @@ jest.mock("@/hooks/useMapTiles", () => ({
   useMapTiles: () => ({ isLoading: false, status: "stored" }),
 }));
 
+jest.mock("@/hooks/useVectorOverview", () => ({ useVectorOverview: () => null }));
+
+const EUROPE = { west: -10, south: 36, east: 30, north: 60 };
 const HOME = { west: 13.1, south: 53.5, east: 13.2, north: 53.55 };
 const animateToRegion = jest.fn();
 
@@ -47,12 +50,27 @@ test("our tiles replace the vendor's map on both platforms", () => {
 });
 
 test("every tile layer reads the disk and lies below the shapes", () => {
-  renderMap();
+  renderMap({ focusBounds: EUROPE });
   expect(getTileProps()).toMatchObject([
     { offlineMode: true, tileCachePath: "/documents/maps/bundle/world/light", zIndex: -3 },
     { offlineMode: true, tileCachePath: "/documents/maps/bundle/albuquerque/light", zIndex: -2 },
     { offlineMode: true, tileCachePath: "/documents/maps/detail/light", zIndex: -1 },
   ]);
+});
+
+test("close up, plain land replaces the world tiles", () => {
+  renderMap();
+  expect(getTileProps()[0].tileCachePath).toBe("/documents/maps/land/light");
+});
+
+test("a change to plain land reloads the layers above it, which keeps their order on iOS", () => {
+  renderMap({ focusBounds: EUROPE });
+  const previousTemplates = getTileProps().map(({ urlTemplate }) => urlTemplate);
+  const region = { latitude: 53, latitudeDelta: 0.1, longitude: 13, longitudeDelta: 0.1 };
+  fireEvent(screen.getByTestId("map"), "regionChangeComplete", region);
+  expect(
+    getTileProps().map(({ urlTemplate }, index) => urlTemplate !== previousTemplates[index])
+  ).toEqual([true, true, true]);
 });
 
 test.each([

@@ -84,8 +84,10 @@ def build_overview(
 ) -> None:
     """Build the world overview and the Albuquerque area that ship with the app."""
     from driftline.maps.builder.bundle import build_bundle
+    from driftline.maps.builder.vector_overview import build_vector_overview
 
     with exit_on_file_error():
         typer.echo(f"Reading {sources}")
         build_bundle(sources, output, workers)
+        build_vector_overview(sources, output)
     typer.echo(f"Wrote {output}")

@@ -1,0 +1,59 @@
+import { strFromU8, unzipSync } from "fflate";
+import archiveAsset from "@/assets/map/vectors.zip";
+import { getTileKey, type Tile } from "@/domain/geo/tiles";
+import type { TileLayer } from "@/domain/maps/mapRegion";
+import { decodeVectorTile, type VectorOverview } from "@/domain/maps/overview/vectorTile";
+import type { Task } from "@/domain/tasks/task";
+import type { FileStore } from "@/services/files";
+import { runTaskInSlices } from "@/services/runTaskInSlices";
+import { cacheByFileStore } from "./cacheByFileStore";
+
+/** Holds tiles of one colour, which are the ground that the overview's shapes are drawn on. */
+export const LAND_DIRECTORY = "maps/land";
+
+const loadArchive = cacheByFileStore((files) => files.readAsset(archiveAsset));
+
+function readEntry(archive: Uint8Array, entryName: string): Uint8Array | undefined {
+  return unzipSync(archive, { filter: ({ name }) => name === entryName })[entryName];
+}
+
+function* readVectorTiles(archive: Uint8Array, tileKeys: readonly string[]): Task<VectorOverview> {
+  const overview: VectorOverview = { places: [], shapes: [] };
+  for (const tileKey of tileKeys) {
+    // The archive has no entry for a tile without features.
+    const bytes = readEntry(archive, tileKey);
+    yield;
+    if (bytes) {
+      const tile = yield* decodeVectorTile(JSON.parse(strFromU8(bytes)), tileKey);
+      overview.places.push(...tile.places);
+      overview.shapes.push(...tile.shapes);
+    }
+  }
+  return overview;
+}
+
+/** Returns the features of the tiles with these "z/x/y" keys, or null once `signal` is aborted. */
+export async function loadVectorOverview(
+  files: FileStore,
+  tileKeys: readonly string[],
+  signal?: AbortSignal
+): Promise<VectorOverview | null> {
+  return runTaskInSlices(readVectorTiles(await loadArchive(files), tileKeys), signal);
+}
+
+/** Resolves to whether any of `tiles` was missing from the disk. */
+export async function writeLandTiles(
+  files: FileStore,
+  tiles: readonly Tile[],
+  theme: TileLayer
+): Promise<boolean> {
+  let image: Uint8Array | undefined;
+  for (const tile of tiles) {
+    const path = `${LAND_DIRECTORY}/${theme}/${getTileKey(tile)}`;
+    if ((await files.getSizeBytes(path)) === null) {
+      image ??= readEntry(await loadArchive(files), `land/${theme}`) as Uint8Array;
+      await files.write(path, image);
+    }
+  }
+  return image !== undefined;
+}
