@@ -159,6 +159,25 @@ test("pasted winds become a saved plan and its briefing", async ({ phone }) => {
   expect(pdf.toString("latin1")).toContain("/Count 1\n");
 });
 
+test("the briefing of a rerun plan names the new landing", async ({ phone }) => {
+  await phone.start({ isPremium: true, route: "/plan" });
+  await addPlan(phone, { windSource: "manual" });
+  await phone.run("addSampleSounding", [[70, 270, 3]]);
+  await phone.tap("Save plan");
+  await phone.tap("Save plan");
+  await phone.tap(/^West meadow, /);
+  await phone.run("advanceTime", 120_000);
+  await phone.run("addSampleSounding", [[70, 180, 3]]);
+  await phone.tap("Rerun with fresh winds");
+  await expect(phone.getText(/^Now lands/)).toBeVisible();
+
+  await phone.tap(/^Options for/);
+  await phone.tap("Share briefing");
+
+  const [{ content }] = await phone.getOutputs("pdf");
+  expect(content).toContain("<td>8.1 km north</td>");
+});
+
 test("a saved plan is rerun with fresh winds, duplicated, renamed and deleted", async ({
   phone,
 }) => {

@@ -6,16 +6,19 @@ import { selectGroundTiles } from "@/domain/terrain/selectGroundTiles";
 import { loadGroundTiles } from "@/services/ground/loadGroundData";
 import { useServices } from "./useServices";
 
+interface GroundLoad {
+  ground: GroundData | null;
+  /** True while `ground` is missing, or belongs to earlier bounds. */
+  isLoading: boolean;
+}
+
 /**
  * Returns the terrain service for `bounds`: null until the first load, and the previous one during
  * a reload. Tiles that were missing are looked for again when the connection returns.
  */
-export function useGroundData(
-  bounds: Bounds | null,
-  focus: readonly LatLon[] = []
-): GroundData | null {
+export function useGroundLoad(bounds: Bounds | null, focus: readonly LatLon[] = []): GroundLoad {
   const services = useServices();
-  const [ground, setGround] = useState<GroundData | null>(null);
+  const [loaded, setLoaded] = useState<{ ground: GroundData; tileKeys: string } | null>(null);
   const tileKeys = bounds && selectGroundTiles(bounds, focus).map(getTileKey).join();
 
   useEffect(() => {
@@ -26,7 +29,7 @@ export function useGroundData(
     const loadGround = async (): Promise<void> => {
       const loadedGround = await loadGroundTiles(services, tileKeys.split(",").map(parseTileKey));
       if (isCurrent) {
-        setGround(loadedGround);
+        setLoaded({ ground: loadedGround, tileKeys });
       }
     };
     loadGround();
@@ -37,5 +40,12 @@ export function useGroundData(
     };
   }, [services, tileKeys]);
 
-  return bounds && ground;
+  return {
+    ground: bounds && (loaded?.ground ?? null),
+    isLoading: tileKeys !== null && tileKeys !== loaded?.tileKeys,
+  };
+}
+
+export function useGroundData(bounds: Bounds | null, focus?: readonly LatLon[]): GroundData | null {
+  return useGroundLoad(bounds, focus).ground;
 }

@@ -5,6 +5,7 @@ import {
   createFootprint,
   getFootprintBounds,
   listFootprintPoints,
+  listRoutePoints,
   type PlanFootprint,
   startsNear,
   updateFootprint,
@@ -15,7 +16,7 @@ import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { createWindField } from "@/domain/wind/field/windField";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
-import { useGroundData } from "./useGroundData";
+import { useGroundLoad } from "./useGroundData";
 import { useNow } from "./useNow";
 import { useOfflineCoverage } from "./useOfflineCoverage";
 import { usePlanProfile } from "./usePlanProfile";
@@ -49,7 +50,7 @@ export function usePlanComputation(): PlanResult {
   const groundPoints = computation
     ? listFootprintPoints(computation.footprint)
     : launch && [launch];
-  const ground = useGroundData(
+  const { ground, isLoading: isGroundLoading } = useGroundLoad(
     groundPoints && getFootprintBounds(groundPoints),
     groundPoints ?? []
   );
@@ -89,16 +90,20 @@ export function usePlanComputation(): PlanResult {
   const outcome = job && computation ? computation.outcome : null;
   const shownPoints = computation && !isPremium ? computation.footprint.track : groundPoints;
   const bounds = shownPoints && getFootprintBounds(shownPoints);
+  const routePoints =
+    computation && isPremium ? listRoutePoints(computation.footprint) : shownPoints;
   const coverage = useOfflineCoverage(bounds);
   const windStatus = winds.status;
   return {
     bounds,
     checks: plan ? listPlanChecks(plan, outcome, { coverage, isPremium, now, windStatus }) : [],
     ground,
+    isGroundLoading,
     isUpdating: job !== null && job !== computation?.job,
     outcome,
     plan,
     refreshWinds: winds.refresh,
+    routeBounds: routePoints && getFootprintBounds(routePoints),
     windField,
     windStatus,
     zones,

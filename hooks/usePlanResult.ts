@@ -13,6 +13,8 @@ export interface PlanResult {
   bounds: Bounds | null;
   checks: PlanCheck[];
   ground: GroundData | null;
+  /** True while the ground under the track and the landing area is being read. */
+  isGroundLoading: boolean;
   /** True while `outcome` still belongs to the previous edit. */
   isUpdating: boolean;
   /** Null while there is no plan or no wind. */
@@ -20,6 +22,8 @@ export interface PlanResult {
   /** Null without a launch point, and until the terrain has loaded. */
   plan: FlightPlan | null;
   refreshWinds: () => Promise<void>;
+  /** As `bounds`, with the nominal ellipse instead of the calibrated one. */
+  routeBounds: Bounds | null;
   windField: WindField | null;
   windStatus: WindStatus;
   zones: ZoneIndex;

@@ -6,7 +6,7 @@ export const briefingText = {
   route: "Route",
   north: "N",
   ellipses:
-    "Solid: if the wind holds. Dashed: if the wind shifts. Each holds 9 in 10 simulated landings.",
+    "Solid: if the wind holds. Dashed, and often wider than the sketch: if the wind shifts. Each holds 9 in 10 simulated landings.",
   launch: "Launch",
   landing: "Expected landing",
   landingMark: "Landing",
@@ -14,6 +14,7 @@ export const briefingText = {
   position: "Position",
   elevation: "Elevation",
   fromLaunch: "From the launch",
+  spread: "If the wind shifts",
   surfaceWind: "Surface wind",
   altitudes: "Altitudes MSL",
   step: (altitude: string, time: string): string => `${altitude} from ${time}`,

@@ -43,6 +43,7 @@ export const paywallText = {
   noPlans: {
     title: "Premium isn’t on sale in this version",
     body: "If your club or operator has given you Premium, sign in to use it.",
+    signedInBody: "Your club or operator can add Premium to your account.",
   },
   signIn: "Sign in",
   purchaseFailed:

@@ -27,6 +27,12 @@ export const planText = {
   setup: { time: "Launch", duration: "Duration", balloon: "Balloon", winds: "Winds" },
   now: "Now",
   noBalloon: "None yet",
+  locked: {
+    title: "Part of this plan needs Premium",
+    gas: (name: string): string => `${name} is a gas balloon, so this result is not for it.`,
+    steps: (count: number): string =>
+      `Only the first of ${count} altitudes is flown. Changing the altitude or duration removes the others.`,
+  },
   windSource: {
     title: "Winds for this plan",
     forecast: "Forecast",
@@ -77,6 +83,9 @@ export const planText = {
     launchMoved: "Launch point moved",
     balloon: "Balloon",
     landingPoint: "Expected landing",
+    spread: (distance: string): string => `If the wind shifts: ±${distance}`,
+    showSpread: "Show the whole landing area",
+    showTrack: "Zoom to the track",
     timeMark: (time: string): string => `After ${time}`,
   },
   scrubber: {
@@ -114,6 +123,7 @@ export const altitudeText = {
 
 export const launchText = {
   currentPosition: "Use my position",
+  fix: (coordinates: string, age: string): string => `${coordinates} · ${age} ago`,
   waitingForFix: "Waiting for a position",
   pickOnMap: "Pick on the map",
   needsPermission: "Needs your precise location",

@@ -29,11 +29,12 @@ export const savedPlanText = {
   copyName: (name: string): string => `${name} (copy)`,
   deleteTitle: (name: string): string => `Delete ${name}?`,
   deleteBody: "Its track and winds are deleted with it.",
+  landing: (coordinates: string, winds: string): string => `Lands at ${coordinates}\n${winds}`,
   rerun: {
     action: "Rerun with fresh winds",
     moved: (displacement: string): string => `Now lands ${displacement}`,
-    comparison: (winds: string): string =>
-      `Compared with the saved track, dashed on the map. ${winds}.`,
+    comparison: (winds: string, newLaunch: string | null): string =>
+      `${newLaunch ? `The launch moved to ${newLaunch}. ` : ""}The saved track is dashed. ${winds}.`,
     keep: "Keep the new result",
     failed: "The plan couldn’t be rerun. Try again.",
   },

@@ -1,5 +1,7 @@
+import { DEFAULT_HEIGHTS_M } from "@/domain/planning/defaultHeights";
 import { type HeightStep, suggestProfile } from "@/domain/solvers/comparison";
 import type { HeightLimits } from "@/domain/solvers/solverRequest";
+import type { AltitudeUnit } from "@/domain/units/units";
 import { createPersistedStore } from "./persistence";
 
 interface PlanToolsState {
@@ -8,14 +10,18 @@ interface PlanToolsState {
   limits: HeightLimits;
 }
 
-const LOW_PROFILE = suggestProfile([]);
+export function createPlanToolDefaults(unit: AltitudeUnit): PlanToolsState {
+  const { solverMax, solverMin } = DEFAULT_HEIGHTS_M[unit];
+  const lowProfile = suggestProfile([], unit);
+  return {
+    alternatives: [lowProfile, suggestProfile([lowProfile], unit)],
+    limits: { maxHeightM: solverMax, minHeightM: solverMin },
+  };
+}
 
 export const usePlanToolsStore = createPersistedStore<PlanToolsState>(
   { name: "planTools", version: 1 },
-  () => ({
-    alternatives: [LOW_PROFILE, suggestProfile([LOW_PROFILE])],
-    limits: { maxHeightM: 1000, minHeightM: 150 },
-  })
+  () => createPlanToolDefaults("m")
 );
 
 /** Replaces the alternative at `index`, or appends one at the index after the last. */

@@ -16,8 +16,9 @@ import { useColors } from "@/hooks/useColors";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { onboardingText } from "@/i18n/settings";
+import { applyDefaultHeights } from "@/store/planDefaults";
 import { requestLocationPermission } from "@/store/useLocationStore";
-import { updatePreferences } from "@/store/usePreferencesStore";
+import { getFormatter, updatePreferences } from "@/store/usePreferencesStore";
 
 const STEPS: { content?: ReactNode; icon?: IconName; name: "mode" | "units" | "location" }[] = [
   { name: "mode", content: <ModeChoice /> },
@@ -26,6 +27,7 @@ const STEPS: { content?: ReactNode; icon?: IconName; name: "mode" | "units" | "l
 ];
 
 function finishOnboarding(): void {
+  applyDefaultHeights(getFormatter().units.altitude);
   updatePreferences({ hasCompletedOnboarding: true });
   router.replace("/");
 }

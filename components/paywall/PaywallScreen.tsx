@@ -13,6 +13,7 @@ import { usePurchase } from "@/hooks/usePurchase";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
 import { paywallText } from "@/i18n/paywall";
+import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { getPremiumUntil, useEntitlementStore } from "@/store/useEntitlementStore";
 import { FEATURE_ICONS, FEATURES, FeatureList } from "./FeatureList";
 import { PlanChoice } from "./PlanChoice";
@@ -49,6 +50,7 @@ function OfferScreen({
     restorePurchase,
   } = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
+  const isSignedIn = useSessionStore((state) => getSignedInAccount(state) !== null);
   const planId = chosenPlanId ?? plans?.[0]?.id;
   const feature = FEATURES.find((candidate) => candidate === requestedFeature);
 
@@ -95,8 +97,13 @@ function OfferScreen({
       {plans || hasPlanError ? null : <LoadingState label={paywallText.loadingPlans} />}
       {plans?.length === 0 ? (
         <Notice
-          action={{ label: paywallText.signIn, onPress: () => router.push("/sign-in") }}
-          {...paywallText.noPlans}
+          action={
+            isSignedIn
+              ? undefined
+              : { label: paywallText.signIn, onPress: () => router.push("/sign-in") }
+          }
+          body={isSignedIn ? paywallText.noPlans.signedInBody : paywallText.noPlans.body}
+          title={paywallText.noPlans.title}
         />
       ) : null}
       {plans && planId ? (

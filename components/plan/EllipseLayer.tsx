@@ -8,7 +8,9 @@ import { useColors } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import { TrackLine } from "./TrackLine";
 
-const FILL_OPACITY = { calibrated: 0.08, nominal: 0.16 };
+export type EllipseKind = "nominal" | "calibrated";
+
+const FILL_OPACITY = { calibrated: 0.05, nominal: 0.16 };
 
 /** The nominal ellipse is solid and the calibrated one dashed. Polygons have no dashes on Android. */
 export function EllipseLayer({
@@ -16,7 +18,7 @@ export function EllipseLayer({
   kind,
 }: {
   ellipse: Ellipse;
-  kind: "nominal" | "calibrated";
+  kind: EllipseKind;
 }): ReactNode {
   const { Polygon } = useMapComponents();
   const { primary } = useColors();

@@ -28,7 +28,7 @@ export function LandingCard({
   const { clipboard } = useServices();
   const format = useFormatter();
   const { isPremium } = usePremium();
-  const { calibrated, landing, track } = prediction;
+  const { landing, nominal, track } = prediction;
   const coordinates = formatCoordinates(landing);
 
   async function copyCoordinates(): Promise<void> {
@@ -40,7 +40,7 @@ export function LandingCard({
     <Card style={styles.card}>
       <Row>
         <MapThumbnail
-          ellipse={isPremium ? calibrated.ellipse : null}
+          ellipse={isPremium ? nominal.ellipse : null}
           kind="planned"
           style={styles.thumbnail}
           track={sampleTrack(track, THUMBNAIL_POINT_COUNT)}

@@ -27,7 +27,7 @@ export function PlanActions({
   plan: FlightPlan;
 }): ReactNode {
   const { clock, sharing } = useServices();
-  const { isUpdating, windStatus } = usePlanResult();
+  const { isGroundLoading, isUpdating, windStatus } = usePlanResult();
   const { isPremium, requirePremium } = usePremium();
   const draft = usePlanDraftStore((state) => state.draft);
   const [recordToSave, setRecordToSave] = useState<PlanRecord | null>(null);
@@ -42,12 +42,13 @@ export function PlanActions({
       shareBriefing(sharing, { hasEllipses: isPremium, name: describePlanName(plan), record });
     }
   });
-  // An action waits until the outcome belongs to the current plan.
+  // An action waits until the outcome belongs to the current plan and to the ground under it.
+  const isSettled = !(isUpdating || isGroundLoading);
   useEffect(() => {
-    if (pendingAction && !isUpdating) {
+    if (pendingAction && isSettled) {
       runAction(pendingAction);
     }
-  }, [isUpdating, pendingAction]);
+  }, [isSettled, pendingAction]);
 
   return (
     <Row gap="sm" isWrapping>

@@ -12,8 +12,10 @@ import { planText } from "@/i18n/plan";
 import { showToast } from "@/store/useFeedbackStore";
 import { useMapViewStore } from "@/store/useMapViewStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import type { EllipseKind } from "./EllipseLayer";
 import { PlanSheet } from "./PlanSheet";
 import { PredictionLayer } from "./PredictionLayer";
+import { SpreadChip } from "./SpreadChip";
 import { BalloonMarker } from "./TrackMarkers";
 
 function ScrubbedBalloon({ track }: { track: readonly LatLon[] }): ReactNode {
@@ -25,14 +27,17 @@ function ScrubbedBalloon({ track }: { track: readonly LatLon[] }): ReactNode {
 /** The home map of a pilot on the ground. `children` are further map layers. */
 export function PlanMap({ children }: { children: ReactNode }): ReactNode {
   const { alerts } = useServices();
-  const { bounds, isUpdating, outcome, plan, windStatus } = usePlanResult();
+  const { bounds, isUpdating, outcome, plan, routeBounds, windStatus } = usePlanResult();
   const { isPremium } = usePremium();
   const isHidden = useMapViewStore((state) => state.hiddenLayerIds.includes("plan"));
-  const [focusBounds, setFocusBounds] = useState(bounds);
+  const launch = usePlanDraftStore((state) => state.draft.launch);
+  const [framedEllipse, setFramedEllipse] = useState<EllipseKind>("nominal");
+  const framedBounds = framedEllipse === "nominal" ? routeBounds : bounds;
+  const [focusBounds, setFocusBounds] = useState(framedBounds);
   // The camera waits for the new track, so that it moves once for each edit.
   const isSettled = !isUpdating && windStatus.problem !== "loading";
-  if (isSettled && JSON.stringify(bounds) !== JSON.stringify(focusBounds)) {
-    setFocusBounds(bounds);
+  if (isSettled && JSON.stringify(framedBounds) !== JSON.stringify(focusBounds)) {
+    setFocusBounds(framedBounds);
   }
 
   function moveLaunch(position: LatLon): void {
@@ -57,15 +62,26 @@ export function PlanMap({ children }: { children: ReactNode }): ReactNode {
       status={
         <>
           {plan ? <WindStatusChip floating status={windStatus} /> : null}
+          {prediction && isPremium ? (
+            <SpreadChip
+              calibratedEllipse={prediction.calibrated.ellipse}
+              framedEllipse={framedEllipse}
+              onChange={setFramedEllipse}
+            />
+          ) : null}
           <SharingChip />
         </>
       }
     >
       {children}
       {prediction ? (
-        <PredictionLayer prediction={isPremium ? prediction : null} track={prediction.track} />
+        <PredictionLayer
+          framedEllipse={framedEllipse}
+          prediction={isPremium ? prediction : null}
+          track={prediction.track}
+        />
       ) : null}
-      {plan ? <ScrubbedBalloon track={prediction?.track ?? [plan.launch]} /> : null}
+      {launch ? <ScrubbedBalloon track={prediction?.track ?? [launch]} /> : null}
     </MapScaffold>
   );
 }

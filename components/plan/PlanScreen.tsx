@@ -11,6 +11,7 @@ import { savedPlanText } from "@/i18n/savedPlans";
 import { AltitudeCard } from "./altitude/AltitudeCard";
 import { CheckList } from "./checks/CheckList";
 import { LandingCard } from "./LandingCard";
+import { LockedPlanNotice } from "./LockedPlanNotice";
 import { MissingWindNotice } from "./MissingWindNotice";
 import { PlanActions } from "./PlanActions";
 import { NoPlanState } from "./PlanEditorGate";
@@ -48,6 +49,7 @@ export function PlanScreen(): ReactNode {
       scrollEnabled={!isDragging}
       title={planText.title}
     >
+      <LockedPlanNotice />
       <PlanSetupCard plan={plan} />
       {outcome ? (
         <LandingCard plan={plan} prediction={outcome.prediction} />

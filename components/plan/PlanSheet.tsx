@@ -5,14 +5,17 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/Icon";
 import { MapSheet } from "@/components/ui/MapSheet";
+import { Notice } from "@/components/ui/Notice";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
 import { TouchTarget } from "@/constants/Layout";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { usePremium } from "@/hooks/usePremium";
 import { describeLaunchDay, describeLaunchTime, planText } from "@/i18n/plan";
+import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { CheckSummaryBadge } from "./checks/CheckSummaryBadge";
 import { FlightStats } from "./FlightStats";
+import { LockedPlanNotice } from "./LockedPlanNotice";
 import { MissingWindNotice } from "./MissingWindNotice";
 import { TimeScrubber } from "./TimeScrubber";
 
@@ -36,8 +39,10 @@ function LaunchHint(): ReactNode {
 export function PlanSheet(): ReactNode {
   const { checks, outcome, plan } = usePlanResult();
   const { isPremium, requirePremium } = usePremium();
+  const hasLaunch = usePlanDraftStore((state) => state.draft.launch !== null);
   if (!plan) {
-    return <MapSheet header={<LaunchHint />} />;
+    const loading = <Notice icon="terrain" title={planText.loading} tone="neutral" />;
+    return <MapSheet header={hasLaunch ? loading : <LaunchHint />} />;
   }
   const title = (
     <Touchable
@@ -79,6 +84,7 @@ export function PlanSheet(): ReactNode {
         </Column>
       }
     >
+      <LockedPlanNotice />
       <TimeScrubber
         durationMin={plan.durationMin}
         timeZone={plan.timeZone}

@@ -8,7 +8,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { useColors } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
-import { EllipseLayer } from "./EllipseLayer";
+import { type EllipseKind, EllipseLayer } from "./EllipseLayer";
 import { TrackLine } from "./TrackLine";
 import { LandingMarker, TimeMarker } from "./TrackMarkers";
 
@@ -25,7 +25,7 @@ interface LandingSpreads {
   nominal: LandingSpread;
 }
 
-/** Estimates the scale of a map that frames the track and the calibrated ellipse. */
+/** Estimates the scale of a map that frames `track` and `ellipse`. */
 function getFramedMetersPerPixel(track: readonly TimedPosition[], ellipse?: Ellipse): number {
   const radiusM = ellipse?.semiMajorM ?? 0;
   const reachM = Math.max(...track.map((point) => getDistanceM(point, ellipse ?? track[0])));
@@ -60,6 +60,8 @@ function SpreadLayer({
 }
 
 interface PredictionLayerProps {
+  /** The ellipse that the map's camera frames, which sets the size of the runs and the spacing of the marks. */
+  framedEllipse?: EllipseKind;
   hasTimeMarks?: boolean;
   /** Null draws the track alone. */
   prediction: LandingSpreads | null;
@@ -69,6 +71,7 @@ interface PredictionLayerProps {
 
 /** A predicted track with its time marks and landing point, and both ellipses with the nominal runs. */
 export function PredictionLayer({
+  framedEllipse = "calibrated",
   hasTimeMarks = true,
   prediction,
   track,
@@ -81,7 +84,7 @@ export function PredictionLayer({
   const points = sampleTrack(track, MAX_DRAWN_POINT_COUNT);
   const metersPerPixel = getFramedMetersPerPixel(
     sampleTrack(points, EXTENT_POINT_COUNT),
-    prediction?.calibrated.ellipse
+    prediction?.[framedEllipse].ellipse
   );
   const timeMarks = hasTimeMarks ? listTimeMarks(track, metersPerPixel) : [];
   return (

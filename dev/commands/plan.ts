@@ -8,6 +8,7 @@ import type { Services } from "@/services/services";
 import { useBalloonStore } from "@/store/useBalloonStore";
 import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { useWindObservationStore } from "@/store/useWindObservationStore";
 
 const SAMPLE_SITE: LaunchSite = {
   elevationM: 60,
@@ -56,6 +57,25 @@ export function addSamplePlan(services: Services, changes: Partial<PlanDraft> = 
   });
   useLaunchSiteStore.getState().saveSite(SAMPLE_SITE);
   addSampleBalloon(services);
+}
+
+/** Adds a sounding at the plan's launch point. Each row is an altitude in metres MSL, a direction and a speed in m/s. */
+export function addSampleSounding(services: Services, rows: [number, number, number][]): void {
+  const { lat, lon } = usePlanDraftStore.getState().draft.launch ?? SAMPLE_SITE;
+  const observedAt = getSimulatedTime();
+  useWindObservationStore.getState().addObservation({
+    id: services.createId(),
+    kind: "sounding",
+    layers: rows.map(([altitudeM, directionDeg, speedMs]) => ({
+      altitudeM,
+      directionDeg,
+      source: "manual",
+      speedMs,
+      validAt: observedAt,
+    })),
+    observedAt,
+    position: { lat, lon },
+  });
 }
 
 export function updatePlanDraft(_services: Services, changes: Partial<PlanDraft>): void {

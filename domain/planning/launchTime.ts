@@ -10,6 +10,8 @@ const SUGGESTION_STEP_MILLIS = 5 * MILLIS_PER_MINUTE;
 const SUGGESTION_COUNT = 3;
 /** An evening flight lands this long before sunset. */
 const SUNSET_MARGIN_MIN = 30;
+/** Up to this long after the planned time, the pilot is taken to be on the field and running late. */
+const MAX_LAUNCH_DELAY_MILLIS = 90 * MILLIS_PER_MINUTE;
 
 export interface SuggestedLaunch {
   kind: "sunrise" | "evening";
@@ -35,6 +37,10 @@ export function getZonedTime(
   return time.format("HH:mm") === clockTime ? time.valueOf() : null;
 }
 
+function roundUpTime(time: EpochMillis): EpochMillis {
+  return Math.ceil(time / SUGGESTION_STEP_MILLIS) * SUGGESTION_STEP_MILLIS;
+}
+
 /** Returns the next launches at sunrise and in the evening, in time order. */
 export function suggestLaunchTimes(plan: FlightPlan, now: EpochMillis): SuggestedLaunch[] {
   const leadMillis = (plan.durationMin + SUNSET_MARGIN_MIN) * MILLIS_PER_MINUTE;
@@ -46,10 +52,7 @@ export function suggestLaunchTimes(plan: FlightPlan, now: EpochMillis): Suggeste
       plan.timeZone
     );
     if (sunrise !== null) {
-      suggestions.push({
-        kind: "sunrise",
-        time: Math.ceil(sunrise / SUGGESTION_STEP_MILLIS) * SUGGESTION_STEP_MILLIS,
-      });
+      suggestions.push({ kind: "sunrise", time: roundUpTime(sunrise) });
     }
     if (sunrise !== null && sunset !== null && sunset - leadMillis > (sunrise + sunset) / 2) {
       suggestions.push({
@@ -61,7 +64,10 @@ export function suggestLaunchTimes(plan: FlightPlan, now: EpochMillis): Suggeste
   return suggestions.filter(({ time }) => time > now).slice(0, SUGGESTION_COUNT);
 }
 
-/** Returns `launchTime` while it lies ahead, and otherwise the next time with the same local clock reading. */
+/**
+ * Returns `launchTime` while it lies ahead, `now` rounded up for a launch that is running late, and
+ * otherwise the next time with the same local clock reading.
+ */
 export function getNextLaunchTime(
   launchTime: EpochMillis,
   timeZone: string,
@@ -69,6 +75,9 @@ export function getNextLaunchTime(
 ): EpochMillis {
   if (launchTime >= now) {
     return launchTime;
+  }
+  if (now - launchTime <= MAX_LAUNCH_DELAY_MILLIS) {
+    return roundUpTime(now);
   }
   const original = getLocalMoment(launchTime, timeZone);
   const next = getLocalMoment(now, timeZone)

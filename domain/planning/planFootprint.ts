@@ -1,7 +1,6 @@
 import { expandBounds, getBounds } from "@/domain/geo/bounds";
 import { getDistanceM, getEllipseOutline } from "@/domain/geo/geodesy";
-import type { Bounds, LatLon } from "@/domain/geo/position";
-import type { LandingPrediction } from "@/domain/landing/predictLanding";
+import type { Bounds, Ellipse, LatLon } from "@/domain/geo/position";
 import { sampleTrack } from "./trackSampling";
 
 const TRACK_POINT_COUNT = 24;
@@ -14,12 +13,21 @@ const SHIFT_TOLERANCE_M = 300;
 export interface PlanFootprint {
   /** The outline of the calibrated ellipse. */
   landingArea: LatLon[];
+  /** The outline of the nominal ellipse. */
+  nominalArea: LatLon[];
   track: LatLon[];
 }
 
-export function createFootprint({ calibrated, track }: LandingPrediction): PlanFootprint {
+interface PredictedShapes {
+  calibrated: { ellipse: Ellipse };
+  nominal: { ellipse: Ellipse };
+  track: readonly LatLon[];
+}
+
+export function createFootprint({ calibrated, nominal, track }: PredictedShapes): PlanFootprint {
   return {
     landingArea: getEllipseOutline(calibrated.ellipse, OUTLINE_SEGMENT_COUNT),
+    nominalArea: getEllipseOutline(nominal.ellipse, OUTLINE_SEGMENT_COUNT),
     track: sampleTrack(track, TRACK_POINT_COUNT).map(({ lat, lon }) => ({ lat, lon })),
   };
 }
@@ -27,6 +35,11 @@ export function createFootprint({ calibrated, track }: LandingPrediction): PlanF
 /** Returns the launch first, then the landing area, then the track: the order in which ground data matters. */
 export function listFootprintPoints({ landingArea, track }: PlanFootprint): LatLon[] {
   return [track[0], ...track.slice(-1), ...landingArea, ...track];
+}
+
+/** Leaves out the calibrated ellipse, which before launch can be wider than the track is long. */
+export function listRoutePoints({ nominalArea, track }: PlanFootprint): LatLon[] {
+  return [...track, ...nominalArea];
 }
 
 /** Returns `previous` unless `next` has moved away from it. */

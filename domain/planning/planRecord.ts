@@ -114,7 +114,7 @@ export function summarizePlan(id: string, name: string, record: PlanRecord): Sav
   return {
     distanceM: record.distanceM,
     durationMin,
-    ellipse: record.calibrated.ellipse,
+    ellipse: record.nominal.ellipse,
     id,
     launchTime,
     name,

@@ -1,8 +1,9 @@
 import { MAX_ALTITUDE_M } from "@/domain/balloon/atmosphere";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
+import type { AltitudeUnit } from "@/domain/units/units";
+import { DEFAULT_HEIGHTS_M } from "./defaultHeights";
 
 export const MAX_STEP_COUNT = 24;
-const NEW_STEP_CLIMB_M = 150;
 
 function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
@@ -35,7 +36,8 @@ export function moveStep(
 /** Splits the longest step in two and raises the second half. Returns null when no step can be added. */
 export function addStep(
   steps: readonly AltitudeStep[],
-  durationMin: number
+  durationMin: number,
+  unit: AltitudeUnit
 ): AltitudeStep[] | null {
   const lengthsMin = steps.map(
     (step, stepIndex) => getStepEndMin(steps, stepIndex, durationMin) - step.fromMin
@@ -46,7 +48,10 @@ export function addStep(
   }
   const index = lengthsMin.lastIndexOf(longestMin);
   const newStep = {
-    altitudeM: Math.min(MAX_ALTITUDE_M, steps[index].altitudeM + NEW_STEP_CLIMB_M),
+    altitudeM: Math.min(
+      MAX_ALTITUDE_M,
+      steps[index].altitudeM + DEFAULT_HEIGHTS_M[unit].newStepClimb
+    ),
     fromMin: steps[index].fromMin + Math.floor(longestMin / 2),
   };
   return [...steps.slice(0, index + 1), newStep, ...steps.slice(index + 1)];

@@ -1,9 +1,10 @@
+import { DEFAULT_HEIGHTS_M } from "@/domain/planning/defaultHeights";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
+import type { AltitudeUnit } from "@/domain/units/units";
 
 /** With the plan itself, that makes four profiles. */
 export const MAX_ALTERNATIVE_COUNT = 3;
-const SUGGESTED_HEIGHTS_M = [150, 900, 450, 1500];
 
 /** An altitude step measured from the launch point, so that it moves with it. */
 export interface HeightStep {
@@ -30,9 +31,15 @@ export function applyHeightSteps(plan: FlightPlan, steps: readonly HeightStep[])
 }
 
 /** Returns a level profile at a height that none of `profiles` holds throughout. */
-export function suggestProfile(profiles: readonly HeightStep[][]): HeightStep[] {
-  const heightM = SUGGESTED_HEIGHTS_M.find((candidateM) =>
-    profiles.every((steps) => steps.length > 1 || Math.round(steps[0].heightM) !== candidateM)
+export function suggestProfile(
+  profiles: readonly HeightStep[][],
+  unit: AltitudeUnit
+): HeightStep[] {
+  const { alternatives } = DEFAULT_HEIGHTS_M[unit];
+  const heightM = alternatives.find((candidateM) =>
+    profiles.every(
+      (steps) => steps.length > 1 || Math.round(steps[0].heightM) !== Math.round(candidateM)
+    )
   );
-  return [{ fromMin: 0, heightM: heightM ?? SUGGESTED_HEIGHTS_M[0] }];
+  return [{ fromMin: 0, heightM: heightM ?? alternatives[0] }];
 }

@@ -1,3 +1,5 @@
+import moment from "moment-timezone";
+import { BRIEFING_ITEMS } from "../../domain/planning/planDraft";
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import { addBalloon, addPlan, FIESTA_FIELD } from "../support/plan";
@@ -7,6 +9,48 @@ function scrollTo(phone, text, block = "start") {
     .getText(text)
     .evaluate((element, edge) => element.scrollIntoView({ block: edge }), block);
 }
+
+test("readme pictures", async ({ phone }) => {
+  const morning = moment.tz("Europe/Berlin").add(1, "day").startOf("day").hour(9);
+  const launchTime = morning.valueOf();
+  await phone.start({ isPremium: true, preferences: { speedUnit: "kt" } });
+  await phone.run("advanceTime", launchTime - 10 * 60_000 - Date.now());
+  await addPlan(phone, {
+    altitudeSteps: [
+      { altitudeM: 200, fromMin: 0 },
+      { altitudeM: 600, fromMin: 12 },
+      { altitudeM: 300, fromMin: 26 },
+    ],
+    confirmedItems: { launchTime, value: BRIEFING_ITEMS },
+    durationMin: 40,
+    launch: { elevationM: 55, lat: 53.525, lon: 13.155, name: "Mill meadow" },
+    launchTime,
+    windSource: "manual",
+  });
+  await phone.run("addSampleSounding", [
+    [65, 160, 1.2],
+    [250, 170, 2],
+    [450, 200, 2.4],
+    [650, 228, 2.8],
+    [1000, 245, 4],
+  ]);
+  await expect(phone.getButton("Assess landing area")).toBeVisible();
+  await captureScreen(phone, "readme-map");
+  await phone.openTab("Plan");
+  await captureScreen(phone, "readme-plan");
+  await phone.tap("Show on map");
+  await phone.tap("Assess landing area");
+  await expect(phone.getText(/% open/)).toBeVisible();
+  await captureScreen(phone, "readme-landing");
+});
+
+test("lapsed gas plan", async ({ phone }) => {
+  await phone.start({ preferences: { unitSystem: "imperial" }, route: "/plan" });
+  await addPlan(phone);
+  await addBalloon(phone, { type: "gas" });
+  await expect(phone.getText(/^Lands/)).toBeVisible();
+  await captureScreen(phone, "plan-lapsed");
+});
 
 test("first use", async ({ phone }) => {
   await phone.start();
@@ -46,6 +90,8 @@ test("premium plan", async ({ phone }) => {
   await addPlan(phone);
   await expect(phone.getButton("Assess landing area")).toBeVisible();
   await captureScreen(phone, "plan-map");
+  await phone.tap(/^If the wind shifts/);
+  await captureScreen(phone, "plan-map-spread");
   await phone.openTab("Plan");
   await captureScreen(phone, "plan");
   await scrollTo(phone, "Before you fly");

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { createGasProfile } from "@/__tests__/support/flightTracks";
 import { createDraft, PLAN_PROFILE, PLAN_TIME } from "@/__tests__/support/plans";
 import { createObservation } from "@/__tests__/support/winds";
 import { PlanResultProvider } from "@/components/plan/PlanResultProvider";
@@ -13,11 +14,11 @@ import { useWindObservationStore } from "@/store/useWindObservationStore";
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
-async function renderPlan({ hasSounding = true } = {}) {
+async function renderPlan({ draft = {}, hasSounding = true, profile = PLAN_PROFILE } = {}) {
   const services = createMemoryServices({ clock: { getTime: () => PLAN_TIME } });
   await loadPersistedStores(services.storage);
-  useBalloonStore.getState().saveProfile(PLAN_PROFILE);
-  usePlanDraftStore.setState({ draft: createDraft({ windSource: "manual" }) });
+  useBalloonStore.getState().saveProfile(profile);
+  usePlanDraftStore.setState({ draft: createDraft({ ...draft, windSource: "manual" }) });
   if (hasSounding) {
     useWindObservationStore
       .getState()
@@ -36,6 +37,7 @@ async function renderPlan({ hasSounding = true } = {}) {
     </ServicesContext>
   );
   await screen.findByText(hasSounding ? "Lands 10.8 km north" : "Type winds", {}, WAIT_OPTIONS);
+  return services;
 }
 
 function findHandle() {
@@ -62,6 +64,38 @@ test("load and fuel are checked without any wind", async () => {
   await renderPlan({ hasSounding: false });
 
   expect(screen.getByRole("button", { name: /^OK: Load 520 of 825 kg/ })).toBeOnTheScreen();
+});
+
+test("a plan without premium says that its later steps are left out", async () => {
+  const altitudeSteps = [0, 30].map((fromMin) => ({ altitudeM: 500, fromMin }));
+
+  await renderPlan({ draft: { altitudeSteps } });
+
+  expect(screen.getByText(/^Only the first of 2 altitudes is flown/)).toBeOnTheScreen();
+});
+
+test("a plan without premium says that its gas balloon is left out", async () => {
+  await renderPlan({ profile: { ...createGasProfile(600), name: "Night Owl" } });
+
+  expect(screen.getByText(/^Night Owl is a gas balloon/)).toBeOnTheScreen();
+});
+
+test("a briefing waits for the ground under a changed track", async () => {
+  const { files, sharing } = await renderPlan();
+  const sharePdf = jest.spyOn(sharing, "sharePdf");
+  let finishTileRead;
+  const tileRead = new Promise((resolve) => {
+    finishTileRead = resolve;
+  });
+  jest.spyOn(files, "readBytes").mockReturnValue(tileRead);
+  act(() => usePlanDraftStore.getState().updateDraft({ durationMin: 120 }));
+  await screen.findByText("Lands 21.6 km north", {}, WAIT_OPTIONS);
+
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Share briefing" })));
+  expect(sharePdf).not.toHaveBeenCalled();
+
+  await act(async () => finishTileRead(null));
+  await waitFor(() => expect(sharePdf).toHaveBeenCalledTimes(1), WAIT_OPTIONS);
 });
 
 test("a screen reader raises the altitude by one increment", async () => {

@@ -21,6 +21,7 @@ describe("createBriefingHtml", () => {
     ["the take-off mass", "<td>Take-off mass</td><td>520 kg</td>"],
     ["the endurance", "<td>Endurance</td><td>2 h</td>"],
     ["the sunrise in the launch site's time zone", "Sunrise 04:3"],
+    ["the size of the calibrated ellipse", "<td>If the wind shifts</td><td>±"],
     ["the landing coordinates", formatCoordinates(getRecordedLanding(record))],
   ])("holds %s", (_, expected) => {
     expect(renderBriefing(record)).toContain(expected);

@@ -67,6 +67,14 @@ describe("getNextLaunchTime", () => {
     expect(getNextLaunchTime(PLAN_TIME, "Europe/Berlin", PLAN_TIME - 1)).toBe(PLAN_TIME);
   });
 
+  it("moves a launch that is 12 min late to now rather than to tomorrow", () => {
+    const now = Date.parse("2026-06-14T08:12+02:00");
+
+    expect(getNextLaunchTime(PLAN_TIME, "Europe/Berlin", now)).toBe(
+      Date.parse("2026-06-14T08:15+02:00")
+    );
+  });
+
   it("keeps the local time across the end of summer time", () => {
     const now = Date.parse("2026-10-24T12:00+02:00");
 

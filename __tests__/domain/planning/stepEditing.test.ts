@@ -31,7 +31,7 @@ describe("moveStep", () => {
 
 describe("addStep", () => {
   it("splits the longest step", () => {
-    expect(addStep(STEPS, 60)?.map((step) => step.fromMin)).toEqual([0, 10, 25, 40]);
+    expect(addStep(STEPS, 60, "m")?.map((step) => step.fromMin)).toEqual([0, 10, 25, 40]);
   });
 
   it("returns null at the step limit", () => {
@@ -40,6 +40,6 @@ describe("addStep", () => {
       fromMin: index,
     }));
 
-    expect(addStep(steps, 600)).toBeNull();
+    expect(addStep(steps, 600, "m")).toBeNull();
   });
 });

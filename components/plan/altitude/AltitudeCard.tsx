@@ -28,7 +28,7 @@ export function AltitudeCard({ onDraggingChange, plan }: AltitudeCardProps): Rea
   const { isPremium, requirePremium } = usePremium();
   const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
   const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
-  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin);
+  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin, units.altitude);
   return (
     <Card
       title={isPremium ? altitudeText.stepsTitle : altitudeText.singleTitle}

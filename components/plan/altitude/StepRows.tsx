@@ -22,7 +22,7 @@ export function StepRows({
   const { isValid, setFieldValue, values } = useFormikContext<StepFormValues>();
   const timeUnit = getTimeUnit(plan);
   const rows = values.steps;
-  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin);
+  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin, display.unit);
   const replaceRows = (): void => {
     setFieldValue(
       "steps",
@@ -52,10 +52,11 @@ export function StepRows({
             unit={timeUnit.label}
           />
           <NumberField
+            aria-label={`${altitudeText.stepAltitude(index + 1)} ${display.datum}, ${display.unit}`}
             isSigned
-            label={altitudeText.stepAltitude(index + 1)}
+            label={`${altitudeText.altitude} ${display.datum}`}
             name={`steps.${index}.altitude`}
-            unit={display.label}
+            unit={display.unit}
           />
         </FieldRow>
       ))}

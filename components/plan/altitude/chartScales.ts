@@ -29,12 +29,15 @@ export interface ChartScales {
 
 /** Converts between stored altitudes and the figures that the pilot reads and types. */
 export interface AltitudeDisplay {
+  /** "AGL" or "MSL". */
+  datum: string;
   /** The unit with its datum, such as "ft AGL". */
   label: string;
   incrementM: number;
   roundAltitude: (altitudeM: number) => number;
   toAltitudeM: (figure: number) => number;
   toFigure: (altitudeM: number) => number;
+  unit: AltitudeUnit;
 }
 
 export function createAltitudeDisplay(
@@ -44,13 +47,16 @@ export function createAltitudeDisplay(
 ): AltitudeDisplay {
   const datumM = reference === "agl" ? plan.launch.elevationM : 0;
   const incrementM = convertToBaseUnit(ALTITUDE_INCREMENTS[unit], unit);
+  const datum = reference.toUpperCase();
   return {
+    datum,
     incrementM,
-    label: `${unit} ${reference.toUpperCase()}`,
+    label: `${unit} ${datum}`,
     roundAltitude: (altitudeM) =>
       datumM + Math.round((altitudeM - datumM) / incrementM) * incrementM,
     toAltitudeM: (figure) => datumM + convertToBaseUnit(figure, unit),
     toFigure: (altitudeM) => convertFromBaseUnit(altitudeM - datumM, unit),
+    unit,
   };
 }
 

@@ -72,8 +72,12 @@ function listPointFigures(point: TimedPosition, timeZone: string): Figure[] {
   ];
 }
 
-function renderEndpoints(record: PlanRecord, format: Formatter): Markup[] {
-  const { landingWind, plan, track } = record;
+function renderEndpoints(record: PlanRecord, hasEllipses: boolean, format: Formatter): Markup[] {
+  const { calibrated, landingWind, plan, track } = record;
+  const spread = {
+    label: text.spread,
+    value: `±${format.distance(calibrated.ellipse.semiMajorM).text}`,
+  };
   const landing = getRecordedLanding(record);
   return [
     renderFigures(text.launch, [
@@ -83,6 +87,7 @@ function renderEndpoints(record: PlanRecord, format: Formatter): Markup[] {
     renderFigures(text.landing, [
       ...listPointFigures(landing, plan.timeZone),
       { label: text.fromLaunch, value: describeDisplacement(plan.launch, landing, format) },
+      ...(hasEllipses ? [spread] : []),
       { label: text.surfaceWind, value: describeSurfaceWindFigure(landingWind, "from", format) },
     ]),
   ];
@@ -171,7 +176,7 @@ export function createBriefingHtml(
   <header><h2>${text.title}</h2><h1>${name}</h1><p>${facts.filter(Boolean).join(" · ")}</p></header>
   <div class="columns">
     <section>${drawRouteSketch(record, hasEllipses, format)}${hasEllipses ? html`<p>${text.ellipses}</p>` : null}</section>
-    <div>${renderEndpoints(record, format)}${renderList(text.sun, sunTimes)}</div>
+    <div>${renderEndpoints(record, hasEllipses, format)}${renderList(text.sun, sunTimes)}</div>
   </div>
   ${renderList(text.altitudes, listSteps(plan, format))}
   <div class="columns">

@@ -62,7 +62,8 @@ export function drawRouteSketch(
   const outlines = hasEllipses
     ? [nominal, calibrated].map(({ ellipse }) => getEllipseOutline(ellipse))
     : [];
-  const projection = createProjection(plan.launch, [...track, ...outlines.flat()]);
+  // The calibrated ellipse can be wider than the track is long, so it may run off the sketch.
+  const projection = createProjection(plan.launch, [...track, ...(outlines.at(0) ?? [])]);
   const formatPoints = (positions: readonly LatLon[]): string =>
     positions.map(projection.project).join(" ");
   const landing = getRecordedLanding(record);
@@ -82,7 +83,7 @@ export function drawRouteSketch(
     (
       outline,
       index
-    ) => html`<polygon points="${formatPoints(outline)}" fill="${colors.primary}" fill-opacity="0.1"
+    ) => html`<polygon points="${formatPoints(outline)}" fill="${colors.primary}" fill-opacity="${index === 0 ? 0.14 : 0.04}"
       stroke="${colors.primary}" stroke-dasharray="${index === 0 ? "none" : "5 4"}"/>`
   );
   const timeMarks = listTimeMarks(track, projection.metersPerPixel).map(

@@ -16,8 +16,10 @@ import { isPreciseElevation } from "@/domain/terrain/terrain";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useGroundData } from "@/hooks/useGroundData";
+import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
+import { formatAge } from "@/i18n/formatter";
 import { planText, launchText as text } from "@/i18n/plan";
 import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
 import { useLocationStore } from "@/store/useLocationStore";
@@ -26,6 +28,7 @@ import { createLaunchFormValues, createLaunchSchema, parseLaunchPoint } from "./
 import { SavedSiteList } from "./SavedSiteList";
 
 const MAX_NAME_LENGTH = 60;
+const FIX_AGE_INTERVAL_MILLIS = 5000;
 
 function ElevationField({ coordinates }: { coordinates: string }): ReactNode {
   const format = useFormatter();
@@ -52,11 +55,12 @@ function ElevationField({ coordinates }: { coordinates: string }): ReactNode {
 function PositionRow({ onSelect }: { onSelect: (position: LatLon) => void }): ReactNode {
   const fix = useLocationStore((state) => state.fix);
   const isPrecise = useLocationStore((state) => state.permission === "granted");
+  const now = useNow(FIX_AGE_INTERVAL_MILLIS);
   return fix && isPrecise ? (
     <ListRow
       icon="crosshairs-gps"
       onPress={() => onSelect(fix)}
-      subtitle={formatCoordinates(fix)}
+      subtitle={text.fix(formatCoordinates(fix), formatAge(Math.max(0, now - fix.t)))}
       title={text.currentPosition}
     />
   ) : (

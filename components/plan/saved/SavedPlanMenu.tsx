@@ -20,11 +20,18 @@ import { PlanNameForm } from "./PlanNameForm";
 interface SavedPlanMenuProps {
   onClose: () => void;
   onDelete?: () => void;
+  /** A rerun that is on screen and not yet kept. The briefing shows it instead of the saved result. */
+  rerunRecord?: PlanRecord | null;
   summary: SavedPlanSummary;
 }
 
 /** Reading, sharing, renaming and deleting stay available after premium has lapsed. */
-export function SavedPlanMenu({ onClose, onDelete, summary }: SavedPlanMenuProps): ReactNode {
+export function SavedPlanMenu({
+  onClose,
+  onDelete,
+  rerunRecord,
+  summary,
+}: SavedPlanMenuProps): ReactNode {
   const { clock, createId, sharing } = useServices();
   const { requirePremium } = usePremium();
   const writePlans = useSavedPlanWriter();
@@ -94,7 +101,11 @@ export function SavedPlanMenu({ onClose, onDelete, summary }: SavedPlanMenuProps
             icon="file-document-outline"
             onPress={() => {
               onClose();
-              shareBriefing(sharing, { hasEllipses: true, name, record: savedRecord });
+              shareBriefing(sharing, {
+                hasEllipses: true,
+                name,
+                record: rerunRecord ?? savedRecord,
+              });
             }}
             title={briefingText.share}
           />

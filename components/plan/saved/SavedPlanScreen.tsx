@@ -8,8 +8,13 @@ import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
-import { getEllipseOutline } from "@/domain/geo/geodesy";
-import { getFootprintBounds } from "@/domain/planning/planFootprint";
+import { formatCoordinates } from "@/domain/geo/coordinates";
+import {
+  createFootprint,
+  getFootprintBounds,
+  listFootprintPoints,
+  listRoutePoints,
+} from "@/domain/planning/planFootprint";
 import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
@@ -25,8 +30,10 @@ import { savedPlanText as text } from "@/i18n/savedPlans";
 import { describeWindStatus, windsText } from "@/i18n/winds";
 import { type SavedPlan, writeSavedPlan } from "@/services/plans/savedPlans";
 import { CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "../checks/checkAppearance";
+import type { EllipseKind } from "../EllipseLayer";
 import { FlightStats } from "../FlightStats";
 import { PredictionLayer } from "../PredictionLayer";
+import { SpreadChip } from "../SpreadChip";
 import { TrackLine } from "../TrackLine";
 import { BalloonMarker } from "../TrackMarkers";
 import { SavedPlanMenu } from "./SavedPlanMenu";
@@ -38,9 +45,12 @@ function RerunComparison({ fresh, saved }: { fresh: PlanRecord; saved: PlanRecor
     useFormatter()
   );
   const winds = describeWindStatus(fresh.windStatus, fresh.recordedAt);
+  const { launchTime, timeZone } = fresh.plan;
+  const newLaunch =
+    launchTime === saved.plan.launchTime ? null : formatTime(launchTime, "weekdayTime", timeZone);
   return (
     <Notice
-      body={text.rerun.comparison(winds)}
+      body={text.rerun.comparison(winds, newLaunch)}
       icon="swap-horizontal"
       title={text.rerun.moved(shift)}
     />
@@ -49,7 +59,7 @@ function RerunComparison({ fresh, saved }: { fresh: PlanRecord; saved: PlanRecor
 
 function CheckWarnings({ record }: { record: PlanRecord }): ReactNode {
   return record.checkNotes
-    .filter(({ status }) => status === "fail" || status === "caution")
+    .filter(({ status }) => status !== "pass")
     .map(({ detail, status, title }) => (
       <Notice
         body={detail}
@@ -67,6 +77,7 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
   const writePlans = useSavedPlanWriter();
   const rerun = usePlanRerun();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [framedEllipse, setFramedEllipse] = useState<EllipseKind>("nominal");
   const fresh = rerun.data?.kind === "record" ? rerun.data.record : null;
   const shown = fresh ?? saved;
   const { durationMin, launch, launchTime, timeZone } = shown.plan;
@@ -116,25 +127,30 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
   );
   const sheet = (
     <MapSheet footer={footer} header={header}>
-      {fresh ? null : (
-        <AppText color="secondaryText" variant="caption">
-          {describeRecordedWinds(saved.windStatus, timeZone)}
-        </AppText>
-      )}
+      <AppText color="secondaryText" variant="caption">
+        {text.landing(
+          formatCoordinates(getRecordedLanding(shown)),
+          describeRecordedWinds(shown.windStatus, timeZone)
+        )}
+      </AppText>
       <CheckWarnings record={shown} />
     </MapSheet>
   );
-  const framedPoints = [
-    ...saved.track,
-    ...shown.track,
-    ...getEllipseOutline(shown.calibrated.ellipse),
-  ];
+  const listFramedPoints = framedEllipse === "nominal" ? listRoutePoints : listFootprintPoints;
+  const framedPoints = [...saved.track, ...listFramedPoints(createFootprint(shown))];
   return (
     <>
       <MapScaffold
         backLabel={text.title}
         focusBounds={getFootprintBounds(framedPoints)}
         sheet={sheet}
+        status={
+          <SpreadChip
+            calibratedEllipse={shown.calibrated.ellipse}
+            framedEllipse={framedEllipse}
+            onChange={setFramedEllipse}
+          />
+        }
       >
         {fresh ? (
           <TrackLine
@@ -145,11 +161,16 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
             width={3}
           />
         ) : null}
-        <PredictionLayer prediction={shown} track={shown.track} />
+        <PredictionLayer framedEllipse={framedEllipse} prediction={shown} track={shown.track} />
         <BalloonMarker label={planText.launchPoint} position={launch} />
       </MapScaffold>
       {isMenuOpen ? (
-        <SavedPlanMenu onClose={() => setIsMenuOpen(false)} onDelete={goBack} summary={summary} />
+        <SavedPlanMenu
+          onClose={() => setIsMenuOpen(false)}
+          onDelete={goBack}
+          rerunRecord={fresh}
+          summary={summary}
+        />
       ) : null}
     </>
   );

@@ -10,6 +10,7 @@ import {
   MAX_ALTERNATIVE_COUNT,
   suggestProfile,
 } from "@/domain/solvers/comparison";
+import { useFormatter } from "@/hooks/useFormatter";
 import { commonText } from "@/i18n/common";
 import { compareText } from "@/i18n/planTools";
 import { showToast } from "@/store/useFeedbackStore";
@@ -26,6 +27,7 @@ interface ProfileActionsProps {
 /** Edits or removes the selected profile, or adds one. */
 export function ProfileActions({ onSelect, plan, selectedIndex }: ProfileActionsProps): ReactNode {
   const alternatives = usePlanToolsStore((state) => state.alternatives);
+  const { units } = useFormatter();
   const letter = PROFILE_LETTERS[selectedIndex];
 
   function editProfile(): void {
@@ -38,7 +40,7 @@ export function ProfileActions({ onSelect, plan, selectedIndex }: ProfileActions
 
   function addProfile(): void {
     const ownSteps = convertToHeightSteps(plan.altitudeSteps, plan);
-    setAlternatives([...alternatives, suggestProfile([ownSteps, ...alternatives])]);
+    setAlternatives([...alternatives, suggestProfile([ownSteps, ...alternatives], units.altitude)]);
     onSelect(alternatives.length + 1);
   }
 
