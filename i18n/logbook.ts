@@ -26,7 +26,6 @@ export const logbookText = {
   totals: { flights: "Flights", time: "Time aloft", distance: "Distance" },
   search: {
     label: "Search flights",
-    placeholder: "Search name, balloon, notes or date",
     noMatchTitle: "No flight matches",
     noMatchBody: "Try a name, a balloon, a word from your notes, a month or a year.",
     clear: "Clear search",
@@ -76,7 +75,7 @@ export const logbookText = {
     },
     noTrack: {
       title: "No track to replay",
-      body: "The GPS gave no usable positions during this flight.",
+      body: "The GPS gave too few usable positions during this flight.",
     },
     trackFailed: "The track couldn’t be read",
     loadingTrack: "Loading the track",

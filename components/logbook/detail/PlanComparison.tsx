@@ -4,6 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { Row } from "@/components/ui/Stacks";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import type { PlannedFlight } from "@/domain/recording/flight";
@@ -13,6 +14,9 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { commonText } from "@/i18n/common";
 import { formatDuration } from "@/i18n/formatter";
 import { formatFlightDuration, logbookText } from "@/i18n/logbook";
+
+/** Three columns do not fit a phone at the full text scale. */
+const CELL_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.large, testID: "compact-text" };
 
 const text = logbookText.plan;
 
@@ -49,10 +53,10 @@ export function PlanComparison({ landing, plan, summary }: PlanComparisonProps):
     <Section title={text.title}>
       <Card title={text.miss(format.distance(missM).text)}>
         <Row aria-hidden gap="xs" style={styles.headings}>
-          <AppText color="secondaryText" style={styles.figure} variant="label">
+          <AppText {...CELL_PROPS} color="secondaryText" style={styles.figure} variant="label">
             {text.planned}
           </AppText>
-          <AppText color="secondaryText" style={styles.figure} variant="label">
+          <AppText {...CELL_PROPS} color="secondaryText" style={styles.figure} variant="label">
             {text.flown}
           </AppText>
         </Row>
@@ -64,11 +68,13 @@ export function PlanComparison({ landing, plan, summary }: PlanComparisonProps):
             key={label}
             role="group"
           >
-            <AppText color="secondaryText" style={styles.label}>
+            <AppText {...CELL_PROPS} color="secondaryText" style={styles.label}>
               {label}
             </AppText>
-            <AppText style={styles.figure}>{planned}</AppText>
-            <AppText style={styles.figure} variant="bodyStrong">
+            <AppText {...CELL_PROPS} style={styles.figure}>
+              {planned}
+            </AppText>
+            <AppText {...CELL_PROPS} style={styles.figure} variant="bodyStrong">
               {flown}
             </AppText>
           </Row>

@@ -60,7 +60,7 @@ export function FlightList({ summaries }: { summaries: FlightSummary[] }): React
           isLabelHidden
           label={text.search.label}
           onChangeText={setQuery}
-          placeholder={text.search.placeholder}
+          placeholder={text.search.label}
           returnKeyType="search"
           value={query}
         />

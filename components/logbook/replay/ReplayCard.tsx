@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Slider } from "@/components/ui/Slider";
-import { Column, Fill, Row } from "@/components/ui/Stacks";
+import { Column, Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import type { ConsumableEvent } from "@/domain/consumables/consumableEvent";
@@ -101,7 +101,7 @@ export function ReplayCard({
               valueText={formatElapsed(elapsedMillis)}
             />
           </View>
-          <Row gap="sm">
+          <Row gap="sm" isWrapping>
             <Touchable
               aria-label={isPlaying ? text.pause : text.play}
               onPress={togglePlaying}
@@ -109,14 +109,14 @@ export function ReplayCard({
             >
               <Icon color={colors.onAccent} name={isPlaying ? "pause" : "play"} size={28} />
             </Touchable>
-            <Fill>
+            <View style={styles.speeds}>
               <SegmentedControl
                 label={text.speed}
                 onChange={setSpeed}
                 options={speeds.map((value) => ({ label: `${value}×`, value }))}
                 value={speed}
               />
-            </Fill>
+            </View>
           </Row>
         </View>
         {plan || eventTimes.length > 0 ? (
@@ -150,6 +150,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     width: TouchTarget.standard,
   },
+  speeds: { flexGrow: 1, maxWidth: "100%" },
   // The thumb's centre then lies under the chart's cursor.
   scrubber: { marginLeft: PLOT_MARGIN.left - Space.sm },
 });

@@ -57,7 +57,7 @@ export function ReplayMap({
   const bounds = getBounds([{ lat: south, lon: west }, { lat: north, lon: east }, ...plannedTrack]);
   return (
     <View style={styles.map}>
-      <MapCanvas focusBounds={bounds} focusPadding={FOCUS_PADDING}>
+      <MapCanvas focusBounds={bounds} focusPadding={FOCUS_PADDING} hasAccuracyWarnings={false}>
         <TrackLayers plannedTrack={plannedTrack} replay={replay} />
         <BalloonMarker label={text.balloon} position={position} testID="replay-balloon" />
       </MapCanvas>

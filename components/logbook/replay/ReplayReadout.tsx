@@ -32,22 +32,27 @@ export function ReplayReadout({ frame, time }: { frame: ReplayFrame; time: strin
   const { altM, groundSpeedMs, isInGap, verticalSpeedMs } = frame;
   return (
     <Row gap="xs" isWrapping>
-      <Reading label={text.time} value={time} />
-      <Reading label={text.altitude} value={isInGap ? text.noFix : format.altitude(altM).text} />
-      <Reading
-        label={text.groundSpeed}
-        value={groundSpeedMs === null ? null : format.speed(groundSpeedMs).text}
-      />
-      <Reading
-        label={text.verticalSpeed}
-        value={verticalSpeedMs === null ? null : format.verticalSpeed(verticalSpeedMs).text}
-      />
+      <Row gap="xs" style={styles.pair}>
+        <Reading label={text.time} value={time} />
+        <Reading label={text.altitude} value={isInGap ? text.noFix : format.altitude(altM).text} />
+      </Row>
+      <Row gap="xs" style={styles.pair}>
+        <Reading
+          label={text.groundSpeed}
+          value={groundSpeedMs === null ? null : format.speed(groundSpeedMs).text}
+        />
+        <Reading
+          label={text.verticalSpeed}
+          value={verticalSpeedMs === null ? null : format.verticalSpeed(verticalSpeedMs).text}
+        />
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  pair: { flexGrow: 1 },
   // The minimum width keeps the columns still while their figures change.
-  reading: { flexGrow: 1, minWidth: "22%" },
+  reading: { flexGrow: 1, minWidth: 76 },
   value: { fontVariant: ["tabular-nums"] },
 });
