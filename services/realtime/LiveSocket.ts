@@ -4,6 +4,7 @@ import type { Acknowledgement, ClientMessage, ServerEvent } from "./protocol";
 const ANSWER_TIMEOUT_MILLIS = 8000;
 const FIRST_RETRY_DELAY_MILLIS = 1000;
 const MAX_RETRY_DELAY_MILLIS = 30_000;
+const OPEN_READY_STATE = 1;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const TOO_MANY_SOCKETS_CLOSE_CODE = 4409;
 const HTTP_SCHEME = /^http/;
@@ -39,7 +40,7 @@ export class LiveSocket {
 
   get isOpen(): boolean {
     // A closing socket discards messages, and its close event can come much later.
-    return this.isAuthenticated && this.socket?.readyState === WebSocket.OPEN;
+    return this.isAuthenticated && this.socket?.readyState === OPEN_READY_STATE;
   }
 
   /** Connects at once, unless a connection is open or being opened. */

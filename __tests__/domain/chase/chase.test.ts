@@ -63,3 +63,11 @@ test("550 balloons across the antimeridian make at most 50 clusters that hold th
   expect(clusters.length).toBeLessThanOrEqual(50);
   expect(clusters.flat()).toHaveLength(550);
 });
+
+test("balloons side by side share one marker across a cell's edge", () => {
+  const positions = Array.from({ length: 30 }, (_, index) => ({
+    lat: 0.55,
+    lon: 0.385 + index / 1000,
+  }));
+  expect(clusterPositions(positions, { east: 1, north: 1, south: 0, west: 0 })).toHaveLength(1);
+});

@@ -1,5 +1,6 @@
 import { LiveSocket } from "@/services/realtime/LiveSocket";
 
+const READY_STATES = { closing: 2, open: 1 };
 const PING = { id: "ping", type: "ping" };
 
 function connectSocket() {
@@ -8,7 +9,7 @@ function connectSocket() {
     const socket = Object.assign(new EventTarget(), {
       close: jest.fn(),
       emit: (type, fields) => socket.dispatchEvent(Object.assign(new Event(type), fields)),
-      readyState: WebSocket.OPEN,
+      readyState: READY_STATES.open,
       receive: (event) => socket.emit("message", { data: JSON.stringify(event) }),
       send: jest.fn(),
     });
@@ -49,7 +50,7 @@ test("a message without an answer replaces the connection", async () => {
 test("a socket that has begun to close is not open", () => {
   const { liveSocket, sockets } = connectSocket();
   expect(liveSocket.isOpen).toBe(true);
-  sockets[0].readyState = WebSocket.CLOSING;
+  sockets[0].readyState = READY_STATES.closing;
   expect(liveSocket.isOpen).toBe(false);
 });
 
