@@ -1,4 +1,7 @@
-import type { LandingCondition } from "@/domain/assessment/landingConditions";
+import {
+  type LandingCondition,
+  MAX_SURFACE_MEASUREMENT_AGE_MIN,
+} from "@/domain/assessment/landingConditions";
 import type { LandingShares } from "@/domain/assessment/landingShares";
 import { STEEP_SLOPE_PERCENT } from "@/domain/assessment/landingShares";
 import { isConcern, type Level } from "@/domain/assessment/level";
@@ -136,9 +139,13 @@ function describeSurfaceWind(
   format: Formatter
 ): ReasonText {
   const limit = format.speed(limitMs).text;
+  const ageMin = wind.measurement?.ageMin ?? 0;
+  const forecastSpeedMs = wind.measurement?.forecastSpeedMs ?? 0;
   const details = [
     wind.speedMs > limitMs ? `Above your limit of ${limit}` : `Your limit is ${limit}`,
     wind.gustMs !== null && `gusts ${format.speed(wind.gustMs).text}`,
+    forecastSpeedMs > limitMs && `forecast ${format.speed(forecastSpeedMs).text}`,
+    ageMin > MAX_SURFACE_MEASUREMENT_AGE_MIN && `measured ${formatDuration(ageMin)} earlier`,
     wind.isEstimate && `taken from ${format.altitude(wind.dataHeightAglM).text} AGL`,
   ];
   return {

@@ -6,7 +6,7 @@ export const briefingText = {
   route: "Route",
   north: "N",
   ellipses:
-    "Solid: if the wind holds. Dashed, and often wider than the sketch: if the wind shifts. Each holds 9 in 10 simulated landings.",
+    "Solid: if the wind holds. Dashed, and often wider than the sketch: if the wind shifts. Each holds 9 in 10 simulated landings, without steering.",
   launch: "Launch",
   landing: "Expected landing",
   landingMark: "Landing",

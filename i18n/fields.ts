@@ -9,7 +9,7 @@ import { type Formatter, formatDuration } from "./formatter";
 const FIELD_NAMES: Record<FieldKind, string> = {
   meadow: "Meadow",
   farmland: "Farmland",
-  unmapped: "Unmapped land",
+  unmapped: "Unmapped",
 };
 
 const HAZARD_NAMES: Record<HazardKind, string> = {

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { FloatingChip } from "@/components/ui/FloatingChip";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { getAgeMillis } from "@/domain/time/epoch";
@@ -48,12 +47,7 @@ export function FlightLandingScreen({ initialFieldId }: { initialFieldId?: strin
             title={landingText.stale.title(formatAge(ageMillis))}
             tone="warning"
           />
-        ) : (
-          <FloatingChip
-            icon="airballoon-outline"
-            label={landingText.basis(landing.prediction.descentStartMin)}
-          />
-        )
+        ) : null
       }
     />
   );

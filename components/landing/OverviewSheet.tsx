@@ -82,7 +82,10 @@ export function OverviewSheet(props: OverviewSheetProps): ReactNode {
       }
       header={
         <Column gap="sm">
-          <VerdictSummary assessment={landing.assessment} />
+          <VerdictSummary
+            assessment={landing.assessment}
+            basis={isInFlight ? landingText.basis(landing.prediction.descentStartMin) : null}
+          />
           {isCompact ? null : legend}
         </Column>
       }

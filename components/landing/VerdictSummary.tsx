@@ -36,8 +36,14 @@ function MainConcern({ reason }: { reason: Reason }): ReactNode {
   );
 }
 
+interface VerdictSummaryProps {
+  assessment: AreaAssessment;
+  /** Names the descent that the verdict is for. */
+  basis: string | null;
+}
+
 /** The verdict, the shares of the ground under the runs, and the most severe reason. */
-export function VerdictSummary({ assessment }: { assessment: AreaAssessment }): ReactNode {
+export function VerdictSummary({ assessment, basis }: VerdictSummaryProps): ReactNode {
   const groundColors = useGroundColors();
   const { shares, verdict } = assessment;
   const coverShares = listCoverShares(shares);
@@ -45,9 +51,16 @@ export function VerdictSummary({ assessment }: { assessment: AreaAssessment }): 
   return (
     <Column gap="sm">
       <Row gap="xs" isSpread isWrapping>
-        <AppText role="heading" variant="heading">
-          {describeVerdict(verdict)}
-        </AppText>
+        <View style={styles.shrink}>
+          {basis ? (
+            <AppText color="secondaryText" variant="caption">
+              {basis}
+            </AppText>
+          ) : null}
+          <AppText role="heading" variant="heading">
+            {describeVerdict(verdict)}
+          </AppText>
+        </View>
         {verdict.level === "unknown" ? null : (
           <Badge
             icon={LEVEL_ICONS[verdict.level]}

@@ -1,5 +1,5 @@
 import { type AreaAssessment, assessLandingArea } from "@/domain/assessment/assessLandingArea";
-import type { LandingLimits } from "@/domain/assessment/landingConditions";
+import type { BallastBudget, LandingLimits } from "@/domain/assessment/landingConditions";
 import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
 import { createPredictionTask, type LandingPrediction } from "@/domain/landing/predictLanding";
 import type { ZoneIndex } from "@/domain/overlays/zoneIndex";
@@ -8,7 +8,7 @@ import type { Task } from "@/domain/tasks/task";
 import type { GroundData } from "@/domain/terrain/groundData";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { WindField } from "@/domain/wind/field/windField";
-import { checkFuel } from "./checks/consumableChecks";
+import { type BallastCheck, checkBallast, checkFuel } from "./checks/consumableChecks";
 import { createFlightChecksTask, type FlightCheck } from "./checks/flightChecks";
 import type { FlightPlan } from "./flightPlan";
 import { createFlightRequest } from "./planRequest";
@@ -27,10 +27,21 @@ export interface PlanOutcome {
   request: FlightRequest;
 }
 
-/** Ballast is not used at a steady rate, so a gas plan has no endurance. */
-export function getLandingLimits(plan: FlightPlan): LandingLimits {
+function getBallastBudget({
+  ballastKg,
+  climbKg,
+  landingKg,
+  nightsKg,
+}: BallastCheck): BallastBudget {
+  return { remainingKg: ballastKg - climbKg - nightsKg, reserveKg: landingKg };
+}
+
+/** Ballast is not used at a steady rate, so a gas plan has a budget and no endurance. */
+function getLandingLimits(plan: FlightPlan, { track }: LandingPrediction): LandingLimits {
   const { launchTime, profile } = plan;
   return {
+    ballastBudget:
+      profile?.type === "gas" ? getBallastBudget(checkBallast(plan, profile, track)) : undefined,
     consumable: profile?.type === "gas" ? "ballast" : "fuel",
     enduranceEndsAt:
       profile?.type === "hotAir"
@@ -52,7 +63,7 @@ export function* createPlanOutcomeTask(
   const context = { terrain: ground, windField, zones };
   const flightChecks = yield* createFlightChecksTask(plan, prediction, context);
   yield;
-  const limits = getLandingLimits(plan);
+  const limits = getLandingLimits(plan, prediction);
   const area = assessLandingArea({ ground, limits, prediction, zones });
   return { area, flightChecks, limits, prediction, request };
 }

@@ -5,7 +5,7 @@ import { GROUND_TILE_ZOOM, type GroundData } from "./groundData";
 import type { GroundTile } from "./groundTile";
 import type { Terrain } from "./terrain";
 import { readElevationM, readSurface } from "./tileRasters";
-import { getTileSizeM, readAccessPoint, readFields, readObstacles } from "./tileVectors";
+import { getTileSizeM, readFields, readObstacles } from "./tileVectors";
 
 const WORLD_SIZE = 2 ** GROUND_TILE_ZOOM;
 /** A coarser grid smooths away the slope of a single field. */
@@ -54,10 +54,6 @@ export function createGroundData(tiles: readonly GroundTile[], coarseTerrain: Te
   }
 
   return {
-    findAccessPoint(position) {
-      const tile = findTile(position);
-      return tile && readAccessPoint(tile, position);
-    },
     findFields(positions) {
       return [...new Set(positions.map(findTile))].flatMap((tile) =>
         tile ? readFields(tile) : []

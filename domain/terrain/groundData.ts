@@ -49,8 +49,6 @@ export interface Surface {
 
 /** The terrain service: detailed ground tiles where they are loaded, and coarse elevation everywhere. */
 export interface GroundData extends Terrain {
-  /** Returns null when no road or track is mapped nearby. */
-  findAccessPoint: (position: LatLon) => AccessPoint | null;
   /** Returns the fields whose centre is in the same ground tile as any of `positions`. */
   findFields: (positions: readonly LatLon[]) => CandidateField[];
   /** Returns the obstacles whose bounding box is within `radiusM` of `center`. */

@@ -26,7 +26,6 @@ export interface GroundTile extends Tile {
   elevationUncertaintyM: number;
   fields: PathTable;
   obstacles: PathTable;
-  roads: PathTable;
   rowOffsets: Uint32Array;
   runs: Uint16Array;
   vertices: Int16Array;
@@ -93,7 +92,6 @@ export function openGroundTile(tile: Tile, bytes: Uint8Array): GroundTile {
     elevations: unsigned.subarray(runCount),
     fields: createTable(fieldCount, 0, 0),
     obstacles: createTable(obstacleCount, obstacleStart, fieldCount),
-    roads: createTable(roadCount, roadStart, fieldCount + obstacleCount),
     rowOffsets: offsets.subarray(0, RASTER_SIZE + 1),
     runs: unsigned.subarray(0, runCount),
     vertices: signed.subarray(vertexStart),

@@ -2,14 +2,7 @@ import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import { EARTH_RADIUS_M } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { projectPosition, unprojectPoint } from "@/domain/geo/tiles";
-import type {
-  AccessPoint,
-  CandidateField,
-  FieldKind,
-  Obstacle,
-  ObstacleKind,
-  RoadKind,
-} from "./groundData";
+import type { CandidateField, FieldKind, Obstacle, ObstacleKind, RoadKind } from "./groundData";
 import {
   FIELD_COLUMN_COUNT,
   type GroundTile,
@@ -30,8 +23,6 @@ const OBSTACLE_KINDS: ObstacleKind[] = [
 ];
 const AREA_UNIT_M2 = 100;
 const NO_VALUE = -1;
-/** A tile holds the obstacles and roads up to this far beyond its edges. In tile units. */
-const MARGIN = TILE_EXTENT / 8;
 
 export function getTileSizeM(z: number, lat: number): number {
   return (2 * Math.PI * EARTH_RADIUS_M * Math.cos(lat * RADIANS_PER_DEGREE)) / 2 ** z;
@@ -123,35 +114,4 @@ export function readObstacles(tile: GroundTile, center: LatLon, radiusM: number)
     kind: OBSTACLE_KINDS[tile.obstacles.values[row * PATH_COLUMN_COUNT]],
     path: readPath(tile, tile.obstacles, row),
   }));
-}
-
-export function readAccessPoint(tile: GroundTile, position: LatLon): AccessPoint | null {
-  const { roads, vertices } = tile;
-  const { x, y, unitM } = toTileUnits(tile, position);
-  let nearest = { distance: MARGIN, row: NO_VALUE, x, y };
-  for (const row of findRows(roads, x, y, MARGIN)) {
-    const lastVertex = roads.vertexOffsets[row + 1] - 1;
-    for (let vertex = roads.vertexOffsets[row]; vertex < lastVertex; vertex += 1) {
-      const startX = vertices[2 * vertex];
-      const startY = vertices[2 * vertex + 1];
-      const dx = vertices[2 * vertex + 2] - startX;
-      const dy = vertices[2 * vertex + 3] - startY;
-      const projection = ((x - startX) * dx + (y - startY) * dy) / (dx * dx + dy * dy || 1);
-      const fraction = Math.max(0, Math.min(1, projection));
-      const roadX = startX + fraction * dx;
-      const roadY = startY + fraction * dy;
-      const distance = Math.hypot(roadX - x, roadY - y);
-      if (distance < nearest.distance) {
-        nearest = { distance, row, x: roadX, y: roadY };
-      }
-    }
-  }
-  if (nearest.row === NO_VALUE) {
-    return null;
-  }
-  return {
-    ...toPosition(tile, nearest.x, nearest.y),
-    distanceM: nearest.distance * unitM,
-    kind: ROAD_KINDS[roads.values[nearest.row * PATH_COLUMN_COUNT]],
-  };
 }

@@ -74,7 +74,3 @@ export function getTableHours(times: readonly EpochMillis[], timeZone: string): 
     ? Array.from({ length: hourCount }, (_, index) => firstHour + index * MILLIS_PER_HOUR)
     : [...times];
 }
-
-export function isMeasuredWind({ source }: WindEstimate): boolean {
-  return source === "measured" || source === "track";
-}

@@ -1,4 +1,5 @@
-import type { WindEstimate, WindField } from "./windField";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { isMeasuredWind, type WindEstimate, type WindField } from "./windField";
 import type { WindQuery } from "./windSource";
 
 const SURFACE_HEIGHT_M = 10;
@@ -11,6 +12,8 @@ export interface SurfaceWind extends WindEstimate {
   gustMs: number | null;
   /** True when that layer is far above the ground. */
   isEstimate: boolean;
+  /** Null unless the wind comes from a measurement. `forecastSpeedMs` is what that overrides. */
+  measurement: { ageMin: number; forecastSpeedMs: number | null } | null;
 }
 
 export function getSurfaceWind(field: WindField, position: Omit<WindQuery, "altM">): SurfaceWind {
@@ -23,5 +26,11 @@ export function getSurfaceWind(field: WindField, position: Omit<WindQuery, "altM
     dataHeightAglM,
     gustMs: field.getGustMs(query),
     isEstimate: dataHeightAglM > MAX_SURFACE_DATA_HEIGHT_M,
+    measurement: isMeasuredWind(wind)
+      ? {
+          ageMin: (t - wind.validAt) / MILLIS_PER_MINUTE,
+          forecastSpeedMs: field.getForecastSpeedMs(query),
+        }
+      : null,
   };
 }

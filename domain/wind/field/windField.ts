@@ -15,11 +15,17 @@ export interface WindEstimate extends Wind, Omit<WindReading, "variance"> {
 }
 
 export interface WindField {
+  /** Returns the forecast's own wind speed, which a measurement may override, or null without a forecast. */
+  getForecastSpeedMs: (query: WindQuery) => number | null;
   /** Returns the forecast's surface gust, or null where it has none. */
   getGustMs: (query: WindQuery) => number | null;
   /** Returns the ascending altitudes at which any source has a layer. */
   getLevelAltitudes: (query: WindQuery) => number[];
   getWind: (query: WindQuery) => WindEstimate;
+}
+
+export function isMeasuredWind({ source }: WindEstimate): boolean {
+  return source === "measured" || source === "track";
 }
 
 /** A source counts for nothing once its cost is this many times that of the best source. */
@@ -90,13 +96,16 @@ export function createWindField(
   if (trackWinds.samples.length > 0) {
     sources.push(createTrackSource(trackWinds, model));
   }
-  if (forecast) {
-    sources.push(createForecastSource(forecast, model));
+  const forecastSource = forecast && createForecastSource(forecast, model);
+  if (forecastSource) {
+    sources.push(forecastSource);
   }
   if (sources.length === 0) {
     return null;
   }
   return {
+    getForecastSpeedMs: (query) =>
+      forecastSource && convertToWind(forecastSource.readWind(query)).speedMs,
     getGustMs: (query) => (forecast ? getForecastGustMs(forecast, query) : null),
     getLevelAltitudes: (query) =>
       [...new Set(sources.flatMap((source) => source.getLevelAltitudes(query)))].sort(
