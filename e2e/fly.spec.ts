@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { flyBalloon, getInstrument, landBalloon, startRecording } from "./support/flight";
-import { addBalloon } from "./support/plan";
+import { addBalloon, addPlan } from "./support/plan";
 
 const ERROR_COLOR = "rgb(198, 40, 40)";
 
@@ -91,4 +91,16 @@ test("a flight is predicted live, survives a restart, and is saved at its touchd
   await phone.tap("Confirm landing");
   await phone.tap("Save flight");
   await expect(phone.page).toHaveURL(/\/logbook\/[\w-]+$/);
+});
+
+test("a lapse in flight leaves the winds at every height open", async ({ phone }) => {
+  await phone.start({ isPremium: true });
+  await addPlan(phone);
+  await startRecording(phone);
+  await flyBalloon(phone, 300, 5);
+
+  await phone.run("lapseSubscription");
+  await phone.openRoute("/winds");
+
+  await expect(phone.getText(/^Steering/)).toBeVisible();
 });

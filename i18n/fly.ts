@@ -158,10 +158,6 @@ export const flyText = {
   },
   map: { balloon: "Your balloon" },
   landed: {
-    duration: "Duration",
-    distance: "Distance",
-    highest: "Highest MSL",
-    times: (start: string, end: string): string => `${start} to ${end}`,
     name: "Name (optional)",
     notes: "Notes (optional)",
     save: "Save flight",

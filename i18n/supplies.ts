@@ -4,7 +4,7 @@ import {
   roundSupplyValue,
   type SupplyUnit,
 } from "@/domain/consumables/supplyUnits";
-import { type Formatter, formatNumber, type Quantity } from "./formatter";
+import { formatNumber, type Quantity } from "./formatter";
 
 export const supplyText = {
   cardTitles: { hotAir: "Fuel", gas: "Ballast and gas" },
@@ -63,13 +63,14 @@ export function formatSupplyAmount(amount: number, unit: SupplyUnit, supply: Sup
 export function describeCriticalSupply(
   supply: Supply,
   supplies: readonly Supply[],
-  format: Formatter
+  unit: SupplyUnit
 ): { body: string; title: string } {
   const name = getSupplyName(supply, supplies);
+  const sameKind = supplies.filter(({ kind }) => kind === supply.kind);
   const total = getTotalRemaining(supplies, supply.kind);
-  const unit = supply.kind === "gas" ? format.units.volume : format.units.mass;
-  const left = formatSupplyAmount(total, unit, supply).text;
-  if (supplies.some(({ kind, level }) => kind === supply.kind && level !== "critical")) {
+  const capacity = sameKind.reduce((sum, other) => sum + other.capacity, 0);
+  const left = formatSupplyAmount(total, unit, { ...supply, capacity }).text;
+  if (sameKind.some(({ level }) => level !== "critical")) {
     return { title: `${name} is nearly empty`, body: `Switch tanks. ${left} left in all.` };
   }
   return {

@@ -2,25 +2,23 @@ import { router } from "expo-router";
 import { Formik } from "formik";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { PartnerMessage } from "@/components/chase/CrewMessages";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { TextField } from "@/components/forms/TextField";
+import { FlightHeader } from "@/components/logbook/detail/FlightHeader";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Row } from "@/components/ui/Stacks";
-import { Stat } from "@/components/ui/Stat";
 import { Radius } from "@/constants/Layout";
+import { getLaunchTimeZone } from "@/domain/logbook/flightList";
 import { type Flight, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@/domain/recording/flight";
 import type { FlightSummary } from "@/domain/recording/flightSummary";
-import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { flyText } from "@/i18n/fly";
-import { formatDuration, formatTime } from "@/i18n/formatter";
 import {
   continueRecording,
   discardRecording,
@@ -33,31 +31,20 @@ import { useRecordingStore } from "@/store/useRecordingStore";
 const text = flyText.landed;
 
 function SummaryCard({ summary }: { summary: FlightSummary }): ReactNode {
-  const format = useFormatter();
   const { balloonName, distanceM, durationMillis, maxAltitudeM, startedAt, thumbnail } = summary;
-  const times = text.times(
-    formatTime(startedAt, "weekdayTime"),
-    formatTime(startedAt + durationMillis, "time")
-  );
   return (
     <Card>
       {thumbnail.length > 0 ? (
         <MapThumbnail kind="flown" style={styles.map} track={thumbnail} />
       ) : null}
-      <AppText color="secondaryText" variant="caption">
-        {balloonName ? `${times} · ${balloonName}` : times}
-      </AppText>
-      <Row isSpread isWrapping>
-        <Stat
-          label={text.duration}
-          quantity={{ value: formatDuration(durationMillis / MILLIS_PER_MINUTE) }}
-        />
-        <Stat label={text.distance} quantity={format.distance(distanceM)} />
-        <Stat
-          label={text.highest}
-          quantity={maxAltitudeM === null ? null : format.altitude(maxAltitudeM)}
-        />
-      </Row>
+      <FlightHeader
+        distanceM={summary.pointCount > 0 ? distanceM : null}
+        endedAt={startedAt + durationMillis}
+        maxAltitudeM={maxAltitudeM}
+        remarks={[balloonName]}
+        startedAt={startedAt}
+        timeZone={getLaunchTimeZone(thumbnail)}
+      />
     </Card>
   );
 }
@@ -100,6 +87,7 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
           kind="tab"
           title={flight.takeoffAt === null ? flyText.titles.stopped : flyText.titles.landed}
         >
+          <PartnerMessage />
           {summary ? <SummaryCard summary={summary} /> : null}
           <SharingCard />
           <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />

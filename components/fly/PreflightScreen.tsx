@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { PartnerMessage } from "@/components/chase/CrewMessages";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -55,6 +56,7 @@ export function PreflightScreen(): ReactNode {
   return (
     <Screen footer={footer} kind="tab" title={flyText.titles.preflight}>
       <LocationNotice />
+      <PartnerMessage />
       {hasPermission ? (
         <Column gap="sm" style={styles.introduction}>
           <Illustration />

@@ -17,6 +17,7 @@ import { usePremium } from "@/hooks/usePremium";
 import type { WindContext } from "@/hooks/useWindContext";
 import { formatTime } from "@/i18n/formatter";
 import { windsText } from "@/i18n/winds";
+import { useRecordingStore } from "@/store/useRecordingStore";
 import { HourTable } from "./HourTable";
 import { LayerList, type ListedLayer } from "./LayerList";
 import { PlannedWindCard } from "./PlannedWindCard";
@@ -48,7 +49,11 @@ export function WindProfile({
 }): ReactNode {
   const { heightAglM, site, startAt, timeZone } = context;
   const format = useFormatter();
-  const { isPremium } = usePremium();
+  // A lapse does not take the winds from a flight in progress.
+  const isPremiumFlight = useRecordingStore(
+    ({ flight }) => flight?.state === "recording" && flight.isPremium
+  );
+  const isPremium = usePremium().isPremium || isPremiumFlight;
   const [selectedHour, setSelectedHour] = useState<EpochMillis | null>(null);
   const [includesHighLevels, setIncludesHighLevels] = useState(
     heightAglM > Math.max(...getTableHeightsM(format.units.altitude, false))

@@ -2,6 +2,7 @@ import { type SimulatedBalloonState, useSimulatedBalloonStore } from "@/dev/ball
 import { advanceBalloon, setTargetHeight } from "@/dev/balloon/simulatedBalloon";
 import { advanceClock } from "@/dev/simulator";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { ACTIVE_FLIGHT_BACKUP_PATH, ACTIVE_FLIGHT_PATH } from "@/services/flights/paths";
 import type { Services } from "@/services/services";
 import { refreshLivePrediction } from "@/store/recording/livePrediction";
 
@@ -18,4 +19,10 @@ export async function flyBalloon(
 
 export function setBalloon(_services: Services, changes: Partial<SimulatedBalloonState>): void {
   useSimulatedBalloonStore.setState(changes);
+}
+
+/** Truncates the record of the flight in progress and its backup. The next start finds the damage. */
+export async function truncateActiveFlight({ files }: Services): Promise<void> {
+  await files.write(ACTIVE_FLIGHT_PATH, "{");
+  await files.write(ACTIVE_FLIGHT_BACKUP_PATH, "{");
 }

@@ -1,4 +1,4 @@
-import { convertToBaseUnit } from "@/domain/units/units";
+import { convertToBaseUnit, type DisplayUnits } from "@/domain/units/units";
 import type { Supply } from "./supplies";
 
 export type FuelUnit = "kg" | "lb" | "L" | "gal" | "%";
@@ -16,6 +16,15 @@ const FUEL_UNIT_SIZES_KG = {
 
 export function getFuelUnitSizeKg(unit: Exclude<FuelUnit, "%">): number {
   return FUEL_UNIT_SIZES_KG[unit];
+}
+
+/** Returns the unit in which the pilot reads and logs `supply`. A null `fuelUnit` follows `units`. */
+export function getSupplyUnit(
+  { kind }: Supply,
+  { mass, volume }: DisplayUnits,
+  fuelUnit: FuelUnit | null
+): SupplyUnit {
+  return { ballast: mass, fuel: fuelUnit ?? mass, gas: volume }[kind];
 }
 
 /** Returns the size of `unit` in the supply's base unit. A percentage is of its capacity. */

@@ -84,4 +84,31 @@ test("gas flight", async ({ phone }) => {
   await phone.tap("Log 30 kg used");
   await flyBalloon(phone, 1200, 60);
   await captureScreen(phone, "fly-gas");
+  await phone.run("setBalloon", { hasSignal: false });
+  await flyBalloon(phone, 1200, 46 * 60);
+  await phone.run("setBalloon", { hasSignal: true });
+  await flyBalloon(phone, 1200, 3);
+  await captureScreen(phone, "fly-gas-second-day");
+  await phone.tap("Mark landing");
+  await phone.tap("End flight");
+  await captureScreen(phone, "fly-gas-landed");
+  await phone.run("truncateActiveFlight");
+  await phone.restart("/fly");
+  await expect(phone.getButton("Start a new flight instead")).toBeVisible();
+  await captureScreen(phone, "fly-unreadable");
+});
+
+test("passenger balloon in imperial units", async ({ phone }) => {
+  await phone.start({ isPremium: true, preferences: { unitSystem: "imperial" } });
+  const tanks = ["a", "b", "c", "d", "e"].map((id) => ({ capacityKg: 38, id }));
+  await addBalloon(phone, { burnKgPerHour: 85, tanks });
+  await startRecording(phone);
+  await flyBalloon(phone, 3100, 30);
+  await phone.tap("Log fuel");
+  await phone.choose("gal");
+  await captureScreen(phone, "fly-imperial-log-fuel");
+  await phone.tap("Empty");
+  await captureScreen(phone, "fly-imperial");
+  await phone.openTab("Map");
+  await captureScreen(phone, "fly-imperial-map");
 });

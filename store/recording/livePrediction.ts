@@ -94,13 +94,15 @@ async function predictFromPosition(
 }
 
 async function refreshSession(services: Services, session: RecordingSession): Promise<void> {
-  const reading = readInstruments(session.recorder.track);
-  if (!reading) {
+  const lastFix = session.recorder.track.at(-1);
+  if (!lastFix) {
     return;
   }
   session.refreshedAt = services.clock.getTime();
-  await requestForecast(services, session, reading);
-  session.surroundings = await loadSurroundings(services, reading);
+  await requestForecast(services, session, lastFix);
+  session.surroundings = await loadSurroundings(services, lastFix);
+  // A slow server delays missing ground tiles by seconds, in which newer fixes arrive.
+  const reading = readInstruments(session.recorder.track) ?? lastFix;
   const landing = session.recorder.isAirborne
     ? await predictFromPosition(services, session, reading)
     : null;

@@ -6,9 +6,11 @@ import {
   type SupplyEntry,
   type SupplyEntryResult,
 } from "@/domain/consumables/supplies";
+import { getSupplyUnit } from "@/domain/consumables/supplyUnits";
 import { describeCriticalSupply } from "@/i18n/supplies";
 import type { Services } from "@/services/services";
 import { getFormatter } from "@/store/usePreferencesStore";
+import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import { checkReserve, raiseAlert, scheduleReserveAlert } from "./flightAlerts";
 import { type RecordingSession, updateSession } from "./session";
 
@@ -40,7 +42,9 @@ export function logSupplyEntry(
     const after = getSupplies(profile, session.recorder.flight.events);
     const [critical] = findNewlyCritical(before, after);
     if (critical) {
-      await raiseAlert(services, "supply", describeCriticalSupply(critical, after, getFormatter()));
+      const { fuelUnit } = useSupplyEntryStore.getState();
+      const unit = getSupplyUnit(critical, getFormatter().units, fuelUnit);
+      await raiseAlert(services, "supply", describeCriticalSupply(critical, after, unit));
     }
     return result;
   });

@@ -2,6 +2,7 @@ import { getSupplies } from "@/domain/consumables/supplies";
 import { logSupplyEntry, undoSupplyEvent } from "@/store/recording/supplyActions";
 import { resumeTracking } from "@/store/tracking";
 import { useRecordingStore } from "@/store/useRecordingStore";
+import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import {
   createGasProfile,
   createHotAirProfile,
@@ -54,6 +55,14 @@ test("one nearly empty tank of two says to switch", async () => {
   const phone = await startPhone(createHotAirProfile(40, 40));
   await logUse(phone, 37, "tank-2");
   expect(phone.getAlertTitles()).toEqual(["Tank 2 is nearly empty"]);
+});
+
+test("the alert gives the remainder in the unit of the gauges", async () => {
+  const phone = await startPhone(createHotAirProfile(40, 40));
+  useSupplyEntryStore.setState({ fuelUnit: "%" });
+  await logUse(phone, 36);
+  const [{ body }] = phone.services.alerts.showNotification.mock.lastCall;
+  expect(body).toBe("Switch tanks. 55% left in all.");
 });
 
 test("ballast alerts at 10%", async () => {

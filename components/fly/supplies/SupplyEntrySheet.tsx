@@ -66,7 +66,8 @@ export function SupplyEntrySheet({
   const presets = getEntryPresets(
     mode,
     convertFromSupplyAmount(supply.remaining, unit, supply),
-    convertFromSupplyAmount(supply.capacity, unit, supply)
+    convertFromSupplyAmount(supply.capacity, unit, supply),
+    supply.kind
   ).map((value) => convertToSupplyAmount(value, unit, supply));
 
   function describeEvent(event: ConsumableEvent): string {
