@@ -162,12 +162,12 @@ test("pasted winds become a saved plan and its briefing", async ({ phone }) => {
 test("the briefing of a rerun plan names the new landing", async ({ phone }) => {
   await phone.start({ isPremium: true, route: "/plan" });
   await addPlan(phone, { windSource: "manual" });
-  await phone.run("addSampleSounding", [[70, 270, 3]]);
+  await phone.run("addSampleWinds", { rows: [[70, 270, 3]] });
   await phone.tap("Save plan");
   await phone.tap("Save plan");
   await phone.tap(/^West meadow, /);
   await phone.run("advanceTime", 120_000);
-  await phone.run("addSampleSounding", [[70, 180, 3]]);
+  await phone.run("addSampleWinds", { rows: [[70, 180, 3]] });
   await phone.tap("Rerun with fresh winds");
   await expect(phone.getText(/^Now lands/)).toBeVisible();
 

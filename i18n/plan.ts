@@ -84,8 +84,8 @@ export const planText = {
     balloon: "Balloon",
     landingPoint: "Expected landing",
     spread: (distance: string): string => `If the wind shifts: ±${distance}`,
-    showSpread: "Show the whole landing area",
-    showTrack: "Zoom to the track",
+    showSpread: "Zoom out",
+    showTrack: "Zoom in",
     timeMark: (time: string): string => `After ${time}`,
   },
   scrubber: {

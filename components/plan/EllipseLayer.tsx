@@ -10,22 +10,26 @@ import { TrackLine } from "./TrackLine";
 
 export type EllipseKind = "nominal" | "calibrated";
 
-const FILL_OPACITY = { calibrated: 0.05, nominal: 0.16 };
+const FILL_OPACITY = { calibrated: 0.08, nominal: 0.16 };
 
 /** The nominal ellipse is solid and the calibrated one dashed. Polygons have no dashes on Android. */
 export function EllipseLayer({
   ellipse,
+  isFilled = true,
   kind,
 }: {
   ellipse: Ellipse;
+  /** False for an ellipse that covers the whole view, where a fill would only tint the map. */
+  isFilled?: boolean;
   kind: EllipseKind;
 }): ReactNode {
   const { Polygon } = useMapComponents();
   const { primary } = useColors();
   const outline = getEllipseOutline(ellipse);
+  const rings = isFilled ? splitRingAtAntimeridian(outline) : [];
   return (
     <>
-      {splitRingAtAntimeridian(outline).map((ring, index) => (
+      {rings.map((ring, index) => (
         <Polygon
           coordinates={ring.map(convertToLatLng)}
           fillColor={addOpacity(primary, FILL_OPACITY[kind])}

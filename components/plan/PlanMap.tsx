@@ -15,7 +15,7 @@ import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import type { EllipseKind } from "./EllipseLayer";
 import { PlanSheet } from "./PlanSheet";
 import { PredictionLayer } from "./PredictionLayer";
-import { SpreadChip } from "./SpreadChip";
+import { SpreadRow } from "./SpreadRow";
 import { BalloonMarker } from "./TrackMarkers";
 
 function ScrubbedBalloon({ track }: { track: readonly LatLon[] }): ReactNode {
@@ -58,17 +58,20 @@ export function PlanMap({ children }: { children: ReactNode }): ReactNode {
       focusBounds={focusBounds}
       layerIds={["plan"]}
       onLongPress={moveLaunch}
-      sheet={<PlanSheet />}
-      status={
-        <>
-          {plan ? <WindStatusChip floating status={windStatus} /> : null}
+      sheet={
+        <PlanSheet>
           {prediction && isPremium ? (
-            <SpreadChip
+            <SpreadRow
               calibratedEllipse={prediction.calibrated.ellipse}
               framedEllipse={framedEllipse}
               onChange={setFramedEllipse}
             />
           ) : null}
+        </PlanSheet>
+      }
+      status={
+        <>
+          {plan ? <WindStatusChip floating status={windStatus} /> : null}
           <SharingChip />
         </>
       }

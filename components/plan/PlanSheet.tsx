@@ -35,8 +35,8 @@ function LaunchHint(): ReactNode {
   );
 }
 
-/** The summary of the plan at the bottom of the map. */
-export function PlanSheet(): ReactNode {
+/** The summary of the plan at the bottom of the map. `children` follow its figures. */
+export function PlanSheet({ children }: { children: ReactNode }): ReactNode {
   const { checks, outcome, plan } = usePlanResult();
   const { isPremium, requirePremium } = usePremium();
   const hasLaunch = usePlanDraftStore((state) => state.draft.launch !== null);
@@ -84,6 +84,7 @@ export function PlanSheet(): ReactNode {
         </Column>
       }
     >
+      {children}
       <LockedPlanNotice />
       <TimeScrubber
         durationMin={plan.durationMin}

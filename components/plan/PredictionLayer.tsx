@@ -34,14 +34,19 @@ function getFramedMetersPerPixel(track: readonly TimedPosition[], ellipse?: Elli
 
 function SpreadLayer({
   calibrated,
+  framedEllipse,
   nominal,
   runRadiusM,
-}: LandingSpreads & { runRadiusM: number }): ReactNode {
+}: LandingSpreads & { framedEllipse: EllipseKind; runRadiusM: number }): ReactNode {
   const { Circle } = useMapComponents();
   const { primary } = useColors();
   return (
     <>
-      <EllipseLayer ellipse={calibrated.ellipse} kind="calibrated" />
+      <EllipseLayer
+        ellipse={calibrated.ellipse}
+        isFilled={framedEllipse === "calibrated"}
+        kind="calibrated"
+      />
       <EllipseLayer ellipse={nominal.ellipse} kind="nominal" />
       {nominal.runs.map((run, index) => (
         <Circle
@@ -92,6 +97,7 @@ export function PredictionLayer({
       {prediction ? (
         <SpreadLayer
           calibrated={prediction.calibrated}
+          framedEllipse={framedEllipse}
           nominal={prediction.nominal}
           runRadiusM={RUN_RADIUS * metersPerPixel}
         />

@@ -59,17 +59,24 @@ export function addSamplePlan(services: Services, changes: Partial<PlanDraft> = 
   addSampleBalloon(services);
 }
 
-/** Adds a sounding at the plan's launch point. Each row is an altitude in metres MSL, a direction and a speed in m/s. */
-export function addSampleSounding(services: Services, rows: [number, number, number][]): void {
+interface SampleWinds {
+  kind?: "sounding" | "pibal";
+  /** Each row is an altitude in metres MSL, a direction and a speed in m/s. */
+  rows: [number, number, number][];
+}
+
+/** Adds winds taken now at the plan's launch point. */
+export function addSampleWinds(services: Services, { kind = "sounding", rows }: SampleWinds): void {
   const { lat, lon } = usePlanDraftStore.getState().draft.launch ?? SAMPLE_SITE;
   const observedAt = getSimulatedTime();
+  const source = kind === "sounding" ? "manual" : "measured";
   useWindObservationStore.getState().addObservation({
     id: services.createId(),
-    kind: "sounding",
+    kind,
     layers: rows.map(([altitudeM, directionDeg, speedMs]) => ({
       altitudeM,
       directionDeg,
-      source: "manual",
+      source,
       speedMs,
       validAt: observedAt,
     })),

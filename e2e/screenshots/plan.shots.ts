@@ -13,8 +13,13 @@ function scrollTo(phone, text, block = "start") {
 test("readme pictures", async ({ phone }) => {
   const morning = moment.tz("Europe/Berlin").add(1, "day").startOf("day").hour(9);
   const launchTime = morning.valueOf();
-  await phone.start({ isPremium: true, preferences: { speedUnit: "kt" } });
-  await phone.run("advanceTime", launchTime - 10 * 60_000 - Date.now());
+  const position = { lat: 53.531, lon: 13.178 };
+  await phone.start({
+    isPremium: true,
+    preferences: { speedUnit: "kt" },
+    simulator: { position: { ...position, altitudeM: 55 } },
+  });
+  await phone.run("advanceTime", launchTime - 3 * 60_000 - Date.now());
   await addPlan(phone, {
     altitudeSteps: [
       { altitudeM: 200, fromMin: 0 },
@@ -23,24 +28,27 @@ test("readme pictures", async ({ phone }) => {
     ],
     confirmedItems: { launchTime, value: BRIEFING_ITEMS },
     durationMin: 40,
-    launch: { elevationM: 55, lat: 53.525, lon: 13.155, name: "Mill meadow" },
+    launch: { ...position, elevationM: 55, name: "Mill meadow" },
     launchTime,
     windSource: "manual",
   });
-  await phone.run("addSampleSounding", [
-    [65, 160, 1.2],
-    [250, 170, 2],
-    [450, 200, 2.4],
-    [650, 228, 2.8],
-    [1000, 245, 4],
-  ]);
+  await phone.run("addSampleWinds", {
+    kind: "pibal",
+    rows: [
+      [65, 200, 1.3],
+      [250, 192, 1.9],
+      [350, 176, 2],
+      [650, 140, 2.4],
+      [1000, 125, 3.5],
+    ],
+  });
   await expect(phone.getButton("Assess landing area")).toBeVisible();
   await captureScreen(phone, "readme-map");
   await phone.openTab("Plan");
   await captureScreen(phone, "readme-plan");
   await phone.tap("Show on map");
   await phone.tap("Assess landing area");
-  await expect(phone.getText(/% open/)).toBeVisible();
+  await expect(phone.getButton(/^Aim for field/)).toBeVisible();
   await captureScreen(phone, "readme-landing");
 });
 

@@ -1,11 +1,13 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { View } from "react-native";
 import { createGasProfile } from "@/__tests__/support/flightTracks";
 import { createDraft, PLAN_PROFILE, PLAN_TIME } from "@/__tests__/support/plans";
 import { createObservation } from "@/__tests__/support/winds";
 import { PlanResultProvider } from "@/components/plan/PlanResultProvider";
 import { PlanScreen } from "@/components/plan/PlanScreen";
 import { createMemoryServices } from "@/dev/createMemoryServices";
+import { usePlanResult } from "@/hooks/usePlanResult";
 import { ServicesContext } from "@/hooks/useServices";
 import { loadPersistedStores } from "@/store/persistence";
 import { useBalloonStore } from "@/store/useBalloonStore";
@@ -13,6 +15,15 @@ import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { useWindObservationStore } from "@/store/useWindObservationStore";
 
 const WAIT_OPTIONS = { timeout: 30_000 };
+
+function SettledMarker() {
+  const { isGroundLoading, isUpdating } = usePlanResult();
+  return isGroundLoading || isUpdating ? null : <View testID="plan-settled" />;
+}
+
+function waitUntilSettled() {
+  return screen.findByTestId("plan-settled", {}, WAIT_OPTIONS);
+}
 
 async function renderPlan({ draft = {}, hasSounding = true, profile = PLAN_PROFILE } = {}) {
   const services = createMemoryServices({ clock: { getTime: () => PLAN_TIME } });
@@ -32,11 +43,13 @@ async function renderPlan({ draft = {}, hasSounding = true, profile = PLAN_PROFI
       <QueryClientProvider client={queryClient}>
         <PlanResultProvider>
           <PlanScreen />
+          <SettledMarker />
         </PlanResultProvider>
       </QueryClientProvider>
     </ServicesContext>
   );
   await screen.findByText(hasSounding ? "Lands 10.8 km north" : "Type winds", {}, WAIT_OPTIONS);
+  await waitUntilSettled();
   return services;
 }
 
@@ -57,7 +70,8 @@ test("the result follows the last of several quick edits", async () => {
   act(() => usePlanDraftStore.getState().updateDraft({ durationMin: 600 }));
   act(() => usePlanDraftStore.getState().updateDraft({ durationMin: 30 }));
 
-  expect(await screen.findByText("Lands 5.4 km north", {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  await waitUntilSettled();
+  expect(screen.getByText("Lands 5.4 km north")).toBeOnTheScreen();
 });
 
 test("load and fuel are checked without any wind", async () => {
@@ -106,5 +120,6 @@ test("a screen reader raises the altitude by one increment", async () => {
     fireEvent(handle, "accessibilityAction", { nativeEvent: { actionName: "increment" } })
   );
 
+  await waitUntilSettled();
   expect(getPlannedAltitudeM()).toBe(510);
 });

@@ -33,7 +33,7 @@ import { CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "../checks/checkAppearanc
 import type { EllipseKind } from "../EllipseLayer";
 import { FlightStats } from "../FlightStats";
 import { PredictionLayer } from "../PredictionLayer";
-import { SpreadChip } from "../SpreadChip";
+import { SpreadRow } from "../SpreadRow";
 import { TrackLine } from "../TrackLine";
 import { BalloonMarker } from "../TrackMarkers";
 import { SavedPlanMenu } from "./SavedPlanMenu";
@@ -127,6 +127,11 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
   );
   const sheet = (
     <MapSheet footer={footer} header={header}>
+      <SpreadRow
+        calibratedEllipse={shown.calibrated.ellipse}
+        framedEllipse={framedEllipse}
+        onChange={setFramedEllipse}
+      />
       <AppText color="secondaryText" variant="caption">
         {text.landing(
           formatCoordinates(getRecordedLanding(shown)),
@@ -144,13 +149,6 @@ function SavedPlanMap({ record: saved, summary }: SavedPlan): ReactNode {
         backLabel={text.title}
         focusBounds={getFootprintBounds(framedPoints)}
         sheet={sheet}
-        status={
-          <SpreadChip
-            calibratedEllipse={shown.calibrated.ellipse}
-            framedEllipse={framedEllipse}
-            onChange={setFramedEllipse}
-          />
-        }
       >
         {fresh ? (
           <TrackLine
