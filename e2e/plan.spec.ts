@@ -178,6 +178,23 @@ test("the briefing of a rerun plan names the new landing", async ({ phone }) => 
   expect(content).toContain("<td>8.1 km north</td>");
 });
 
+test("an evening's plan is checked and briefed offline where there is no detailed map", async ({
+  phone,
+}) => {
+  await phone.start({ isPremium: true, preferences: { unitSystem: "imperial" }, route: "/plan" });
+  await addPlan(phone, { launch: { elevationM: null, lat: 41.36, lon: -93.52, name: null } });
+  await expect(phone.getText("No detailed map here")).toBeVisible();
+  const landing = await phone.page.getByTestId("landing-coordinates").innerText();
+
+  await phone.setSimulator({ isOffline: true });
+  await phone.restart("/plan");
+  await phone.tap("Share briefing");
+
+  await expect.poll(async () => (await phone.getOutputs("pdf")).length).toBe(1);
+  const [{ content }] = await phone.getOutputs("pdf");
+  expect(content).toContain(landing);
+});
+
 test("a saved plan is rerun with fresh winds, duplicated, renamed and deleted", async ({
   phone,
 }) => {

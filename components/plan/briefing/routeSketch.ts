@@ -12,7 +12,7 @@ import { html, type Markup } from "./markup";
 
 const WIDTH = 360;
 const HEIGHT = 250;
-const PADDING = 28;
+const PADDING = 38;
 const END_LABEL_DISTANCE = 13;
 const MIN_EXTENT_M = 1000;
 const colors = Colors.light;
