@@ -1,12 +1,10 @@
-import {
-  type LandingCondition,
-  MAX_SURFACE_MEASUREMENT_AGE_MIN,
-} from "@/domain/assessment/landingConditions";
+import type { LandingCondition } from "@/domain/assessment/landingConditions";
 import type { LandingShares } from "@/domain/assessment/landingShares";
 import { STEEP_SLOPE_PERCENT } from "@/domain/assessment/landingShares";
 import { isConcern, type Level } from "@/domain/assessment/level";
 import type { GroundReason, Reason, Verdict, VerdictKind } from "@/domain/assessment/verdict";
 import { type LandCover, POWER_LINE_RADIUS_M } from "@/domain/terrain/groundData";
+import { getOutdatedAgeMin, type SurfaceWind } from "@/domain/wind/field/surfaceWind";
 import { CALM_SPEED_MS } from "@/domain/wind/windTable";
 import { type Formatter, formatBearing, formatDuration } from "./formatter";
 
@@ -96,7 +94,7 @@ function describeGroundReason(reason: GroundReason, format: Formatter): ReasonTe
   if (reason.kind === "noZones") {
     return {
       title: "Prohibited zones not checked",
-      detail: "No overlay with zones is switched on",
+      detail: "None of your overlays has a zone around here",
     };
   }
   const landings = describeLandings(reason.share);
@@ -134,18 +132,29 @@ function describeGroundReason(reason: GroundReason, format: Formatter): ReasonTe
 
 type Condition<Kind> = Extract<LandingCondition, { kind: Kind }>;
 
+/** Returns the reasons not to rely on a measured surface wind. */
+export function describeMeasurementDoubts(
+  wind: SurfaceWind,
+  limitMs: number,
+  format: Formatter
+): string[] {
+  const forecastSpeedMs = wind.measurement?.forecastSpeedMs ?? 0;
+  const ageMin = getOutdatedAgeMin(wind);
+  return [
+    ...(forecastSpeedMs > limitMs ? [`forecast ${format.speed(forecastSpeedMs).text}`] : []),
+    ...(ageMin === null ? [] : [`measured ${formatDuration(ageMin)} earlier`]),
+  ];
+}
+
 function describeSurfaceWind(
   { limitMs, wind }: Condition<"surfaceWind">,
   format: Formatter
 ): ReasonText {
   const limit = format.speed(limitMs).text;
-  const ageMin = wind.measurement?.ageMin ?? 0;
-  const forecastSpeedMs = wind.measurement?.forecastSpeedMs ?? 0;
   const details = [
     wind.speedMs > limitMs ? `Above your limit of ${limit}` : `Your limit is ${limit}`,
     wind.gustMs !== null && `gusts ${format.speed(wind.gustMs).text}`,
-    forecastSpeedMs > limitMs && `forecast ${format.speed(forecastSpeedMs).text}`,
-    ageMin > MAX_SURFACE_MEASUREMENT_AGE_MIN && `measured ${formatDuration(ageMin)} earlier`,
+    ...describeMeasurementDoubts(wind, limitMs, format),
     wind.isEstimate && `taken from ${format.altitude(wind.dataHeightAglM).text} AGL`,
   ];
   return {

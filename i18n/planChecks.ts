@@ -13,7 +13,7 @@ import type { BriefingItem } from "@/domain/planning/planDraft";
 import type { SunTimes } from "@/domain/planning/sun";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { WindStatus } from "@/domain/wind/windStatus";
-import { describeReason, describeVerdict } from "./assessment";
+import { describeMeasurementDoubts, describeReason, describeVerdict } from "./assessment";
 import { type Formatter, formatCount, formatDuration, formatTime } from "./formatter";
 import { describeWindStatus, windsText } from "./winds";
 
@@ -125,6 +125,10 @@ function describeSurfaceWind(check: SurfaceWindCheck, format: Formatter): CheckD
       ? `Estimated from ${format.altitude(estimate.dataHeightAglM).text} AGL`
       : `Launch ${format.speed(launchWind.speedMs).value} · landing ${format.speed(landingWind.speedMs).value}`,
     `limit ${format.speed(limitMs).text}`,
+    // The landing's doubts come first, as its measurement is the older one.
+    ...[landingWind, launchWind]
+      .flatMap((wind) => describeMeasurementDoubts(wind, limitMs, format))
+      .slice(0, 1),
   ];
   return {
     title: estimate ? `Surface wind perhaps ${strongest}` : `Surface wind ${strongest}${gusts}`,

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { PlaceLayer } from "@/components/places/PlaceLayer";
+import type { EllipseKind } from "@/components/plan/EllipseLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { TrackLine } from "@/components/plan/TrackLine";
 import { addOpacity } from "@/constants/Colors";
@@ -60,6 +61,7 @@ function LaterLandingsLine({ assessment, prediction }: AssessedLanding): ReactNo
 
 interface LandingLayersProps {
   bounds: Bounds;
+  framedEllipse: EllipseKind;
   hasTimeline: boolean;
   landing: AssessedLanding;
   onSelectField: (fieldId: string) => void;
@@ -68,6 +70,7 @@ interface LandingLayersProps {
 
 export function LandingLayers({
   bounds,
+  framedEllipse,
   hasTimeline,
   landing,
   onSelectField,
@@ -86,6 +89,7 @@ export function LandingLayers({
         <TimelineLayer timeline={assessment.timeline} />
       ) : (
         <PredictionLayer
+          framedEllipse={framedEllipse}
           hasTimeMarks={false}
           prediction={hasSpread ? prediction : null}
           track={prediction.track}

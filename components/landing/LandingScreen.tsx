@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { openNewPlace } from "@/components/places/placeNavigation";
+import type { EllipseKind } from "@/components/plan/EllipseLayer";
 import { isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { containsPosition } from "@/domain/geo/bounds";
@@ -13,7 +14,7 @@ import { LandingLayers } from "./LandingLayers";
 import {
   getAreaBounds,
   getFieldBounds,
-  getRankingBounds,
+  getRankingEllipse,
   getTimelineBounds,
 } from "./landingBounds";
 import { type LandingView, OverviewSheet } from "./OverviewSheet";
@@ -21,20 +22,26 @@ import { type LandingView, OverviewSheet } from "./OverviewSheet";
 /** In points at the standard text size. On a shorter screen, the sheet's footer would hide the fields. */
 const MIN_REGULAR_HEIGHT = 700;
 
-function getFocusBounds(
+function getFramedEllipse(
   { assessment, prediction }: AssessedLanding,
+  view: LandingView
+): EllipseKind {
+  return view === "fields" ? getRankingEllipse(prediction, assessment.fields) : "calibrated";
+}
+
+function getFocusBounds(
+  landing: AssessedLanding,
   view: LandingView,
   selectedField: RankedField | undefined
 ): Bounds {
+  const { assessment, prediction } = landing;
   if (selectedField) {
     return getFieldBounds(selectedField);
   }
   if (view === "timeline" && !isLandingAreaTooWide(prediction)) {
     return getTimelineBounds(prediction, assessment.timeline);
   }
-  return view === "fields"
-    ? getRankingBounds(prediction, assessment.fields)
-    : getAreaBounds(prediction, assessment.fields);
+  return getAreaBounds(prediction, assessment.fields, getFramedEllipse(landing, view));
 }
 
 interface LandingScreenProps {
@@ -110,6 +117,7 @@ export function LandingScreen({
       >
         <LandingLayers
           bounds={areaBounds}
+          framedEllipse={getFramedEllipse(landing, view)}
           hasTimeline={view === "timeline" && !selectedField && !isLandingAreaTooWide(prediction)}
           landing={landing}
           onSelectField={setSelectedId}

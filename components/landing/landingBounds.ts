@@ -1,3 +1,4 @@
+import type { EllipseKind } from "@/components/plan/EllipseLayer";
 import type { LandingTimeline } from "@/domain/assessment/landingTimeline";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { expandBounds, getBounds } from "@/domain/geo/bounds";
@@ -13,7 +14,7 @@ const MAX_FRAMED_SEMI_MAJOR_M = 3000;
 export function getAreaBounds(
   prediction: LandingPrediction,
   fields: readonly RankedField[],
-  spread: "calibrated" | "nominal" = "calibrated"
+  spread: EllipseKind = "calibrated"
 ): Bounds {
   const outline = getEllipseOutline(prediction[spread].ellipse, ELLIPSE_SEGMENT_COUNT);
   return expandBounds(
@@ -22,14 +23,13 @@ export function getAreaBounds(
   );
 }
 
-/** Returns the whole landing area where it is small, and otherwise the part with the ranked fields. */
-export function getRankingBounds(
-  prediction: LandingPrediction,
+/** Returns the outer ellipse where it is small, and otherwise the inner one, around the ranked fields. */
+export function getRankingEllipse(
+  { calibrated }: LandingPrediction,
   fields: readonly RankedField[]
-): Bounds {
-  const isWhole =
-    fields.length === 0 || prediction.calibrated.ellipse.semiMajorM <= MAX_FRAMED_SEMI_MAJOR_M;
-  return getAreaBounds(prediction, fields, isWhole ? "calibrated" : "nominal");
+): EllipseKind {
+  const isWhole = fields.length === 0 || calibrated.ellipse.semiMajorM <= MAX_FRAMED_SEMI_MAJOR_M;
+  return isWhole ? "calibrated" : "nominal";
 }
 
 export function getFieldBounds({ field, outline }: RankedField): Bounds {

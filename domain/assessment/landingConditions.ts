@@ -3,13 +3,15 @@ import { getLight, getSunTimes, type Light } from "@/domain/planning/sun";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getTimeZone } from "@/domain/time/timeZone";
-import type { SurfaceWind } from "@/domain/wind/field/surfaceWind";
+import {
+  getForecastPeakMs,
+  getOutdatedAgeMin,
+  type SurfaceWind,
+} from "@/domain/wind/field/surfaceWind";
 import type { Level } from "./level";
 
 /** A wind above this fraction of the limit leaves little margin for a forecast error. */
 const WIND_CAUTION_FRACTION = 0.8;
-/** The surface wind can double in this time, as the morning inversion breaks. */
-export const MAX_SURFACE_MEASUREMENT_AGE_MIN = 30;
 const SUNSET_MARGIN_MIN = 15;
 
 export interface BallastBudget {
@@ -46,13 +48,10 @@ export type LandingCondition = { level: Level } & (
 
 export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): LandingCondition {
   const limitMs = limits.surfaceWindLimitMs ?? PROFILE_DEFAULTS.surfaceWindLimitMs;
-  const { gustMs, isEstimate, measurement } = wind;
-  const isOutdated = (measurement?.ageMin ?? 0) > MAX_SURFACE_MEASUREMENT_AGE_MIN;
-  const forecastPeakMs = Math.max(gustMs ?? 0, measurement?.forecastSpeedMs ?? 0);
-  let level: Level = isEstimate || isOutdated ? "unknown" : "good";
+  let level: Level = wind.isEstimate || getOutdatedAgeMin(wind) !== null ? "unknown" : "good";
   if (wind.speedMs > limitMs) {
     level = "poor";
-  } else if (wind.speedMs > limitMs * WIND_CAUTION_FRACTION || forecastPeakMs > limitMs) {
+  } else if (wind.speedMs > limitMs * WIND_CAUTION_FRACTION || getForecastPeakMs(wind) > limitMs) {
     level = "caution";
   }
   return { kind: "surfaceWind", level, limitMs, wind };

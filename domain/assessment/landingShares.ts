@@ -1,14 +1,17 @@
+import { expandBounds, getBounds } from "@/domain/geo/bounds";
 import type { LatLon } from "@/domain/geo/position";
 import { findZonesAt, type ZoneIndex } from "@/domain/overlays/zoneIndex";
 import type { GroundData, LandCover } from "@/domain/terrain/groundData";
 
 export const STEEP_SLOPE_PERCENT = 15;
+/** Overlays whose zones are all farther from the runs describe another flying area. */
+const ZONE_COVERAGE_M = 50_000;
 
 /** Fractions of all runs. `cover` and `notAssessed` add up to 1. */
 export interface LandingShares {
   cover: Record<LandCover, number>;
-  /** False when no overlay with zones is switched on, so that an `inZone` of 0 says nothing. */
-  hasZones: boolean;
+  /** Without any, an `inZone` of 0 says nothing. */
+  hasZonesNearby: boolean;
   inZone: number;
   /** Null when no run ends on the detailed map. */
   nearPowerLine: number | null;
@@ -18,6 +21,11 @@ export interface LandingShares {
   onSteepSlope: number | null;
   /** The zones that any run ends in. */
   zoneNames: string[];
+}
+
+function hasZonesNearby(runs: readonly LatLon[], zones: ZoneIndex): boolean {
+  const { east, north, south, west } = expandBounds(getBounds(runs), ZONE_COVERAGE_M);
+  return zones.searchZones({ lat: south, lon: west }, { lat: north, lon: east }).length > 0;
 }
 
 export function measureShares(
@@ -56,7 +64,7 @@ export function measureShares(
       water: toShare(coverCounts.water),
       builtUp: toShare(coverCounts.builtUp),
     },
-    hasZones: zones.zones.length > 0,
+    hasZonesNearby: counts.inZone > 0 || hasZonesNearby(runs, zones),
     inZone: toShare(counts.inZone),
     nearPowerLine: counts.assessed > 0 ? toShare(counts.nearPowerLine) : null,
     notAssessed: toShare(runs.length - counts.assessed),

@@ -100,8 +100,8 @@ function limitToUnknown(reason: GroundReason): GroundReason {
   return { ...reason, level: getWorstLevel([reason.level, "unknown"]) };
 }
 
-function gradeZones({ hasZones, inZone, zoneNames }: LandingShares): GroundReason {
-  if (!hasZones) {
+function gradeZones({ hasZonesNearby, inZone, zoneNames }: LandingShares): GroundReason {
+  if (!hasZonesNearby) {
     return { kind: "noZones", level: "unknown" };
   }
   const level = getLevel(inZone, ZONE_THRESHOLDS);

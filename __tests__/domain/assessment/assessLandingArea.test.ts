@@ -88,6 +88,11 @@ test("an area is not rated clear of zones when none is loaded", () => {
   expect(findReason(assessRuns([MEADOW]), "noZones").level).toBe("unknown");
 });
 
+test("an area is not rated clear of zones by the overlay of another region", () => {
+  const zones = createZones(getSampleBox(200_000, 0, 201_000, 1000));
+  expect(findReason(assessRuns([MEADOW], { zones }), "noZones").level).toBe("unknown");
+});
+
 test("a single landing in a zone is not rated good", () => {
   const assessment = assessRuns([...new Array(199).fill(MEADOW), TOWN], { zones: TOWN_ZONE });
   expect(findReason(assessment, "zone").level).toBe("unknown");

@@ -1,7 +1,12 @@
 import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
 import type { FlightWarning } from "@/domain/simulation/flightWarnings";
 import type { SimulatedFlight } from "@/domain/simulation/simulateFlight";
-import { getSurfaceWind, type SurfaceWind } from "@/domain/wind/field/surfaceWind";
+import {
+  getForecastPeakMs,
+  getOutdatedAgeMin,
+  getSurfaceWind,
+  type SurfaceWind,
+} from "@/domain/wind/field/surfaceWind";
 import type { WindField } from "@/domain/wind/field/windField";
 import type { WindStatus } from "@/domain/wind/windStatus";
 import type { FlightPlan } from "../flightPlan";
@@ -35,7 +40,10 @@ function rateSurfaceWind(wind: SurfaceWind, limitMs: number): CheckStatus {
   if (wind.speedMs > limitMs) {
     return "fail";
   }
-  return wind.gustMs !== null && wind.gustMs > limitMs ? "caution" : "pass";
+  if (getForecastPeakMs(wind) > limitMs) {
+    return "caution";
+  }
+  return getOutdatedAgeMin(wind) === null ? "pass" : "unknown";
 }
 
 export function checkSurfaceWind(

@@ -5,6 +5,8 @@ import type { WindQuery } from "./windSource";
 const SURFACE_HEIGHT_M = 10;
 /** A layer higher than this above the ground says little about the wind at the surface. */
 const MAX_SURFACE_DATA_HEIGHT_M = 120;
+/** The surface wind can double in this time, as the morning inversion breaks. */
+const MAX_MEASUREMENT_AGE_MIN = 30;
 
 export interface SurfaceWind extends WindEstimate {
   /** The height above the ground of the layer that the wind comes from. */
@@ -33,4 +35,14 @@ export function getSurfaceWind(field: WindField, position: Omit<WindQuery, "altM
         }
       : null,
   };
+}
+
+/** Returns the age of the measurement behind `wind` if that is too old to rely on, and otherwise null. */
+export function getOutdatedAgeMin({ measurement }: SurfaceWind): number | null {
+  return measurement && measurement.ageMin > MAX_MEASUREMENT_AGE_MIN ? measurement.ageMin : null;
+}
+
+/** Returns the strongest wind that the forecast allows for beside `wind`: its gust, or the speed that a measurement overrides. */
+export function getForecastPeakMs({ gustMs, measurement }: SurfaceWind): number {
+  return Math.max(gustMs ?? 0, measurement?.forecastSpeedMs ?? 0);
 }

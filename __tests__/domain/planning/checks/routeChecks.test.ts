@@ -52,6 +52,21 @@ describe("surface wind check", () => {
     });
   });
 
+  it("does not pass a landing wind that was measured before the launch", () => {
+    const layers = [
+      {
+        altitudeM: 110,
+        directionDeg: 270,
+        source: "measured",
+        speedMs: 1,
+        validAt: createPlan().launchTime,
+      },
+    ];
+    const windField = createWindField({ forecast: null, layers });
+
+    expect(runCheck("surfaceWind", createPlan(), { windField }).status).toBe("unknown");
+  });
+
   it("is a caution when only the gusts exceed the limit", () => {
     const levels = [{ altitudeM: 110, directionDeg: 270, speedMs: 3 }];
     const profile = { gustMs: 8, levels, surfaceElevationM: null, surfaceLevels: [] };
