@@ -79,6 +79,7 @@ export const planText = {
   map: {
     hintTitle: "Plan a flight",
     hint: "Touch and hold the map where you will launch.",
+    hintWithoutMap: "Choose a launch point in the Plan tab.",
     openPlan: "Open the plan",
     launchMoved: "Launch point moved",
     balloon: "Balloon",

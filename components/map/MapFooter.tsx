@@ -71,7 +71,7 @@ export function MapFooter({
   }
   const backdrop = [styles.backdrop, { backgroundColor: addOpacity(colors.background, 0.88) }];
   return (
-    <View style={[styles.footer, { bottom: bottom + Space.xs }]}>
+    <View style={[styles.footer, { bottom: bottom + Space.xs }]} testID="compact-text">
       {isLoading ? (
         <View aria-hidden style={[backdrop, styles.spinner]} testID="map-loading">
           <ActivityIndicator color={colors.primary} size="small" />

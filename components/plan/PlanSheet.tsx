@@ -11,6 +11,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { TouchTarget } from "@/constants/Layout";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { usePremium } from "@/hooks/usePremium";
+import { useServices } from "@/hooks/useServices";
 import { describeLaunchDay, describeLaunchTime, planText } from "@/i18n/plan";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { CheckSummaryBadge } from "./checks/CheckSummaryBadge";
@@ -20,15 +21,16 @@ import { MissingWindNotice } from "./MissingWindNotice";
 import { TimeScrubber } from "./TimeScrubber";
 
 function LaunchHint(): ReactNode {
+  const { map } = useServices();
   return (
     <Row>
-      <IconTile name="gesture-tap-hold" />
+      <IconTile name={map ? "gesture-tap-hold" : "map-marker-outline"} />
       <Fill>
         <AppText role="heading" variant="subheading">
           {planText.map.hintTitle}
         </AppText>
         <AppText color="secondaryText" variant="caption">
-          {planText.map.hint}
+          {map ? planText.map.hint : planText.map.hintWithoutMap}
         </AppText>
       </Fill>
     </Row>

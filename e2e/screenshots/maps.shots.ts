@@ -74,9 +74,18 @@ test("overview map", async ({ phone }) => {
   }
 });
 
+test("region edge", async ({ phone }) => {
+  await phone.start();
+  await expect(getDrawnTiles(phone, "detail").first()).toBeVisible();
+  await phone.page.mouse.move(180, 330);
+  await phone.page.mouse.wheel(0, 400);
+  await captureScreen(phone, "map-region-edge");
+});
+
 test("build without a map key", async ({ phone }) => {
   await phone.start({ simulator: { hasMapKey: false } });
   await expect(phone.getText("No map in this build")).toBeVisible();
+  await expect(phone.getText("Choose a launch point in the Plan tab.")).toBeVisible();
   await captureScreen(phone, "map-no-key");
 });
 

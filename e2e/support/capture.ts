@@ -74,6 +74,7 @@ export async function captureScreen(phone: Phone, name: string) {
     await page.setViewportSize(variant.size === PHONE_SIZE ? originalSize : variant.size);
     await page.waitForTimeout(SETTLE_MILLIS);
     await expect(page.getByTestId("map-loading").filter({ visible: true })).toHaveCount(0);
+    await expect(page.locator(".leaflet-tile:not(.leaflet-tile-loaded)")).toHaveCount(0);
     if (variant.hasLargeText) {
       await page.evaluate(enlargeText, { largeFontSize: LARGE_FONT_SIZE, scales: MAX_FONT_SCALE });
     }

@@ -1,4 +1,5 @@
-import { strFromU8, unzipSync } from "fflate";
+import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
+import { unzipSync } from "fflate";
 import archiveAsset from "@/assets/map/vectors.zip";
 import { getTileKey, type Tile } from "@/domain/geo/tiles";
 import type { TileLayer } from "@/domain/maps/mapRegion";
@@ -20,11 +21,12 @@ function readEntry(archive: Uint8Array, entryName: string): Uint8Array | undefin
 function* readVectorTiles(archive: Uint8Array, tileKeys: readonly string[]): Task<VectorOverview> {
   const overview: VectorOverview = { places: [], shapes: [] };
   for (const tileKey of tileKeys) {
+    yield;
     // The archive has no entry for a tile without features.
     const bytes = readEntry(archive, tileKey);
     yield;
     if (bytes) {
-      const tile = yield* decodeVectorTile(JSON.parse(strFromU8(bytes)), tileKey);
+      const tile = yield* decodeVectorTile(JSON.parse(new TextDecoder().decode(bytes)), tileKey);
       overview.places.push(...tile.places);
       overview.shapes.push(...tile.shapes);
     }

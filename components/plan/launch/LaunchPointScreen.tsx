@@ -74,7 +74,7 @@ function PositionRow({ onSelect }: { onSelect: (position: LatLon) => void }): Re
 }
 
 export function LaunchPointScreen(): ReactNode {
-  const { createId } = useServices();
+  const { createId, map } = useServices();
   const unit = useFormatter().units.altitude;
   const launch = usePlanDraftStore((state) => state.draft.launch);
   const setLaunch = usePlanDraftStore((state) => state.setLaunch);
@@ -120,12 +120,14 @@ export function LaunchPointScreen(): ReactNode {
       >
         <ListGroup>
           <PositionRow onSelect={applyLaunch} />
-          <ListRow
-            icon="gesture-tap-hold"
-            onPress={() => router.dismissTo("/")}
-            subtitle={planText.map.hint}
-            title={text.pickOnMap}
-          />
+          {map ? (
+            <ListRow
+              icon="gesture-tap-hold"
+              onPress={() => router.dismissTo("/")}
+              subtitle={planText.map.hint}
+              title={text.pickOnMap}
+            />
+          ) : null}
         </ListGroup>
         <LocationNotice />
         <SavedSiteList onSelect={applyLaunch} />
