@@ -30,7 +30,7 @@ export const supplyText = {
     modes: { used: "Amount used", remaining: "Gauge reads" },
     unit: "Unit",
     units: { kg: "kg", lb: "lb", L: "litres", gal: "gal", "%": "%" },
-    holds: (name: string, amount: string): string => `${name} holds ${amount}`,
+    remainder: (name: string, amount: string): string => `${name}: ${amount} left`,
     presetLabels: {
       used: (amount: string): string => `Log ${amount} used`,
       remaining: (amount: string): string => `Log ${amount} left`,
@@ -71,7 +71,8 @@ export function describeCriticalSupply(
   const capacity = sameKind.reduce((sum, other) => sum + other.capacity, 0);
   const left = formatSupplyAmount(total, unit, { ...supply, capacity }).text;
   if (sameKind.some(({ level }) => level !== "critical")) {
-    return { title: `${name} is nearly empty`, body: `Switch tanks. ${left} left in all.` };
+    const title = `${name} is ${supply.remaining > 0 ? "nearly empty" : "empty"}`;
+    return { title, body: `Switch tanks. ${left} left in all.` };
   }
   return {
     title: `${supply.kind === "fuel" ? "Fuel" : name} is critically low`,

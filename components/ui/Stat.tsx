@@ -6,6 +6,8 @@ import { AppText, type ColorName } from "./AppText";
 
 interface StatProps {
   color?: ColorName;
+  /** Puts the unit under the numeral, so that a row of changing figures stays on one line. */
+  isUnitBelow?: boolean;
   label: string;
   /** Null is shown as a dash and announced as unknown. */
   quantity: { unit?: string; value: string } | null;
@@ -13,7 +15,13 @@ interface StatProps {
 }
 
 /** A heavy numeral under a small label. */
-export function Stat({ color = "text", label, quantity, size = "figure" }: StatProps): ReactNode {
+export function Stat({
+  color = "text",
+  isUnitBelow,
+  label,
+  quantity,
+  size = "figure",
+}: StatProps): ReactNode {
   const spokenValue = quantity
     ? `${quantity.value} ${quantity.unit ?? ""}`.trim()
     : commonText.unknown;
@@ -22,7 +30,7 @@ export function Stat({ color = "text", label, quantity, size = "figure" }: StatP
       <AppText color="secondaryText" variant="label">
         {label}
       </AppText>
-      <View style={styles.figure}>
+      <View style={isUnitBelow ? null : styles.figure}>
         <AppText color={quantity ? color : "secondaryText"} variant={size}>
           {quantity?.value ?? "–"}
         </AppText>

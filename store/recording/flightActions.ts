@@ -8,6 +8,7 @@ import type { Services } from "@/services/services";
 import { resumeTracking } from "@/store/tracking";
 import { setTrackingReason } from "@/store/trackingReasons";
 import { hasPremium } from "@/store/useEntitlementStore";
+import { dismissToast } from "@/store/useFeedbackStore";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { requestLocationPermission } from "@/store/useLocationStore";
@@ -89,6 +90,8 @@ export async function markLanding(services: Services): Promise<void> {
   await updateSession(services, async ({ recorder }) => {
     await recorder.markLanding(services.clock.getTime());
     useRecordingStore.setState({ hazards: [], isSignalPoor: false });
+    // The last entry's toast would offer its undo for a flight that has ended.
+    dismissToast();
     useLivePredictionStore.setState(useLivePredictionStore.getInitialState());
     await cancelAlerts(services, "hazard", "landing", "reserve", "supply");
     await setTrackingReason(services, "recording", false);

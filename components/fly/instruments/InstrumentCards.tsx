@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -13,6 +13,9 @@ import { HeadingArrow } from "./HeadingArrow";
 
 const text = flyText.instruments;
 const ARROW_SIZE = 24;
+/** The largest numerals fit beside the vertical speed only within these limits. */
+const MIN_FULL_SIZE_WIDTH = 290;
+const MAX_FULL_SIZE_CHARACTER_COUNT = 5;
 const LEVEL_FLIGHT_MS = 0.2;
 const FAST_DESCENT_MS = -3;
 
@@ -53,12 +56,26 @@ export function InstrumentCards(): ReactNode {
   const instruments = useInstruments();
   const { color, isStale, reading, values } = instruments;
   const current = isStale ? null : reading;
+  const [width, setWidth] = useState(MIN_FULL_SIZE_WIDTH);
+  const isFullSize =
+    width >= MIN_FULL_SIZE_WIDTH &&
+    (values.altitude?.value.length ?? 0) <= MAX_FULL_SIZE_CHARACTER_COUNT;
   return (
     <>
       <Card style={styles.altitudeCard}>
-        <Row gap="xs" isSpread isWrapping>
-          <Stat color={color} label={text.altitude} quantity={values.altitude} size="instrument" />
-          <View style={styles.vertical}>
+        <Row
+          gap="xs"
+          isSpread
+          isWrapping
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        >
+          <Stat
+            color={color}
+            label={text.altitude}
+            quantity={values.altitude}
+            size={isFullSize ? "instrument" : "figureLarge"}
+          />
+          <View style={isFullSize ? styles.vertical : styles.compactVertical}>
             <TrendArrow verticalSpeedMs={current?.verticalSpeedMs ?? null} />
             <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
           </View>
@@ -90,6 +107,7 @@ export function InstrumentCards(): ReactNode {
 const styles = StyleSheet.create({
   altitudeCard: { gap: 0, paddingVertical: Space.md },
   arrowSpace: { height: ARROW_SIZE },
+  compactVertical: { alignItems: "flex-end", flexDirection: "row" },
   half: {
     flexBasis: 0,
     flexGrow: 1,

@@ -39,11 +39,16 @@ function InstrumentStrip(): ReactNode {
       isWrapping
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <Stat color={color} label={text.altitudeShort} quantity={values.altitude} />
-      <Stat color={color} label={text.heightLabels[heightReference]} quantity={values.height} />
-      <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
+      <Stat color={color} isUnitBelow label={text.altitudeShort} quantity={values.altitude} />
+      <Stat
+        color={color}
+        isUnitBelow
+        label={text.heightLabels[heightReference]}
+        quantity={values.height}
+      />
+      <Stat color={color} isUnitBelow label={text.vertical} quantity={values.verticalSpeed} />
       {width >= MIN_FULL_STRIP_WIDTH ? (
-        <Stat color={color} label={text.speedShort} quantity={values.groundSpeed} />
+        <Stat color={color} isUnitBelow label={text.speedShort} quantity={values.groundSpeed} />
       ) : null}
     </Row>
   );

@@ -102,5 +102,5 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: Space.sm, paddingVertical: Space.md },
-  gauges: { alignItems: "flex-start", marginHorizontal: -Space.sm },
+  gauges: { alignItems: "flex-start", marginHorizontal: -Space.sm, rowGap: Space.md },
 });

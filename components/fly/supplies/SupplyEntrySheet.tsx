@@ -115,7 +115,7 @@ export function SupplyEntrySheet({
         value={mode}
       />
       <AppText color="secondaryText">
-        {text.holds(name, formatSupplyAmount(supply.remaining, unit, supply).text)}
+        {text.remainder(name, formatSupplyAmount(supply.remaining, unit, supply).text)}
       </AppText>
       <Row gap="sm" isWrapping>
         {presets.map((value) => {

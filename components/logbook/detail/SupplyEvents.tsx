@@ -45,6 +45,13 @@ export function SupplyEvents({
     .filter(({ kind, t }) => kind !== "gas" && t !== recordingStartedAt)
     .reduce((sum, { amount }) => sum + amount, 0);
 
+  function formatTotal(): string {
+    const unit = getUnit(supplies[0]);
+    // A percentage is of one tank, so it cannot express a total.
+    return (unit === "%" ? format.mass(usedKg) : formatSupplyAmount(usedKg, unit, supplies[0]))
+      .text;
+  }
+
   function createRow(event: ConsumableEvent, index: number): TimedRow {
     const supply = supplies.find(({ id }) => id === getSupplyId(event)) ?? supplies[0];
     const name = getSupplyName(supply, supplies);
@@ -67,7 +74,7 @@ export function SupplyEvents({
       trailing={
         usedKg > 0 ? (
           <AppText color="secondaryText" variant="captionStrong">
-            {text.total(format.mass(usedKg).text)}
+            {text.total(formatTotal())}
           </AppText>
         ) : null
       }
