@@ -77,7 +77,12 @@ export function InstrumentCards(): ReactNode {
           />
           <View style={isFullSize ? styles.vertical : styles.compactVertical}>
             <TrendArrow verticalSpeedMs={current?.verticalSpeedMs ?? null} />
-            <Stat color={color} label={text.vertical} quantity={values.verticalSpeed} />
+            <Stat
+              color={color}
+              isUnitBelow={!isFullSize}
+              label={text.vertical}
+              quantity={values.verticalSpeed}
+            />
           </View>
         </Row>
         <HeightLine instruments={instruments} />
@@ -107,7 +112,7 @@ export function InstrumentCards(): ReactNode {
 const styles = StyleSheet.create({
   altitudeCard: { gap: 0, paddingVertical: Space.md },
   arrowSpace: { height: ARROW_SIZE },
-  compactVertical: { alignItems: "flex-end", flexDirection: "row" },
+  compactVertical: { alignItems: "center", flexDirection: "row" },
   half: {
     flexBasis: 0,
     flexGrow: 1,

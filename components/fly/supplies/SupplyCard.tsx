@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { type Endurance, getEndurance } from "@/domain/consumables/endurance";
@@ -78,7 +77,7 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   );
   return (
     <Card style={styles.card} title={supplyText.cardTitles[profile.type]} trailing={timeLeft}>
-      <Row gap="xs" isWrapping style={styles.gauges}>
+      <View style={styles.gauges}>
         {supplies.map((supply) => (
           <SupplyGauge
             amount={formatSupplyAmount(supply.remaining, getUnit(supply), supply)}
@@ -88,7 +87,7 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
             supply={supply}
           />
         ))}
-      </Row>
+      </View>
       <AppText
         color={isInReserve ? "error" : "secondaryText"}
         isCentered
@@ -102,5 +101,12 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: Space.sm, paddingVertical: Space.md },
-  gauges: { alignItems: "flex-start", marginHorizontal: -Space.sm, rowGap: Space.md },
+  gauges: {
+    alignItems: "flex-start",
+    columnGap: Space.xs,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    marginHorizontal: -Space.sm,
+    rowGap: Space.md,
+  },
 });
