@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: "app.driftline",
     config: { usesNonExemptEncryption: false },
+    // Flights start at dawn, when the Sleep focus would silence an ordinary notification.
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
     supportsTablet: true,
   },
   android: {
@@ -31,11 +33,17 @@ const config: ExpoConfig = {
       foregroundImage: "./assets/images/adaptive-icon.png",
       monochromeImage: "./assets/images/monochrome-icon.png",
     },
+    // The system pickers and the share sheet need no storage permission.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
   },
   plugins: [
-    // Mods run in reverse order, so this one sees what expo-notifications adds.
-    "./plugins/withoutPushEntitlement.js",
+    // Mods run in reverse order, so this one sees what the other plugins add.
+    "./plugins/withoutUnusedCapabilities.js",
     "expo-router",
     "expo-asset",
     "expo-font",
@@ -58,6 +66,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: LOCATION_PURPOSE,
         locationAlwaysPermission: LOCATION_PURPOSE,
         locationWhenInUsePermission: LOCATION_PURPOSE,
+        // expo-location links the motion activity API, so App Store Connect requires this key.
+        motionUsagePermission: "Driftline does not read your motion or fitness activity.",
       },
     ],
     [

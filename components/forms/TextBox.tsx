@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/Stacks";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { FontFamily, MAX_FONT_SCALE } from "@/constants/Typography";
-import { useColors } from "@/hooks/useColors";
+import { useColorScheme, useColors } from "@/hooks/useColors";
 
 export interface TextBoxProps extends TextInputProps {
   error?: string;
@@ -28,6 +28,7 @@ export function TextBox({
   ...inputProps
 }: TextBoxProps): ReactNode {
   const colors = useColors();
+  const scheme = useColorScheme();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.outlineStrong;
   return (
@@ -48,6 +49,7 @@ export function TextBox({
       >
         <TextInput
           aria-label={unit ? `${label}, ${unit}` : label}
+          keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE.body}
           onBlur={(event) => {
             setIsFocused(false);

@@ -33,6 +33,8 @@ export function NumberField({
     <TextField
       autoCorrect={false}
       keyboardType={isSigned ? SIGNED_KEYBOARD : "decimal-pad"}
+      // The iOS decimal pad has no return key; this adds a Done button above it.
+      returnKeyType="done"
       selectTextOnFocus
       {...fieldProps}
     />

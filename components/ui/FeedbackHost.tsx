@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal, Snackbar } from "react-native-paper";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
@@ -16,6 +16,12 @@ const TOAST_BOTTOM_OFFSET = 136;
 function ConfirmationDialog(): ReactNode {
   const colors = useColors();
   const confirmation = useFeedbackStore((state) => state.confirmation);
+  // The dialog is centred in the whole screen, so an open keyboard would cover its buttons.
+  useEffect(() => {
+    if (confirmation) {
+      Keyboard.dismiss();
+    }
+  }, [confirmation]);
   if (!confirmation) {
     return null;
   }

@@ -89,7 +89,7 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        accessibilityLabel={content.title}
         disabled={isDisabled}
         hitSlop={Space.md}
         onValueChange={onChange}

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
-import { type Edge, SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Space, TouchTarget } from "@/constants/Layout";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
@@ -26,8 +26,6 @@ interface ScreenProps {
   title: string;
 }
 
-const TAB_EDGES: Edge[] = ["top", "left", "right"];
-
 /** The frame of every screen that is not a map: title, centred scrolling column and footer. */
 export function Screen({
   actions,
@@ -41,13 +39,21 @@ export function Screen({
   title,
 }: ScreenProps): ReactNode {
   const colors = useColors();
+  // SafeAreaView finds no provider inside a native modal on iOS, so the insets come from context.
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingBottom: kind === "tab" ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingTop: insets.top,
+  };
   const column = isFullWidth ? null : styles.column;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <SafeAreaView edges={kind === "tab" ? TAB_EDGES : undefined} style={styles.fill}>
+      <View style={[styles.fill, safeAreaPadding]}>
         <View style={[styles.header, column, kind === "tab" && styles.tabHeader]}>
           {kind === "page" ? (
             <IconButton icon="arrow-left" label={commonText.back} onPress={goBack} />
@@ -68,6 +74,7 @@ export function Screen({
         {scroll === "auto" ? (
           <ScrollView
             contentContainerStyle={[styles.content, column]}
+            keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             ref={scrollRef}
             scrollEnabled={scrollEnabled}
@@ -79,7 +86,7 @@ export function Screen({
           <View style={[styles.fill, column]}>{children}</View>
         )}
         {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
-      </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -26,8 +26,10 @@ export function Slider({
 }: SliderProps): ReactNode {
   const colors = useColors();
   return (
+    // The native component ignores aria-* props, which only View, Text and Pressable translate.
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-valuemax={max}
       aria-valuemin={min}
       aria-valuenow={Math.round(value)}

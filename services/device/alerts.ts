@@ -71,6 +71,7 @@ export function createDeviceAlerts(): Alerts {
         content: {
           body,
           data: { route },
+          interruptionLevel: priority === "alert" ? "timeSensitive" : "active",
           sound: priority === "alert" ? ALERT_SOUND_NAME : true,
           title,
         },

@@ -32,7 +32,13 @@ export const deviceFiles: FileStore = {
     if (!file.exists) {
       file.create({ intermediates: true });
     }
-    file.write(text, { append: true });
+    // On iOS, `write` with `append` raises an Objective-C exception on a full disk; a handle throws.
+    const handle = file.open(FileMode.Append);
+    try {
+      handle.writeBytes(new TextEncoder().encode(text));
+    } finally {
+      handle.close();
+    }
   },
 
   async delete(path) {
