@@ -25,6 +25,12 @@ jest.mock("react-native-maps", () => {
   };
 });
 
+// expo-router's testing library installs this mock, which lacks `useReducedMotion`.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
+
 jest.mock("expo-audio", () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
@@ -33,3 +39,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ height: 100, width: 400, x: 0, y: 0 }),
   measureParentSize: () => ({ height: 900, width: 400, x: 0, y: 0 }),
 }));
+
+// When it finds Node's `Buffer` at load time, @exodus/bytes takes Expo's UTF-8-only `TextDecoder`
+// for a complete one. A phone has no `Buffer`.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require("@exodus/bytes/encoding-lite.js");
+globalThis.Buffer = nodeBuffer;

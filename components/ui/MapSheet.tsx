@@ -1,5 +1,7 @@
-import { type ReactNode, useState } from "react";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, use, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
@@ -19,8 +21,11 @@ interface MapSheetProps {
 export function MapSheet({ children, footer, header }: MapSheetProps): ReactNode {
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(true);
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
-    <View style={[styles.sheet, getFloatingStyle(colors)]}>
+    <View style={[styles.sheet, getFloatingStyle(colors), { paddingBottom }]}>
       {children ? (
         <Touchable
           aria-expanded={isExpanded}

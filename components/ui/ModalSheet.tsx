@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { type ReactNode, use } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
+import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
@@ -23,14 +25,25 @@ interface ModalSheetProps {
 export function ModalSheet({ children, isVisible, onClose, title }: ModalSheetProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
   if (!isVisible) {
     return null;
   }
+
+  /** Paper's Modal takes Android's back button even while another screen covers this one. */
+  function handleDismiss(): void {
+    if (navigation?.isFocused() === false) {
+      goBack();
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <Portal>
       <Modal
         contentContainerStyle={styles.surface}
-        onDismiss={onClose}
+        onDismiss={handleDismiss}
         overlayAccessibilityLabel={commonText.dismiss}
         style={styles.modal}
         visible

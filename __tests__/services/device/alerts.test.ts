@@ -33,3 +33,10 @@ test("a later alert has a date trigger", async () => {
     type: "date",
   });
 });
+
+test("an alert passes through an iOS focus", async () => {
+  await createDeviceAlerts().showNotification(FUEL_ALERT);
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.interruptionLevel).toBe(
+    "timeSensitive"
+  );
+});

@@ -42,3 +42,15 @@ test("a range of appended text stops at the end of the file", async () => {
 test("an absolute path has no scheme and no percent escapes", () => {
   expect(deviceFiles.getAbsolutePath("map tiles")).toBe("/mock/document/map tiles");
 });
+
+test("an append to a full disk rejects and closes its handle", async () => {
+  const handle = {
+    close: jest.fn(),
+    writeBytes: () => {
+      throw new Error("No space left");
+    },
+  };
+  jest.spyOn(File.prototype, "open").mockReturnValue(handle);
+  await expect(deviceFiles.appendText("data/track", "ab")).rejects.toThrow("No space left");
+  expect(handle.close).toHaveBeenCalled();
+});
