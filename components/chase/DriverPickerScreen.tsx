@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Avatar } from "@/components/account/Avatar";
 import { ServerDataView } from "@/components/account/ServerDataView";
+import { SignInPrompt } from "@/components/account/SignInPrompt";
 import { SyncNotices } from "@/components/account/SyncNotices";
 import { TextBox } from "@/components/forms/TextBox";
 import { AppText } from "@/components/ui/AppText";
@@ -10,6 +11,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { useAccountQuery, useEnqueueWrite } from "@/hooks/account/useAccountQuery";
+import { useCrew } from "@/hooks/chase/useCrew";
 import { goBack } from "@/hooks/navigation";
 import { useServices } from "@/hooks/useServices";
 import { chaseText } from "@/i18n/chase";
@@ -80,13 +82,18 @@ function CandidateList({ candidates }: { candidates: ApiSchemas["DriverCandidate
 }
 
 export function DriverPickerScreen(): ReactNode {
+  const { isSignedIn } = useCrew();
   const candidates = useAccountQuery(driverCandidatesQuery);
   return (
     <Screen kind="modal" title={chaseText.crew.choose}>
       <SyncNotices source={candidates} />
-      <ServerDataView source={candidates}>
-        {(data) => <CandidateList candidates={data} />}
-      </ServerDataView>
+      {isSignedIn ? (
+        <ServerDataView source={candidates}>
+          {(data) => <CandidateList candidates={data} />}
+        </ServerDataView>
+      ) : (
+        <SignInPrompt />
+      )}
     </Screen>
   );
 }
