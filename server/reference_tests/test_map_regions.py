@@ -66,11 +66,12 @@ def test_bayreuth_pylon_has_the_power_line_colour(bayreuth, theme, zoom):
     assert parse_rgb(pixel) == parse_rgb(getattr(palette.POWER_LINE, theme))
 
 
-def test_leipzig_keeps_its_building_outlines_and_power_lines(reference_directory):
+def test_leipzig_keeps_its_buildings_and_power_lines(reference_directory):
     extract = read_osm_extract(reference_directory / "regions" / "leipzig" / "leipzig.osm.pbf")
     buildings = extract.features.find_features(extract.bounds, Kind.BUILDING)
     lines = extract.features.find_features(extract.bounds, Kind.POWER_LINE, Kind.MINOR_POWER_LINE)
     # GDAL's default configuration finds 77,523 outlines: 8 are `building=no` and 2 have no area.
-    assert len(buildings) == 77_513
+    # Another 1,909 buildings are mapped as one node.
+    assert len(buildings) == 77_513 + 1_909
     # The extract has 248 ways, of which 4 were cut to a single node at its edge.
     assert len(lines) == 244
