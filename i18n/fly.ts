@@ -150,7 +150,7 @@ export const flyText = {
     descend: (altitude: string): string => `Descend to ${altitude} MSL for your field`,
     startNow: "Start down now for your field",
     startLater: (duration: string, distance: string): string =>
-      `Start down in ${duration} · likely within ${distance}`,
+      `Final descent in ${duration} · likely within ${distance}`,
     spread: (distance: string): string => `Likely to land within ${distance} of it`,
     unreachable: "Your field is out of reach",
     unreachableBody: (distance: string): string =>
