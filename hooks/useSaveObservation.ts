@@ -9,12 +9,16 @@ import { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";
 type NewObservation = Omit<WindObservation, "id"> & { id?: string };
 
 /** Guards a wind entry screen's input, and returns the function that saves it and closes the screen. */
-export function useSaveObservation(hasUnsavedChanges: boolean): (observation: NewObservation) => void {
+export function useSaveObservation(
+  hasUnsavedChanges: boolean
+): (observation: NewObservation) => void {
   const { createId } = useServices();
   const allowClosing = useUnsavedChangesGuard(hasUnsavedChanges);
   return (observation) => {
     saveObservation({ ...observation, id: observation.id ?? createId() });
-    showToast(observation.kind === "sounding" ? windEntryText.soundingSaved : windEntryText.measurementSaved);
+    showToast(
+      observation.kind === "sounding" ? windEntryText.soundingSaved : windEntryText.measurementSaved
+    );
     allowClosing();
     goBack();
   };

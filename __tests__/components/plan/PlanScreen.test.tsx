@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { View } from "react-native";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { createGasProfile } from "@/__tests__/support/flightTracks";
 import { createDraft, PLAN_PROFILE, PLAN_TIME } from "@/__tests__/support/plans";
 import { createObservation } from "@/__tests__/support/winds";
@@ -42,7 +43,9 @@ async function renderPlan({ draft = {}, hasSounding = true, profile = PLAN_PROFI
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <PlanResultProvider>
-          <PlanScreen />
+          <SafeAreaInsetsContext value={{ bottom: 0, left: 0, right: 0, top: 0 }}>
+            <PlanScreen />
+          </SafeAreaInsetsContext>
           <SettledMarker />
         </PlanResultProvider>
       </QueryClientProvider>
