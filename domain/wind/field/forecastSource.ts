@@ -3,7 +3,7 @@ import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
 import type { ForecastProfile, SurfaceLevel, WindForecast } from "@/domain/wind/forecast";
 import { FORECAST_VARIANCE, getDepartureVariance, type WindErrorModel } from "./windErrorModel";
 import type { WindQuery, WindReading, WindSource } from "./windSource";
-import { clampToLevels, convertToVector, interpolateLevels, type WindLevel } from "./windVector";
+import { convertToVector, interpolateWind, type WindLevel } from "./windVector";
 
 /** How far past its last node and time a forecast still counts as covering a query. */
 const COVERAGE_MARGIN_DEG = 0.05;
@@ -74,46 +74,62 @@ function convertSurfaceLevel(level: SurfaceLevel, groundM: number): WindLevel {
 }
 
 /** Pressure levels count only above the ground and above the surface levels. */
-function getPressureLevelFloorM({ surfaceLevels }: ForecastProfile, groundM: number): number {
-  return groundM + (surfaceLevels.at(-1)?.heightAglM ?? 0);
-}
-
 function getLevelAltitudes(profile: ForecastProfile, groundM: number): number[] {
-  const floorM = getPressureLevelFloorM(profile, groundM);
+  const floorM = groundM + (profile.surfaceLevels.at(-1)?.heightAglM ?? 0);
   return [
     ...profile.surfaceLevels.map((level) => groundM + level.heightAglM),
     ...profile.levels.map((level) => level.altitudeM).filter((altitudeM) => altitudeM >= floorM),
   ];
 }
 
-/** Returns the two levels around `altM`, or the nearest one, among the levels that `groundM` admits. */
-function getAdjacentLevels(profile: ForecastProfile, { altM, groundM }: WindQuery): WindLevel[] {
-  const { levels, surfaceLevels } = profile;
-  let surfaceIndex = 0;
-  while (
-    surfaceIndex < surfaceLevels.length &&
-    groundM + surfaceLevels[surfaceIndex].heightAglM < altM
+/** Returns the wind between `lower` and `upper` at `altM`. Without one of them, the other holds. */
+function readBetweenLevels(
+  lower: WindLevel | undefined,
+  upper: WindLevel | undefined,
+  altM: number
+): WindLevel | undefined {
+  if (!(lower && upper)) {
+    return lower ?? upper;
+  }
+  const fraction = (altM - lower.altitudeM) / (upper.altitudeM - lower.altitudeM);
+  const { directionDeg, speedMs } = interpolateWind(lower, upper, fraction);
+  return { altitudeM: altM, directionDeg, speedMs };
+}
+
+/** Returns the wind at `altM`, or the nearest level, among the levels that `groundM` admits. */
+function readProfile(
+  { levels, surfaceLevels }: ForecastProfile,
+  altM: number,
+  groundM: number
+): WindLevel {
+  let surfaceLevel: SurfaceLevel | undefined;
+  let upperSurfaceLevel: SurfaceLevel | undefined;
+  // An index loop, because this runs eight times for each lookup and an iterator costs more without a JIT.
+  for (
+    let surfaceIndex = 0;
+    surfaceIndex < surfaceLevels.length && !upperSurfaceLevel;
+    surfaceIndex += 1
   ) {
-    surfaceIndex += 1;
+    if (groundM + surfaceLevels[surfaceIndex].heightAglM < altM) {
+      surfaceLevel = surfaceLevels[surfaceIndex];
+    } else {
+      upperSurfaceLevel = surfaceLevels[surfaceIndex];
+    }
   }
-  const adjacent =
-    surfaceIndex > 0 ? [convertSurfaceLevel(surfaceLevels[surfaceIndex - 1], groundM)] : [];
-  if (surfaceIndex < surfaceLevels.length) {
-    adjacent.push(convertSurfaceLevel(surfaceLevels[surfaceIndex], groundM));
-    return adjacent;
+  let lower: WindLevel | undefined;
+  let upper = upperSurfaceLevel && convertSurfaceLevel(upperSurfaceLevel, groundM);
+  if (!upper) {
+    const floorM = groundM + (surfaceLevel?.heightAglM ?? 0);
+    const searchM = floorM > altM ? floorM : altM;
+    let index = 0;
+    while (index < levels.length && levels[index].altitudeM < searchM) {
+      index += 1;
+    }
+    lower = index > 0 && levels[index - 1].altitudeM >= floorM ? levels[index - 1] : undefined;
+    upper = levels[index];
   }
-  const floorM = getPressureLevelFloorM(profile, groundM);
-  let index = 0;
-  while (index < levels.length && levels[index].altitudeM < Math.max(floorM, altM)) {
-    index += 1;
-  }
-  if (index > 0 && levels[index - 1].altitudeM >= floorM) {
-    adjacent[0] = levels[index - 1];
-  }
-  if (index < levels.length) {
-    adjacent.push(levels[index]);
-  }
-  return adjacent.length > 0 ? adjacent : levels.slice(-1);
+  lower ??= surfaceLevel && convertSurfaceLevel(surfaceLevel, groundM);
+  return readBetweenLevels(lower, upper, altM) ?? (levels.at(-1) as WindLevel);
 }
 
 function getNearestProfile(forecast: WindForecast, query: WindQuery): ForecastProfile {
@@ -131,11 +147,11 @@ function readForecast(
   let northMs = 0;
   let dataOffsetM = 0;
   for (const { profile, weight } of corners) {
-    const levels = getAdjacentLevels(profile, query);
-    const vector = convertToVector(interpolateLevels(levels, query.altM));
+    const level = readProfile(profile, query.altM, query.groundM);
+    const vector = convertToVector(level);
     eastMs += weight * vector.eastMs;
     northMs += weight * vector.northMs;
-    dataOffsetM += weight * (clampToLevels(levels, query.altM) - query.altM);
+    dataOffsetM += weight * (level.altitudeM - query.altM);
   }
   const ageMillis = (excessHours + excessDeg * HOURS_PER_DEGREE) * MILLIS_PER_HOUR;
   return {
