@@ -6,7 +6,7 @@ function pickFile(accept: string): Promise<PickedFile | null> {
     const input = Object.assign(document.createElement("input"), { accept, type: "file" });
     input.addEventListener("cancel", () => resolve(null));
     input.addEventListener("change", () => {
-      const [file] = input.files ?? [];
+      const [file] = Array.from(input.files ?? []);
       const readBytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
       resolve({ mimeType: file.type || null, name: file.name, readBytes, sizeBytes: file.size });
     });
