@@ -12,6 +12,10 @@ export const savedPlanText = {
   listFailed: { title: "Your plans couldn’t be read", body: "Nothing has been deleted." },
   unreadable: (count: number): string =>
     `${formatCount(count, "plan")} couldn’t be read. The files are kept.`,
+  deleteUnreadable: {
+    title: (count: number): string => `Delete ${formatCount(count, "plan")} that couldn’t be read?`,
+    body: "This can’t be undone. Your other plans stay.",
+  },
   missing: {
     title: "This plan can’t be opened",
     body: "It has been deleted, or its file is damaged.",

@@ -3,6 +3,7 @@ import {
   type SavedPlanSummary,
   summarizePlan,
 } from "@/domain/planning/planRecord";
+import { isPlanRecord, isPlanSummary } from "@/domain/planning/planRecordShape";
 import type { FileStore } from "@/services/files";
 import { readVersionedFile, writeVersionedFile } from "@/services/flights/versionedFile";
 
@@ -18,7 +19,7 @@ export interface SavedPlanList {
   /** The most recently saved first. */
   summaries: SavedPlanSummary[];
   /** Their files are left as they are. */
-  unreadableCount: number;
+  unreadableIds: string[];
 }
 
 /** An id can come from a link, so it is encoded to stay one path segment. */
@@ -26,8 +27,25 @@ function getPlanDirectory(id: string): string {
   return `${PLANS_DIRECTORY}/${encodeURIComponent(id).replaceAll(".", "%2E")}`;
 }
 
+/** Returns null for a missing file, and rejects for content that fails `isValid`. */
+async function readPlanFile<Content>(
+  files: FileStore,
+  path: string,
+  isValid: (content: Content) => boolean
+): Promise<Content | null> {
+  const content = await readVersionedFile<Content>(files, path);
+  if (content !== null && !(content && isValid(content))) {
+    throw new Error(`${path} lacks a required field or has one of the wrong type.`);
+  }
+  return content;
+}
+
 function readSummary(files: FileStore, id: string): Promise<SavedPlanSummary | null> {
-  return readVersionedFile(files, `${getPlanDirectory(id)}/summary.json`);
+  return readPlanFile<SavedPlanSummary>(
+    files,
+    `${getPlanDirectory(id)}/summary.json`,
+    isPlanSummary
+  );
 }
 
 export function writeSummary(files: FileStore, summary: SavedPlanSummary): Promise<void> {
@@ -48,7 +66,11 @@ export async function writeSavedPlan(
 /** Returns null for a plan that does not exist, and rejects for one that is damaged. */
 export async function readSavedPlan(files: FileStore, id: string): Promise<SavedPlan | null> {
   const summary = await readSummary(files, id);
-  const record = await readVersionedFile<PlanRecord>(files, `${getPlanDirectory(id)}/record.json`);
+  const record = await readPlanFile<PlanRecord>(
+    files,
+    `${getPlanDirectory(id)}/record.json`,
+    isPlanRecord
+  );
   return summary && record && { record, summary };
 }
 
@@ -58,10 +80,16 @@ export async function listSavedPlans(files: FileStore): Promise<SavedPlanList> {
   const summaries = reads.flatMap((read) => (read.status === "fulfilled" && read.value) || []);
   return {
     summaries: summaries.sort((first, second) => second.savedAt - first.savedAt),
-    unreadableCount: reads.filter((read) => read.status === "rejected").length,
+    unreadableIds: directories
+      .filter((_, index) => reads[index].status === "rejected")
+      .map(({ name }) => name),
   };
 }
 
 export function deleteSavedPlan(files: FileStore, id: string): Promise<void> {
   return files.delete(getPlanDirectory(id));
+}
+
+export async function deleteSavedPlans(files: FileStore, ids: string[]): Promise<void> {
+  await Promise.all(ids.map((id) => deleteSavedPlan(files, id)));
 }

@@ -4,6 +4,7 @@ import { createBriefingHtml } from "@/components/plan/briefing/briefingHtml";
 import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import {
   deleteSavedPlan,
+  deleteSavedPlans,
   listSavedPlans,
   readSavedPlan,
   writeSavedPlan,
@@ -34,14 +35,43 @@ describe("saved plans", () => {
     expect(summaries.map(({ name }) => name)).toEqual(["Newer", "Older"]);
   });
 
-  it("counts a damaged plan and lists the others", async () => {
+  it("reports a damaged plan and lists the others", async () => {
     const files = createMemoryFiles();
     await writeSavedPlan(files, "a", "Intact", RECORD);
     await files.write("plans/b/summary.json", '{"version":1,"cont');
 
     expect(await listSavedPlans(files)).toMatchObject({
       summaries: [{ name: "Intact" }],
-      unreadableCount: 1,
+      unreadableIds: ["b"],
+    });
+  });
+
+  it.each([undefined, 7, [], { name: "Partial" }])("reports a summary of %j", async (content) => {
+    const files = createMemoryFiles();
+    await files.write("plans/a/summary.json", JSON.stringify({ content, version: 1 }));
+
+    expect(await listSavedPlans(files)).toEqual({ summaries: [], unreadableIds: ["a"] });
+  });
+
+  it("rejects a record without a track", async () => {
+    const files = createMemoryFiles();
+    await writeSavedPlan(files, "a", "Morning", RECORD);
+    const content = { ...RECORD, track: [] };
+    await files.write("plans/a/record.json", JSON.stringify({ content, version: 1 }));
+
+    await expect(readSavedPlan(files, "a")).rejects.toThrow("plans/a/record.json");
+  });
+
+  it("deletes a damaged plan and keeps the others", async () => {
+    const files = createMemoryFiles();
+    await writeSavedPlan(files, "a", "Intact", RECORD);
+    await files.write("plans/b/summary.json", "{");
+
+    await deleteSavedPlans(files, (await listSavedPlans(files)).unreadableIds);
+
+    expect(await listSavedPlans(files)).toMatchObject({
+      summaries: [{ name: "Intact" }],
+      unreadableIds: [],
     });
   });
 

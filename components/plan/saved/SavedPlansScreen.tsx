@@ -13,9 +13,11 @@ import { Radius, Space } from "@/constants/Layout";
 import type { SavedPlanSummary } from "@/domain/planning/planRecord";
 import { useFormatter } from "@/hooks/useFormatter";
 import { openPaywall, usePremium } from "@/hooks/usePremium";
-import { useSavedPlanList } from "@/hooks/useSavedPlans";
+import { useSavedPlanList, useSavedPlanWriter } from "@/hooks/useSavedPlans";
 import { commonText } from "@/i18n/common";
 import { describeSavedPlan, savedPlanText as text } from "@/i18n/savedPlans";
+import { deleteSavedPlans } from "@/services/plans/savedPlans";
+import { requestConfirmation } from "@/store/useFeedbackStore";
 import { SavedPlanMenu } from "./SavedPlanMenu";
 
 function SavedPlanRow({
@@ -65,6 +67,32 @@ function NoSavedPlans(): ReactNode {
   return <EmptyState action={nextStep} body={body} icon="bookmark-outline" title={title} />;
 }
 
+function UnreadablePlansNotice({ ids }: { ids: string[] }): ReactNode {
+  const writePlans = useSavedPlanWriter();
+
+  async function confirmDeletion(): Promise<void> {
+    const confirmation = {
+      body: text.deleteUnreadable.body,
+      confirmLabel: commonText.delete,
+      isDestructive: true,
+      title: text.deleteUnreadable.title(ids.length),
+    };
+    if (await requestConfirmation(confirmation)) {
+      await writePlans((files) => deleteSavedPlans(files, ids));
+    }
+  }
+
+  return (
+    <View style={styles.item}>
+      <Notice
+        action={{ label: commonText.delete, onPress: confirmDeletion }}
+        body={text.unreadable(ids.length)}
+        tone="warning"
+      />
+    </View>
+  );
+}
+
 export function SavedPlansScreen(): ReactNode {
   const { data, isError, refetch } = useSavedPlanList();
   const [menuSummary, setMenuSummary] = useState<SavedPlanSummary | null>(null);
@@ -84,11 +112,7 @@ export function SavedPlansScreen(): ReactNode {
     );
   }
   const notice =
-    data.unreadableCount > 0 ? (
-      <View style={styles.item}>
-        <Notice body={text.unreadable(data.unreadableCount)} tone="warning" />
-      </View>
-    ) : null;
+    data.unreadableIds.length > 0 ? <UnreadablePlansNotice ids={data.unreadableIds} /> : null;
   if (data.summaries.length === 0) {
     return (
       <Screen title={text.title}>
