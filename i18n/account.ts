@@ -72,6 +72,7 @@ export const accountText = {
     changeRole: "The role wasn’t changed",
     shareFlight: "The flight wasn’t shared",
     unshareFlight: "The flight is still shared",
+    renameFlight: "Your groups still see the flight’s old name",
     deleteFlight: "The shared copy of the flight wasn’t deleted",
     startLiveShare: "Live sharing didn’t start",
     stopLiveShare: "The server didn’t end live sharing",

@@ -1,8 +1,7 @@
 import type { Flight } from "@/domain/recording/flight";
-import type { FileStore } from "@/services/files";
-import { deleteFlight, updateSavedFlight } from "@/services/flights/savedFlights";
+import { deleteFlight, readSavedFlight, updateSavedFlight } from "@/services/flights/savedFlights";
 import type { Services } from "@/services/services";
-import { deleteSharedCopy } from "./account/sharedCopies";
+import { deleteSharedCopy, renameSharedCopy } from "./account/sharedCopies";
 import { queryClient } from "./queryClient";
 
 export const LOGBOOK_QUERY_KEY = "logbook";
@@ -12,11 +11,16 @@ export function refetchLogbook(): Promise<void> {
 }
 
 export async function editLogbookFlight(
-  files: FileStore,
+  services: Services,
   flightId: string,
   { name, notes }: Pick<Flight, "name" | "notes">
 ): Promise<void> {
-  await updateSavedFlight(files, flightId, { name: name.trim(), notes: notes.trim() });
+  const previous = await readSavedFlight(services.files, flightId);
+  const changes = { name: name.trim(), notes: notes.trim() };
+  await updateSavedFlight(services.files, flightId, changes);
+  if (changes.name !== previous?.flight.name) {
+    renameSharedCopy(services, flightId);
+  }
   await refetchLogbook();
 }
 

@@ -1,6 +1,6 @@
 import { unwrapResponse } from "@/services/api/client";
 import { type Connection, uploadMedia } from "./media";
-import { publishFlight } from "./sharedTracks";
+import { publishFlight, republishFlight } from "./sharedTracks";
 import type { Write } from "./writes";
 
 /** Sends one write. The server applies a repeated `idempotencyKey` once. */
@@ -78,6 +78,8 @@ export async function sendWrite(
       return unwrapResponse(api.PUT("/flights/{flightId}/shares/{groupId}", getOptions(write)));
     case "unshareFlight":
       return unwrapResponse(api.DELETE("/flights/{flightId}/shares/{groupId}", getOptions(write)));
+    case "renameFlight":
+      return republishFlight(connection, write.flightId);
     case "deleteFlight":
       return unwrapResponse(api.DELETE("/flights/{flightId}", getOptions(write)));
     case "startLiveShare":

@@ -54,6 +54,16 @@ export async function publishFlight(connection: Connection, flightId: string): P
   await unwrapResponse(api.PUT("/flights/{flightId}", { body, params }));
 }
 
+/** Updates the server's copy of a flight, unless no group has the flight any longer. */
+export async function republishFlight(connection: Connection, flightId: string): Promise<void> {
+  const { groupIds } = await unwrapResponse(
+    connection.api.GET("/flights/{flightId}/shares", { params: { path: { flightId } } })
+  );
+  if (groupIds.length > 0) {
+    await publishFlight(connection, flightId);
+  }
+}
+
 export async function readSharedTrack(
   connection: Connection,
   trackId: string

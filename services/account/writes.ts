@@ -14,7 +14,7 @@ export type Write =
   | { kind: "approveMember" | "removeMember"; groupId: string; userId: string }
   | { kind: "changeRole"; groupId: string; userId: string; role: ApiSchemas["RoleChange"]["role"] }
   | { kind: "shareFlight" | "unshareFlight"; groupId: string; flightId: string }
-  | { kind: "deleteFlight"; flightId: string }
+  | { kind: "deleteFlight" | "renameFlight"; flightId: string }
   | { kind: "startLiveShare"; groupId: string; role: ApiSchemas["LiveShareCreation"]["role"] }
   | { kind: "stopLiveShare"; groupId: string }
   | { kind: "stopAllLiveShares" }

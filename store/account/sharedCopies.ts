@@ -20,11 +20,22 @@ export async function syncDeletedFlights(services: Services): Promise<void> {
   );
 }
 
+/** Queues the flight's new name if the current account has shared the flight. Never rejects. */
+export async function renameSharedCopy(services: Services, flightId: string): Promise<void> {
+  const { account } = useSessionStore.getState();
+  const { copies } = useSharedCopyStore.getState();
+  if (copies.some((copy) => copy.flightId === flightId && copy.accountId === account?.id)) {
+    await enqueueWrite(services, { flightId, kind: "renameFlight" });
+  }
+}
+
 /** Takes a deleted flight out of its groups, now or at the next sign-in. Never rejects. */
 export function deleteSharedCopy(services: Services, flightId: string): Promise<void> {
   useWriteQueueStore.setState(({ queuedWrites }) => ({
     queuedWrites: queuedWrites.filter(
-      ({ write }) => write.kind !== "shareFlight" || write.flightId !== flightId
+      ({ write }) =>
+        (write.kind !== "shareFlight" && write.kind !== "renameFlight") ||
+        write.flightId !== flightId
     ),
   }));
   useSharedCopyStore.setState(({ copies }) => ({

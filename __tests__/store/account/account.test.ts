@@ -5,6 +5,7 @@ import { revokeStoredToken, signOut, startSession } from "@/store/account/sessio
 import { deleteSharedCopy } from "@/store/account/sharedCopies";
 import { getSignedInAccount } from "@/store/account/useSessionStore";
 import { enqueueWrite, flushWriteQueue, useWriteQueueStore } from "@/store/account/writeQueue";
+import { editLogbookFlight } from "@/store/logbook";
 import { loadPersistedStores } from "@/store/persistence";
 import { countEvent, sendTelemetry } from "@/store/telemetry";
 import { updatePreferences } from "@/store/usePreferencesStore";
@@ -154,6 +155,42 @@ test("sharing a flight sends its track and none of its notes", async () => {
   await enqueueWrite(services, { flightId: "flight", groupId: "first", kind: "shareFlight" });
   expect(JSON.parse(server.uploads[0]).points).toHaveLength(2);
   expect(JSON.stringify(server)).not.toContain("Private remark");
+});
+
+describe("editing a flight", () => {
+  /** Shares a flight, edits it while the server lists `groupIds`, and returns the edit's uploads. */
+  async function editSharedFlight(details, groupIds) {
+    const { server, services } = await createSignedInPhone();
+    await addFlight(services, { name: "Morning" });
+    server.respond = ({ method }) =>
+      method === "GET" ? Response.json({ groupIds, trackId: "track" }) : accept();
+    await enqueueWrite(services, { flightId: "flight", groupId: "first", kind: "shareFlight" });
+    server.requests = [];
+    await editLogbookFlight(services, "flight", details);
+    await flushWriteQueue(services);
+    return server.requests.filter(({ line }) => line === "PUT /flights/flight");
+  }
+
+  test("sends a new name to its groups", async () => {
+    const [{ body }] = await editSharedFlight({ name: "Dawn", notes: "" }, ["first"]);
+    expect(JSON.parse(body).name).toBe("Dawn");
+  });
+
+  test("uploads nothing when only the notes change", async () => {
+    expect(await editSharedFlight({ name: "Morning", notes: "Calm" }, ["first"])).toEqual([]);
+  });
+
+  test("uploads nothing after its last share ended", async () => {
+    expect(await editSharedFlight({ name: "Dawn", notes: "" }, [])).toEqual([]);
+  });
+
+  test("that was never shared sends nothing", async () => {
+    const { server, services } = await createSignedInPhone();
+    await addFlight(services);
+    await editLogbookFlight(services, "flight", { name: "Dawn", notes: "" });
+    await flushWriteQueue(services);
+    expect(server.requests).toEqual([]);
+  });
 });
 
 describe("deleting a flight", () => {

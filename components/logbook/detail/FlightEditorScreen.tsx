@@ -17,12 +17,12 @@ import type { FlightDetails } from "@/store/recording/flightActions";
 import { SavedFlightGate } from "./SavedFlightGate";
 
 function FlightEditor({ flight: { id, name, notes } }: { flight: Flight }): ReactNode {
-  const { files } = useServices();
+  const services = useServices();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const form = useFormik<FlightDetails>({
     initialValues: { name, notes },
     onSubmit: (details): Promise<void> =>
-      editLogbookFlight(files, id, details).then(
+      editLogbookFlight(services, id, details).then(
         () => {
           markSaved();
           goBack();
