@@ -178,6 +178,7 @@ export const loadText = {
   removePerson: (number: number): string => `Remove person ${number}`,
   equipment: "Equipment",
   fuel: "Fuel at launch",
+  fuelUnit: "Read tanks in",
   ballast: "Ballast at launch",
   fullHint: (amount: string): string => `Full is ${amount}.`,
   full: "Full",

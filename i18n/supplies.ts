@@ -2,6 +2,7 @@ import { getTotalRemaining, type Supply } from "@/domain/consumables/supplies";
 import {
   convertFromSupplyAmount,
   roundSupplyValue,
+  type SupplyCapacity,
   type SupplyUnit,
 } from "@/domain/consumables/supplyUnits";
 import { formatNumber, type Quantity } from "./formatter";
@@ -54,7 +55,11 @@ export function getSupplyName(supply: Supply, supplies: readonly Supply[]): stri
     : supplyText.names[supply.kind];
 }
 
-export function formatSupplyAmount(amount: number, unit: SupplyUnit, supply: Supply): Quantity {
+export function formatSupplyAmount(
+  amount: number,
+  unit: SupplyUnit,
+  supply: SupplyCapacity
+): Quantity {
   const rounded = roundSupplyValue(convertFromSupplyAmount(amount, unit, supply));
   const value = formatNumber(rounded, Number.isInteger(rounded) ? 0 : 1);
   return { text: unit === "%" ? `${value}%` : `${value} ${unit}`, unit, value };

@@ -3,6 +3,7 @@ import type { Supply } from "./supplies";
 
 export type FuelUnit = "kg" | "lb" | "L" | "gal" | "%";
 export type SupplyUnit = FuelUnit | "m³" | "ft³";
+export type SupplyCapacity = Pick<Supply, "capacity">;
 
 const PROPANE_KG_PER_LITER = 0.503;
 const LITERS_PER_US_GALLON = 3.785_411_784;
@@ -28,18 +29,26 @@ export function getSupplyUnit(
 }
 
 /** Returns the size of `unit` in the supply's base unit. A percentage is of its capacity. */
-function getUnitSize(unit: SupplyUnit, supply: Supply): number {
+function getUnitSize(unit: SupplyUnit, supply: SupplyCapacity): number {
   if (unit === "%") {
     return supply.capacity / 100;
   }
   return unit === "m³" || unit === "ft³" ? convertToBaseUnit(1, unit) : getFuelUnitSizeKg(unit);
 }
 
-export function convertToSupplyAmount(value: number, unit: SupplyUnit, supply: Supply): number {
+export function convertToSupplyAmount(
+  value: number,
+  unit: SupplyUnit,
+  supply: SupplyCapacity
+): number {
   return value * getUnitSize(unit, supply);
 }
 
-export function convertFromSupplyAmount(amount: number, unit: SupplyUnit, supply: Supply): number {
+export function convertFromSupplyAmount(
+  amount: number,
+  unit: SupplyUnit,
+  supply: SupplyCapacity
+): number {
   const unitSize = getUnitSize(unit, supply);
   return unitSize > 0 ? amount / unitSize : 0;
 }

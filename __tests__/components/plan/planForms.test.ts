@@ -1,7 +1,8 @@
-import { createPlan, PLAN_PROFILE, PLAN_TIME } from "@/__tests__/support/plans";
+import { createPlan, PLAN_PROFILE } from "@/__tests__/support/plans";
 import { createAltitudeDisplay } from "@/components/plan/altitude/chartScales";
 import { createStepSchema } from "@/components/plan/altitude/stepForm";
 import {
+  changeConsumableUnit,
   convertToPlanLoad,
   createLoadFormValues,
   createLoadSchema,
@@ -44,11 +45,38 @@ describe("step form", () => {
 
 describe("load form", () => {
   const schema = createLoadSchema(PLAN_PROFILE, METRIC);
-  const values = createLoadFormValues(PLAN, PLAN_PROFILE, METRIC);
+  const values = createLoadFormValues(PLAN, PLAN_PROFILE, METRIC, null);
   const blankRow = { mass: "", name: "", rowId: 9 };
 
   it("gives back an unedited load", () => {
-    expect(convertToPlanLoad(schema.cast(values), PLAN_TIME, METRIC)).toEqual(PLAN.load);
+    expect(convertToPlanLoad(schema.cast(values), PLAN, PLAN_PROFILE, METRIC)).toEqual(PLAN.load);
+  });
+
+  it.each([
+    ["50", "%", 30],
+    ["100", "L", 50.3],
+    ["20,5", "gal", 39.03],
+  ])("reads %s %s of fuel as %d kg", (consumable, consumableUnit, expectedKg) => {
+    const form = schema.validateSync({ ...values, consumable, consumableUnit });
+
+    expect(convertToPlanLoad(form, PLAN, PLAN_PROFILE, METRIC).consumableKg).toBeCloseTo(
+      expectedKg
+    );
+  });
+
+  it("keeps the amount of fuel when its unit changes", () => {
+    expect(changeConsumableUnit({ ...values, consumable: "45" }, "%", PLAN_PROFILE)).toMatchObject({
+      consumable: "75",
+      consumableUnit: "%",
+    });
+  });
+
+  it("reads an omitted fuel amount as full", () => {
+    expect(schema.validateSync({ ...values, consumable: undefined }).consumable).toBeNull();
+  });
+
+  it("refuses more than 100 % of fuel", () => {
+    expect(schema.isValidSync({ ...values, consumable: "101", consumableUnit: "%" })).toBe(false);
   });
 
   it("refuses more fuel than the tanks hold", async () => {
@@ -68,6 +96,6 @@ describe("load form", () => {
   it("takes a lone blank row as nobody entered yet", () => {
     const form = schema.validateSync({ ...values, occupants: [blankRow] });
 
-    expect(convertToPlanLoad(form, PLAN_TIME, METRIC).occupants).toEqual([]);
+    expect(convertToPlanLoad(form, PLAN, PLAN_PROFILE, METRIC).occupants).toEqual([]);
   });
 });

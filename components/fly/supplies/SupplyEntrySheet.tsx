@@ -26,15 +26,12 @@ import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
 import { logSupplyEntry, undoSupplyEvent } from "@/store/recording/supplyActions";
 import { showToast } from "@/store/useFeedbackStore";
 import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
+import { FuelUnitControl } from "./FuelUnitControl";
 import { OtherAmountForm } from "./OtherAmountForm";
 
 const text = supplyText.entry;
 const MODE_OPTIONS = (["used", "remaining"] as const).map((value) => ({
   label: text.modes[value],
-  value,
-}));
-const UNIT_OPTIONS = (["kg", "lb", "L", "gal", "%"] as const).map((value) => ({
-  label: text.units[value],
   value,
 }));
 
@@ -148,11 +145,9 @@ export function SupplyEntrySheet({
         unit={unit}
       />
       {supply.kind === "fuel" ? (
-        <SegmentedControl
-          label={text.unit}
+        <FuelUnitControl
           onChange={(fuelUnit) => useSupplyEntryStore.setState({ fuelUnit })}
-          options={UNIT_OPTIONS}
-          value={UNIT_OPTIONS.find(({ value }) => value === unit)?.value ?? null}
+          unit={unit}
         />
       ) : null}
       {lastEvent ? (

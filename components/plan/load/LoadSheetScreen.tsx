@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { openNewProfile, openProfile } from "@/components/balloons/BalloonsScreen";
-import { FieldRow } from "@/components/forms/FieldRow";
 import { LiveForm } from "@/components/forms/LiveForm";
 import { LiveFormScreen } from "@/components/forms/LiveFormScreen";
 import { NumberField } from "@/components/forms/TextField";
@@ -16,7 +15,6 @@ import { Radius, Space } from "@/constants/Layout";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { checkLoad, type LoadCheck } from "@/domain/planning/checks/loadCheck";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
-import { getConsumableCapacityKg } from "@/domain/planning/loadSheet";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -25,9 +23,11 @@ import { loadText } from "@/i18n/plan";
 import { CHECK_STATUS_TEXT, describeLoad } from "@/i18n/planChecks";
 import { describeLiftBasis, listLiftFigures, listMassFigures } from "@/i18n/planFigures";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import { CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "../checks/checkAppearance";
 import { FigureTable } from "../FigureTable";
 import { PlanEditorGate } from "../PlanEditorGate";
+import { CargoFields } from "./CargoFields";
 import { convertToPlanLoad, createLoadFormValues, createLoadSchema } from "./loadForm";
 import { OccupantFields } from "./OccupantFields";
 
@@ -65,13 +65,14 @@ function LoadSummary({ check }: { check: LoadCheck }): ReactNode {
 function LoadForm({ plan, profile }: { plan: FlightPlan; profile: BalloonProfile }): ReactNode {
   const format = useFormatter();
   const updateDraft = usePlanDraftStore((state) => state.updateDraft);
+  const fuelUnit = useSupplyEntryStore((state) => state.fuelUnit);
   const { units } = format;
   const check = checkLoad(plan, profile);
   const isGas = profile.type === "gas";
   return (
     <LiveForm
-      initialValues={createLoadFormValues(plan, profile, units)}
-      onChange={(form) => updateDraft({ load: convertToPlanLoad(form, plan.launchTime, units) })}
+      initialValues={createLoadFormValues(plan, profile, units, fuelUnit)}
+      onChange={(form) => updateDraft({ load: convertToPlanLoad(form, plan, profile, units) })}
       onDone={goBack}
       schema={createLoadSchema(profile, units)}
     >
@@ -85,16 +86,7 @@ function LoadForm({ plan, profile }: { plan: FlightPlan; profile: BalloonProfile
             unit={units.temperature}
           />
         )}
-        <FieldRow>
-          <NumberField
-            hint={loadText.fullHint(format.mass(getConsumableCapacityKg(profile)).text)}
-            label={isGas ? loadText.ballast : loadText.fuel}
-            name="consumable"
-            placeholder={loadText.full}
-            unit={units.mass}
-          />
-          <NumberField label={loadText.equipment} name="equipment" unit={units.mass} />
-        </FieldRow>
+        <CargoFields profile={profile} />
         <OccupantFields />
         <Card title={loadText.masses}>
           <FigureTable figures={listMassFigures(check.sheet, isGas, format)} />
