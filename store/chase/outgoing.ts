@@ -24,6 +24,8 @@ export interface OutgoingMessage {
 export interface SenderState {
   deliveredSources: Record<string, unknown[] | undefined>;
   fix: LocationFix | null;
+  /** True from the discarding of a shared flight until the server has deleted its live data. */
+  isWithdrawalPending: boolean;
   /** Undefined until the planner has run, as in the background task. */
   plan: SharedPlan | null | undefined;
 }
@@ -135,6 +137,7 @@ async function listTrackPage({ createId, files }: Services): Promise<OutgoingMes
 function listWithdrawal({ createId }: Services, sender: SenderState): OutgoingMessage[] {
   const onDelivered = (): void => {
     sender.deliveredSources = {};
+    sender.isWithdrawalPending = false;
     useOutboxStore.setState({ hasSharedPosition: false });
   };
   return useOutboxStore.getState().hasSharedPosition
@@ -153,7 +156,7 @@ export async function listOutgoingMessages(
   if (isLinkPending) {
     return [];
   }
-  if (!hasAudience(audience)) {
+  if (!hasAudience(audience) || sender.isWithdrawalPending) {
     return [...listWithdrawal(services, sender), ...listCrewMessages()];
   }
   return [
