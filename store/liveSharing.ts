@@ -24,7 +24,6 @@ function getSender(services: Services): SenderState & { isSending: boolean } {
     deliveredSources: {},
     fix: null,
     isSending: false,
-    isWithdrawalPending: false,
     plan: undefined,
   };
   senders.set(services, sender);
@@ -91,16 +90,6 @@ export function shareTrackedFixes(services: Services, fixes: LocationFix[]): Pro
   // Timers do not run in Android's background, so fixes drive the write queue too.
   if (useWriteQueueStore.getState().queuedWrites.length > 0 && !services.lifecycle.isForeground()) {
     flushWriteQueue(services);
-  }
-  return syncLiveSharing(services);
-}
-
-/** Ends the recovery of a discarded flight, and has the server delete its position and track. */
-export function withdrawSharedFlight(services: Services, flightId: string): Promise<void> {
-  const { flight, hasSharedPosition } = useOutboxStore.getState();
-  if (flight?.id === flightId) {
-    getSender(services).isWithdrawalPending = hasSharedPosition;
-    useOutboxStore.setState({ flight: null, trackCursor: 0 });
   }
   return syncLiveSharing(services);
 }

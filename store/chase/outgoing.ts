@@ -24,8 +24,6 @@ export interface OutgoingMessage {
 export interface SenderState {
   deliveredSources: Record<string, unknown[] | undefined>;
   fix: LocationFix | null;
-  /** True from the discarding of a shared flight until the server has deleted its live data. */
-  isWithdrawalPending: boolean;
   /** Undefined until the planner has run, as in the background task. */
   plan: SharedPlan | null | undefined;
 }
@@ -137,7 +135,6 @@ async function listTrackPage({ createId, files }: Services): Promise<OutgoingMes
 function listWithdrawal({ createId }: Services, sender: SenderState): OutgoingMessage[] {
   const onDelivered = (): void => {
     sender.deliveredSources = {};
-    sender.isWithdrawalPending = false;
     useOutboxStore.setState({ hasSharedPosition: false });
   };
   return useOutboxStore.getState().hasSharedPosition
@@ -156,7 +153,7 @@ export async function listOutgoingMessages(
   if (isLinkPending) {
     return [];
   }
-  if (!hasAudience(audience) || sender.isWithdrawalPending) {
+  if (!hasAudience(audience)) {
     return [...listWithdrawal(services, sender), ...listCrewMessages()];
   }
   return [

@@ -5,7 +5,6 @@ import { readInstruments } from "@/domain/recording/instruments";
 import { deleteActiveFlight } from "@/services/flights/activeFlightFile";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
 import type { Services } from "@/services/services";
-import { withdrawSharedFlight } from "@/store/liveSharing";
 import { resumeTracking } from "@/store/tracking";
 import { setTrackingReason } from "@/store/trackingReasons";
 import { hasPremium } from "@/store/useEntitlementStore";
@@ -121,21 +120,16 @@ export function saveRecording(services: Services, details: FlightDetails): Promi
   });
 }
 
-export async function discardRecording(services: Services): Promise<void> {
-  const discardedFlightId = await updateSlot(services, async (slot) => {
+export function discardRecording(services: Services): Promise<void> {
+  return updateSlot(services, async (slot) => {
     const recorder = slot.session?.recorder;
-    if (recorder?.flight.state !== "landed") {
-      return null;
+    if (recorder?.flight.state === "landed") {
+      await recorder.discard();
+      slot.session = null;
+      useIntendedFieldStore.getState().clearField();
+      useWindObservationStore.getState().removeObservation(recorder.flight.id);
     }
-    await recorder.discard();
-    slot.session = null;
-    useIntendedFieldStore.getState().clearField();
-    useWindObservationStore.getState().removeObservation(recorder.flight.id);
-    return recorder.flight.id;
   });
-  if (discardedFlightId !== null) {
-    withdrawSharedFlight(services, discardedFlightId);
-  }
 }
 
 /** Gives up a flight whose record cannot be read, which would prevent every new recording. */
