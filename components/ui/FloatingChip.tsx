@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { getToneColors, type Tone } from "@/constants/Colors";
 import { Space, TouchTarget } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 import { AppText } from "./AppText";
 import { getFloatingStyle } from "./floatingStyle";
@@ -29,7 +30,12 @@ export function FloatingChip({
   const content = (
     <>
       <Icon color={getToneColors(colors, tone).content} name={icon} size={20} />
-      <AppText style={styles.label} variant="captionStrong">
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+        style={styles.label}
+        testID="compact-text"
+        variant="captionStrong"
+      >
         {label}
       </AppText>
     </>

@@ -39,17 +39,22 @@ export function MapSheet({ children, footer, header }: MapSheetProps): ReactNode
       ) : (
         <View style={styles.topSpace} />
       )}
-      <ScrollView contentContainerStyle={styles.content} tabIndex={0}>
+      <ScrollView
+        contentContainerStyle={[styles.content, footer ? styles.aboveFooter : null]}
+        tabIndex={0}
+      >
         {header}
         {isExpanded ? children : null}
       </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  aboveFooter: { paddingBottom: Space.xs },
   content: { gap: Space.md, paddingBottom: Space.md, paddingHorizontal: Space.lg },
+  footer: { paddingTop: Space.sm },
   handle: { borderRadius: Radius.pill, height: 4, opacity: 0.5, width: 36 },
   handleArea: {
     alignItems: "center",
