@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Space, TouchTarget } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
@@ -62,9 +63,11 @@ export function Screen({
             <IconButton icon="close" label={commonText.close} onPress={goBack} />
           ) : null}
           <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             numberOfLines={2}
             role="heading"
             style={styles.fill}
+            testID="compact-text"
             variant={kind === "tab" ? "title" : "heading"}
           >
             {title}

@@ -20,7 +20,11 @@ function enlargeText({ largeFontSize, scales }) {
     element.matches("input, textarea") ||
     [...element.childNodes].some((node) => node.nodeType === 3);
   const texts = [...document.querySelectorAll(".phone *")]
-    .filter((element) => hasOwnText(element) && !element.closest("svg, [role=tablist]"))
+    .filter(
+      (element) =>
+        hasOwnText(element) &&
+        !element.closest('svg, [role=tablist], [data-testid^="calendar.day"]')
+    )
     .map((element) => ({ element, style: { ...getComputedStyle(element) } }))
     .filter(({ style }) => style.fontFamily.startsWith("Inter"));
   const rules = texts.map(({ element, style }, index) => {
