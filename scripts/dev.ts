@@ -1,4 +1,5 @@
 // Starts the development server and the browser preview, and stops both together.
+import { spawn } from "node:child_process";
 import { createServer } from "node:net";
 import concurrently from "concurrently";
 import { APP_PORT, SERVER_PORT } from "./ports";
@@ -43,7 +44,11 @@ async function startDevelopment(): Promise<void> {
         env: { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1", EXPO_PUBLIC_SERVER_URL: serverUrl },
       },
     ],
-    { killOthersOn: ["failure", "success"] }
+    {
+      killOthersOn: ["failure", "success"],
+      // In the terminal's process group, uvicorn would get Ctrl-C twice and abort its shutdown.
+      spawn: (command, options) => spawn(command, { ...options, detached: true, shell: true }),
+    }
   );
   await result.catch(() => process.exit(1));
 }
