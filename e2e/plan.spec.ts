@@ -164,6 +164,7 @@ test("the briefing of a rerun plan names the new landing", async ({ phone }) => 
   await addPlan(phone, { windSource: "manual" });
   await phone.run("addSampleWinds", { rows: [[70, 270, 3]] });
   await phone.tap("Save plan");
+  await expect(phone.getField("Plan name")).toBeVisible();
   await phone.tap("Save plan");
   await phone.tap(/^West meadow, /);
   await phone.run("advanceTime", 120_000);
