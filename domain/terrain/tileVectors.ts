@@ -6,7 +6,7 @@ import type { CandidateField, FieldKind, Obstacle, ObstacleKind, RoadKind } from
 import {
   FIELD_COLUMN_COUNT,
   type GroundTile,
-  PATH_COLUMN_COUNT,
+  OBSTACLE_COLUMN_COUNT,
   type PathTable,
   TILE_EXTENT,
 } from "./groundTile";
@@ -58,7 +58,7 @@ function readPath(tile: GroundTile, { vertexOffsets }: PathTable, row: number): 
 function findRows({ rowCount, values }: PathTable, x: number, y: number, radius: number): number[] {
   const rows: number[] = [];
   for (let row = 0; row < rowCount; row += 1) {
-    const start = row * PATH_COLUMN_COUNT;
+    const start = row * OBSTACLE_COLUMN_COUNT;
     if (
       values[start + 1] <= x + radius &&
       values[start + 2] <= y + radius &&
@@ -111,7 +111,7 @@ export function readFields(tile: GroundTile): CandidateField[] {
 export function readObstacles(tile: GroundTile, center: LatLon, radiusM: number): Obstacle[] {
   const { x, y, unitM } = toTileUnits(tile, center);
   return findRows(tile.obstacles, x, y, radiusM / unitM).map((row) => ({
-    kind: OBSTACLE_KINDS[tile.obstacles.values[row * PATH_COLUMN_COUNT]],
+    kind: OBSTACLE_KINDS[tile.obstacles.values[row * OBSTACLE_COLUMN_COUNT]],
     path: readPath(tile, tile.obstacles, row),
   }));
 }

@@ -3,14 +3,14 @@ import type { Bounds, LatLon } from "@/domain/geo/position";
 import { getTileKey, type Tile } from "@/domain/geo/tiles";
 import { createGroundData } from "@/domain/terrain/createGroundData";
 import type { GroundData } from "@/domain/terrain/groundData";
-import { type GroundTile, GroundTileError, openGroundTile } from "@/domain/terrain/groundTile";
+import type { GroundTile } from "@/domain/terrain/groundTile";
 import { MAX_GROUND_TILE_COUNT, selectGroundTiles } from "@/domain/terrain/selectGroundTiles";
 import type { Terrain } from "@/domain/terrain/terrain";
 import { createWorldTerrain } from "@/domain/terrain/worldElevation";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { cacheByFileStore } from "@/services/maps/cacheByFileStore";
-import { readGroundTile } from "@/services/maps/groundTiles";
 import type { MapServices } from "@/services/maps/regionCatalog";
+import { readGroundTile } from "./readGroundTile";
 
 const MAX_CACHED_TILE_COUNT = 2 * MAX_GROUND_TILE_COUNT;
 const MAX_CACHED_RESULT_COUNT = 4;
@@ -32,27 +32,14 @@ const loadWorldTerrain = cacheByFileStore(async (files) =>
   createWorldTerrain(await files.readAsset(worldElevationAsset))
 );
 
-/** Returns null for a tile that is missing, unreadable or damaged: its ground is not assessed. */
-async function readTile(services: MapServices, address: Tile): Promise<GroundTile | null> {
-  const bytes = await readGroundTile(services, address).catch(() => null);
-  try {
-    return bytes && openGroundTile(address, bytes);
-  } catch (error) {
-    if (error instanceof GroundTileError) {
-      return null;
-    }
-    throw error;
-  }
-}
-
 async function loadTile(services: MapServices, { tiles }: GroundCache, address: Tile) {
   const key = getTileKey(address);
   const now = services.clock.getTime();
   const cached = tiles.get(key);
-  if (cached && now - cached.readAt < TILE_LIFETIME_MILLIS) {
+  if (cached && Math.abs(now - cached.readAt) < TILE_LIFETIME_MILLIS) {
     return cached.tile;
   }
-  const tile = await readTile(services, address);
+  const tile = await readGroundTile(services, address);
   tiles.delete(key);
   if (tile) {
     tiles.set(key, { readAt: now, tile });

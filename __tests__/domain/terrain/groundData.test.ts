@@ -6,7 +6,7 @@ import {
   sampleGround,
 } from "@/__tests__/support/sampleGround";
 import { getDistanceM } from "@/domain/geo/geodesy";
-import { GroundTileError, openGroundTile } from "@/domain/terrain/groundTile";
+import { openGroundTile } from "@/domain/terrain/groundTile";
 import { isPreciseElevation } from "@/domain/terrain/terrain";
 
 function lookUp(method, xM, yM) {
@@ -87,8 +87,20 @@ describe("openGroundTile", () => {
     fc.assert(
       fc.property(fc.nat(SAMPLE_TILE_BYTES.length - 1), (byteCount) => {
         expect(() => openGroundTile(SAMPLE_TILE, SAMPLE_TILE_BYTES.subarray(0, byteCount))).toThrow(
-          GroundTileError
+          /ground tile/i
         );
+      }),
+      { seed: 1 }
+    );
+  });
+
+  test("refuses a tile in which any one byte has changed", () => {
+    const indices = fc.nat(SAMPLE_TILE_BYTES.length - 1);
+    fc.assert(
+      fc.property(indices, fc.integer({ min: 1, max: 255 }), (index, difference) => {
+        const bytes = SAMPLE_TILE_BYTES.slice();
+        bytes[index] += difference;
+        expect(() => openGroundTile(SAMPLE_TILE, bytes)).toThrow(/ground tile/i);
       }),
       { seed: 1 }
     );

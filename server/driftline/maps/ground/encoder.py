@@ -43,23 +43,14 @@ def encode_ground_tile(extract: OsmExtract, elevation: ElevationGrid | None, til
         ObstacleKind.RAILWAY: merge_lines(features.railways),
         ObstacleKind.MOTORWAY: merge_lines(features.motorways),
     }
-    roads = {
-        RoadKind.ROAD: merge_lines(features.public_roads),
-        RoadKind.TRACK: merge_lines(features.tracks),
-    }
     return serialize_tile(
         GroundTile(
             surface=rasterize_surface(features, frame),
             elevation=sample_elevation_patch(elevation, frame),
             fields=create_field_records(features, elevation, frame),
             obstacles=[
-                create_path_record(kind, path, frame)
+                create_obstacle_record(kind, path, frame)
                 for kind, paths in obstacles.items()
-                for path in paths
-            ],
-            roads=[
-                create_path_record(kind, path, frame)
-                for kind, paths in roads.items()
                 for path in paths
             ],
         )
@@ -77,7 +68,9 @@ def merge_lines(lines: Geometries) -> Geometries:
     return get_parts(shapely.line_merge(shapely.MultiLineString(list(lines))), dimension=1)
 
 
-def create_path_record(kind: int, path: shapely.Geometry, frame: TileFrame) -> PathRecord:
+def create_obstacle_record(
+    kind: ObstacleKind, path: shapely.Geometry, frame: TileFrame
+) -> PathRecord:
     vertices = frame.quantize(path.simplify(PATH_TOLERANCE_M))
     return PathRecord([kind, *vertices.min(axis=0), *vertices.max(axis=0)], vertices)
 

@@ -50,6 +50,7 @@ def get_clear_land(features: TileFeatures) -> Geometries:
         (features.masts, 50),
         (features.wind_turbines, 150),
         (features.tree_rows, 8),
+        (features.trees, 8),
         (features.motorways, 40),
         (features.railways, 25),
         (features.roads, 8),

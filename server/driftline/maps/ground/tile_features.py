@@ -42,6 +42,7 @@ class TileFeatures:
     # Points
     masts: Geometries
     wind_turbines: Geometries
+    trees: Geometries
 
 
 def collect_tile_features(extract: OsmExtract, frame: TileFrame) -> TileFeatures:
@@ -88,6 +89,7 @@ def collect_tile_features(extract: OsmExtract, frame: TileFrame) -> TileFeatures
         power_lines=find_lines(Kind.POWER_LINE, Kind.MINOR_POWER_LINE, Kind.CABLEWAY),
         masts=find_points(Kind.MAST, Kind.PYLON, Kind.POLE),
         wind_turbines=find_points(Kind.WIND_TURBINE),
+        trees=find_points(Kind.TREE),
     )
 
 

@@ -10,7 +10,9 @@ from numpy.typing import NDArray
 GROUND_TILE_ZOOM = 12
 FORMAT_VERSION = 1
 MAGIC = b"DLGT"
-HEADER = struct.Struct("<4sHHffIIIII")
+HEADER = struct.Struct("<4sHHffIIII")
+CHECKSUM = struct.Struct("<I")
+CHECKSUM_MULTIPLIER = 31
 
 TILE_EXTENT = 16384
 RASTER_SIZE = 512
@@ -81,12 +83,11 @@ class GroundTile:
     elevation: ElevationPatch
     fields: list[PathRecord]
     obstacles: list[PathRecord]
-    roads: list[PathRecord]
 
 
 def serialize_tile(tile: GroundTile) -> bytes:
     row_offsets, runs = encode_runs(tile.surface)
-    records = [*tile.fields, *tile.obstacles, *tile.roads]
+    records = [*tile.fields, *tile.obstacles]
     vertex_offsets = np.cumsum([0, *(len(record.vertices) for record in records)])
     header = HEADER.pack(
         MAGIC,
@@ -97,7 +98,6 @@ def serialize_tile(tile: GroundTile) -> bytes:
         len(runs),
         len(tile.fields),
         len(tile.obstacles),
-        len(tile.roads),
         vertex_offsets[-1],
     )
     # The 32-bit sections come first, so that every section is aligned without padding.
@@ -109,7 +109,17 @@ def serialize_tile(tile: GroundTile) -> bytes:
         np.array([value for record in records for value in record.values], dtype="<i2"),
         *(record.vertices.astype("<i2") for record in records),
     ]
-    return header + b"".join(section.tobytes() for section in sections)
+    content = header + b"".join(section.tobytes() for section in sections)
+    padded = content + bytes(-len(content) % CHECKSUM.size)
+    return padded + CHECKSUM.pack(compute_checksum(padded))
+
+
+def compute_checksum(content: bytes) -> int:
+    """Return a polynomial hash of 32-bit words, which takes a quarter of a CRC-32's steps."""
+    checksum = 0
+    for (word,) in CHECKSUM.iter_unpack(content):
+        checksum = (checksum * CHECKSUM_MULTIPLIER + word) % 2**32
+    return checksum
 
 
 def encode_runs(surface: NDArray[np.uint8]) -> tuple[NDArray[np.int64], NDArray[np.int64]]:

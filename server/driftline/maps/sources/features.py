@@ -55,6 +55,7 @@ class Kind(StrEnum):
     POLE = auto()
     MAST = auto()
     WIND_TURBINE = auto()
+    TREE = auto()
     PEAK = auto()
     BALLOON_FIELD = auto()
     COUNTRY = auto()

@@ -20,7 +20,11 @@ AREA_RULES: Rules = [
     (Kind.SCRUB, "natural", "scrub heath"),
     (Kind.ROCK, "natural", "bare_rock scree glacier"),
     (Kind.ORCHARD, "landuse", "orchard vineyard plant_nursery"),
+    # A hop garden is tagged as farmland, but stands under wires on 7 m poles.
+    (Kind.ORCHARD, "crop", "hop hops"),
     (Kind.PARK, "leisure", "park garden golf_course pitch playground sports_centre stadium"),
+    (Kind.PARK, "leisure", "track horse_riding recreation_ground"),
+    (Kind.PARK, "amenity", "grave_yard"),
     (Kind.PARK, "landuse", "allotments cemetery recreation_ground village_green"),
     (Kind.PARK, "tourism", "camp_site caravan_site zoo theme_park"),
     (Kind.FARMLAND, "landuse", "farmland farm"),
@@ -31,6 +35,7 @@ AREA_RULES: Rules = [
     (Kind.INDUSTRIAL, "landuse", "industrial railway quarry landfill construction port"),
     (Kind.INDUSTRIAL, "landuse", "brownfield greenhouse_horticulture"),
     (Kind.INDUSTRIAL, "man_made", "works wastewater_plant water_works"),
+    (Kind.INDUSTRIAL, "man_made", "storage_tank silo bunker_silo gasometer"),
     (Kind.INDUSTRIAL, "aeroway", "apron runway taxiway"),
 ]
 # These apply on top of the land cover: a military area can also be a forest.
@@ -73,6 +78,7 @@ OBSTACLE_RULES: Rules = [
 POINT_RULES: Rules = [
     *OBSTACLE_RULES,
     (Kind.AIRFIELD, "aeroway", "aerodrome airstrip"),
+    (Kind.TREE, "natural", "tree"),
     (Kind.PEAK, "natural", "peak volcano"),
     (Kind.CITY, "place", "city"),
     (Kind.TOWN, "place", "town"),

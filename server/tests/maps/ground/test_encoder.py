@@ -14,6 +14,7 @@ from driftline.maps.ground.fields import MAX_OUTLINE_VERTEX_COUNT, derive_fields
 from driftline.maps.ground.surface import rasterize_surface
 from driftline.maps.ground.tile_features import collect_tile_features
 from driftline.maps.ground.tile_format import (
+    CHECKSUM,
     HEADER,
     NEAR_POWER_LINE_FLAG,
     NO_VALUE,
@@ -21,6 +22,7 @@ from driftline.maps.ground.tile_format import (
     Cover,
     FieldKind,
     RoadKind,
+    compute_checksum,
 )
 from driftline.maps.ground.tile_frame import TileFrame
 from driftline.maps.sources.elevation import ElevationGrid
@@ -131,6 +133,12 @@ def test_designated_area_is_no_field(kind):
     assert not any(field.outline.intersects(MEADOW) for field in fields)
 
 
+def test_field_leaves_out_a_single_tree():
+    tree = shapely.Point(700, 650)
+    fields = derive_fields(collect_features((Kind.MEADOW, MEADOW), (Kind.TREE, tree)), FRAME)
+    assert min(field.outline.distance(tree) for field in fields) > 5
+
+
 def test_field_across_a_tile_edge_is_whole_and_in_one_tile():
     meadow = shapely.box(-100, 500, 300, 800)
     extract = create_extract([(Kind.MEADOW, meadow)], coverage=(-1000, 0, 1000, 1000))
@@ -180,7 +188,7 @@ def test_railway_is_an_obstacle_and_a_pylon_on_its_line_is_not():
         (Kind.POWER_LINE, shapely.LineString([(0, 900), (1500, 900)])),
         (Kind.PYLON, shapely.Point(700, 900)),
     ]
-    *_, obstacle_count, _, _ = HEADER.unpack_from(
+    *_, obstacle_count, _ = HEADER.unpack_from(
         encode_ground_tile(create_extract(scene), None, TILE)
     )
     assert obstacle_count == 2
@@ -205,6 +213,12 @@ def test_tile_outside_the_elevation_grid_has_no_elevation():
 def encode_sample_tile():
     extract = create_extract(SAMPLE_SCENE, coverage=(0, 0, 4000, 4000))
     return encode_ground_tile(extract, create_hillside(), TILE)
+
+
+def test_encoded_tile_and_sample_end_with_their_checksums():
+    for tile in (encode_sample_tile(), SAMPLE_PATH.read_bytes()):
+        content, trailer = tile[: -CHECKSUM.size], tile[-CHECKSUM.size :]
+        assert CHECKSUM.unpack(trailer) == (compute_checksum(content),)
 
 
 def test_encoder_writes_the_layout_of_the_sample_that_the_app_opens():
