@@ -11,15 +11,15 @@ import { setTrackingReason } from "./trackingReasons";
 
 /** Handles one batch from the location task. It needs no React tree, and calls can overlap. */
 export async function handleTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
-  const sortedFixes = sortFixes(fixes, services.clock.getTime());
+  const receivedAt = services.clock.getTime();
   // The recorder needs no persisted store, so a failure to read them must not cost a fix.
   await Promise.allSettled([loadPersistedStores(services.storage)]);
   try {
-    await updateSession(services, (session) => recordFixes(services, session, sortedFixes));
+    await updateSession(services, (session) => recordFixes(services, session, fixes, receivedAt));
   } finally {
     // These run outside the recorder's queue, so that a slow network never delays a write to disk.
     await Promise.all([
-      shareTrackedFixes(services, sortedFixes),
+      shareTrackedFixes(services, sortFixes(fixes, receivedAt)),
       refreshLivePredictionIfDue(services),
     ]);
   }

@@ -1,16 +1,16 @@
 import type { EpochMillis } from "@/domain/time/epoch";
+import type { GeoidModel } from "./geoidGrid";
 import type { LocationFix } from "./locationFix";
-import { type GeoidModel, getMslAltitudeM } from "./mslAltitude";
 import type { TimedPosition, TrackPoint } from "./trackPoint";
 import { findIndexAtTime } from "./trackWindow";
 
 export const MAX_ACCURACY_M = 50;
 export const FOREGROUND_INTERVAL_MILLIS = 2000;
 export const BACKGROUND_INTERVAL_MILLIS = 5000;
+export const MAX_CLOCK_SKEW_MILLIS = 5000;
 
 const JITTER_MILLIS = 500;
 const MIN_INTERVAL_FRACTION = 0.75;
-const MAX_CLOCK_SKEW_MILLIS = 5000;
 
 /** Returns `fixes` in time order. Those dated in the future keep their intervals and end at `now`. */
 export function sortFixes(fixes: readonly LocationFix[], now: EpochMillis): LocationFix[] {
@@ -25,17 +25,11 @@ export function isBeforeStart(time: EpochMillis, startedAt: EpochMillis): boolea
   return time < startedAt - MAX_CLOCK_SKEW_MILLIS;
 }
 
-/**
- * Returns how far the phone's clock is ahead of the receiver's, given a fix for an empty track.
- * A cached fix arrives at once, so a later one that still predates the start shows a clock error.
- */
-export function measureClockOffsetMillis(
-  fixTime: EpochMillis,
-  startedAt: EpochMillis,
-  now: EpochMillis
-): number {
-  const isCacheDrained = now - startedAt > MAX_CLOCK_SKEW_MILLIS;
-  return isCacheDrained && isBeforeStart(fixTime, startedAt) ? now - fixTime : 0;
+function getMslAltitudeM(fix: LocationFix, getGeoidHeightM: GeoidModel): number | null {
+  if (fix.altitudeM === null || fix.altitudeDatum === "msl") {
+    return fix.altitudeM;
+  }
+  return fix.altitudeM - getGeoidHeightM(fix.lat, fix.lon);
 }
 
 /** Returns null for a fix that has no altitude, or an accuracy that is unknown or worse than 50 m. */

@@ -22,7 +22,7 @@ export interface PlannedFlight {
 export interface Flight {
   /** Added to every GPS altitude, so that the launch point reads its known elevation. */
   altitudeOffsetM: number;
-  /** Added to every GPS time, when the phone's clock was ahead of it at the start. */
+  /** How far the phone's clock is ahead of the receiver's. Added to the time of every new fix. */
   clockOffsetMillis: number;
   /** The touchdown, or the end of a recording that had none. Null while recording. */
   endedAt: EpochMillis | null;
@@ -44,6 +44,8 @@ export interface Flight {
   state: "recording" | "landed" | "saved";
   /** Null until a take-off is detected. */
   takeoffAt: EpochMillis | null;
+  /** Added to every time in the track file: the sum of the clock changes during the flight. */
+  timeOffsetMillis: number;
 }
 
 export function createPlannedFlight(
@@ -71,6 +73,7 @@ export function createFlight(fields: Pick<Flight, "id" | "startedAt"> & Partial<
     source: "recorded",
     state: "recording",
     takeoffAt: null,
+    timeOffsetMillis: 0,
     ...fields,
   };
 }

@@ -1,9 +1,10 @@
+import type { EpochMillis } from "@/domain/time/epoch";
 import type { TimedPosition } from "./trackPoint";
 
 /** Fixes at least this far apart have a gap between them, in which the path is unknown. */
 const MIN_GAP_MILLIS = 60_000;
 
-export function isGap(previous: TimedPosition, next: TimedPosition): boolean {
+export function isGap(previous: { t: EpochMillis }, next: { t: EpochMillis }): boolean {
   return next.t - previous.t >= MIN_GAP_MILLIS;
 }
 

@@ -7,6 +7,12 @@ import {
   findTouchdown,
   getPendingTouchdown,
 } from "@/domain/recording/flightPhase";
+import {
+  shiftFlightTimes,
+  shiftPhaseTimes,
+  shiftTime,
+  shiftWindTimes,
+} from "@/domain/recording/timeShift";
 import { isGap, splitAtGaps, updateSegmentStartIndexes } from "@/domain/recording/trackGaps";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { findIndexAtTime } from "@/domain/recording/trackWindow";
@@ -134,6 +140,19 @@ export class FlightRecorder {
     this.unsavedPoints = this.unsavedPoints.map(shiftPoint);
     this.trackWinds = createTrackWinds(this.track);
     return this.updateFlight({ altitudeOffsetM: this.flight.altitudeOffsetM + shiftM });
+  }
+
+  /** Shifts every time of the flight by `shiftMillis`, after a change of the phone's clock. */
+  async shiftTimes(shiftMillis: number, now: EpochMillis): Promise<void> {
+    const track: TrackPoint[] = [];
+    await runTaskInSlices(
+      forEachInSteps(this.track, (point) => track.push(shiftTime(point, shiftMillis)))
+    );
+    this.track = track;
+    this.unsavedPoints = this.unsavedPoints.map((point) => shiftTime(point, shiftMillis));
+    this.trackWinds = shiftWindTimes(this.trackWinds, shiftMillis);
+    this.phase = shiftPhaseTimes(this.phase, shiftMillis);
+    await this.updateFlight(shiftFlightTimes(this.flight, shiftMillis, now));
   }
 
   dismissLanding(): Promise<void> {

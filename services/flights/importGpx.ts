@@ -8,7 +8,7 @@ import type { PickedFile } from "@/services/exchange";
 import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import type { Services } from "@/services/services";
-import { importFlight, listFlightSummaries } from "./savedFlights";
+import { importFlight, listFlightSummaries, readSavedFlight } from "./savedFlights";
 import { readTrack } from "./trackFile";
 
 /** The share of the progress that parsing takes. Storing the flights takes the rest. */
@@ -36,8 +36,8 @@ async function findDuplicate(
     ({ durationMillis, startedAt }) => startedAt <= last.t && startedAt + durationMillis >= first.t
   );
   for (const summary of simultaneous) {
-    // The comparison ignores altitude, so the flight's offset is not needed.
-    if (isTrackCopy(points, await readTrack(files, { altitudeOffsetM: 0, id: summary.id }))) {
+    const saved = await readSavedFlight(files, summary.id);
+    if (saved && isTrackCopy(points, await readTrack(files, saved.flight))) {
       return summary;
     }
   }

@@ -10,7 +10,9 @@ import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { getTrackPath } from "./paths";
 
-export type TrackOwner = Pick<Flight, "id" | "altitudeOffsetM">;
+type TrackOffsets = Pick<Flight, "altitudeOffsetM" | "timeOffsetMillis">;
+
+export type TrackOwner = Pick<Flight, "id"> & TrackOffsets;
 
 export interface TrackPage {
   /** The cursor after this page. It equals the given cursor when nothing new is stored. */
@@ -43,12 +45,12 @@ function roundToScale(value: number | null, scale: number): number | null {
   return value === null ? null : Math.round(value * scale) / scale;
 }
 
-function encodePoint(point: TrackPoint, altitudeOffsetM: number): string {
+function encodePoint(point: TrackPoint, offsets: TrackOffsets): string {
   return `\n${JSON.stringify([
-    Math.round(point.t),
+    Math.round(point.t - offsets.timeOffsetMillis),
     roundToScale(point.lat, 1e6),
     roundToScale(point.lon, 1e6),
-    roundToScale(point.altM - altitudeOffsetM, 10),
+    roundToScale(point.altM - offsets.altitudeOffsetM, 10),
     roundToScale(point.speedMs, 100),
     roundToScale(point.headingDeg, 1),
     roundToScale(point.accuracyM, 10),
@@ -65,12 +67,13 @@ function parseIntactRecords(text: string): TrackRecord[] | null {
   }
 }
 
-function decodePoints(text: string, altitudeOffsetM: number): TrackPoint[] {
+function decodePoints(text: string, offsets: TrackOffsets): TrackPoint[] {
   const records: TrackRecord[] =
     parseIntactRecords(text) ?? JSON.parse(`[${(text.match(COMPLETE_RECORD) ?? []).join(",")}]`);
+  const { altitudeOffsetM, timeOffsetMillis } = offsets;
   // Indexing is several times faster than array destructuring without a JIT.
   return records.map((record) => ({
-    t: record[0],
+    t: record[0] + timeOffsetMillis,
     lat: record[1],
     lon: record[2],
     altM: record[3] + altitudeOffsetM,
@@ -80,26 +83,26 @@ function decodePoints(text: string, altitudeOffsetM: number): TrackPoint[] {
   }));
 }
 
-function encodePoints(points: readonly TrackPoint[], altitudeOffsetM: number): string {
-  return points.map((point) => encodePoint(point, altitudeOffsetM)).join("");
+function encodePoints(points: readonly TrackPoint[], offsets: TrackOffsets): string {
+  return points.map((point) => encodePoint(point, offsets)).join("");
 }
 
-function* createEncodingTask(points: readonly TrackPoint[], altitudeOffsetM: number): Task<string> {
+function* createEncodingTask(points: readonly TrackPoint[], offsets: TrackOffsets): Task<string> {
   let text = "";
   for (let index = 0; index < points.length; index += POINTS_PER_STEP) {
-    text += encodePoints(points.slice(index, index + POINTS_PER_STEP), altitudeOffsetM);
+    text += encodePoints(points.slice(index, index + POINTS_PER_STEP), offsets);
     yield;
   }
   return text;
 }
 
-function* createDecodingTask(text: string, altitudeOffsetM: number): Task<TrackPoint[]> {
+function* createDecodingTask(text: string, offsets: TrackOffsets): Task<TrackPoint[]> {
   const track: TrackPoint[] = [];
   let lastTime = Number.NEGATIVE_INFINITY;
   for (let offset = 0; offset < text.length; ) {
     const lineBreakOffset = text.indexOf("\n", offset + CHARACTERS_PER_STEP);
     const endOffset = lineBreakOffset < 0 ? text.length : lineBreakOffset;
-    for (const point of decodePoints(text.slice(offset, endOffset), altitudeOffsetM)) {
+    for (const point of decodePoints(text.slice(offset, endOffset), offsets)) {
       if (point.t > lastTime) {
         track.push(point);
         lastTime = point.t;
@@ -126,7 +129,7 @@ export function appendTrackPoints(
   flight: TrackOwner,
   points: readonly TrackPoint[]
 ): Promise<void> {
-  return files.appendText(getTrackPath(flight.id), encodePoints(points, flight.altitudeOffsetM));
+  return files.appendText(getTrackPath(flight.id), encodePoints(points, flight));
 }
 
 /** Replaces the whole track. `points` must be in time order. */
@@ -135,14 +138,14 @@ export async function writeTrack(
   flight: TrackOwner,
   points: readonly TrackPoint[]
 ): Promise<void> {
-  const text = await runTaskInSlices(createEncodingTask(points, flight.altitudeOffsetM));
+  const text = await runTaskInSlices(createEncodingTask(points, flight));
   await files.write(getTrackPath(flight.id), text ?? "");
 }
 
 /** Returns every stored fix once, in time order. */
 export async function readTrack(files: FileStore, flight: TrackOwner): Promise<TrackPoint[]> {
   const text = (await files.readText(getTrackPath(flight.id))) ?? "";
-  return (await runTaskInSlices(createDecodingTask(text, flight.altitudeOffsetM))) ?? [];
+  return (await runTaskInSlices(createDecodingTask(text, flight))) ?? [];
 }
 
 /** Returns the fixes stored after `cursor`, a byte offset that starts at 0, in stored order. */
@@ -161,6 +164,6 @@ export async function readTrackPage(
     text.endsWith("]") || isDamagedThroughout ? text.length : Math.max(0, lastLineOffset);
   return {
     nextCursor: cursor + endOffset,
-    points: decodePoints(text.slice(0, endOffset), flight.altitudeOffsetM),
+    points: decodePoints(text.slice(0, endOffset), flight),
   };
 }

@@ -28,8 +28,8 @@ function getActiveLinkId(link: ChaseLink | null): string | null {
 function resolveSharedFlight(previous: SharedFlight | null): SharedFlight | null {
   const { flight, loadStatus } = useRecordingStore.getState();
   if (flight) {
-    const { altitudeOffsetM, id, takeoffAt } = flight;
-    return { altitudeOffsetM, hasTakenOff: takeoffAt !== null, id };
+    const { altitudeOffsetM, id, takeoffAt, timeOffsetMillis } = flight;
+    return { altitudeOffsetM, hasTakenOff: takeoffAt !== null, id, timeOffsetMillis };
   }
   return loadStatus !== "loaded" || previous?.hasTakenOff ? previous : null;
 }

@@ -1,16 +1,14 @@
+import { splitAtTimeReversals } from "@/domain/recording/clockChanges";
 import {
   BACKGROUND_INTERVAL_MILLIS,
   createTrackPoint,
   FOREGROUND_INTERVAL_MILLIS,
-  measureClockOffsetMillis,
-  sortFixes,
 } from "@/domain/recording/fixFilter";
 import { type FlightPhase, getPendingTouchdown } from "@/domain/recording/flightPhase";
 import type { LocationFix } from "@/domain/recording/locationFix";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { flyText } from "@/i18n/fly";
-import type { FlightRecorder } from "@/services/flights/FlightRecorder";
-import { loadGeoidModel } from "@/services/flights/geoidModel";
+import { getGeoidHeightM } from "@/services/flights/geoidModel";
 import type { Services } from "@/services/services";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import {
@@ -20,6 +18,7 @@ import {
   raiseAlert,
   scheduleReserveAlert,
 } from "./flightAlerts";
+import { followClock } from "./followClock";
 import type { RecordingSession } from "./session";
 
 async function announcePhase(services: Services, session: RecordingSession, previous: FlightPhase) {
@@ -31,48 +30,35 @@ async function announcePhase(services: Services, session: RecordingSession, prev
   await scheduleReserveAlert(services, session);
 }
 
-/** Returns `fixes` dated by the phone's clock, which every countdown and age is measured against. */
-async function convertToPhoneTime(
-  recorder: FlightRecorder,
-  fixes: readonly LocationFix[],
-  now: EpochMillis
-): Promise<LocationFix[]> {
-  const newestFix = fixes.at(-1);
-  if (newestFix && recorder.track.length === 0 && recorder.flight.clockOffsetMillis === 0) {
-    const offsetMillis = measureClockOffsetMillis(newestFix.t, recorder.flight.startedAt, now);
-    if (offsetMillis > 0) {
-      await recorder.updateFlight({ clockOffsetMillis: offsetMillis });
-    }
-  }
-  const { clockOffsetMillis } = recorder.flight;
-  return sortFixes(
-    fixes.map((fix) => ({ ...fix, t: fix.t + clockOffsetMillis })),
-    now
+async function storeFixes(services: Services, session: RecordingSession, fixes: LocationFix[]) {
+  const { recorder, surroundings } = session;
+  const intervalMillis = services.lifecycle.isForeground()
+    ? FOREGROUND_INTERVAL_MILLIS
+    : BACKGROUND_INTERVAL_MILLIS;
+  const points = fixes.map((fix) =>
+    createTrackPoint(fix, getGeoidHeightM, recorder.flight.altitudeOffsetM)
   );
+  for (const point of points.filter((candidate) => candidate !== null)) {
+    await recorder.addPoint(point, intervalMillis, surroundings?.ground ?? null);
+  }
+  useRecordingStore.setState({ isSignalPoor: points.at(-1) === null });
 }
 
-/** Stores `fixes`, which are in time order, one at a time, and raises the alerts that they cause. */
+/** Stores `fixes`, which are in delivery order, one at a time, and raises the alerts that they cause. */
 export async function recordFixes(
   services: Services,
   session: RecordingSession,
-  fixes: readonly LocationFix[]
+  fixes: readonly LocationFix[],
+  receivedAt: EpochMillis
 ): Promise<void> {
   const { recorder } = session;
   const { hasUnsavedData, phase, flight } = recorder;
   if (flight.state !== "recording") {
     return;
   }
-  const intervalMillis = services.lifecycle.isForeground()
-    ? FOREGROUND_INTERVAL_MILLIS
-    : BACKGROUND_INTERVAL_MILLIS;
-  const points = (await convertToPhoneTime(recorder, fixes, services.clock.getTime())).map((fix) =>
-    createTrackPoint(fix, loadGeoidModel(), flight.altitudeOffsetM)
-  );
-  for (const point of points.filter((candidate) => candidate !== null)) {
-    await recorder.addPoint(point, intervalMillis, session.surroundings?.ground ?? null);
+  for (const run of splitAtTimeReversals(fixes)) {
+    await storeFixes(services, session, await followClock(services, session, run, receivedAt));
   }
-  useRecordingStore.setState({ isSignalPoor: points.at(-1) === null });
-
   if (recorder.hasUnsavedData && !hasUnsavedData) {
     await raiseAlert(services, "storage", flyText.storageFull);
   }

@@ -1,13 +1,13 @@
 import pLimit, { type LimitFunction } from "p-limit";
 import { isReserveReached } from "@/domain/consumables/endurance";
 import type { ZoneIndex } from "@/domain/overlays/zoneIndex";
+import type { ClockLag } from "@/domain/recording/clockChanges";
 import { type FlightSummary, summarizeFlight } from "@/domain/recording/flightSummary";
 import type { HazardHistory } from "@/domain/recording/hazards";
 import { getHeight, readInstruments } from "@/domain/recording/instruments";
 import type { GroundData } from "@/domain/terrain/groundData";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
-import { loadGeoidModel } from "@/services/flights/geoidModel";
 import type { Services } from "@/services/services";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
@@ -23,6 +23,7 @@ export interface RecordingSession {
   refreshedAt: EpochMillis;
   /** Null until the first refresh has loaded them. */
   surroundings: { ground: GroundData; zones: ZoneIndex } | null;
+  unconfirmedLag: ClockLag | null;
   windsPublishedAt: EpochMillis;
 }
 
@@ -46,8 +47,6 @@ export function getSession(services: Services): RecordingSession | null {
 
 export function createSession(recorder: FlightRecorder): RecordingSession {
   const { flight, track } = recorder;
-  // Starting and resuming both show progress, which the first fix would not.
-  loadGeoidModel();
   return {
     forecastRequestedAt: 0,
     hazardHistory: {},
@@ -57,6 +56,7 @@ export function createSession(recorder: FlightRecorder): RecordingSession {
     recorder,
     refreshedAt: 0,
     surroundings: null,
+    unconfirmedLag: null,
     windsPublishedAt: 0,
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "@/services/flights/trackFile";
 import { createTrack } from "../../support/flightTracks";
 
-const FLIGHT = { altitudeOffsetM: 0, id: "flight-1" };
+const FLIGHT = { altitudeOffsetM: 0, id: "flight-1", timeOffsetMillis: 0 };
 const TRACK = createTrack([{ seconds: 100, speedMs: 4, climbMs: 1 }]);
 const getTimes = (track) => track.map(({ t }) => t);
 

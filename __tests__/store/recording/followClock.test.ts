@@ -1,0 +1,131 @@
+import { getEndurance } from "@/domain/consumables/endurance";
+import { shiftTime } from "@/domain/recording/timeShift";
+import { readTrack } from "@/services/flights/trackFile";
+import { logSupplyEntry } from "@/store/recording/supplyActions";
+import { handleTrackedFixes } from "@/store/tracking";
+import { useRecordingStore } from "@/store/useRecordingStore";
+import {
+  createFix,
+  createHotAirProfile,
+  createTrack,
+  LAUNCH_LEGS,
+} from "../../support/flightTracks";
+import { createRecordingPhone } from "../../support/recordingPhone";
+
+const { getState } = useRecordingStore;
+const HOUR_MILLIS = 3_600_000;
+const TRACK = createTrack([...LAUNCH_LEGS, { seconds: 60, speedMs: 3 }]).map((point, index) => ({
+  ...point,
+  speedMs: index > 30 ? 3 : 0,
+}));
+const CHANGE_INDEX = 90;
+
+/** Delivers each point when it is taken. Both offsets are from the true time. */
+async function deliverEach(phone, points, { phoneMillis = 0, receiverMillis = 0 } = {}) {
+  for (const point of points) {
+    phone.state.now = point.t + phoneMillis;
+    await handleTrackedFixes(phone.services, [createFix(point, { t: point.t + receiverMillis })]);
+  }
+}
+
+async function startFlight() {
+  const phone = await createRecordingPhone();
+  await phone.start({ profile: createHotAirProfile(40) });
+  await deliverEach(phone, TRACK.slice(0, CHANGE_INDEX));
+  return phone;
+}
+
+function getTimes(points, shiftMillis = 0) {
+  return points.map(({ t }) => t + shiftMillis);
+}
+
+async function readStoredTimes(phone) {
+  return getTimes(await readTrack(phone.services.files, getState().flight));
+}
+
+describe.each([
+  ["back an hour", -HOUR_MILLIS],
+  ["back 20 s", -20_000],
+  ["back a year", -365 * 24 * HOUR_MILLIS],
+  ["forward an hour", HOUR_MILLIS],
+])("with the clock set %s in flight", (_change, phoneMillis) => {
+  describe.each([
+    ["GPS time", 0],
+    ["that clock", phoneMillis],
+  ])("and fixes dated by %s", (_source, receiverMillis) => {
+    const finishFlight = (phone) =>
+      deliverEach(phone, TRACK.slice(CHANGE_INDEX), { phoneMillis, receiverMillis });
+
+    test("every fix is stored at its true interval, on the new clock", async () => {
+      const phone = await startFlight();
+      await finishFlight(phone);
+      expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, phoneMillis));
+    });
+
+    test("a kill at the change loses no fix", async () => {
+      const phone = await startFlight();
+      phone.killProcess();
+      await finishFlight(phone);
+      expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, phoneMillis));
+    });
+
+    test("the take-off moves with the clock", async () => {
+      const phone = await startFlight();
+      const { takeoffAt } = getState().flight;
+      await finishFlight(phone);
+      expect(getState().flight.takeoffAt).toBe(takeoffAt + phoneMillis);
+    });
+
+    test("the fuel lasts as long as before", async () => {
+      const phone = await startFlight();
+      await logSupplyEntry(phone.services, "tank-1", { mode: "used", value: 2 });
+      const { endsAt } = getEndurance(getState().flight, phone.state.now);
+      await finishFlight(phone);
+      expect(getEndurance(getState().flight, phone.state.now).endsAt).toBe(endsAt + phoneMillis);
+    });
+  });
+});
+
+test("a batch that spans the change loses no fix", async () => {
+  const phone = await startFlight();
+  const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) => shiftTime(point, -HOUR_MILLIS));
+  phone.state.now = laterPoints.at(-1).t;
+  const batch = [...TRACK.slice(CHANGE_INDEX, CHANGE_INDEX + 10), ...laterPoints];
+  await handleTrackedFixes(
+    phone.services,
+    batch.map((point) => createFix(point))
+  );
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, -HOUR_MILLIS));
+});
+
+test("a clock that is set back before the first fix loses no fix", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  await deliverEach(phone, TRACK, { phoneMillis: -HOUR_MILLIS, receiverMillis: -HOUR_MILLIS });
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, -HOUR_MILLIS));
+});
+
+test("a clock that is slow from the start loses no fix, and its error is measured", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  await deliverEach(phone, TRACK, { receiverMillis: HOUR_MILLIS });
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK));
+  expect(getState().flight.clockOffsetMillis).toBe(-HOUR_MILLIS);
+});
+
+test("a backlog that arrives late, fix by fix, is no clock change", async () => {
+  const phone = await startFlight();
+  phone.state.now = TRACK.at(-1).t;
+  for (const point of TRACK.slice(CHANGE_INDEX)) {
+    await handleTrackedFixes(phone.services, [createFix(point)]);
+  }
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK));
+});
+
+test("a gap in which the balloon drifted on is no clock change", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  const points = [...TRACK.slice(0, 60), ...TRACK.slice(100)];
+  await deliverEach(phone, points);
+  expect(await readStoredTimes(phone)).toEqual(getTimes(points));
+});
