@@ -6,7 +6,7 @@ import type { Pickers } from "@/services/exchange";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 
 export type OverlayImport =
-  | { fileName: string; status: "reading" }
+  | { fileName: string; percent: number; status: "reading" }
   | { errorCode: OverlayFileErrorCode | "unreadable"; fileName: string | null; status: "failed" }
   | { fileName: string; overlay: ParsedOverlay; status: "parsed" };
 
@@ -22,6 +22,14 @@ export function cancelOverlayImport(): void {
   useOverlayImportStore.setState({ current: null });
 }
 
+function setProgress(fileName: string, fraction: number): void {
+  const percent = Math.floor(fraction * 100);
+  const { current } = useOverlayImportStore.getState();
+  if (current?.status !== "reading" || current.percent !== percent) {
+    useOverlayImportStore.setState({ current: { fileName, percent, status: "reading" } });
+  }
+}
+
 /** Lets the user pick a file and parses it. Resolves to whether there is an overlay to preview. */
 export async function pickOverlayFile(pickers: Pickers): Promise<boolean> {
   cancelOverlayImport();
@@ -35,8 +43,11 @@ export async function pickOverlayFile(pickers: Pickers): Promise<boolean> {
     }
     fileName = file.name;
     checkOverlayFileSize(file.sizeBytes);
-    useOverlayImportStore.setState({ current: { fileName, status: "reading" } });
-    const overlay = await runTaskInSlices(createOverlayParseTask(await file.readBytes()), signal);
+    setProgress(file.name, 0);
+    const task = createOverlayParseTask(await file.readBytes(), (fraction) =>
+      setProgress(file.name, fraction)
+    );
+    const overlay = await runTaskInSlices(task, signal);
     if (overlay) {
       useOverlayImportStore.setState({ current: { fileName, overlay, status: "parsed" } });
     }

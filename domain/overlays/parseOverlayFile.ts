@@ -5,12 +5,12 @@ import { getFeatureBounds } from "./featureBounds";
 import {
   findElements,
   findNamespaces,
-  findPlacemarkSpans,
+  findPartSpans,
   getChildText,
   parseKmlDocument,
 } from "./kml/kmlDocument";
 import { flattenGeometry, type GeometryFault, removeFaultyGeometries } from "./kml/kmlGeometry";
-import { classifyStyle, getStyleId, readStyleClasses, type StyleClasses } from "./kml/kmlStyles";
+import { addSharedStyle, classifyPlacemark, type SharedStyles } from "./kml/kmlStyles";
 import { readKmlText } from "./kml/kmlText";
 import { toPlainDescription, toPlainName } from "./kml/plainText";
 import { DEFAULT_ZONE_FLOOR, type OverlayFeature } from "./overlay";
@@ -57,15 +57,20 @@ function checkFeatureCount(featureCount: number): void {
 }
 
 /** `document` has one Placemark as its root. */
-function readPlacemark(document: Document, styleClasses: StyleClasses) {
+function* readPlacemark(
+  document: Document,
+  styles: SharedStyles
+): Task<Omit<ParsedOverlay, "name">> {
   const placemark = document.documentElement as Element;
   const name = getName(placemark);
-  const reasons: SkipReason[] = removeFaultyGeometries(placemark);
-  const geometries = flattenGeometry(kml(document).features[0].geometry);
+  const reasons: SkipReason[] = yield* removeFaultyGeometries(placemark);
+  const [converted] = kml(document).features;
+  yield;
+  const geometries = flattenGeometry(converted.geometry);
   if (geometries.length === 0 && reasons.length === 0) {
     reasons.push("noGeometry");
   }
-  const zoneClass = classifyStyle(placemark) ?? styleClasses.get(getStyleId(placemark));
+  const zoneClass = classifyPlacemark(placemark, styles);
   const description = toPlainDescription(getChildText(placemark, "description"));
   const features = geometries.map(
     (geometry): OverlayFeature => ({
@@ -84,7 +89,7 @@ function readPlacemark(document: Document, styleClasses: StyleClasses) {
   return { features, skipped: reasons.map((reason) => ({ name, reason })) };
 }
 
-/** Reads everything but the placemarks, whose text has been cut out of `document`. */
+/** Reads everything but the placemarks and styles, whose text has been cut out of `document`. */
 function readContainer(document: Document): ParsedOverlay {
   const rootName = document.documentElement?.nodeName ?? "";
   if (!["kml", "Document", "Folder", "Placemark"].includes(rootName)) {
@@ -100,29 +105,47 @@ function readContainer(document: Document): ParsedOverlay {
   };
 }
 
-/** `parseOverlayFile` as a task that yields after each placemark. */
-export function* createOverlayParseTask(bytes: Uint8Array): Task<ParsedOverlay> {
-  const { otherFileNames, text } = yield* readKmlText(bytes);
+/** Cuts the placemarks and shared styles out of `text`. `containerText` is the rest. */
+function* splitKmlText(text: string) {
   const placemarkTexts: string[] = [];
+  const styleTexts: string[] = [];
   let containerText = "";
   let offset = 0;
-  for (const { end, start } of findPlacemarkSpans(text)) {
-    // The first placemark leaves an empty one behind, because it can be the root element.
+  for (const { end, localName, start } of findPartSpans(text)) {
+    // The first part leaves an empty placemark behind, because it can be the root element.
     containerText += text.slice(offset, start) + (offset === 0 ? "<Placemark/>" : "");
     offset = end;
-    placemarkTexts.push(text.slice(start, end));
+    (localName === "Placemark" ? placemarkTexts : styleTexts).push(text.slice(start, end));
     checkFeatureCount(placemarkTexts.length);
     yield;
   }
-  containerText += text.slice(offset);
+  return { containerText: containerText + text.slice(offset), placemarkTexts, styleTexts };
+}
 
-  const container = parseKmlDocument(containerText, {});
-  const overlay = readContainer(container);
+/** `parseOverlayFile` as a task. `onProgress` receives the parsed fraction of the text. */
+export function* createOverlayParseTask(
+  bytes: Uint8Array,
+  onProgress?: (fraction: number) => void
+): Task<ParsedOverlay> {
+  const { otherFileNames, text } = yield* readKmlText(bytes);
+  const { containerText, placemarkTexts, styleTexts } = yield* splitKmlText(text);
+  const overlay = readContainer(parseKmlDocument(containerText, {}));
   const namespaces = findNamespaces(containerText);
-  const styleClasses = readStyleClasses(container);
-  for (const placemarkText of placemarkTexts) {
+
+  let parsedLength = 0;
+  function* parsePart(partText: string): Task<Document> {
+    onProgress?.(parsedLength / text.length);
+    parsedLength += partText.length;
     yield;
-    const placemark = readPlacemark(parseKmlDocument(placemarkText, namespaces), styleClasses);
+    return parseKmlDocument(partText, namespaces);
+  }
+
+  const styles: SharedStyles = new Map();
+  for (const styleText of styleTexts) {
+    addSharedStyle(styles, (yield* parsePart(styleText)).documentElement as Element);
+  }
+  for (const placemarkText of placemarkTexts) {
+    const placemark = yield* readPlacemark(yield* parsePart(placemarkText), styles);
     checkFeatureCount(
       overlay.features.length + placemark.features.length + placemark.skipped.length
     );

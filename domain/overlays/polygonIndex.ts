@@ -15,7 +15,9 @@ export interface PolygonIndex {
 
 type Edge = [x1: number, y1: number, x2: number, y2: number];
 
-export function createPolygonIndex({ coordinates: rings }: Polygon): PolygonIndex {
+const indexesByGeometry = new WeakMap<Polygon, PolygonIndex>();
+
+function createPolygonIndex({ coordinates: rings }: Polygon): PolygonIndex {
   const [[[originLon]]] = rings;
   const edges = rings.flatMap((ring) =>
     ring
@@ -35,6 +37,13 @@ export function createPolygonIndex({ coordinates: rings }: Polygon): PolygonInde
   }
   tree.finish();
   return { edges, originLon, tree };
+}
+
+/** Built on first use for each geometry, which an edit of the zone's rule keeps. */
+export function getPolygonIndex(geometry: Polygon): PolygonIndex {
+  const index = indexesByGeometry.get(geometry) ?? createPolygonIndex(geometry);
+  indexesByGeometry.set(geometry, index);
+  return index;
 }
 
 /** Applies the even-odd rule to a ray that runs east, so a position in a hole is outside. */

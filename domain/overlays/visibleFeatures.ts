@@ -10,7 +10,7 @@ import {
 } from "@/domain/maps/viewport";
 import { getFeatureBounds } from "./featureBounds";
 import { type Overlay, type OverlayFeature, toPositions } from "./overlay";
-import { createPolygonIndex, polygonContains } from "./polygonIndex";
+import { getPolygonIndex, polygonContains } from "./polygonIndex";
 
 export interface LocatedFeature {
   bounds: Bounds;
@@ -44,7 +44,7 @@ function featureContains({ bounds, feature }: LocatedFeature, position: LatLon):
   return (
     feature.geometry.type === "Polygon" &&
     containsPosition(bounds, position) &&
-    polygonContains(createPolygonIndex(feature.geometry), position)
+    polygonContains(getPolygonIndex(feature.geometry), position)
   );
 }
 

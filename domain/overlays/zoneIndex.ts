@@ -4,7 +4,7 @@ import { getLongitudeSpanDeg } from "@/domain/geo/bounds";
 import type { LatLon } from "@/domain/geo/position";
 import { getFeatureBounds } from "./featureBounds";
 import type { Zone } from "./overlay";
-import { createPolygonIndex, type PolygonIndex, polygonContains } from "./polygonIndex";
+import { getPolygonIndex, type PolygonIndex, polygonContains } from "./polygonIndex";
 
 export interface ZoneIndex {
   /** Returns the index of a zone's edges, which is built on first use. */
@@ -26,13 +26,8 @@ function createBoundsTree(zones: readonly Zone[]): Flatbush {
 
 export function createZoneIndex(zones: readonly Zone[]): ZoneIndex {
   const tree = zones.length > 0 ? createBoundsTree(zones) : null;
-  const polygons = new Map<Zone, PolygonIndex>();
   return {
-    getPolygon(zone) {
-      const polygon = polygons.get(zone) ?? createPolygonIndex(zone.geometry);
-      polygons.set(zone, polygon);
-      return polygon;
-    },
+    getPolygon: (zone) => getPolygonIndex(zone.geometry),
     searchZones(from, to) {
       if (!tree) {
         return [];

@@ -1,4 +1,4 @@
-import { unzipSync } from "fflate";
+import { Unzip } from "fflate";
 import type { FileStore } from "@/services/files";
 import { cacheByFileStore } from "./cacheByFileStore";
 import { forEachInSlices } from "./forEachInSlices";
@@ -8,7 +8,7 @@ export const BUNDLE_DIRECTORY = "maps/bundle";
 /** Holds the bundle's version, and is written after the last tile. */
 const MARKER_PATH = `${BUNDLE_DIRECTORY}/extracted`;
 
-const ARCHIVE_PART_COUNT = 4;
+const CHUNK_BYTES = 16_384;
 
 /** An entry is named `layer/theme/z/x/y`, in the archive and below `BUNDLE_DIRECTORY`. */
 export interface BundleExtractor {
@@ -19,19 +19,22 @@ export interface BundleExtractor {
   readEntry: (files: FileStore, name: string) => Promise<Uint8Array | null>;
 }
 
-/** Copying every entry out of the archive in one step would block the thread for several frames. */
+/** Reads in chunks, because `unzipSync` would block the thread for several frames. */
 async function readEntries(archive: Uint8Array): Promise<Map<string, Uint8Array>> {
   const entries = new Map<string, Uint8Array>();
-  await forEachInSlices(new Array(ARCHIVE_PART_COUNT).keys(), (partIndex) => {
-    let entryIndex = 0;
-    const isInPart = (): boolean => {
-      entryIndex += 1;
-      return entryIndex % ARCHIVE_PART_COUNT === partIndex;
+  const unzip = new Unzip((entry) => {
+    const content = new Uint8Array(entry.originalSize ?? 0);
+    let byteCount = 0;
+    entry.ondata = (_error, chunk) => {
+      content.set(chunk, byteCount);
+      byteCount += chunk.length;
     };
-    for (const [name, bytes] of Object.entries(unzipSync(archive, { filter: isInPart }))) {
-      entries.set(name, bytes);
-    }
+    entry.start();
+    entries.set(entry.name, content);
   });
+  await forEachInSlices(new Array(Math.ceil(archive.length / CHUNK_BYTES)).keys(), (index) =>
+    unzip.push(archive.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES))
+  );
   return entries;
 }
 
@@ -41,7 +44,7 @@ function sortByZoom(names: Iterable<string>): string[] {
     .map(({ name }) => name);
 }
 
-/** The native map reads tiles from a directory only, so the bundled archive is extracted once. */
+/** The native map reads tiles from a directory only, so the uncompressed archive is extracted once. */
 export function createBundleExtractor(assetModule: number, version: string): BundleExtractor {
   const loadPendingEntries = cacheByFileStore(async (files) => {
     const extractedVersion = await files.readText(MARKER_PATH);

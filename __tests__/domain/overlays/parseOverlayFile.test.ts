@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { zipSync } from "fflate";
 import { OverlayFileError } from "@/domain/overlays/overlayFileError";
-import { parseOverlayFile } from "@/domain/overlays/parseOverlayFile";
+import { createOverlayParseTask, parseOverlayFile } from "@/domain/overlays/parseOverlayFile";
+import { runTask } from "@/domain/tasks/task";
 
 const TRIANGLE = "11.5,49.9,0 11.6,49.9,0 11.6,50.0,0 11.5,49.9,0";
 const createRing = (coordinates) =>
@@ -109,6 +110,22 @@ describe("zone classes", () => {
     const content = `<StyleMap id="map">${pair}</StyleMap>${createStyle("ff00ffff")}${placemark}`;
     expect(parseContent(content).features[0].properties.zoneClass).toBe("noLanding");
   });
+
+  test("a style of Google Earth on the web is found by its wrapper's id", () => {
+    const wrapper = `<gx:CascadingStyle kml:id="web" xmlns:gx="http://www.google.com/kml/ext/2.2"
+      xmlns:kml="http://www.opengis.net/kml/2.2">${createStyle("ff00ffff")}</gx:CascadingStyle>`;
+    const placemark = createPlacemark("A", `<styleUrl>#web</styleUrl>${createPolygon()}`);
+    expect(parseContent(wrapper + placemark).features[0].properties.zoneClass).toBe("noLanding");
+  });
+});
+
+test("progress follows the parsed part of the text", () => {
+  const fractions = [];
+  const bytes = Buffer.from(createKml(createPlacemark("A").repeat(100)));
+  runTask(createOverlayParseTask(bytes, (fraction) => fractions.push(fraction)));
+  expect([fractions[0], fractions[50], fractions[99]]).toEqual(
+    [0, 0.5, 0.99].map((expected) => expect.closeTo(expected, 1))
+  );
 });
 
 test("an HTML description becomes plain text", () => {

@@ -1,9 +1,12 @@
-import { zipSync } from "fflate";
+import { readFileSync } from "node:fs";
+import { unzipSync, zipSync } from "fflate";
 import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import { createBundleExtractor } from "@/services/maps/bundleExtractor";
 
 const NAMES = ["world/light/2/1/1", "world/dark/0/0/0", "world/light/1/0/0"];
-const ARCHIVE = zipSync(Object.fromEntries(NAMES.map((name) => [name, new Uint8Array([1])])));
+const ARCHIVE = zipSync(Object.fromEntries(NAMES.map((name) => [name, new Uint8Array([1])])), {
+  level: 0,
+});
 
 function createFiles(contents, isDiskFull = () => false) {
   const readAsset = jest.fn(() => Promise.resolve(ARCHIVE));
@@ -48,4 +51,15 @@ test("an extraction that a full disk stopped continues", async () => {
   capacity = 10;
   await extractor.extractAll(files);
   expect(contents.size).toBe(NAMES.length + 1);
+});
+
+test("every tile of the app's bundle is extracted byte for byte", async () => {
+  const contents = new Map();
+  const archive = readFileSync("assets/map/tiles.zip");
+  const files = createMemoryFiles({ contents, readAsset: () => Promise.resolve(archive) });
+  await createBundleExtractor(1, "a").extractAll(files);
+  const changedEntries = Object.entries(unzipSync(archive)).filter(
+    ([name, bytes]) => Buffer.compare(bytes, contents.get(`maps/bundle/${name}`)) !== 0
+  );
+  expect(changedEntries.map(([name]) => name)).toEqual([]);
 });

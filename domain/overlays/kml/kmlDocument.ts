@@ -6,8 +6,8 @@ const KML_NAMESPACE = /^https?:\/\/(www\.opengis\.net|earth\.google\.com)\/kml\/
 const TAG_PREFIX = /<(\/?)(\w+):/g;
 
 /** Comments and CDATA sections are matched so that a tag inside one is passed over. */
-const PLACEMARK_TAG =
-  /<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)|<(\/?)(?:\w+:)?Placemark\b[^<>]*>/g;
+const PART_TAG =
+  /<!--[\s\S]*?(?:-->|$)|<!\[CDATA\[[\s\S]*?(?:\]\]>|$)|<(\/?)(?:\w+:)?(Placemark|StyleMap|Style|CascadingStyle)\b[^<>]*>/g;
 
 /** Namespace URIs by prefix. */
 export type Namespaces = Record<string, string>;
@@ -18,17 +18,23 @@ export function findNamespaces(text: string): Namespaces {
   );
 }
 
-/** Yields the offsets of each Placemark element, so that a large file can be parsed in parts. */
-export function* findPlacemarkSpans(text: string): Generator<{ end: number; start: number }> {
-  let start: number | null = null;
-  for (const { 0: tag, 1: closingSlash, index } of text.matchAll(PLACEMARK_TAG)) {
+interface PartSpan {
+  end: number;
+  localName: string;
+  start: number;
+}
+
+/** Yields the offsets of each placemark and shared style, so that a large file can be parsed in parts. */
+export function* findPartSpans(text: string): Generator<PartSpan> {
+  let openPart: Omit<PartSpan, "end"> | null = null;
+  for (const { 0: tag, 1: closingSlash, 2: localName, index } of text.matchAll(PART_TAG)) {
     if (closingSlash === "") {
-      start ??= index;
+      openPart ??= { localName, start: index };
     }
-    const isElementEnd = closingSlash === "/" || (closingSlash === "" && tag.endsWith("/>"));
-    if (isElementEnd && start !== null) {
-      yield { end: index + tag.length, start };
-      start = null;
+    const isElementEnd = closingSlash === "/" || tag.endsWith("/>");
+    if (openPart && isElementEnd && localName === openPart.localName) {
+      yield { ...openPart, end: index + tag.length };
+      openPart = null;
     }
   }
 }

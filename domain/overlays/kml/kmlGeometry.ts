@@ -1,5 +1,7 @@
 import type { Element, Node } from "@xmldom/xmldom";
 import type { Geometry, LineString, Point, Polygon } from "geojson";
+import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
+import type { Task } from "@/domain/tasks/task";
 import { OverlayFileError } from "../overlayFileError";
 import { findElements } from "./kmlDocument";
 
@@ -35,38 +37,44 @@ function isValidTuple(tuple: string, allowsExtraValues = false): boolean {
   return hasValidLength && isInRange(values[0], 180) && isInRange(values[1], 90);
 }
 
-function hasVertices(geometry: Element, minVertexCount: number): boolean {
+function* hasVertices(geometry: Element, minVertexCount: number): Task<boolean> {
   const tuples = normalizeCoordinates(geometry);
-  return tuples.every((tuple) => isValidTuple(tuple)) && new Set(tuples).size >= minVertexCount;
+  let isValid = new Set(tuples).size >= minVertexCount;
+  yield* forEachInSteps(tuples, (tuple) => {
+    isValid &&= isValidTuple(tuple);
+  });
+  return isValid;
 }
 
-function isValidPolygon(polygon: Element): boolean {
+function* isValidPolygon(polygon: Element): Task<boolean> {
   const rings = findElements(polygon, "LinearRing");
-  const isOuterRing = (ring: Element) => ring.parentNode?.nodeName === "outerBoundaryIs";
-  return (
-    rings.length > 0 &&
-    rings.every((ring, index) => isOuterRing(ring) === (index === 0) && hasVertices(ring, 3))
-  );
+  for (const [index, ring] of rings.entries()) {
+    const isOuterRing = ring.parentNode?.nodeName === "outerBoundaryIs";
+    if (isOuterRing !== (index === 0) || !(yield* hasVertices(ring, 3))) {
+      return false;
+    }
+  }
+  return rings.length > 0;
 }
 
-function isValidGeometry(geometry: Element): boolean {
+function* isValidGeometry(geometry: Element): Task<boolean> {
   switch (geometry.nodeName) {
     case "Polygon":
-      return isValidPolygon(geometry);
+      return yield* isValidPolygon(geometry);
     case "Point": {
       const tuples = normalizeCoordinates(geometry);
       return tuples.length === 1 && isValidTuple(tuples[0], true);
     }
     default:
-      return hasVertices(geometry, 2);
+      return yield* hasVertices(geometry, 2);
   }
 }
 
 export type GeometryFault = "invalidCoordinates" | "unsupportedGeometry";
 
-function findFault(node: Node): GeometryFault | null {
+function* findFault(node: Node): Task<GeometryFault | null> {
   if (["Polygon", "Point", "LineString", "LinearRing"].includes(node.nodeName)) {
-    return isValidGeometry(node as Element) ? null : "invalidCoordinates";
+    return (yield* isValidGeometry(node as Element)) ? null : "invalidCoordinates";
   }
   return ["Model", "Track", "MultiTrack"].includes(node.localName ?? "")
     ? "unsupportedGeometry"
@@ -74,25 +82,26 @@ function findFault(node: Node): GeometryFault | null {
 }
 
 /**
- * Removes each geometry below `parent` that togeojson would drop or distort without a word,
+ * Removes each geometry below `parent` that togeojson would silently drop or distort,
  * and returns the fault of each.
  */
-export function removeFaultyGeometries(parent: Node, depth = 0): GeometryFault[] {
+export function* removeFaultyGeometries(parent: Node, depth = 0): Task<GeometryFault[]> {
   if (depth > MAX_NESTING_DEPTH) {
     throw new OverlayFileError("tooComplex", {
       message: `MultiGeometry is nested more than ${MAX_NESTING_DEPTH} levels deep.`,
     });
   }
-  return Array.from(parent.childNodes).flatMap((child) => {
-    if (child.nodeName === "MultiGeometry") {
-      return removeFaultyGeometries(child, depth + 1);
-    }
-    const fault = findFault(child);
+  const faults: GeometryFault[] = [];
+  for (const child of Array.from(parent.childNodes)) {
+    const fault = yield* findFault(child);
     if (fault) {
       parent.removeChild(child);
+      faults.push(fault);
+    } else if (child.nodeName === "MultiGeometry") {
+      faults.push(...(yield* removeFaultyGeometries(child, depth + 1)));
     }
-    return fault ?? [];
-  });
+  }
+  return faults;
 }
 
 function dropAltitude(position: number[]): number[] {

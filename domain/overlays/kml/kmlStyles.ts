@@ -1,9 +1,15 @@
-import type { Document, Element } from "@xmldom/xmldom";
+import type { Element } from "@xmldom/xmldom";
 import type { ZoneClass } from "../overlay";
 import { findElements, getChildText } from "./kmlDocument";
 
-/** The class that each shared style tells, by its `styleUrl`. */
-export type StyleClasses = Map<string, ZoneClass | null>;
+interface SharedStyle {
+  /** The id of the style that a StyleMap refers to, or "". */
+  referencedId: string;
+  zoneClass: ZoneClass | null;
+}
+
+/** The styles that placemarks can refer to, by id. */
+export type SharedStyles = Map<string, SharedStyle>;
 
 /** KML writes a colour as aabbggrr. */
 const KML_COLOR = /^#?[\da-f]{2}([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
@@ -30,7 +36,7 @@ function classifyColor(color: string): ZoneClass | null {
 }
 
 /** Reads the styles inside `parent`. The fill decides, and the outline where the fill does not. */
-export function classifyStyle(parent: Element): ZoneClass | null {
+function classifyStyle(parent: Element): ZoneClass | null {
   const [fill] = findElements(parent, "PolyStyle");
   const [outline] = findElements(parent, "LineStyle");
   const isFilled = fill && getChildText(fill, "fill") !== "0";
@@ -39,28 +45,25 @@ export function classifyStyle(parent: Element): ZoneClass | null {
 }
 
 /** Returns the id that the `styleUrl` of `element` refers to. */
-export function getStyleId(element: Element): string {
+function getStyleId(element: Element): string {
   return getChildText(element, "styleUrl").replace("#", "");
 }
 
-export function readStyleClasses(document: Document): StyleClasses {
-  const classes: StyleClasses = new Map();
-  for (const style of findElements(document, "Style")) {
-    classes.set(style.getAttribute("id") ?? "", classifyStyle(style));
+/** `element` is a Style, a StyleMap, or the gx:CascadingStyle that Google Earth on the web writes. */
+export function addSharedStyle(styles: SharedStyles, element: Element): void {
+  const id = element.getAttribute("id") || element.getAttribute("kml:id");
+  const style =
+    element.nodeName === "StyleMap"
+      ? findElements(element, "Pair").find((pair) => getChildText(pair, "key") === "normal")
+      : element;
+  if (id && style) {
+    styles.set(id, { referencedId: getStyleId(style), zoneClass: classifyStyle(style) });
   }
-  // Google Earth on the web wraps each style in this element, which carries the id.
-  for (const style of findElements(document, "gx:CascadingStyle")) {
-    classes.set(style.getAttribute("kml:id") ?? "", classifyStyle(style));
-  }
-  classes.delete("");
-  for (const styleMap of findElements(document, "StyleMap")) {
-    const id = styleMap.getAttribute("id");
-    const normalPair = findElements(styleMap, "Pair").find(
-      (pair) => getChildText(pair, "key") === "normal"
-    );
-    if (id && normalPair) {
-      classes.set(id, classifyStyle(normalPair) ?? classes.get(getStyleId(normalPair)) ?? null);
-    }
-  }
-  return classes;
+}
+
+/** Returns the class that the placemark's own style tells, or else the shared style that it refers to. */
+export function classifyPlacemark(placemark: Element, styles: SharedStyles): ZoneClass | null {
+  const style = styles.get(getStyleId(placemark));
+  const referencedStyle = style && styles.get(style.referencedId);
+  return classifyStyle(placemark) ?? style?.zoneClass ?? referencedStyle?.zoneClass ?? null;
 }
