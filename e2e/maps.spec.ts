@@ -91,7 +91,7 @@ test("the map says when it has no detail, and loads it once the phone is online"
   await expect(phone.page.getByTestId("user-position")).toHaveAttribute("data-lat", /^35\./);
   await phone.tap("Show my position");
   await expect(getDrawnTiles(phone, "bundle/albuquerque").first()).toBeVisible();
-  await expect(phone.getText(/^Overview only/)).toBeVisible();
+  await expect(phone.getText("Power lines not shown")).toBeVisible();
 });
 
 test("outside every region the map tells how far the nearest town is", async ({ phone }) => {

@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useRef, useState } from "react";
 import type { Region } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
+import { normalizeLongitude } from "@/domain/geo/angles";
 import { getBoundsCenter } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import {
@@ -15,7 +16,7 @@ import type { MapHandle } from "@/services/map";
 import { convertFromRegion, convertToRegion } from "@/services/maps/nativeRegion";
 import { useMapRegions } from "./useMapRegions";
 
-const DEFAULT_BOUNDS: Bounds = { east: 40, north: 65, south: 25, west: -20 };
+const MINUTES_PER_LONGITUDE_DEG = 4;
 const MAX_FIT_ZOOM = 15;
 const ANIMATION_MILLIS = 400;
 
@@ -38,6 +39,17 @@ interface MapCamera {
   viewport: Viewport;
 }
 
+/** Without a position, the phone's time zone tells which continents to show. */
+function getTimeZoneBounds(): Bounds {
+  const lon = -new Date().getTimezoneOffset() / MINUTES_PER_LONGITUDE_DEG;
+  return {
+    east: normalizeLongitude(lon + 30),
+    north: 60,
+    south: 0,
+    west: normalizeLongitude(lon - 30),
+  };
+}
+
 /** Keeps `focusBounds` in view as the layout changes, until the user moves the map. */
 export function useMapCamera({ focusBounds, padding, size }: CameraOptions): MapCamera {
   const regions = useMapRegions();
@@ -47,7 +59,7 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
     const zoomLimit = getMaxZoom(regions, getBoundsCenter(bounds));
     return fitViewport(bounds, { maxZoom: Math.min(MAX_FIT_ZOOM, zoomLimit), padding, size });
   };
-  const [initialViewport] = useState(() => fitBounds(focusBounds ?? DEFAULT_BOUNDS));
+  const [initialViewport] = useState(() => fitBounds(focusBounds ?? getTimeZoneBounds()));
   const [viewport, setViewport] = useState(initialViewport);
   const [isReady, setIsReady] = useState(false);
   const [releasedFocusKey, setReleasedFocusKey] = useState<string | null>(null);

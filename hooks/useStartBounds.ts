@@ -1,22 +1,32 @@
 import { useState } from "react";
-import { expandBounds, getBounds } from "@/domain/geo/bounds";
+import { containsPosition, expandBounds, getBounds } from "@/domain/geo/bounds";
 import type { Bounds, LatLon } from "@/domain/geo/position";
 import { useLocationStore } from "@/store/useLocationStore";
+import { useMapDataStore } from "@/store/useMapDataStore";
 import { useMapViewStore } from "@/store/useMapViewStore";
 
-const SURROUNDINGS_RADIUS_M = 2000;
+const DETAIL_RADIUS_M = 2000;
+/** Closer than this, the overview has too few features to tell where the map is. */
+const OVERVIEW_RADIUS_M = 10_000;
 
-export function getSurroundings(position: LatLon, radiusM = SURROUNDINGS_RADIUS_M): Bounds {
-  return expandBounds(getBounds([position]), radiusM);
+/** Returns the bounds that show `position`: close up over a detailed region, and wider elsewhere. */
+export function useSurroundings(position: LatLon | null, minRadiusM = 0): Bounds | null {
+  const isOverviewOnly = useMapDataStore(
+    ({ hasRequestedRegions, regions }) =>
+      hasRequestedRegions &&
+      !(position && regions?.some(({ bounds }) => containsPosition(bounds, position)))
+  );
+  const radiusM = Math.max(minRadiusM, isOverviewOnly ? OVERVIEW_RADIUS_M : DETAIL_RADIUS_M);
+  return position && expandBounds(getBounds([position]), radiusM);
 }
 
 /** Returns where a map without a subject opens: at the first fix, or until then where it was last. */
-export function useStartBounds(radiusM = SURROUNDINGS_RADIUS_M): Bounds | null {
+export function useStartBounds(minRadiusM?: number): Bounds | null {
   const [lastBounds] = useState(() => useMapViewStore.getState().lastBounds);
   const [firstFix, setFirstFix] = useState<LatLon | null>(null);
   const fix = useLocationStore((state) => firstFix ?? state.fix);
   if (fix !== firstFix) {
     setFirstFix(fix);
   }
-  return fix ? getSurroundings(fix, radiusM) : lastBounds;
+  return useSurroundings(fix, minRadiusM) ?? lastBounds;
 }

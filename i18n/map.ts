@@ -9,12 +9,12 @@ export const mapText = {
   nearestTown: (distance: string, direction: string, town: string): string =>
     `About ${distance} ${direction} of ${town}`,
   tileStatus: {
-    unavailable: "Overview only: power lines not shown",
+    unavailable: "Power lines not shown",
     missing: "Detailed map not on this phone",
     storageFull: "Phone is full: map can’t be stored",
   },
   zoomInForZones: "Zoom in to see every zone",
-  approximateZones: "Approximate, unofficial zones",
+  approximateZones: "Unofficial zones",
   zonesUnreadable: "Some zones couldn’t be loaded",
   noMapKey: {
     title: "No map in this build",

@@ -7,6 +7,8 @@ interface MapDataState {
   bundleRevision: number;
   /** Incremented when detailed tiles have been written or deleted. */
   detailRevision: number;
+  /** True once the stored regions are read, or else the first request has ended in any way. */
+  hasRequestedRegions: boolean;
   /** Null until the server has answered once. */
   regions: MapRegion[] | null;
 }
@@ -14,6 +16,7 @@ interface MapDataState {
 export const useMapDataStore = create<MapDataState>(() => ({
   bundleRevision: 0,
   detailRevision: 0,
+  hasRequestedRegions: false,
   regions: null,
 }));
 
@@ -23,6 +26,6 @@ export function incrementRevision(name: "bundleRevision" | "detailRevision"): vo
 
 /** Shows the stored regions at once, and the server's when it answers. */
 export async function updateRegions(services: MapServices): Promise<void> {
-  useMapDataStore.setState({ regions: await loadRegions(services) });
+  useMapDataStore.setState({ hasRequestedRegions: true, regions: await loadRegions(services) });
   useMapDataStore.setState({ regions: await refreshRegions(services) });
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import type { Bounds } from "@/domain/geo/position";
 import { useServices } from "@/hooks/useServices";
-import { getSurroundings } from "@/hooks/useStartBounds";
+import { useSurroundings } from "@/hooks/useStartBounds";
 import { commonText } from "@/i18n/common";
 import { mapText } from "@/i18n/map";
 import { showToast } from "@/store/useFeedbackStore";
@@ -11,12 +11,11 @@ import { requestLocationPermission, useLocationStore } from "@/store/useLocation
 /** Moves the map to the user, or says why it cannot. */
 export function LocateButton({ onLocate }: { onLocate: (bounds: Bounds) => void }): ReactNode {
   const { links, location } = useServices();
-  const hasFix = useLocationStore((state) => state.fix !== null);
+  const surroundings = useSurroundings(useLocationStore((state) => state.fix));
 
   async function handlePress(): Promise<void> {
-    const { fix } = useLocationStore.getState();
-    if (fix) {
-      onLocate(getSurroundings(fix));
+    if (surroundings) {
+      onLocate(surroundings);
     } else if ((await requestLocationPermission(location)) === "denied") {
       const { action, title } = commonText.location.denied;
       showToast(title, { label: action, onPress: links.openAppSettings });
@@ -27,7 +26,7 @@ export function LocateButton({ onLocate }: { onLocate: (bounds: Bounds) => void 
 
   return (
     <IconButton
-      icon={hasFix ? "crosshairs-gps" : "crosshairs-question"}
+      icon={surroundings ? "crosshairs-gps" : "crosshairs-question"}
       isFloating
       label={mapText.locate}
       onPress={handlePress}

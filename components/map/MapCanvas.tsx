@@ -1,10 +1,22 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  type LayoutChangeEvent,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import type { MapPressEvent } from "react-native-maps";
 import { ZoneSheet } from "@/components/overlays/ZoneSheet";
 import { Space } from "@/constants/Layout";
 import type { Bounds, LatLon } from "@/domain/geo/position";
-import { createPadding, type Padding, type Size, type Viewport } from "@/domain/maps/viewport";
+import {
+  createPadding,
+  getMetersPerPoint,
+  type Padding,
+  type Size,
+  type Viewport,
+} from "@/domain/maps/viewport";
 import { FIESTA_OVERLAY_ID } from "@/domain/overlays/fiestaOverlay";
 import type { Overlay } from "@/domain/overlays/overlay";
 import {
@@ -18,6 +30,7 @@ import { useMapCamera } from "@/hooks/useMapCamera";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import { useMapOverlays } from "@/hooks/useMapOverlays";
+import { MapScaleContext } from "@/hooks/useMapScale";
 import { type TileStatus, useMapTiles } from "@/hooks/useMapTiles";
 import { useServices } from "@/hooks/useServices";
 import { useVectorOverview } from "@/hooks/useVectorOverview";
@@ -32,6 +45,8 @@ import { TileLayers } from "./TileLayers";
 
 const DEFAULT_PADDING = createPadding(Space.xxl);
 const MIN_MAP_ZOOM = 2;
+/** On iOS the library counts zoom levels in tiles of 512 points (`getZoomLevel` in AIRMap.mm). */
+const NATIVE_ZOOM_OFFSET = Platform.OS === "ios" ? -1 : 0;
 /** From this zoom on, a pilot could take the overview's empty land for open fields. */
 const MIN_DETAIL_WARNING_ZOOM = 10;
 const MIN_ZONE_WARNING_ZOOM = 7;
@@ -143,8 +158,8 @@ function MapSurface({
         initialRegion={initialRegion}
         mapPadding={{ bottom: bottomInset, left: 0, right: 0, top: 0 }}
         mapType="none"
-        maxZoomLevel={maxZoom}
-        minZoomLevel={MIN_MAP_ZOOM}
+        maxZoomLevel={maxZoom + NATIVE_ZOOM_OFFSET}
+        minZoomLevel={MIN_MAP_ZOOM + NATIVE_ZOOM_OFFSET}
         moveOnMarkerPress={false}
         onDoublePress={releaseFocus}
         onLongPress={(event) => onLongPress?.(convertFromLatLng(event.nativeEvent.coordinate))}
@@ -160,7 +175,7 @@ function MapSurface({
         toolbarEnabled={false}
         userInterfaceStyle={theme}
       >
-        <TileLayers zoom={viewport.zoom} />
+        <TileLayers viewport={viewport} />
         {overview ? <OverviewLayer overview={overview} /> : null}
         {ringOverlays.map(({ id, ringCenter, ringRadiiM }) =>
           ringCenter ? (
@@ -168,7 +183,7 @@ function MapSurface({
           ) : null
         )}
         <OverlayLayer features={visibleFeatures} onSelect={setSelection} zoom={viewport.zoom} />
-        {children}
+        <MapScaleContext value={getMetersPerPoint(viewport)}>{children}</MapScaleContext>
       </MapView>
       <MapFooter
         bottom={bottomInset}

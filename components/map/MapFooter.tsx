@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { addOpacity } from "@/constants/Colors";
@@ -20,7 +21,7 @@ import { BUNDLE_ATTRIBUTION } from "@/services/maps/bundle";
 
 const MAX_SCALE_WIDTH_POINTS = 84;
 /** The platform's own logo is at the bottom left and must stay visible. */
-const VENDOR_LOGO_WIDTH_POINTS = 80;
+const VENDOR_LOGO_WIDTH_POINTS = 68;
 
 interface Note {
   color: string;
@@ -72,24 +73,24 @@ export function MapFooter({
   const backdrop = [styles.backdrop, { backgroundColor: addOpacity(colors.background, 0.88) }];
   return (
     <View style={[styles.footer, { bottom: bottom + Space.xs }]} testID="compact-text">
-      {isLoading ? (
-        <View aria-hidden style={[backdrop, styles.spinner]} testID="map-loading">
-          <ActivityIndicator color={colors.primary} size="small" />
-        </View>
-      ) : null}
-      {notes.map(({ color, icon, text }) => (
-        <View key={text} style={backdrop}>
-          <Icon color={color} name={icon} size={14} />
-          <AppText
-            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
-            style={styles.text}
-            variant="captionStrong"
-          >
-            {text}
-          </AppText>
-        </View>
-      ))}
+      <View style={styles.notes}>
+        {notes.map(({ color, icon, text }) => (
+          <View key={text} style={backdrop}>
+            <Icon color={color} name={icon} size={14} />
+            <AppText
+              maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+              style={styles.text}
+              variant="captionStrong"
+            >
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
       <View accessible aria-label={mapText.scale(distance)} role="img" style={backdrop}>
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors.primary} size={12} testID="map-loading" />
+        ) : null}
         <AppText
           maxFontSizeMultiplier={MAX_FONT_SCALE.large}
           style={styles.text}
@@ -99,7 +100,7 @@ export function MapFooter({
         </AppText>
         <View style={[styles.scale, { borderColor: colors.text, width: scale.widthPoints }]} />
       </View>
-      <View style={backdrop}>
+      <View style={[backdrop, styles.credits]}>
         <AppText
           allowFontScaling={false}
           color="secondaryText"
@@ -123,15 +124,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: Space.xs,
   },
   credit: { flexShrink: 1, fontSize: 9, lineHeight: 13, textAlign: "right" },
+  credits: { marginLeft: VENDOR_LOGO_WIDTH_POINTS },
   footer: {
     alignItems: "flex-end",
     gap: 2,
-    left: VENDOR_LOGO_WIDTH_POINTS,
+    left: Space.md,
     pointerEvents: "none",
     position: "absolute",
     right: Space.md,
   },
+  notes: { flexDirection: "row", flexWrap: "wrap", gap: 2, justifyContent: "flex-end" },
   scale: { borderTopWidth: 0, borderWidth: 1.5, height: 6 },
-  spinner: { borderRadius: Radius.pill, paddingVertical: Space.xs },
   text: { flexShrink: 1, fontSize: 11, lineHeight: 18 },
 });

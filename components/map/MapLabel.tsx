@@ -6,7 +6,7 @@ import { Radius, Space } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 
-const MAX_WIDTH_POINTS = 150;
+const MAX_WIDTH_POINTS = 210;
 
 /** A short text on the map, for use inside a `MapMarker`. */
 export function MapLabel({ color = "text", text }: { color?: ColorName; text: string }): ReactNode {

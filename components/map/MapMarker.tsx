@@ -47,7 +47,8 @@ export function MapMarker({
       tracksViewChanges={settledKey !== appearanceKey}
       zIndex={zIndex}
     >
-      <View>{children}</View>
+      {/* Both platforms size the marker by its first native child, so this view must not be flattened. */}
+      <View collapsable={false}>{children}</View>
     </Marker>
   );
 }

@@ -33,6 +33,8 @@ interface MapScaffoldProps
 }
 
 const CONTROL_MARGIN = TouchTarget.standard + Space.xl;
+/** On a small screen, notices may overlap the subject rather than shrink it to a dot. */
+const MAX_STATUS_MARGIN_FRACTION = 0.4;
 
 function saveLastBounds({ bounds }: Viewport): void {
   useMapViewStore.setState({ lastBounds: bounds });
@@ -53,6 +55,8 @@ export function MapScaffold({
   const insets = useSafeAreaInsets();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const startBounds = useStartBounds();
+  const [screenHeight, setScreenHeight] = useState(0);
+  const [statusHeight, setStatusHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   // Once the screen has had a subject, the camera stays where it is when the subject goes.
@@ -60,9 +64,16 @@ export function MapScaffold({
   if (focusBounds && !hasHadFocus) {
     setHasHadFocus(true);
   }
+  const statusMargin = Math.min(
+    statusHeight + Space.xxl,
+    (screenHeight - sheetHeight - insets.top) * MAX_STATUS_MARGIN_FRACTION
+  );
 
   return (
-    <View style={styles.screen}>
+    <View
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
+      style={styles.screen}
+    >
       <MapCanvas
         bottomInset={sheetHeight}
         focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
@@ -70,7 +81,7 @@ export function MapScaffold({
           bottom: Space.xxl + Space.lg,
           left: Space.xxl,
           right: CONTROL_MARGIN,
-          top: insets.top + CONTROL_MARGIN + Space.sm,
+          top: insets.top + Math.max(CONTROL_MARGIN + Space.sm, statusMargin),
         }}
         onViewportChange={saveLastBounds}
         ref={canvasRef}
@@ -85,7 +96,10 @@ export function MapScaffold({
           { marginLeft: insets.left, marginRight: insets.right, paddingTop: insets.top + Space.md },
         ]}
       >
-        <View style={styles.status}>
+        <View
+          onLayout={(event) => setStatusHeight(event.nativeEvent.layout.height)}
+          style={styles.status}
+        >
           {backLabel ? (
             <FloatingChip
               accessibilityLabel={`${commonText.back}, ${backLabel}`}

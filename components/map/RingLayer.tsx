@@ -3,10 +3,12 @@ import { containsPosition } from "@/domain/geo/bounds";
 import { getDestination } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { getMetersPerPoint, type Viewport } from "@/domain/maps/viewport";
+import { convertFromBaseUnit } from "@/domain/units/units";
 import { useColorScheme } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
+import { formatInputNumber } from "@/i18n/formatter";
 import { mapText } from "@/i18n/map";
 import { convertToLatLng } from "./coordinates";
 import { MapLabel } from "./MapLabel";
@@ -25,7 +27,7 @@ interface RingLayerProps {
 /** Distance rings around a launch field. `radiiM` is ascending. */
 export function RingLayer({ center, radiiM, viewport }: RingLayerProps): ReactNode {
   const { Circle } = useMapComponents();
-  const format = useFormatter();
+  const unit = useFormatter().units.distance;
   const theme = useColorScheme();
   const color = useMapColors().ring;
   const metersPerPoint = getMetersPerPoint(viewport);
@@ -35,7 +37,7 @@ export function RingLayer({ center, radiiM, viewport }: RingLayerProps): ReactNo
     }
     const labelPosition = getDestination(center, LABEL_BEARING_DEG, radiusM);
     const spacingPoints = (radiusM - (radiiM[index - 1] ?? 0)) / metersPerPoint;
-    const distance = format.distance(radiusM).text;
+    const distance = `${formatInputNumber(convertFromBaseUnit(radiusM, unit))} ${unit}`;
     return (
       <Fragment key={radiusM}>
         <Circle

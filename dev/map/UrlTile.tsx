@@ -60,6 +60,7 @@ async function drawTile(
  */
 export function UrlTile({
   maximumNativeZ = 30,
+  opacity = 1,
   tileCachePath = "",
   tileSize = 256,
   urlTemplate,
@@ -72,7 +73,7 @@ export function UrlTile({
       path: tileCachePath.replace(DOCUMENTS_PATH, ""),
       tileSize,
     };
-    const layer = Object.assign(new GridLayer({ updateWhenIdle: false, zIndex }), {
+    const layer = Object.assign(new GridLayer({ opacity, updateWhenIdle: false, zIndex }), {
       createTile(coords: Coords, done: DoneCallback): HTMLElement {
         const canvas = Object.assign(document.createElement("canvas"), { height: 1, width: 1 });
         drawTile(canvas, coords, directory).then(() => done(undefined, canvas));
@@ -84,6 +85,6 @@ export function UrlTile({
     return () => {
       layer.remove();
     };
-  }, [map, maximumNativeZ, tileCachePath, tileSize, urlTemplate, zIndex]);
+  }, [map, maximumNativeZ, opacity, tileCachePath, tileSize, urlTemplate, zIndex]);
   return null;
 }

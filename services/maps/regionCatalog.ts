@@ -43,7 +43,9 @@ async function requestRegions({ clock, files, network }: MapServices, catalog: C
 /** Asks the server, unless it was asked recently. Returns null when it has never answered. */
 export async function refreshRegions(services: MapServices): Promise<MapRegion[] | null> {
   const catalog = await loadCatalog(services.files);
-  if (services.clock.getTime() >= catalog.nextRequestAt) {
+  const delayMillis = catalog.nextRequestAt - services.clock.getTime();
+  // A delay longer than the interval means that the clock was set back.
+  if (delayMillis <= 0 || delayMillis > REFRESH_INTERVAL_MILLIS) {
     catalog.request ??= requestRegions(services, catalog).finally(() => {
       catalog.request = null;
     });

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { MapCanvas } from "@/components/map/MapCanvas";
 import { createMemoryServices } from "@/dev/createMemoryServices";
 import { ServicesContext } from "@/hooks/useServices";
@@ -12,6 +12,7 @@ jest.mock("@/hooks/useMapTiles", () => ({
 jest.mock("@/hooks/useVectorOverview", () => ({ useVectorOverview: () => null }));
 
 const EUROPE = { west: -10, south: 36, east: 30, north: 60 };
+const ALBUQUERQUE = { west: -106.7, south: 35.1, east: -106.5, north: 35.3 };
 const HOME = { west: 13.1, south: 53.5, east: 13.2, north: 53.55 };
 const animateToRegion = jest.fn();
 
@@ -61,6 +62,19 @@ test("every tile layer reads the disk and lies below the shapes", () => {
 test("close up, plain land replaces the world tiles", () => {
   renderMap();
   expect(getTileProps()[0].tileCachePath).toBe("/documents/maps/land/light");
+});
+
+test.each([
+  ["over Albuquerque", ALBUQUERQUE, 1],
+  ["over Taos", { west: -105.7, south: 36.3, east: -105.5, north: 36.5 }, 0],
+])("%s the Albuquerque layer has the opacity that its bounds allow", (_, focusBounds, opacity) => {
+  renderMap({ focusBounds });
+  expect(getTileProps()[1].opacity).toBe(opacity);
+});
+
+test("the zoom limit is given in the platform's own levels", () => {
+  renderMap();
+  expect(screen.getByTestId("map").props.maxZoomLevel).toBe({ android: 13, ios: 12 }[Platform.OS]);
 });
 
 test("a change to plain land reloads the layers above it, which keeps their order on iOS", () => {

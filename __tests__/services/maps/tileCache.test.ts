@@ -36,6 +36,14 @@ test("a tile of an earlier build is fetched again", async () => {
   expect(await fetchTiles(services, [first])).toBe(1);
 });
 
+test("the regions are requested again after the clock was set back", async () => {
+  const { services, state } = createMapSetup();
+  await refreshRegions(services);
+  state.region.version = "2";
+  state.now -= MILLIS_PER_HOUR;
+  expect(await refreshRegions(services)).toMatchObject([{ version: "2" }]);
+});
+
 test("a sign-in page is not stored as a tile", async () => {
   const { listTilePaths, services, state } = createMapSetup();
   state.onTileRequest = () => new Response("<html>Hotel Wi-Fi</html>");
