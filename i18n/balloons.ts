@@ -1,6 +1,8 @@
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
+import type { TankUnit } from "@/domain/balloon/tankUnit";
 import { getConsumableCapacityKg } from "@/domain/planning/loadSheet";
 import { type Formatter, formatCount } from "./formatter";
+import { formatSupplyAmount } from "./supplies";
 
 export const balloonText = {
   title: "Balloons",
@@ -21,9 +23,10 @@ export const balloonText = {
     namePlaceholder: "Name or registration",
     type: "Kind of balloon",
     envelopeVolume: "Envelope volume",
+    volumeUnit: "Unit",
     fuel: "Fuel",
     tankUnit: "Tank unit",
-    tankUnits: { kg: "Kilograms", lb: "Pounds", L: "Litres", gal: "US gallons" },
+
     tank: (number: number): string => `Tank ${number}`,
     tankHint: "The propane that a full tank holds.",
     addTank: "Add tank",
@@ -64,10 +67,14 @@ export const balloonText = {
   },
 };
 
-export function describeProfile(profile: BalloonProfile, format: Formatter): string {
+export function describeProfile(
+  profile: BalloonProfile,
+  format: Formatter,
+  tankUnit: TankUnit
+): string {
   const volume = format.volume(profile.envelopeVolumeM3).text;
-  const capacity = format.mass(getConsumableCapacityKg(profile)).text;
+  const capacity = getConsumableCapacityKg(profile);
   return profile.type === "gas"
-    ? `${balloonText.gasTypes[profile.gasType]} · ${volume} · ${capacity} of ballast`
-    : `${balloonText.types.hotAir} · ${volume} · ${capacity} in ${formatCount(profile.tanks.length, "tank")}`;
+    ? `${balloonText.gasTypes[profile.gasType]} · ${volume}\n${format.mass(capacity).text} of ballast`
+    : `${balloonText.types.hotAir} · ${volume}\n${formatSupplyAmount(capacity, tankUnit, { capacity }).text} in ${formatCount(profile.tanks.length, "tank")}`;
 }

@@ -9,6 +9,7 @@ import type { SurfaceWind } from "@/domain/wind/field/surfaceWind";
 import { commonText } from "./common";
 import { type Formatter, formatCount, formatDuration, formatNumber, formatTime } from "./formatter";
 import { type CheckTextContext, describeZoneEncounter } from "./planChecks";
+import { formatSupplyAmount } from "./supplies";
 import { describeWind } from "./winds";
 
 /** One line of a table of figures, on screen or in the briefing. */
@@ -23,7 +24,7 @@ export const CHECK_METHOD_TEXT: Partial<Record<PlanCheck["kind"], string>> = {
   ballast:
     "Climbing above pressure height vents gas, and the gas cools at every sunset. A tenth of the ballast is kept for the landing.",
   surfaceWind:
-    "The wind 10 m above the ground, against your balloon’s limit. When the lowest known wind is far above the ground, it is only an estimate: measure the wind on the field.",
+    "The wind at treetop height, against your balloon’s limit. When the lowest known wind is far above the ground, it is only an estimate: measure the wind on the field.",
   daylight: "Times are local to the launch site. The light is checked all along the track.",
   terrain:
     "The lowest height above the ground between the first climb and the final descent. Trees, masts and power lines come on top of the terrain.",
@@ -98,10 +99,18 @@ export function describeLiftBasis(profile: BalloonProfile, format: Formatter): s
   return `${envelope}, in the standard atmosphere. Your flight manual remains the authority.`;
 }
 
+/** Returns a mass of propane with its volume, such as "189 lb (45 gal)". */
+function describeFuelMass(massKg: number, format: Formatter): string {
+  const volumeUnit = format.units.mass === "lb" ? "gal" : "L";
+  const volume = formatSupplyAmount(massKg, volumeUnit, { capacity: massKg });
+  return `${format.mass(massKg).text} (${volume.text})`;
+}
+
 export function listFuelFigures(check: FuelCheck, format: Formatter): Figure[] {
-  const { enduranceMin, fuelKg, minutesLeftAtLanding, reserveMin } = check;
+  const { burnKgPerHour, enduranceMin, fuelKg, minutesLeftAtLanding, reserveMin } = check;
   return [
-    { label: "Fuel on board", value: format.mass(fuelKg).text },
+    { label: "Fuel on board", value: describeFuelMass(fuelKg, format) },
+    { label: "Use per hour", value: describeFuelMass(burnKgPerHour, format) },
     { label: "Endurance", value: formatDuration(Math.floor(enduranceMin)) },
     { label: "Flight", value: formatDuration(enduranceMin - minutesLeftAtLanding) },
     { label: "Reserve", value: formatDuration(reserveMin) },

@@ -10,12 +10,14 @@ import { PremiumBadge } from "@/components/ui/PremiumLock";
 import { Screen } from "@/components/ui/Screen";
 import { Fill, Row } from "@/components/ui/Stacks";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
+import { getTankUnit } from "@/domain/balloon/tankUnit";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePlanProfile } from "@/hooks/usePlanProfile";
 import { usePremium } from "@/hooks/usePremium";
 import { balloonText, describeProfile } from "@/i18n/balloons";
 import { useBalloonStore } from "@/store/useBalloonStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 
 export function openNewProfile(): void {
   router.push("/balloons/new");
@@ -35,6 +37,7 @@ function ProfileRow({
   const format = useFormatter();
   const { isPremium, requirePremium } = usePremium();
   const selectProfile = usePlanDraftStore((state) => state.selectProfile);
+  const fuelUnit = useSupplyEntryStore((state) => state.fuelUnit);
   const isGas = profile.type === "gas";
   const select = (): void => selectProfile(profile.id);
   return (
@@ -44,7 +47,7 @@ function ProfileRow({
           icon={isGas ? "balloon" : "airballoon"}
           isSelected={isSelected}
           onPress={isGas ? () => requirePremium("gas", select) : select}
-          subtitle={describeProfile(profile, format)}
+          subtitle={describeProfile(profile, format, getTankUnit(fuelUnit, format.units))}
           title={profile.name}
           tone="balloon"
           trailing={isGas && !isPremium ? <PremiumBadge /> : null}

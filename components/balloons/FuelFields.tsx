@@ -6,37 +6,30 @@ import { Button } from "@/components/ui/Button";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { getFuelUnitSizeKg } from "@/domain/consumables/supplyUnits";
-import { parseDecimal } from "@/domain/units/parseDecimal";
-import { useFormatter } from "@/hooks/useFormatter";
 import { useServices } from "@/hooks/useServices";
 import { balloonText } from "@/i18n/balloons";
-import { formatInputNumber } from "@/i18n/formatter";
-import type { ProfileFormValues, TankUnit } from "./profileFormValues";
+import { formatNumber } from "@/i18n/formatter";
+import { supplyText } from "@/i18n/supplies";
+import type { ProfileFormValues } from "./profileFormValues";
+import { changeTankUnit } from "./profileUnits";
 
 const MAX_TANK_COUNT = 12;
 const text = balloonText.form;
 
-function convertCapacityText(capacity: string, fromUnit: TankUnit, toUnit: TankUnit): string {
-  const parsed = parseDecimal(capacity);
-  return parsed.kind === "number"
-    ? formatInputNumber((parsed.value * getFuelUnitSizeKg(fromUnit)) / getFuelUnitSizeKg(toUnit))
-    : capacity;
-}
+const SPORT_BURN_RANGE_KG = [25, 35];
+const UNIT_OPTIONS = (["kg", "lb", "L", "gal"] as const).map((value) => ({
+  label: supplyText.entry.units[value],
+  value,
+}));
 
 export function FuelFields(): ReactNode {
   const { createId } = useServices();
-  const format = useFormatter();
+
   const { setFieldValue, setValues, values } = useFormikContext<ProfileFormValues>();
   const { tanks, tankUnit } = values;
-  const unitChoices: TankUnit[] = format.units.mass === "kg" ? ["kg", "L"] : ["lb", "gal"];
-
-  function changeTankUnit(unit: TankUnit): void {
-    const convertedTanks = tanks.map(({ capacity, id }) => ({
-      capacity: convertCapacityText(capacity, tankUnit, unit),
-      id,
-    }));
-    setValues({ ...values, tanks: convertedTanks, tankUnit: unit });
-  }
+  const [lowBurn, highBurn] = SPORT_BURN_RANGE_KG.map((massKg) =>
+    formatNumber(massKg / getFuelUnitSizeKg(tankUnit))
+  );
 
   function addTank(): void {
     setFieldValue("tanks", [...tanks, { capacity: tanks.at(-1)?.capacity ?? "", id: createId() }]);
@@ -53,8 +46,8 @@ export function FuelFields(): ReactNode {
     <Section title={text.fuel}>
       <SegmentedControl
         label={text.tankUnit}
-        onChange={changeTankUnit}
-        options={unitChoices.map((unit) => ({ label: text.tankUnits[unit], value: unit }))}
+        onChange={(unit) => setValues(changeTankUnit(values, unit))}
+        options={UNIT_OPTIONS}
         value={tankUnit}
       />
       {tanks.map((tank, index) => (
@@ -78,10 +71,10 @@ export function FuelFields(): ReactNode {
         <Button icon="plus" label={text.addTank} onPress={addTank} variant="tonal" />
       ) : null}
       <NumberField
-        hint={text.burnRateHint(format.mass(25).value, format.mass(35).text)}
+        hint={text.burnRateHint(lowBurn, `${highBurn} ${tankUnit}`)}
         label={text.burnRate}
         name="burnRate"
-        unit={`${format.units.mass}/h`}
+        unit={`${tankUnit}/h`}
       />
     </Section>
   );

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
+import { getTankUnit } from "@/domain/balloon/tankUnit";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePremium } from "@/hooks/usePremium";
@@ -16,6 +17,7 @@ import { useBalloonStore } from "@/store/useBalloonStore";
 import { requestConfirmation } from "@/store/useFeedbackStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
+import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import { ProfileFields } from "./ProfileFields";
 import { createProfileFormValues } from "./profileFormValues";
 import { createProfileSchema, parseProfile } from "./profileSchema";
@@ -29,9 +31,11 @@ export function ProfileEditorScreen({ profile }: { profile: BalloonProfile | nul
   const saveProfile = useBalloonStore((state) => state.saveProfile);
   const deleteProfile = useBalloonStore((state) => state.deleteProfile);
   const selectProfile = usePlanDraftStore((state) => state.selectProfile);
+  const fuelUnit = useSupplyEntryStore((state) => state.fuelUnit);
   const [initialValues] = useState(() => {
     const type = isGasPilot && isPremium ? "gas" : "hotAir";
-    return createProfileFormValues(profile, { tankId: createId(), type }, units);
+    const tankUnit = getTankUnit(fuelUnit, units);
+    return createProfileFormValues(profile, { tankId: createId(), tankUnit, type }, units);
   });
   const form = useFormik({
     initialValues,
@@ -41,6 +45,10 @@ export function ProfileEditorScreen({ profile }: { profile: BalloonProfile | nul
       saveProfile(parseProfile(id, values, units));
       if (!profile) {
         selectProfile(id);
+      }
+      // The load sheet and the gauges follow the tanks' unit, unless the pilot reads them in percent.
+      if (values.tankUnit !== initialValues.tankUnit && fuelUnit !== "%") {
+        useSupplyEntryStore.setState({ fuelUnit: values.tankUnit });
       }
       allowClosing();
       goBack();

@@ -2,14 +2,17 @@ import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { NumberField, TextField } from "@/components/forms/TextField";
+import { AppText } from "@/components/ui/AppText";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Column } from "@/components/ui/Stacks";
 import type { BalloonType } from "@/domain/balloon/balloonProfile";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePremium } from "@/hooks/usePremium";
 import { balloonText } from "@/i18n/balloons";
 import { FuelFields } from "./FuelFields";
 import type { ProfileFormValues } from "./profileFormValues";
+import { changeVolumeUnit } from "./profileUnits";
 
 const MAX_NAME_LENGTH = 60;
 const text = balloonText.form;
@@ -21,6 +24,29 @@ const GAS_OPTIONS = (["hydrogen", "helium"] as const).map((value) => ({
   label: balloonText.gasTypes[value],
   value,
 }));
+
+const VOLUME_OPTIONS = (["m³", "ft³"] as const).map((value) => ({ label: value, value }));
+
+/** Makers state volumes in either unit, whatever units the pilot flies in. */
+function VolumeField(): ReactNode {
+  const { setValues, values } = useFormikContext<ProfileFormValues>();
+  return (
+    <FieldRow weights={[3, 2]}>
+      <NumberField label={text.envelopeVolume} name="envelopeVolume" unit={values.volumeUnit} />
+      <Column gap="xs">
+        <AppText aria-hidden color="secondaryText" variant="captionStrong">
+          {text.volumeUnit}
+        </AppText>
+        <SegmentedControl
+          label={text.volumeUnit}
+          onChange={(unit) => setValues(changeVolumeUnit(values, unit))}
+          options={VOLUME_OPTIONS}
+          value={values.volumeUnit}
+        />
+      </Column>
+    </FieldRow>
+  );
+}
 
 function GasFields(): ReactNode {
   const { units } = useFormatter();
@@ -37,7 +63,7 @@ function GasFields(): ReactNode {
         hint={text.gasVolumeHint}
         label={text.gasVolume}
         name="gasVolume"
-        unit={units.volume}
+        unit={values.volumeUnit}
       />
       <NumberField label={text.ballast} name="ballast" unit={units.mass} />
     </Section>
@@ -72,7 +98,7 @@ export function ProfileFields(): ReactNode {
         name="name"
         placeholder={text.namePlaceholder}
       />
-      <NumberField label={text.envelopeVolume} name="envelopeVolume" unit={units.volume} />
+      <VolumeField />
       {values.type === "gas" ? <GasFields /> : <FuelFields />}
       <Section footnote={text.massesHint} title={text.masses}>
         <NumberField

@@ -11,16 +11,21 @@ import {
 } from "@/domain/units/units";
 import { balloonText } from "@/i18n/balloons";
 import { formText } from "@/i18n/common";
-import type { ProfileFormValues, TankUnit } from "./profileFormValues";
+import type { ProfileFormValues, VolumeUnit } from "./profileFormValues";
 
 const MAX_TANK_KG = 250;
+const MAX_VOLUME_M3 = 30_000;
 
-function createCommonSchema(units: DisplayUnits) {
+export function createEnvelopeVolumeSchema(unit: VolumeUnit) {
+  return createNumberSchema(getQuantityRules(unit, 100, MAX_VOLUME_M3));
+}
+
+function createCommonSchema(units: DisplayUnits, { volumeUnit }: ProfileFormValues) {
   const massRules = { ...getQuantityRules(units.mass, 10, 15_000), isCoarse: true };
   const rateRules = getQuantityRules(units.verticalSpeed, 0.2, 8);
   return object({
     name: string().trim().required(formText.required),
-    envelopeVolume: createNumberSchema(getQuantityRules(units.volume, 100, 30_000)),
+    envelopeVolume: createEnvelopeVolumeSchema(volumeUnit),
     emptyMass: createOptionalNumberSchema(massRules),
     maxTakeoffMass: createOptionalNumberSchema(massRules).test(
       "above-empty-mass",
@@ -34,15 +39,18 @@ function createCommonSchema(units: DisplayUnits) {
   });
 }
 
-function createHotAirSchema(units: DisplayUnits, tankUnit: TankUnit) {
-  const tankRules = { max: MAX_TANK_KG / getFuelUnitSizeKg(tankUnit), min: 1, unit: tankUnit };
-  return createCommonSchema(units).shape({
+function createHotAirSchema(units: DisplayUnits, values: ProfileFormValues) {
+  const { tankUnit } = values;
+  const unitSizeKg = getFuelUnitSizeKg(tankUnit);
+  const tankRules = { max: MAX_TANK_KG / unitSizeKg, min: 1, unit: tankUnit };
+  return createCommonSchema(units, values).shape({
     tanks: array(
       object({ capacity: createNumberSchema(tankRules), id: string().required() })
     ).required(),
     burnRate: createNumberSchema({
-      ...getQuantityRules(units.mass, 2, 400),
-      unit: `${units.mass}/h`,
+      max: 400 / unitSizeKg,
+      min: 2 / unitSizeKg,
+      unit: `${tankUnit}/h`,
     }),
     envelopeTemperature: createNumberSchema({
       max: convertFromCelsius(150, units.temperature),
@@ -52,9 +60,11 @@ function createHotAirSchema(units: DisplayUnits, tankUnit: TankUnit) {
   });
 }
 
-function createGasSchema(units: DisplayUnits) {
-  return createCommonSchema(units).shape({
-    gasVolume: createOptionalNumberSchema(getQuantityRules(units.volume, 50, 30_000)).test(
+function createGasSchema(units: DisplayUnits, values: ProfileFormValues) {
+  return createCommonSchema(units, values).shape({
+    gasVolume: createOptionalNumberSchema(
+      getQuantityRules(values.volumeUnit, 50, MAX_VOLUME_M3)
+    ).test(
       "fits-envelope",
       balloonText.form.gasExceedsEnvelope,
       (volume, { parent }) => !(volume !== null && volume > parent.envelopeVolume)
@@ -66,7 +76,7 @@ function createGasSchema(units: DisplayUnits) {
 /** Validates the fields of the chosen balloon type only. */
 export function createProfileSchema(units: DisplayUnits): Lazy<unknown> {
   return lazy((values: ProfileFormValues) =>
-    values.type === "gas" ? createGasSchema(units) : createHotAirSchema(units, values.tankUnit)
+    values.type === "gas" ? createGasSchema(units, values) : createHotAirSchema(units, values)
   );
 }
 
@@ -77,12 +87,12 @@ export function parseProfile(
   units: DisplayUnits
 ): BalloonProfile {
   const convertMass = (mass: number): number => convertToBaseUnit(mass, units.mass);
-  const common = createCommonSchema(units).cast(values);
+  const common = createCommonSchema(units, values).cast(values);
   const base = {
     climbRateMs: convertToBaseUnit(common.climbRate, units.verticalSpeed),
     descentRateMs: convertToBaseUnit(common.descentRate, units.verticalSpeed),
     emptyMassKg: common.emptyMass === null ? null : convertMass(common.emptyMass),
-    envelopeVolumeM3: convertToBaseUnit(common.envelopeVolume, units.volume),
+    envelopeVolumeM3: convertToBaseUnit(common.envelopeVolume, values.volumeUnit),
     id,
     maxTakeoffMassKg: common.maxTakeoffMass === null ? null : convertMass(common.maxTakeoffMass),
     name: common.name,
@@ -90,22 +100,23 @@ export function parseProfile(
     surfaceWindLimitMs: convertToBaseUnit(common.surfaceWindLimit, units.speed),
   };
   if (values.type === "gas") {
-    const gas = createGasSchema(units).cast(values);
+    const gas = createGasSchema(units, values).cast(values);
     return {
       ...base,
       ballastKg: convertMass(gas.ballast),
-      gasM3: convertToBaseUnit(gas.gasVolume ?? gas.envelopeVolume, units.volume),
+      gasM3: convertToBaseUnit(gas.gasVolume ?? gas.envelopeVolume, values.volumeUnit),
       gasType: values.gasType,
       type: "gas",
     };
   }
-  const hotAir = createHotAirSchema(units, values.tankUnit).cast(values);
+  const hotAir = createHotAirSchema(units, values).cast(values);
+  const fuelUnitSizeKg = getFuelUnitSizeKg(values.tankUnit);
   return {
     ...base,
-    burnKgPerHour: convertMass(hotAir.burnRate),
+    burnKgPerHour: hotAir.burnRate * fuelUnitSizeKg,
     envelopeTemperatureC: convertToCelsius(hotAir.envelopeTemperature, units.temperature),
     tanks: hotAir.tanks.map((tank) => ({
-      capacityKg: tank.capacity * getFuelUnitSizeKg(values.tankUnit),
+      capacityKg: tank.capacity * fuelUnitSizeKg,
       id: tank.id,
     })),
     type: "hotAir",

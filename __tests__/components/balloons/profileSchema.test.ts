@@ -2,6 +2,7 @@ import { prepareDataForValidation } from "formik";
 import { PLAN_PROFILE } from "@/__tests__/support/plans";
 import { createProfileFormValues } from "@/components/balloons/profileFormValues";
 import { createProfileSchema, parseProfile } from "@/components/balloons/profileSchema";
+import { changeTankUnit, changeVolumeUnit } from "@/components/balloons/profileUnits";
 import { getDisplayUnits } from "@/domain/units/units";
 
 const METRIC = getDisplayUnits({ altitudeUnit: null, speedUnit: null, unitSystem: "metric" });
@@ -9,7 +10,11 @@ const IMPERIAL = getDisplayUnits({ altitudeUnit: null, speedUnit: null, unitSyst
 
 function createValues(changes = {}, units = METRIC) {
   return {
-    ...createProfileFormValues(PLAN_PROFILE, { tankId: "tank", type: "hotAir" }, units),
+    ...createProfileFormValues(
+      PLAN_PROFILE,
+      { tankId: "tank", tankUnit: units.mass, type: "hotAir" },
+      units
+    ),
     ...changes,
   };
 }
@@ -44,6 +49,43 @@ describe("profile form", () => {
     const values = createValues({ tanks: [{ capacity: "80", id: "tank" }], tankUnit: "L" });
 
     expect(parseProfile("id", values, METRIC).tanks[0].capacityKg).toBeCloseTo(40.24);
+  });
+
+  it("takes the fuel use in the unit of the tanks", () => {
+    const values = createValues({ burnRate: "20", tankUnit: "gal" }, IMPERIAL);
+
+    expect(parseProfile("id", values, IMPERIAL).burnKgPerHour).toBeCloseTo(38.08);
+  });
+
+  it("converts the fuel use when the tank unit changes", () => {
+    expect(changeTankUnit(createValues({ burnRate: "84" }, IMPERIAL), "gal").burnRate).toBe(
+      "20.01"
+    );
+  });
+
+  it("converts the envelope volume when its unit changes", () => {
+    expect(changeVolumeUnit(createValues({ envelopeVolume: "1000" }), "ft³").envelopeVolume).toBe(
+      "35315"
+    );
+  });
+
+  it("keeps a volume that was typed before its unit was chosen", () => {
+    const values = changeVolumeUnit(createValues({ envelopeVolume: "105000" }), "ft³");
+
+    expect(parseProfile("id", values, METRIC).envelopeVolumeM3).toBeCloseTo(2973, 0);
+  });
+
+  it.each([
+    ["mph", "11"],
+    ["kt", "10"],
+  ])("offers round defaults in feet and %s", (speed, surfaceWindLimit) => {
+    const defaults = { tankId: "tank", tankUnit: "lb", type: "hotAir" };
+
+    expect(createProfileFormValues(null, defaults, { ...IMPERIAL, speed })).toMatchObject({
+      climbRate: "400",
+      descentRate: "300",
+      surfaceWindLimit,
+    });
   });
 
   it("fills a gas envelope when no gas volume is given", () => {

@@ -13,6 +13,7 @@ const NIGHT_BALLAST_KG_PER_M3 = 0.1;
 const LANDING_BALLAST_SHARE = 0.1;
 
 export interface FuelCheck {
+  burnKgPerHour: number;
   enduranceMin: number;
   fuelKg: number;
   kind: "fuel";
@@ -39,6 +40,7 @@ export function checkFuel(plan: FlightPlan, profile: HotAirProfile): FuelCheck {
   const enduranceMin = (fuelKg * 60) / profile.burnKgPerHour;
   const minutesLeftAtLanding = enduranceMin - plan.durationMin;
   return {
+    burnKgPerHour: profile.burnKgPerHour,
     enduranceMin,
     fuelKg,
     kind: "fuel",
