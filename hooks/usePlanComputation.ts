@@ -16,6 +16,7 @@ import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { createWindField } from "@/domain/wind/field/windField";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { applyLaunchElevation } from "@/store/useWindObservationStore";
 import { useGroundLoad } from "./useGroundData";
 import { useNow } from "./useNow";
 import { useOfflineCoverage } from "./useOfflineCoverage";
@@ -60,6 +61,13 @@ export function usePlanComputation(): PlanResult {
     () => ground && resolvePlan(draft, { isPremium, now: launchTime, profile, terrain: ground }),
     [draft, ground, isPremium, launchTime, profile]
   );
+  const resolvedLaunch = plan?.launch;
+  useEffect(() => {
+    if (resolvedLaunch) {
+      applyLaunchElevation(resolvedLaunch);
+    }
+  }, [resolvedLaunch]);
+
   const winds = useWindInputs(plan && createWindRequest(plan, draft.windSource));
   const windField = useMemo(() => winds.inputs && createWindField(winds.inputs), [winds.inputs]);
   const job = useMemo(

@@ -9,14 +9,22 @@ import {
   createReachableAreaTask,
   type ReachableArea,
 } from "@/domain/solvers/reachableArea";
+import type { SolverSettings } from "@/domain/solvers/solverRequest";
 import { createSolverRequest } from "@/domain/solvers/solverRequest";
 import type { GroundData } from "@/domain/terrain/groundData";
 import { usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { useFormatter } from "./useFormatter";
 import { useGroundData } from "./useGroundData";
 import { type TaskResult, useTaskResult } from "./useTaskResult";
 
 /** A solved track curves, so the ground is loaded this far beside the straight line. */
 const ROUTE_MARGIN_M = 3000;
+
+function useSolverSettings(): SolverSettings {
+  const limits = usePlanToolsStore((state) => state.limits);
+  const altitudeUnit = useFormatter().units.altitude;
+  return useMemo(() => ({ ...limits, altitudeUnit }), [altitudeUnit, limits]);
+}
 
 function useRouteGround(launch: LatLon, target: LatLon | null): GroundData | null {
   const ends = target ? [launch, target] : [];
@@ -24,10 +32,10 @@ function useRouteGround(launch: LatLon, target: LatLon | null): GroundData | nul
 }
 
 export function useReachableArea(plan: FlightPlan, inputs: PlanInputs): ReachableArea | null {
-  const limits = usePlanToolsStore((state) => state.limits);
+  const settings = useSolverSettings();
   const createTask = useCallback(
-    () => createReachableAreaTask(createSolverRequest(plan, inputs, limits)),
-    [inputs, limits, plan]
+    () => createReachableAreaTask(createSolverRequest(plan, inputs, settings)),
+    [inputs, settings, plan]
   );
   return useTaskResult(createTask).result;
 }
@@ -37,14 +45,14 @@ export function useTargetSolution(
   { windField }: PlanInputs,
   target: LatLon | null
 ): TaskResult<TargetSolution> {
-  const limits = usePlanToolsStore((state) => state.limits);
+  const settings = useSolverSettings();
   const ground = useRouteGround(plan.launch, target);
   const createTask = useMemo(
     () =>
       target &&
       ground &&
-      (() => createTargetTask(createSolverRequest(plan, { ground, windField }, limits), target)),
-    [ground, limits, plan, target, windField]
+      (() => createTargetTask(createSolverRequest(plan, { ground, windField }, settings), target)),
+    [ground, settings, plan, target, windField]
   );
   return useTaskResult(createTask);
 }
@@ -55,7 +63,7 @@ export function useLaunchArea(
   { windField }: PlanInputs,
   field: LatLon | null
 ): LatLon[] | null {
-  const limits = usePlanToolsStore((state) => state.limits);
+  const settings = useSolverSettings();
   const ground = useRouteGround(plan.launch, field);
   const createTask = useMemo(() => {
     if (!(field && ground)) {
@@ -64,9 +72,9 @@ export function useLaunchArea(
     const elevationM = ground.getElevation(field.lat, field.lon)?.elevationM;
     return () =>
       createLaunchAreaTask(
-        createSolverRequest(plan, { ground, windField }, limits, elevationM),
+        createSolverRequest(plan, { ground, windField }, settings, elevationM),
         field
       );
-  }, [field, ground, limits, plan, windField]);
+  }, [field, ground, settings, plan, windField]);
   return useTaskResult(createTask).result;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useCallback } from "react";
 import type { Task } from "@/domain/tasks/task";
 import { thinLayers } from "@/domain/wind/observation";
 import {
@@ -9,7 +9,7 @@ import {
 import { SoundingError } from "@/domain/wind/sounding/soundingError";
 import type { SoundingTable } from "@/domain/wind/sounding/soundingTable";
 import type { WindLayer } from "@/domain/wind/windLayer";
-import { runTaskInSlices } from "@/services/runTaskInSlices";
+import { useTaskResult } from "./useTaskResult";
 
 export interface SoundingImport {
   table: SoundingTable | null;
@@ -40,16 +40,8 @@ export function useSoundingImport(
   text: string,
   options: SoundingOptions
 ): SoundingImport & { isPending: boolean } {
-  const input = useMemo(() => ({ options, text }), [options, text]);
-  const [parsed, setParsed] = useState({ input, result: EMPTY_IMPORT });
-  useEffect(() => {
-    const controller = new AbortController();
-    runTaskInSlices(importSounding(input.text, input.options), controller.signal).then((result) => {
-      if (result) {
-        setParsed({ input, result });
-      }
-    });
-    return () => controller.abort();
-  }, [input]);
-  return { ...parsed.result, isPending: parsed.input !== input };
+  const { isCurrent, result } = useTaskResult(
+    useCallback(() => importSounding(text, options), [options, text])
+  );
+  return { ...(result ?? EMPTY_IMPORT), isPending: !isCurrent };
 }

@@ -10,6 +10,7 @@ import { useWindObservationStore } from "@/store/useWindObservationStore";
 import type { LoadedWinds } from "@/store/windInputs";
 import { useForecast } from "./useForecast";
 import { useNow } from "./useNow";
+import { useServices } from "./useServices";
 
 export interface WindInputsResult extends LoadedWinds {
   isFetching: boolean;
@@ -19,7 +20,8 @@ export interface WindInputsResult extends LoadedWinds {
 
 /** Returns the winds for `request`. `inputs` keeps its identity until the winds change. */
 export function useWindInputs(request: WindRequest | null): WindInputsResult {
-  const now = useNow(MILLIS_PER_MINUTE);
+  const { clock } = useServices();
+  const tickTime = useNow(MILLIS_PER_MINUTE);
   const isOffline = useConnectivityStore((state) => !state.isConnected);
   const source = request?.source ?? "forecast";
   const { forecast, isFetching, problem, refresh } = useForecast(
@@ -35,10 +37,11 @@ export function useWindInputs(request: WindRequest | null): WindInputsResult {
     [forecast, observations]
   );
   const forecastProblem = request ? problem : null;
-  const status = useMemo(
-    () => getWindStatus({ forecast, observations }, { forecastProblem, isOffline, now, source }),
-    [forecast, observations, forecastProblem, isOffline, now, source]
-  );
+  const status = useMemo(() => {
+    // Winds that arrive between two ticks must not count as dated in the future.
+    const now = Math.max(tickTime, clock.getTime());
+    return getWindStatus({ forecast, observations }, { forecastProblem, isOffline, now, source });
+  }, [clock, forecast, observations, forecastProblem, isOffline, source, tickTime]);
   return {
     inputs,
     isFetching,

@@ -19,6 +19,8 @@ export const briefingText = {
   altitudes: "Altitudes MSL",
   step: (altitude: string, time: string): string => `${altitude} from ${time}`,
   winds: "Winds over the launch, true",
+  windHeight: (height: string, altitude: string): string => `${height} AGL (${altitude} MSL)`,
+  measured: "* Measured.",
   load: "Load sheet",
   fuel: "Fuel",
   ballast: "Ballast",

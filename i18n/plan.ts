@@ -4,8 +4,9 @@ import type { LatLon } from "@/domain/geo/position";
 import type { FlightPlan, ResolvedLaunch } from "@/domain/planning/flightPlan";
 import type { AltitudeReference } from "@/domain/planning/planDraft";
 import { getSunTimes } from "@/domain/planning/sun";
+import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { getLocalMoment } from "@/domain/time/timeZone";
+import { getLocalMoment, getTimeZone } from "@/domain/time/timeZone";
 import {
   type Formatter,
   formatCompassPoint,
@@ -39,6 +40,8 @@ export const planText = {
     forecastHint: "The weather model, along the track",
     manual: "My own winds",
     manualHint: "The sounding that you typed or pasted",
+    withMeasurement: (source: string): string => `${source} + measured`,
+    useForecast: "Use the forecast",
     view: "See the winds",
     type: "Type winds",
     paste: "Paste or open winds",
@@ -79,8 +82,9 @@ export const planText = {
   map: {
     hintTitle: "Plan a flight",
     hint: "Touch and hold the map where you will launch.",
-    hintWithoutMap: "Choose a launch point in the Plan tab.",
+    hintWithoutMap: "Choose where you will launch.",
     openPlan: "Open the plan",
+    chooseLaunch: "Choose a launch point",
     launchMoved: "Launch point moved",
     balloon: "Balloon",
     landingPoint: "Expected landing",
@@ -160,8 +164,8 @@ export const launchText = {
 export const launchTimeText = {
   title: "Launch time",
   shortcuts: "Quick choices",
-  sunrise: (time: string): string => `Sunrise ${time}`,
-  evening: (time: string): string => `Evening ${time}`,
+  sunrise: (time: string): string => `${time} · sunrise`,
+  evening: (time: string): string => `${time} · evening`,
   time: "Time at the launch site",
   invalidTime: "Enter a time, such as 06:45",
   skippedTime: "The clocks skip this time on that day",
@@ -241,6 +245,13 @@ export function describeLaunchTime({ launch, launchTime, timeZone }: FlightPlan)
       ? "at"
       : `${formatDuration(Math.abs(offsetMin))} ${offsetMin < 0 ? "before" : "after"}`;
   return `${timeText} · ${relation} ${isNearerSunrise ? "sunrise" : "sunset"}`;
+}
+
+/** Returns "Wed 09:00" in `timeZone`, with the clock time at `point` where that differs. */
+export function describePointTime(point: TimedPosition, timeZone: string): string {
+  const time = formatTime(point.t, "weekdayTime", timeZone);
+  const localTime = formatTime(point.t, "time", getTimeZone(point));
+  return time.endsWith(localTime) ? time : `${time} (${localTime} there)`;
 }
 
 /** Returns a name such as "America/Denver, UTC−06:00". */

@@ -189,7 +189,10 @@ export function describeZoneEncounter(
     launch: { title: `Launch inside ${zone.name}`, detail: "No launch is allowed there" },
     landing: { title: `Landing inside ${zone.name}`, detail: "No landing is allowed there" },
     tooLow: { title: `Too low over ${zone.name}`, detail },
-    maybeTooLow: { title: `May be too low over ${zone.name}`, detail },
+    maybeTooLow: {
+      title: `May be too low over ${zone.name}`,
+      detail: `${detail} · the terrain there is uncertain`,
+    },
     overflight: { title: `Crosses ${zone.name}`, detail },
   }[kind];
 }
@@ -222,6 +225,7 @@ function describeWindAge(check: WindAgeCheck, now: EpochMillis): CheckDescriptio
     };
   }
   const details = {
+    clock: "Dated later than this phone’s clock: get fresh winds",
     stale: "Older than 3 h: get fresh winds",
     offline: "You’re offline, so newer winds may exist",
     none: "Fresh enough to plan with",
@@ -268,6 +272,11 @@ export function describeCheck(
       return describeSurfaceWind(check, format);
     case "daylight":
       return { title: describeSunTimes(check.sunTimes, timeZone), detail: describeLight(check) };
+    case "thermals":
+      return {
+        title: "Thermals are likely",
+        detail: `The sun is up to ${Math.round(check.sunAltitudeDeg)}° high during the flight`,
+      };
     case "terrain":
       return describeTerrain(check, format);
     case "zones":
@@ -289,7 +298,16 @@ export function describeCheck(
 }
 
 /** Names the winds by their time rather than their age, for text that is kept or printed. */
-export function describeRecordedWinds({ source, updatedAt }: WindStatus, timeZone: string): string {
+export function describeRecordedWinds(
+  { measuredAt, source, updatedAt }: WindStatus,
+  timeZone: string
+): string {
   const name = windsText.source[source];
-  return updatedAt === null ? name : `${name} of ${formatTime(updatedAt, "dateTime", timeZone)}`;
+  if (updatedAt === null) {
+    return name;
+  }
+  const base = `${name} of ${formatTime(updatedAt, "dateTime", timeZone)}`;
+  return measuredAt === null || source === "measured"
+    ? base
+    : `${base}, with winds measured at ${formatTime(measuredAt, "time", timeZone)}`;
 }

@@ -1,8 +1,8 @@
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import type { BallastCheck, FuelCheck } from "@/domain/planning/checks/consumableChecks";
+import type { DaylightCheck } from "@/domain/planning/checks/daylightCheck";
 import type { PlanCheck } from "@/domain/planning/checks/planChecks";
 import type { LoadSheet } from "@/domain/planning/loadSheet";
-import type { SunTimes } from "@/domain/planning/sun";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { DirectionSense } from "@/domain/wind/conventions";
 import type { SurfaceWind } from "@/domain/wind/field/surfaceWind";
@@ -26,6 +26,8 @@ export const CHECK_METHOD_TEXT: Partial<Record<PlanCheck["kind"], string>> = {
   surfaceWind:
     "The wind at treetop height, against your balloon’s limit. When the lowest known wind is far above the ground, it is only an estimate: measure the wind on the field.",
   daylight: "Times are local to the launch site. The light is checked all along the track.",
+  thermals:
+    "A high sun heats the ground, and the rising air makes a balloon hard to control and to land. This is a rule of thumb: cloud, snow or a strong inversion can keep the air still.",
   terrain:
     "The lowest height above the ground between the first climb and the final descent. Trees, masts and power lines come on top of the terrain.",
   zones: "Checked against the overlays that are switched on. They are not an airspace chart.",
@@ -133,14 +135,29 @@ export function listBallastFigures(check: BallastCheck, format: Formatter): Figu
   ];
 }
 
-export function listSunFigures(sunTimes: SunTimes, timeZone: string): Figure[] {
-  const formatEvent = (time: EpochMillis | null): string =>
-    time === null ? "None this day" : formatTime(time, "time", timeZone);
+export function listSunFigures(
+  { landingSunTimes, sunTimes }: DaylightCheck,
+  timeZone: string
+): Figure[] {
+  const formatEvent = (time: EpochMillis | null, style: "time" | "weekdayTime" = "time"): string =>
+    time === null ? "None this day" : formatTime(time, style, timeZone);
   return [
     { label: "Civil dawn", value: formatEvent(sunTimes.dawn) },
     { label: "Sunrise", value: formatEvent(sunTimes.sunrise) },
     { label: "Sunset", value: formatEvent(sunTimes.sunset) },
     { label: "Civil dusk", value: formatEvent(sunTimes.dusk) },
+    ...(landingSunTimes
+      ? [
+          {
+            label: "Sunrise where you land",
+            value: formatEvent(landingSunTimes.sunrise, "weekdayTime"),
+          },
+          {
+            label: "Sunset where you land",
+            value: formatEvent(landingSunTimes.sunset, "weekdayTime"),
+          },
+        ]
+      : []),
   ];
 }
 
@@ -162,7 +179,7 @@ export function listCheckFigures(
         { label: "Your limit", value: format.speed(check.limitMs).text },
       ];
     case "daylight":
-      return listSunFigures(check.sunTimes, timeZone);
+      return listSunFigures(check, timeZone);
     case "zones":
       return check.encounters.slice(1).map((encounter) => {
         const { detail, title } = describeZoneEncounter(encounter, format);

@@ -63,7 +63,7 @@ export const windowText = {
   used: (time: string): string => `Launch moved to ${time}`,
   needsForecast: {
     title: "The launch window needs a forecast",
-    body: "Typed winds stay the same all day, so every launch time would land in the same place.",
+    body: "It compares the hours of the forecast. Typed winds stay the same all day, so they can’t stand in for it.",
     action: "Use the forecast",
   },
   noForecast: {

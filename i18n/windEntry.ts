@@ -76,6 +76,7 @@ export const windEntryText = {
     notText:
       "This file holds no plain text. Save the spreadsheet as CSV, or copy its cells and paste them.",
     unreadableFile: "This file couldn’t be opened. Try again, or paste its text.",
+    missingReference: "Are these heights above the ground (AGL) or above sea level (MSL)?",
     longText: "Long table",
     clear: "Remove the table",
     station: "Station",

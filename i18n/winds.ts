@@ -41,9 +41,14 @@ export const windsText = {
     unreachable: "Forecast unavailable",
     noSounding: "No sounding",
   },
+  clock: "Clock changed",
   offline: "Offline",
   stale: "Out of date",
   warning: {
+    clock: {
+      title: "The age of these winds is unknown",
+      body: "They are dated later than this phone’s clock. Check its date and time, then get newer winds.",
+    },
     stale: {
       title: "These winds are more than 3 hours old",
       body: "Get newer ones, or check them with a pibal before you launch.",
@@ -145,12 +150,13 @@ export function describeWindAge(time: EpochMillis, now: EpochMillis): string {
 
 /** Returns the source and age, such as "Forecast · 24 min old", or what is missing. */
 export function describeWindStatus(status: WindStatus, now: EpochMillis): string {
-  const { measuredAt, problem, source, updatedAt } = status;
+  const { measuredAt, problem, source, updatedAt, warning } = status;
   if (updatedAt === null) {
     return problem ? windsText.shortProblem[problem] : windsText.source.none;
   }
   const addition = measuredAt === null || source === "measured" ? "" : " + measured";
-  return `${windsText.source[source]}${addition} · ${describeWindAge(updatedAt, now)}`;
+  const age = warning === "clock" ? "age unknown" : describeWindAge(updatedAt, now);
+  return `${windsText.source[source]}${addition} · ${age}`;
 }
 
 /** Returns "From 270° · 10 kt" or "To 090° · 10 kt". */

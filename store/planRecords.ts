@@ -50,6 +50,7 @@ export function recordPlan(
     return { detail, status: check.status, title: recordedTitle };
   });
   return createPlanRecord({
+    altitudeUnit: context.format.units.altitude,
     checkNotes,
     draft: { ...draft, launchTime: plan.launchTime, profileId: plan.profile?.id ?? null },
     isPremium,

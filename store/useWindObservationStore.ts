@@ -1,9 +1,9 @@
 import { shallow } from "zustand/shallow";
 import type { LatLon } from "@/domain/geo/position";
+import type { ResolvedLaunch } from "@/domain/planning/flightPlan";
 import { applySiteElevation, thinLayers, type WindObservation } from "@/domain/wind/observation";
 import type { WindLayer } from "@/domain/wind/windLayer";
 import { createPersistedStore } from "./persistence";
-import { usePlanDraftStore } from "./usePlanDraftStore";
 
 const MAX_OBSERVATIONS_PER_KIND = 20;
 
@@ -66,14 +66,11 @@ export const useWindObservationStore = createPersistedStore<WindObservationState
   })
 );
 
-// Winds that were entered above the ground follow the pilot's correction of the launch elevation.
-usePlanDraftStore.subscribe(({ draft: { launch } }, previous) => {
-  if (!launch || launch.elevationM === null || launch === previous.draft.launch) {
-    return;
-  }
+/** Moves the winds that were entered above the ground at `launch` to its present elevation. */
+export function applyLaunchElevation(launch: ResolvedLaunch): void {
   const stored = useWindObservationStore.getState().observations;
   const observations = applySiteElevation(stored, launch, launch.elevationM);
-  if (!shallow(observations, stored)) {
+  if (launch.elevationSource !== "unknown" && !shallow(observations, stored)) {
     useWindObservationStore.setState({ observations });
   }
-});
+}

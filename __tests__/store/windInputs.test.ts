@@ -12,7 +12,7 @@ import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
 import { flushPersistedStores, loadPersistedStores } from "@/store/persistence";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
-import { useWindObservationStore } from "@/store/useWindObservationStore";
+import { applyLaunchElevation, useWindObservationStore } from "@/store/useWindObservationStore";
 import { useWindPreferencesStore } from "@/store/useWindPreferencesStore";
 import { fetchWindInputs, loadWindInputs, saveObservation } from "@/store/windInputs";
 
@@ -148,7 +148,7 @@ describe("observations", () => {
   ])("%s when the launch elevation is corrected", (_, overrides, expectedAltitudes) => {
     saveObservation(createObservation(overrides));
 
-    usePlanDraftStore.getState().setLaunch({ ...WIND_POSITION, elevationM: 130 });
+    applyLaunchElevation({ ...WIND_POSITION, elevationM: 130, elevationSource: "pilot" });
 
     const [{ layers }] = useWindObservationStore.getState().observations;
     expect(layers.map((layer) => layer.altitudeM)).toEqual(expectedAltitudes);

@@ -36,10 +36,11 @@ const KIND_OPTIONS = (["welcome", "avoid"] as const).map((value) => ({
 }));
 
 function PositionFields(): ReactNode {
-  const { setFieldValue, values } = useFormikContext<PlaceFormValues>();
+  const { initialValues, setFieldValue, values } = useFormikContext<PlaceFormValues>();
   const format = useFormatter();
   const fix = useLocationStore((state) => state.fix);
   const place = parsePlace(values);
+  const radiiM = [...new Set([...PLACE_RADII_M[format.units.length], initialValues.radiusM])];
   const movePlace = (position: LatLon) =>
     setFieldValue("coordinates", formatCoordinates(position, "decimal"));
   return (
@@ -61,7 +62,7 @@ function PositionFields(): ReactNode {
         <ChoiceChips
           label={text.radius}
           onChange={(radiusM) => setFieldValue("radiusM", radiusM)}
-          options={PLACE_RADII_M.map((value) => ({ label: format.distance(value).text, value }))}
+          options={radiiM.map((value) => ({ label: format.length(value).text, value }))}
           value={values.radiusM}
         />
       </Column>
@@ -91,12 +92,19 @@ interface PlaceEditorScreenProps {
 
 export function PlaceEditorScreen({ coordinates = "", place }: PlaceEditorScreenProps): ReactNode {
   const { createId } = useServices();
+  const { units } = useFormatter();
   const savePlace = usePilotPlaceStore((state) => state.savePlace);
   const deletePlace = usePilotPlaceStore((state) => state.deletePlace);
   const form = useFormik<PlaceFormValues>({
     initialValues: place
       ? { ...place, coordinates: formatCoordinates(place, "decimal") }
-      : { coordinates, kind: "welcome", name: "", notes: "", radiusM: PLACE_RADII_M[1] },
+      : {
+          coordinates,
+          kind: "welcome",
+          name: "",
+          notes: "",
+          radiusM: PLACE_RADII_M[units.length][1],
+        },
     validationSchema: placeSchema,
     onSubmit: (values) => {
       const parsedPlace = parsePlace(values);

@@ -1,11 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
 import { TextBox } from "@/components/forms/TextBox";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { Space } from "@/constants/Layout";
@@ -20,12 +20,16 @@ const MIN_SEARCHABLE_COUNT = 8;
 function PlaceRow({ place }: { place: PilotPlace }): ReactNode {
   const [firstNoteLine] = place.notes.split("\n");
   return (
-    <ListRow
-      {...PLACE_APPEARANCE[place.kind]}
-      onPress={() => openPlace(place.id)}
-      subtitle={[placesText.kinds[place.kind], firstNoteLine].filter(Boolean).join(" · ")}
-      title={place.name}
-    />
+    <View style={styles.item}>
+      <ListGroup>
+        <ListRow
+          {...PLACE_APPEARANCE[place.kind]}
+          onPress={() => openPlace(place.id)}
+          subtitle={[placesText.kinds[place.kind], firstNoteLine].filter(Boolean).join(" · ")}
+          title={place.name}
+        />
+      </ListGroup>
+    </View>
   );
 }
 
@@ -68,7 +72,6 @@ export function PlacesScreen(): ReactNode {
       <FlashList
         contentContainerStyle={styles.list}
         data={matches}
-        ItemSeparatorComponent={Divider}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
@@ -83,6 +86,7 @@ export function PlacesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: Space.xs },
+  item: { paddingBottom: Space.sm },
+  list: { paddingHorizontal: Space.lg, paddingTop: Space.xs },
   search: { paddingBottom: Space.md, paddingHorizontal: Space.lg },
 });

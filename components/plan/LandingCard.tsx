@@ -14,8 +14,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePremium } from "@/hooks/usePremium";
 import { useServices } from "@/hooks/useServices";
-import { formatTime } from "@/i18n/formatter";
-import { describeDisplacement, planText } from "@/i18n/plan";
+import { describeDisplacement, describePointTime, planText } from "@/i18n/plan";
 import { showToast } from "@/store/useFeedbackStore";
 
 export function LandingCard({
@@ -51,7 +50,7 @@ export function LandingCard({
           </AppText>
           <AppText color="secondaryText" variant="caption">
             {planText.result.after(
-              formatTime(landing.t, "weekdayTime", plan.timeZone),
+              describePointTime(landing, plan.timeZone),
               format.distance(prediction.distanceM).text
             )}
           </AppText>

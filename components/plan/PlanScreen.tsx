@@ -1,15 +1,20 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
+import { Touchable } from "@/components/ui/Touchable";
+import { Radius, TouchTarget } from "@/constants/Layout";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { balloonText } from "@/i18n/balloons";
 import { planText } from "@/i18n/plan";
 import { savedPlanText } from "@/i18n/savedPlans";
 import { AltitudeCard } from "./altitude/AltitudeCard";
 import { CheckList } from "./checks/CheckList";
+import { CheckSummaryBadge } from "./checks/CheckSummaryBadge";
 import { LandingCard } from "./LandingCard";
 import { LockedPlanNotice } from "./LockedPlanNotice";
 import { MissingWindNotice } from "./MissingWindNotice";
@@ -19,8 +24,10 @@ import { PlanSetupCard } from "./PlanSetupCard";
 import { PlanTools } from "./PlanTools";
 
 export function PlanScreen(): ReactNode {
-  const { outcome, plan } = usePlanResult();
+  const { checks, outcome, plan } = usePlanResult();
   const [isDragging, setIsDragging] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const checkListY = useRef(0);
   const actions = (
     <IconButton
       icon="bookmark-outline"
@@ -43,10 +50,22 @@ export function PlanScreen(): ReactNode {
   }
   return (
     <Screen
-      actions={actions}
+      actions={
+        <>
+          <Touchable
+            accessibilityHint={planText.checks.title}
+            onPress={() => scrollRef.current?.scrollTo({ animated: false, y: checkListY.current })}
+            style={styles.summary}
+          >
+            <CheckSummaryBadge checks={checks} />
+          </Touchable>
+          {actions}
+        </>
+      }
       footer={<Button label={planText.showOnMap} onPress={() => router.navigate("/")} />}
       kind="tab"
       scrollEnabled={!isDragging}
+      scrollRef={scrollRef}
       title={planText.title}
     >
       <LockedPlanNotice />
@@ -57,10 +76,20 @@ export function PlanScreen(): ReactNode {
         <MissingWindNotice />
       )}
       <AltitudeCard onDraggingChange={setIsDragging} plan={plan} />
-      <CheckList plan={plan} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          checkListY.current = nativeEvent.layout.y;
+        }}
+      >
+        <CheckList plan={plan} />
+      </View>
       {outcome ? <PlanActions outcome={outcome} plan={plan} /> : null}
       <SharingCard />
       <PlanTools />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { borderRadius: Radius.card, justifyContent: "center", minHeight: TouchTarget.standard },
+});

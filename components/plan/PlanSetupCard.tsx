@@ -12,6 +12,7 @@ import { formatCoordinates } from "@/domain/geo/coordinates";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { usePlanResult } from "@/hooks/usePlanResult";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { describeElevation, planText } from "@/i18n/plan";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
@@ -44,9 +45,11 @@ export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
   const format = useFormatter();
   const isLaunchNow = usePlanDraftStore((state) => state.draft.launchTime === null);
   const windSource = usePlanDraftStore((state) => state.draft.windSource);
+  const { windStatus } = usePlanResult();
   const [isChoosingWinds, setIsChoosingWinds] = useState(false);
   const { durationMin, launch, launchTime, profile, timeZone } = plan;
   const labels = planText.setup;
+  const sourceName = planText.windSource[windSource];
   return (
     <>
       <ListGroup>
@@ -79,7 +82,11 @@ export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
             icon="weather-windy"
             label={labels.winds}
             onPress={() => setIsChoosingWinds(true)}
-            value={planText.windSource[windSource]}
+            value={
+              windStatus.measuredAt === null
+                ? sourceName
+                : planText.windSource.withMeasurement(sourceName)
+            }
           />
         </View>
       </ListGroup>

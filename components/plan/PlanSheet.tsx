@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { IconTile } from "@/components/ui/Icon";
+import { Icon, IconTile } from "@/components/ui/Icon";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
@@ -23,17 +23,25 @@ import { TimeScrubber } from "./TimeScrubber";
 function LaunchHint(): ReactNode {
   const { map } = useServices();
   return (
-    <Row>
-      <IconTile name={map ? "gesture-tap-hold" : "map-marker-outline"} />
-      <Fill>
-        <AppText role="heading" variant="subheading">
-          {planText.map.hintTitle}
-        </AppText>
-        <AppText color="secondaryText" variant="caption">
-          {map ? planText.map.hint : planText.map.hintWithoutMap}
-        </AppText>
-      </Fill>
-    </Row>
+    <Touchable
+      accessibilityHint={planText.map.chooseLaunch}
+      onPress={() => router.push("/plan/launch")}
+      style={styles.title}
+    >
+      <Row>
+        {" "}
+        <IconTile name={map ? "gesture-tap-hold" : "map-marker-outline"} />
+        <Fill>
+          <AppText role="heading" variant="subheading">
+            {planText.map.hintTitle}
+          </AppText>
+          <AppText color="secondaryText" variant="caption">
+            {map ? planText.map.hint : planText.map.hintWithoutMap}
+          </AppText>
+        </Fill>
+        <Icon name="chevron-right" />
+      </Row>
+    </Touchable>
   );
 }
 

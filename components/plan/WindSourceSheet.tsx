@@ -4,6 +4,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ChoiceRow, ListRow } from "@/components/ui/ListRow";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { planText } from "@/i18n/plan";
+import { windsText } from "@/i18n/winds";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 
 const text = planText.windSource;
@@ -34,6 +35,11 @@ export function WindSourceSheet({ onClose }: { onClose: () => void }): ReactNode
         ))}
       </ListGroup>
       <ListGroup>
+        <ListRow
+          icon="balloon"
+          onPress={() => openScreen("/winds/pibal")}
+          title={windsText.entry.pibal.title}
+        />
         <ListRow
           icon="keyboard-outline"
           onPress={() => openScreen("/winds/sounding")}

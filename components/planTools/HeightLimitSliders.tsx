@@ -27,12 +27,10 @@ function HeightSlider({ heightM, label, maxHeightM, onChange }: HeightSliderProp
   const valueText = planToolsText.limits.height(format.altitude(heightM).text);
   return (
     <View style={styles.slider}>
-      <Row gap="xs" isSpread isWrapping>
-        <AppText color="secondaryText" variant="label">
-          {label}
-        </AppText>
-        <AppText variant="captionStrong">{valueText}</AppText>
-      </Row>
+      <AppText color="secondaryText" variant="label">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong">{valueText}</AppText>
       <Slider
         label={label}
         max={step * Math.ceil(convertFromBaseUnit(maxHeightM, unit) / step)}
@@ -69,4 +67,4 @@ export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ slider: { flexBasis: 135, flexGrow: 1 } });
+const styles = StyleSheet.create({ slider: { flexBasis: 120, flexGrow: 1 } });

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from "react";
-import { MissingWindNotice } from "@/components/plan/MissingWindNotice";
+import { MissingWindState } from "@/components/plan/MissingWindNotice";
 import { NoPlanState } from "@/components/plan/PlanEditorGate";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { IconName } from "@/components/ui/Icon";
@@ -21,6 +21,7 @@ interface PlanToolGateProps {
   /** What the tool gives, for a pilot without Premium. */
   description: string;
   icon: IconName;
+  needsForecast?: boolean;
   renderTool: (props: PlanToolProps) => ReactNode;
   title: string;
 }
@@ -29,6 +30,7 @@ interface PlanToolGateProps {
 export function PlanToolGate({
   description,
   icon,
+  needsForecast = false,
   renderTool,
   title,
 }: PlanToolGateProps): ReactNode {
@@ -53,5 +55,9 @@ export function PlanToolGate({
   if (plan && inputs) {
     return renderTool({ inputs, plan });
   }
-  return <Screen title={title}>{plan ? <MissingWindNotice /> : <NoPlanState />}</Screen>;
+  return (
+    <Screen title={title}>
+      {plan ? <MissingWindState needsForecast={needsForecast} /> : <NoPlanState />}
+    </Screen>
+  );
 }

@@ -12,7 +12,11 @@ import type { WindStatus } from "@/domain/wind/windStatus";
 import { useNow } from "@/hooks/useNow";
 import { describeWindStatus, windsText } from "@/i18n/winds";
 
-const WARNING_ICONS = { offline: "cloud-off-outline", stale: "clock-alert-outline" } as const;
+const WARNING_ICONS = {
+  clock: "clock-alert-outline",
+  offline: "cloud-off-outline",
+  stale: "clock-alert-outline",
+} as const;
 
 interface WindStatusChipProps {
   /** Draws the chip for use over the map. */

@@ -2,9 +2,11 @@ import type { Ellipse, LatLon } from "@/domain/geo/position";
 import type { LandingSpread } from "@/domain/landing/predictLanding";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { EpochMillis } from "@/domain/time/epoch";
+import type { AltitudeUnit } from "@/domain/units/units";
 import type { SurfaceWind } from "@/domain/wind/field/surfaceWind";
 import type { WindLayer } from "@/domain/wind/windLayer";
 import type { WindStatus } from "@/domain/wind/windStatus";
+import { getTableHeightsM } from "@/domain/wind/windTable";
 import type { CheckStatus } from "./checks/checkStatus";
 import type { FlightPlan } from "./flightPlan";
 import { getMaxPlannedAltitudeM } from "./loadSheet";
@@ -15,7 +17,6 @@ import { sampleTrack } from "./trackSampling";
 /** One point every 10 s for an hour, and every 12 min for 72 hours. */
 const MAX_TRACK_POINT_COUNT = 361;
 export const THUMBNAIL_POINT_COUNT = 24;
-const WIND_HEIGHTS_AGL_M = [10, 100, 300, 600, 1000, 1500, 2000, 3000, 4000, 6000, 8000];
 
 /** A check as it read when the record was made. */
 export interface CheckNote {
@@ -54,25 +55,34 @@ export interface SavedPlanSummary {
   timeZone: string;
 }
 
-/** Returns standard heights up to the first above the plan's highest altitude. */
-function listWindAltitudes(plan: FlightPlan): number[] {
-  const altitudes = WIND_HEIGHTS_AGL_M.map((heightM) => plan.launch.elevationM + heightM);
+/** Returns the altitudes of the wind table, up to the first above the plan's highest altitude. */
+function listWindAltitudes(plan: FlightPlan, unit: AltitudeUnit): number[] {
+  const altitudes = getTableHeightsM(unit, true).map((heightM) => plan.launch.elevationM + heightM);
   const maxAltitudeM = getMaxPlannedAltitudeM(plan);
   return altitudes.slice(0, altitudes.filter((altitudeM) => altitudeM <= maxAltitudeM).length + 1);
 }
 
 interface RecordSources
   extends Pick<PlanRecord, "checkNotes" | "draft" | "plan" | "recordedAt" | "windStatus"> {
+  /** The winds are recorded at round heights in this unit. */
+  altitudeUnit: AltitudeUnit;
   /** Without premium, the record holds the wind at the planned altitude only. */
   isPremium: boolean;
   outcome: PlanOutcome;
 }
 
-export function createPlanRecord({ isPremium, outcome, ...sources }: RecordSources): PlanRecord {
+export function createPlanRecord({
+  altitudeUnit,
+  isPremium,
+  outcome,
+  ...sources
+}: RecordSources): PlanRecord {
   const { plan } = sources;
   const { calibrated, distanceM, landingWind, nominal, track } = outcome.prediction;
   const { elevationM: groundM, lat, lon } = plan.launch;
-  const windAltitudes = isPremium ? listWindAltitudes(plan) : [plan.altitudeSteps[0].altitudeM];
+  const windAltitudes = isPremium
+    ? listWindAltitudes(plan, altitudeUnit)
+    : [plan.altitudeSteps[0].altitudeM];
   const winds = windAltitudes.map((altM): WindLayer => {
     const { directionDeg, source, speedMs, validAt } = outcome.request.windField.getWind({
       altM,

@@ -30,6 +30,10 @@ export function getSunTimes(position: LatLon, time: EpochMillis, timeZone: strin
   };
 }
 
+export function getSunAltitudeDeg({ lat, lon }: LatLon, time: EpochMillis): number {
+  return getPosition(new Date(time), lat, lon).altitude;
+}
+
 /** Returns the light on the ground at `position`. */
 export function getLight({ lat, lon }: LatLon, time: EpochMillis): Light {
   const date = new Date(time);
@@ -40,6 +44,6 @@ export function getLight({ lat, lon }: LatLon, time: EpochMillis): Light {
   const isTwilight =
     dawn && dusk
       ? date >= dawn && date <= dusk
-      : getPosition(date, lat, lon).altitude > CIVIL_TWILIGHT_ALTITUDE_DEG;
+      : getSunAltitudeDeg({ lat, lon }, time) > CIVIL_TWILIGHT_ALTITUDE_DEG;
   return isTwilight ? "twilight" : "night";
 }

@@ -6,8 +6,9 @@ import type { Task } from "@/domain/tasks/task";
 import { type AltitudeProfile, estimateDrift } from "./profileDrift";
 import { refineProfile, type ScoredProfile, searchProfiles } from "./profileSearch";
 import {
-  ALTITUDE_INCREMENT_M,
   createSearchSpace,
+  getAltitudeIncrementM,
+  getAltitudes,
   getGridValues,
   getLevelProfiles,
   getTwoStepProfiles,
@@ -35,8 +36,7 @@ export interface TargetSolution extends AltitudeProfile {
 
 /** Returns `profile` with one more step, at each of a few times and altitudes. */
 function getExtendedProfiles(space: SearchSpace, { durationMin, steps }: AltitudeProfile) {
-  const { maxAltitudeM, minAltitudeM } = space;
-  const altitudes = getGridValues(minAltitudeM, maxAltitudeM, 8, ALTITUDE_INCREMENT_M);
+  const altitudes = getAltitudes(space, 8);
   return getGridValues(0, durationMin, 9, 1)
     .filter((fromMin) => fromMin < durationMin && steps.every((step) => step.fromMin !== fromMin))
     .flatMap((fromMin) =>
@@ -132,16 +132,17 @@ function findObstructionM({ descentIndex, track, warnings }: SimulatedFlight): n
  * into terrain, it solves again above that terrain, as far as the upper limit allows.
  */
 export function* createTargetTask(request: SolverRequest, target: LatLon): Task<TargetSolution> {
+  const incrementM = getAltitudeIncrementM(request);
   let { minAltitudeM } = request;
   let solution = yield* solveWithinLimits(request, target);
   for (let count = 0; count < MAX_TERRAIN_RETRY_COUNT; count += 1) {
     const obstructionM = findObstructionM(solution.flight) ?? Number.NEGATIVE_INFINITY;
     const incrementCount = Math.ceil(
-      (obstructionM + TERRAIN_CLEARANCE_M - minAltitudeM) / ALTITUDE_INCREMENT_M
+      (obstructionM + TERRAIN_CLEARANCE_M - minAltitudeM) / incrementM
     );
     const clearAltitudeM = Math.min(
       request.maxAltitudeM,
-      minAltitudeM + incrementCount * ALTITUDE_INCREMENT_M
+      minAltitudeM + incrementCount * incrementM
     );
     if (clearAltitudeM <= minAltitudeM) {
       break;

@@ -1,7 +1,7 @@
 import type { Offset } from "@/domain/landing/offset";
 import type { Task } from "@/domain/tasks/task";
 import { type AltitudeProfile, estimateDrift } from "./profileDrift";
-import { ALTITUDE_INCREMENT_M, type SearchSpace } from "./searchSpace";
+import type { SearchSpace } from "./searchSpace";
 
 const PROFILES_PER_YIELD = 50;
 /** Moves start at this share of each range, and halve whenever none of them helps. */
@@ -71,22 +71,22 @@ function getNeighbors(
   return neighbors.filter((neighbor) => isFeasible(space, neighbor));
 }
 
-/** Moves `profile` toward `aim` by pattern search, in whole minutes and tens of metres. */
+/** Moves `profile` toward `aim` by pattern search, in whole minutes and altitude increments. */
 export function* refineProfile(
   space: SearchSpace,
   aim: Offset,
   profile: AltitudeProfile
 ): Task<ScoredProfile> {
-  const incrementCount = (space.maxAltitudeM - space.minAltitudeM) / ALTITUDE_INCREMENT_M;
+  const incrementCount = (space.maxAltitudeM - space.minAltitudeM) / space.altitudeIncrementM;
   let best = scoreProfile(space, aim, profile);
   let moveShare = INITIAL_MOVE_SHARE;
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep += 1) {
-    const moveM = ALTITUDE_INCREMENT_M * Math.max(1, Math.round(moveShare * incrementCount));
+    const moveM = space.altitudeIncrementM * Math.max(1, Math.round(moveShare * incrementCount));
     const moveMin = Math.max(1, Math.round(moveShare * space.maxDurationMin));
     const [nearest] = yield* rankProfiles(space, aim, getNeighbors(space, best, moveM, moveMin));
     if (nearest && nearest.missM < best.missM) {
       best = nearest;
-    } else if (moveM === ALTITUDE_INCREMENT_M && moveMin === 1) {
+    } else if (moveM === space.altitudeIncrementM && moveMin === 1) {
       break;
     } else {
       moveShare /= 2;

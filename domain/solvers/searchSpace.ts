@@ -1,10 +1,16 @@
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { FlightConditions } from "@/domain/simulation/flightRequest";
 import type { Task } from "@/domain/tasks/task";
+import type { AltitudeUnit } from "@/domain/units/units";
+import { convertToBaseUnit } from "@/domain/units/units";
 import type { AltitudeProfile, DriftModel } from "./profileDrift";
 import { createWindTable } from "./windTable";
 
-export const ALTITUDE_INCREMENT_M = 10;
+/** The solvers answer in whole multiples of these, so that the pilot reads round figures. */
+const ALTITUDE_INCREMENTS_M: Record<AltitudeUnit, number> = {
+  ft: convertToBaseUnit(25, "ft"),
+  m: 10,
+};
 const MIN_DURATION_MIN = 5;
 
 /** The altitudes, MSL, between which the pilot is willing to cruise. */
@@ -14,15 +20,24 @@ export interface AltitudeLimits {
 }
 
 export interface SolverRequest extends FlightConditions, AltitudeLimits {
+  /** The unit in which the answer is read. Defaults to metres. */
+  altitudeUnit?: AltitudeUnit;
   /** The longest flight. */
   durationMin: number;
   start: TimedPosition;
 }
 
 export interface SearchSpace extends AltitudeLimits {
+  altitudeIncrementM: number;
   maxDurationMin: number;
   minDurationMin: number;
   model: DriftModel;
+}
+
+export function getAltitudeIncrementM({
+  altitudeUnit = "m",
+}: Pick<SolverRequest, "altitudeUnit">): number {
+  return ALTITUDE_INCREMENTS_M[altitudeUnit];
 }
 
 export function* createSearchSpace(
@@ -39,6 +54,7 @@ export function* createSearchSpace(
     topM: Math.max(maxAltitudeM, start.altM),
   });
   return {
+    altitudeIncrementM: getAltitudeIncrementM(request),
     maxAltitudeM,
     maxDurationMin: durationMin,
     minAltitudeM,
@@ -61,8 +77,8 @@ export function getGridValues(
   return [...new Set(values)];
 }
 
-function getAltitudes(space: SearchSpace, count: number): number[] {
-  return getGridValues(space.minAltitudeM, space.maxAltitudeM, count, ALTITUDE_INCREMENT_M);
+export function getAltitudes(space: SearchSpace, count: number): number[] {
+  return getGridValues(space.minAltitudeM, space.maxAltitudeM, count, space.altitudeIncrementM);
 }
 
 /** Returns profiles that hold one altitude, at each of `durationsMin`. */

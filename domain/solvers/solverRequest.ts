@@ -10,14 +10,17 @@ export interface HeightLimits {
   minHeightM: number;
 }
 
+export type SolverSettings = HeightLimits & Pick<SolverRequest, "altitudeUnit">;
+
 export function createSolverRequest(
   plan: FlightPlan,
   { ground, windField }: { ground: Terrain; windField: WindField },
-  { maxHeightM, minHeightM }: HeightLimits,
+  { altitudeUnit, maxHeightM, minHeightM }: SolverSettings,
   baseElevationM = plan.launch.elevationM
 ): SolverRequest {
   return {
     ...createFlightRequest(plan, windField, ground),
+    altitudeUnit,
     durationMin: plan.durationMin,
     maxAltitudeM: baseElevationM + maxHeightM,
     minAltitudeM: baseElevationM + minHeightM,

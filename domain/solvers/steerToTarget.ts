@@ -7,12 +7,7 @@ import {
 } from "@/domain/landing/touchdowns";
 import type { Task } from "@/domain/tasks/task";
 import { estimateDrift } from "./profileDrift";
-import {
-  ALTITUDE_INCREMENT_M,
-  createSearchSpace,
-  getGridValues,
-  type SolverRequest,
-} from "./searchSpace";
+import { createSearchSpace, getAltitudes, getGridValues, type SolverRequest } from "./searchSpace";
 
 /** The pilot is told to change altitude only if that lands this much nearer. */
 const MIN_GAIN_M = 50;
@@ -43,12 +38,12 @@ export function* createSteeringTask(request: SteeringRequest): Task<SteeringAdvi
     terrain?.getElevation(target.lat, target.lon)?.elevationM ?? request.fallbackGroundM;
   const minDurationMin = Math.max(0, start.altM - groundM) / descentRateMs / 60;
   const durationMin = minDurationMin + Math.max(0, maxMin);
-  const { model } = yield* createSearchSpace({ ...request, durationMin }, groundM);
+  const space = yield* createSearchSpace({ ...request, durationMin }, groundM);
   const durationsMin = getGridValues(minDurationMin, durationMin, DURATION_COUNT, 1);
   const aim = getOffset(start, target);
   const estimateMissM = (altitudeM: number): number => {
     const offsets = durationsMin.map((landingMin) => {
-      const drift = estimateDrift(model, {
+      const drift = estimateDrift(space.model, {
         durationMin: landingMin,
         steps: [{ altitudeM, fromMin: 0 }],
       });
@@ -56,7 +51,7 @@ export function* createSteeringTask(request: SteeringRequest): Task<SteeringAdvi
     });
     return findNearestOnPath(offsets).distanceM;
   };
-  const altitudes = getGridValues(minAltitudeM, maxAltitudeM, ALTITUDE_COUNT, ALTITUDE_INCREMENT_M);
+  const altitudes = getAltitudes(space, ALTITUDE_COUNT);
   const misses: number[] = [];
   for (const altitudeM of altitudes) {
     misses.push(estimateMissM(altitudeM));

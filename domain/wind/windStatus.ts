@@ -1,6 +1,9 @@
-import { type EpochMillis, getAgeMillis, MILLIS_PER_HOUR } from "@/domain/time/epoch";
+import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 
 export const STALE_WIND_AGE_MILLIS = 3 * MILLIS_PER_HOUR;
+
+/** Covers a `now` that is read once a minute, and small corrections of the clock. */
+const CLOCK_TOLERANCE_MILLIS = 5 * MILLIS_PER_MINUTE;
 
 export type WindProblem = "loading" | "noForecast" | "unreachable" | "noSounding";
 
@@ -11,7 +14,8 @@ export interface WindStatus {
   updatedAt: EpochMillis | null;
   /** The time of the newest measurement among the inputs. */
   measuredAt: EpochMillis | null;
-  warning: "stale" | "offline" | null;
+  /** `clock` means that `updatedAt` lies in the future, so that the age is unknown. */
+  warning: "clock" | "stale" | "offline" | null;
   /** Why the requested forecast or sounding is missing. */
   problem: WindProblem | null;
 }
@@ -24,7 +28,10 @@ export function getWindWarning(
   if (updatedAt === null) {
     return null;
   }
-  if (getAgeMillis(updatedAt, now) > STALE_WIND_AGE_MILLIS) {
+  if (updatedAt - now > CLOCK_TOLERANCE_MILLIS) {
+    return "clock";
+  }
+  if (now - updatedAt > STALE_WIND_AGE_MILLIS) {
     return "stale";
   }
   return isOffline ? "offline" : null;

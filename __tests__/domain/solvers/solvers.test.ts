@@ -81,6 +81,18 @@ describe("fly to a target", () => {
     expect(solution).toMatchObject({ ...profile, isReachable: true });
   });
 
+  it("answers a pilot who flies in feet in multiples of 25 ft", () => {
+    const request = createSolverRequest({ altitudeUnit: "ft" });
+    const { landing } = flyProfile(request, {
+      durationMin: 60,
+      steps: [{ altitudeM: 730, fromMin: 0 }],
+    });
+
+    const [{ altitudeM }] = runTask(createTargetTask(request, landing)).steps;
+
+    expect((altitudeM - LIMITS.minAltitudeM) / 0.3048).toBeCloseTo(1575);
+  });
+
   it("lands early for a near target", () => {
     const request = createSolverRequest({ windField: createRequest().windField });
     const solution = runTask(createTargetTask(request, getDestination(START, 90, 6000)));

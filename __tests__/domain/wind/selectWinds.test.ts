@@ -72,6 +72,8 @@ describe("getWindStatus", () => {
     [3, false, null],
     [3.01, false, "stale"],
     [0, true, "offline"],
+    [-0.02, false, null],
+    [-1, false, "clock"],
   ])("at an age of %d h and offline %s, has the warning %s", (ageHours, isOffline, warning) => {
     const context = { ...CONTEXT, isOffline, now: WIND_TIME + ageHours * MILLIS_PER_HOUR };
 

@@ -1,15 +1,21 @@
 import { Colors } from "@/constants/Colors";
 import { formatCoordinates } from "@/domain/geo/coordinates";
 import { checkBallast, checkFuel } from "@/domain/planning/checks/consumableChecks";
+import { checkDaylight } from "@/domain/planning/checks/daylightCheck";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { getLoadSheet } from "@/domain/planning/loadSheet";
 import { getRecordedLanding, type PlanRecord } from "@/domain/planning/planRecord";
-import { getSunTimes } from "@/domain/planning/sun";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { briefingText as text } from "@/i18n/briefing";
 import { type Formatter, formatDuration, formatTime } from "@/i18n/formatter";
-import { describeDisplacement, describeElevation, describeTimeZone, loadText } from "@/i18n/plan";
+import {
+  describeDisplacement,
+  describeElevation,
+  describePointTime,
+  describeTimeZone,
+  loadText,
+} from "@/i18n/plan";
 import { CHECK_STATUS_TEXT, describeRecordedWinds } from "@/i18n/planChecks";
 import {
   describeLiftBasis,
@@ -41,6 +47,7 @@ const STYLE = html`<style>
   section { break-inside: avoid; margin-bottom: 8pt; }
   .columns { display: flex; gap: 14pt; }
   .columns > * { flex: 1; min-width: 0; }
+  .columns > .wide { flex: 1.25; }
   svg { border: 0.5pt solid ${colors.outlineStrong}; border-radius: 6pt; font-size: 9px; max-height: 175pt; width: 100%; }
   table { border-collapse: collapse; width: 100%; }
   td { border-bottom: 0.5pt solid ${colors.outline}; padding: 1.2pt 0; vertical-align: top; }
@@ -66,7 +73,7 @@ function renderFigures(title: string, figures: readonly Figure[], note?: string)
 
 function listPointFigures(point: TimedPosition, timeZone: string): Figure[] {
   return [
-    { label: text.time, value: formatTime(point.t, "weekdayTime", timeZone) },
+    { label: text.time, value: describePointTime(point, timeZone) },
     { isTotal: true, label: text.position, value: formatCoordinates(point) },
     { label: "", value: formatCoordinates(point, "degreesMinutes") },
   ];
@@ -95,10 +102,15 @@ function renderEndpoints(record: PlanRecord, hasEllipses: boolean, format: Forma
 
 function renderWinds({ plan, winds, windStatus }: PlanRecord, format: Formatter): Markup {
   const figures = [...winds].reverse().map((wind) => ({
-    label: `${format.altitude(wind.altitudeM).text} MSL`,
-    value: describeWind(wind, "from", format),
+    label: text.windHeight(
+      format.altitude(wind.altitudeM - plan.launch.elevationM).text,
+      format.altitude(wind.altitudeM).value
+    ),
+    value: describeWind(wind, "from", format) + (wind.source === "measured" ? "*" : ""),
   }));
-  return renderFigures(text.winds, figures, describeRecordedWinds(windStatus, plan.timeZone));
+  const note = describeRecordedWinds(windStatus, plan.timeZone);
+  const hasMeasuredWind = winds.some(({ source }) => source === "measured");
+  return renderFigures(text.winds, figures, hasMeasuredWind ? `${note}. ${text.measured}` : note);
 }
 
 /** Steps and people run on as text, so that the longest lists still fit the page. */
@@ -158,14 +170,14 @@ export function createBriefingHtml(
   format: Formatter
 ): string {
   const { distanceM, plan, recordedAt } = record;
-  const { durationMin, launch, launchTime, profile, timeZone } = plan;
+  const { durationMin, launchTime, profile, timeZone } = plan;
   const facts = [
     formatTime(launchTime, "dateTime", timeZone),
     profile?.name,
     formatDuration(durationMin),
     format.distance(distanceM).text,
   ];
-  const sunTimes = listSunFigures(getSunTimes(launch, launchTime, timeZone), timeZone).map(
+  const sunTimes = listSunFigures(checkDaylight(plan, record.track), timeZone).map(
     ({ label, value }) => `${label} ${value}`
   );
   const entryCount = plan.altitudeSteps.length + plan.load.occupants.length;
@@ -180,7 +192,7 @@ export function createBriefingHtml(
   </div>
   ${renderList(text.altitudes, listSteps(plan, format))}
   <div class="columns">
-    <div>${renderWinds(record, format)}</div>
+    <div class="wide">${renderWinds(record, format)}</div>
     ${renderBalloon(record, format)}
   </div>
   ${renderList(loadText.people, listPeople(plan, format))}

@@ -17,7 +17,6 @@ import { usePlanResult } from "@/hooks/usePlanResult";
 import { planText } from "@/i18n/plan";
 import { CHECK_STATUS_TEXT, describeCheck } from "@/i18n/planChecks";
 import { CheckDetails } from "./CheckDetails";
-import { CheckSummaryBadge } from "./CheckSummaryBadge";
 import { CHECK_ICONS, CHECK_STATUS_ICONS, CHECK_STATUS_TONES } from "./checkAppearance";
 import { getCheckHref } from "./checkFixes";
 
@@ -59,7 +58,7 @@ export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
   }
 
   return (
-    <Section title={planText.checks.title} trailing={<CheckSummaryBadge checks={checks} />}>
+    <Section title={planText.checks.title}>
       <ListGroup>
         {checks.map((check) => {
           const { detail, title } = describeCheck(check, context);

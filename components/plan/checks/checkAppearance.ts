@@ -15,6 +15,7 @@ export const CHECK_ICONS: Record<PlanCheck["kind"], IconName> = {
   profile: "airballoon-outline",
   surfaceWind: "windsock",
   terrain: "terrain",
+  thermals: "white-balance-sunny",
   windAge: "weather-windy",
   windReversal: "swap-horizontal",
   zones: "map-marker-alert-outline",

@@ -26,6 +26,7 @@ export const CHECK_FIXES: Partial<Record<PlanCheck["kind"], CheckFix[]>> = {
   fuel: [ALTITUDE_FIX, LOAD_FIX],
   surfaceWind: [TIME_FIX, PIBAL_FIX],
   terrain: [ALTITUDE_FIX],
+  thermals: [TIME_FIX],
   windReversal: [PIBAL_FIX, ALTITUDE_FIX],
   zones: [ALTITUDE_FIX, { href: "/overlays", label: text.openOverlays }],
 };
@@ -40,7 +41,7 @@ export function getCheckHref(
     case "pastLaunch":
       return TIME_FIX.href;
     case "profile":
-      return "/balloons";
+      return "/balloons/new";
     case "load":
       return LOAD_FIX.href;
     case "landingArea":

@@ -10,8 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { getBounds } from "@/domain/geo/bounds";
 import { formatCoordinates, parseCoordinates } from "@/domain/geo/coordinates";
-import type { LatLon } from "@/domain/geo/position";
-import { findSameSite, type LaunchPoint } from "@/domain/planning/launchSite";
+import { createLaunchAt, findSameSite, type LaunchPoint } from "@/domain/planning/launchSite";
 import { isPreciseElevation } from "@/domain/terrain/terrain";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -52,14 +51,15 @@ function ElevationField({ coordinates }: { coordinates: string }): ReactNode {
   );
 }
 
-function PositionRow({ onSelect }: { onSelect: (position: LatLon) => void }): ReactNode {
+function PositionRow({ onSelect }: { onSelect: (launch: LaunchPoint) => void }): ReactNode {
+  const sites = useLaunchSiteStore((state) => state.sites);
   const fix = useLocationStore((state) => state.fix);
   const isPrecise = useLocationStore((state) => state.permission === "granted");
   const now = useNow(FIX_AGE_INTERVAL_MILLIS);
   return fix && isPrecise ? (
     <ListRow
       icon="crosshairs-gps"
-      onPress={() => onSelect(fix)}
+      onPress={() => onSelect(createLaunchAt(fix, sites))}
       subtitle={text.fix(formatCoordinates(fix), formatAge(Math.max(0, now - fix.t)))}
       title={text.currentPosition}
     />
@@ -95,7 +95,7 @@ export function LaunchPointScreen(): ReactNode {
   });
   const allowClosing = useUnsavedChangesGuard(form.dirty);
 
-  function applyLaunch(point: LatLon & Partial<LaunchPoint>): void {
+  function applyLaunch(point: LaunchPoint): void {
     setLaunch(point);
     allowClosing();
     goBack();

@@ -152,9 +152,9 @@ export function ProfileTable({
 const styles = StyleSheet.create({
   figure: { flex: 3 },
   headingRow: { minHeight: 0, paddingVertical: 0 },
-  lands: { flex: 3.6 },
+  lands: { flex: 4.2 },
   letter: { alignItems: "flex-start", width: 34 },
-  profile: { flex: 6 },
+  profile: { flex: 5.4 },
   row: {
     alignItems: "center",
     borderColor: "transparent",

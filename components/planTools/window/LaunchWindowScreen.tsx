@@ -110,6 +110,7 @@ export function LaunchWindowScreen(): ReactNode {
     <PlanToolGate
       description={windowText.description}
       icon={ICON}
+      needsForecast
       renderTool={(props) => <LaunchWindow {...props} />}
       title={windowText.title}
     />

@@ -27,7 +27,7 @@ export function WindowLayer({ selected, variants }: WindowLayerProps): ReactNode
   return (
     <>
       {selected.summary ? (
-        <EllipseLayer ellipse={selected.summary.ellipse} kind="calibrated" />
+        <EllipseLayer ellipse={selected.summary.ellipse} isFilled={false} kind="calibrated" />
       ) : null}
       {variants.map(({ landing, plan, summary }) => (
         <Circle

@@ -3,10 +3,12 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import type { EpochMillis } from "@/domain/time/epoch";
 import { getDeclinationDeg } from "@/domain/wind/conventions";
 import { getStations, type SoundingOptions } from "@/domain/wind/parseSounding";
 import type { SoundingError } from "@/domain/wind/sounding/soundingError";
-import { getWindWarning } from "@/domain/wind/windStatus";
+import type { SoundingTable } from "@/domain/wind/sounding/soundingTable";
+import { STALE_WIND_AGE_MILLIS } from "@/domain/wind/windStatus";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useSaveObservation } from "@/hooks/useSaveObservation";
 import { useServices } from "@/hooks/useServices";
@@ -23,9 +25,8 @@ import { StationPicker } from "./StationPicker";
 
 const text = windEntryText.import;
 
-/** Units have no default: a wrong guess would give plausible but wrong winds. */
+/** Units and the height reference have no default: a wrong guess would give plausible but wrong winds. */
 const DEFAULT_CHOICES: SoundingOptions = {
-  altitudeReference: "msl",
   directionSense: "from",
   north: "true",
 };
@@ -36,6 +37,31 @@ function ProblemNotice({ error }: { error: SoundingError }): ReactNode {
     <Notice
       body={describeSoundingError(error)}
       tone={QUESTIONS.has(error.problem) ? "primary" : "error"}
+    />
+  );
+}
+
+interface ValidTimeNoticeProps {
+  now: EpochMillis;
+  table: SoundingTable;
+  timeZone: string;
+}
+
+function ValidTimeNotice({
+  now,
+  table: { format, validAt },
+  timeZone,
+}: ValidTimeNoticeProps): ReactNode {
+  if (validAt === null) {
+    return null;
+  }
+  const isStale = now - validAt > STALE_WIND_AGE_MILLIS;
+  return (
+    <Notice
+      body={isStale ? windsText.warning.stale.title : undefined}
+      icon="clock-outline"
+      title={text.validAt(text.format[format], formatTime(validAt, "dateTime", timeZone))}
+      tone={isStale ? "warning" : "primary"}
     />
   );
 }
@@ -53,10 +79,12 @@ function ImportForm({ context }: { context: WindContext }): ReactNode {
     () => ({ ...choices, declinationDeg, groundM, now }),
     [choices, declinationDeg, groundM, now]
   );
-  const { error, isPending, layers, table } = useSoundingImport(content, options);
+  const { error, isPending, table, ...parsed } = useSoundingImport(content, options);
   const saveAndClose = useSaveObservation(content.trim() !== "");
   const stations = table ? getStations(table) : [];
   const unstatedKeys = ALL_CONVENTIONS.filter((key) => table?.rows.some((row) => !row.stated[key]));
+  const needsReference = unstatedKeys.includes("altitudeReference") && !choices.altitudeReference;
+  const layers = needsReference ? null : parsed.layers;
   const isAgl = table?.rows.every(
     ({ stated }) => (stated.altitudeReference ?? choices.altitudeReference) === "agl"
   );
@@ -92,6 +120,7 @@ function ImportForm({ context }: { context: WindContext }): ReactNode {
     >
       <ImportSource onChange={changeContent} value={content} />
       {error ? <ProblemNotice error={error} /> : null}
+      {needsReference && !error ? <Notice body={text.missingReference} /> : null}
       {stations.length > 1 ? (
         <StationPicker
           onChange={(station) => setChoices({ ...choices, station })}
@@ -112,17 +141,7 @@ function ImportForm({ context }: { context: WindContext }): ReactNode {
           footnote={`${describeWindPlace(context, format)}.`}
           title={text.preview(layers.length)}
         >
-          {table.validAt === null ? null : (
-            <Notice
-              body={getWindWarning(validAt, now, false) ? windsText.warning.stale.title : undefined}
-              icon="clock-outline"
-              title={text.validAt(
-                text.format[table.format],
-                formatTime(validAt, "dateTime", timeZone)
-              )}
-              tone={getWindWarning(validAt, now, false) ? "warning" : "primary"}
-            />
-          )}
+          <ValidTimeNotice now={now} table={table} timeZone={timeZone} />
           <LayerList groundM={groundM} layers={layers} />
         </Section>
       ) : null}

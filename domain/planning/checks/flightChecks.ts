@@ -11,6 +11,8 @@ import { type BallastCheck, checkBallast, checkFuel, type FuelCheck } from "./co
 import { checkDaylight, type DaylightCheck } from "./daylightCheck";
 import { checkLoad, type LoadCheck } from "./loadCheck";
 import { checkTerrain, type TerrainCheck } from "./terrainCheck";
+import type { ThermalCheck } from "./thermalCheck";
+import { checkThermals } from "./thermalCheck";
 import {
   checkSurfaceWind,
   checkWindReversal,
@@ -33,6 +35,7 @@ export type FlightCheck =
   | BallastCheck
   | SurfaceWindCheck
   | DaylightCheck
+  | ThermalCheck
   | TerrainCheck
   | ZoneCheck
   | WindReversalCheck;
@@ -54,6 +57,11 @@ function checkBalloon(plan: FlightPlan, track: readonly TimedPosition[]): Flight
   ];
 }
 
+function checkSun(plan: FlightPlan, track: readonly TimedPosition[]): FlightCheck[] {
+  const thermals = checkThermals(plan, track);
+  return [checkDaylight(plan, track), ...(thermals ? [thermals] : [])];
+}
+
 /** Returns the checks that need no wind, for a balloon that stays above its launch point. */
 export function checkWithoutWind(plan: FlightPlan): FlightCheck[] {
   const { elevationM, lat, lon } = plan.launch;
@@ -63,7 +71,7 @@ export function checkWithoutWind(plan: FlightPlan): FlightCheck[] {
     lon,
     t: Math.min(plan.launchTime + hour * MILLIS_PER_HOUR, getLandingTime(plan)),
   }));
-  return [...checkBalloon(plan, track), checkDaylight(plan, track)];
+  return [...checkBalloon(plan, track), ...checkSun(plan, track)];
 }
 
 export function* createFlightChecksTask(
@@ -73,7 +81,7 @@ export function* createFlightChecksTask(
 ): Task<FlightCheck[]> {
   const checks = checkBalloon(plan, flight.track);
   yield;
-  checks.push(checkSurfaceWind(plan, flight, windField), checkDaylight(plan, flight.track));
+  checks.push(checkSurfaceWind(plan, flight, windField), ...checkSun(plan, flight.track));
   yield;
   checks.push(checkTerrain(flight, terrain));
   yield;

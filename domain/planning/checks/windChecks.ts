@@ -43,7 +43,9 @@ function rateSurfaceWind(wind: SurfaceWind, limitMs: number): CheckStatus {
   if (getForecastPeakMs(wind) > limitMs) {
     return "caution";
   }
-  return getOutdatedAgeMin(wind) === null ? "pass" : "unknown";
+  // An outdated measurement cannot pass alone, but does not cancel a forecast that passes.
+  const hasForecast = typeof wind.measurement?.forecastSpeedMs === "number";
+  return hasForecast || getOutdatedAgeMin(wind) === null ? "pass" : "unknown";
 }
 
 export function checkSurfaceWind(

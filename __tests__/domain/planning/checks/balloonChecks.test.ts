@@ -118,11 +118,12 @@ describe("ballast check", () => {
 });
 
 describe("checkWithoutWind", () => {
-  it("checks load, fuel and daylight", () => {
+  it("checks load, fuel, daylight and thermals", () => {
     expect(checkWithoutWind(createPlan()).map(({ kind }) => kind)).toEqual([
       "load",
       "fuel",
       "daylight",
+      "thermals",
     ]);
   });
 

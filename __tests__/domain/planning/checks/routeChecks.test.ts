@@ -52,6 +52,21 @@ describe("surface wind check", () => {
     });
   });
 
+  it("still passes on the forecast after a calm pibal before the launch", () => {
+    const layers = [
+      {
+        altitudeM: 110,
+        directionDeg: 270,
+        source: "measured",
+        speedMs: 1,
+        validAt: createPlan().launchTime,
+      },
+    ];
+    const windField = createWindField({ forecast: createWestWindForecast(), layers });
+
+    expect(runCheck("surfaceWind", createPlan(), { windField }).status).toBe("pass");
+  });
+
   it("does not pass a landing wind that was measured before the launch", () => {
     const layers = [
       {
