@@ -170,6 +170,7 @@ describe("with a plan, a saved flight and an account", () => {
     ["/groups", "Summer meet"],
     ["/groups/group", "Summer meet"],
     ["/groups/group/members", "Test Driver"],
+    ["/groups/group/transfer", "Test Driver"],
     ["/groups/group/flights", "Shared flight"],
     ["/groups/group/invite", "ABCD"],
     ["/groups/group/map", "Summer meet"],

@@ -5,6 +5,7 @@ import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionS
 import { useWriteQueueStore } from "@/store/account/writeQueue";
 import { useLiveTrackStore } from "@/store/chase/liveTracks";
 import { createSharedPlan } from "@/store/chase/payloads";
+import { getServerTime } from "@/store/chase/serverClock";
 import { openSocket, sendMessages } from "@/store/chase/transport";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { useGroupFeedStore } from "@/store/chase/useGroupFeedStore";
@@ -63,7 +64,7 @@ function useSharedPlan(): void {
       () =>
         sharePlan(
           services,
-          plan && createSharedPlan(plan, prediction, isPremium, services.clock.getTime())
+          plan && createSharedPlan(plan, prediction, isPremium, getServerTime(services))
         ),
       PLAN_SETTLE_MILLIS
     );

@@ -7,13 +7,38 @@ export const chaseText = {
   noPosition: "No position yet",
   waiting: {
     title: "No pilot to chase yet",
-    body: "Your pilot picks you from a group you’re both in. Keep Driftline open: while it’s closed, a request arrives when you next open it.",
+    body: "Your pilot picks you as their driver. The request arrives while Driftline is open.",
     action: "Your groups",
+  },
+  noGroup: {
+    title: "Join your pilot’s group",
+    body: "Open their invite link or scan their QR code. Then they can pick you as their driver.",
+  },
+  unapproved: {
+    title: "Waiting for approval",
+    body: (groupName: string): string =>
+      `Once an admin of ${groupName} lets you in, your pilot can pick you as their driver.`,
+  },
+  clock: {
+    title: (duration: string, isSlow: boolean): string =>
+      `This phone’s clock is ${duration} ${isSlow ? "slow" : "fast"}`,
+    body: "Live positions and their ages are corrected. Set the date and time to automatic.",
+  },
+  phaseChanges: {
+    flying: {
+      title: (pilotName: string): string => `${pilotName} is in the air`,
+      body: "Open Driftline to see the landing area.",
+    },
+    landed: {
+      title: (pilotName: string): string => `${pilotName} has landed`,
+      body: "Open Driftline to navigate to the exact position.",
+    },
   },
   request: {
     title: (pilotName: string): string => `${pilotName} asks you to drive`,
     body: "You’ll see each other’s position until one of you ends the chase.",
     switchesMode: "Accepting switches Driftline to Driver mode.",
+    needsLocation: "Allow location first, so that your pilot can see you.",
     accept: "Accept",
     decline: "Decline",
   },
@@ -66,9 +91,8 @@ export const chaseText = {
     altitude: (altitude: string): string => `${altitude} MSL`,
     trendArrows: { climbing: " ↑", descending: " ↓", level: "" },
     bases: {
-      descendNow: "The pilot hasn’t named a landing time, so this assumes they start down now.",
-      intendedField:
-        "The pilot hasn’t named a landing time, so this assumes they steer for their field.",
+      descendNow: "No landing time set: assumes they start down now.",
+      intendedField: "No landing time set: assumes they steer for their field.",
       pilotTime: "By the pilot’s own landing time.",
     },
     noPrediction: "The pilot’s phone has no landing prediction yet.",
@@ -83,8 +107,9 @@ export const chaseText = {
       landing: "Navigate to landing area",
       balloon: "Navigate to the pilot",
     },
+    navigateShort: "Navigate",
     navigationFailed: "No maps app opened. Copy the coordinates instead.",
-    more: "More: coordinates, offline map, end chase",
+    more: "More actions",
     copy: "Copy coordinates",
     copied: "Coordinates copied",
     download: "Download this map",
@@ -98,6 +123,8 @@ export const chaseText = {
     yourPilot: "Your pilot",
     choose: "Choose a driver",
     chooseHint: "They see your position and landing area",
+    askAgain: (name: string): string => `Ask ${name} again`,
+    askAgainHint: "Your driver last time",
     asked: (name: string): string => `Waiting for ${name}`,
     askedHint:
       "If their app is closed, they get your request when they next open it. A call or a text helps.",
@@ -106,7 +133,7 @@ export const chaseText = {
     away: (distance: string): string => `${distance} away`,
     groups: "Live to groups",
     pilotGroupsHint:
-      "A group sees your position and track from the start of a recording until the flight is saved and the recovery is over.",
+      "A group sees your position and track from the start of a recording until you save or discard it.",
     driverGroupsHint:
       "A group sees your position for as long as its switch is on, also while your screen is locked.",
     noGroups: "Join a group to share your position with it",
@@ -116,13 +143,15 @@ export const chaseText = {
     trackingFailed:
       "Location couldn’t start, so sharing pauses when the screen locks. Check that location services are on.",
     audience(partnerName: string | null, groupCount: number): string {
-      const names = [partnerName, groupCount > 0 ? formatCount(groupCount, "group") : null].filter(
-        Boolean
-      );
-      return names.length > 0 ? `Sharing with ${names.join(" and ")}` : "Nobody sees your position";
+      const names = [partnerName, groupCount > 0 ? formatCount(groupCount, "group") : null];
+      return `Sharing with ${names.filter(Boolean).join(" and ")}`;
     },
-    paused: "Sharing paused: no connection",
-    pausedForLocation: "Sharing paused: no location",
+    shortStatus: { paused: "Not sharing", sharing: "Sharing" },
+    noAudience: "Nobody sees your position",
+    audienceInFlight: (groupCount: number): string =>
+      `${formatCount(groupCount, "group")} will see your next flight`,
+    paused: "Offline: sharing paused",
+    pausedForLocation: "No location: sharing paused",
   },
   picker: {
     search: "Search your groups",
@@ -133,6 +162,12 @@ export const chaseText = {
   },
   live: {
     count: (count: number): string => `${count} live now`,
+    phases: {
+      preparing: "Getting ready",
+      flying: "In the air",
+      landed: "Landed",
+      driving: "Driver",
+    },
     cluster: (count: number): string => `${count} live positions. Zoom in`,
   },
   groupChanges: {

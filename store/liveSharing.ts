@@ -3,9 +3,14 @@ import type { ChaseMessage, SharedPlan } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
 import { getSignedInAccount } from "./account/useSessionStore";
 import { flushWriteQueue, useWriteQueueStore } from "./account/writeQueue";
-import { hasAudience, resolveAudience, updateTrackingReasons } from "./chase/audience";
+import {
+  hasAudience,
+  isSharedFlightLoading,
+  resolveAudience,
+  updateTrackingReasons,
+} from "./chase/audience";
 import { listOutgoingMessages, type OutgoingMessage, type SenderState } from "./chase/outgoing";
-import { convertToServerTime } from "./chase/payloads";
+import { getServerTime } from "./chase/serverClock";
 import { sendMessages } from "./chase/transport";
 import { useOutboxStore } from "./chase/useOutboxStore";
 
@@ -36,21 +41,11 @@ async function deliverMessages(services: Services, batch: OutgoingMessage[]): Pr
     services,
     batch.map(({ message }) => message)
   );
-  const refusals = acknowledgements.map(({ refusal }) => refusal);
-  const isTemporary = refusals.map(
-    (refusal) => refusal !== null && TEMPORARY_REFUSALS.includes(refusal.code)
+  const isTemporary = acknowledgements.map(
+    ({ refusal }) => refusal !== null && TEMPORARY_REFUSALS.includes(refusal.code)
   );
   for (const { onDelivered } of batch.filter((_, index) => !isTemporary[index])) {
     onDelivered();
-  }
-  const problem =
-    refusals.find((refusal) => refusal?.code === "clock_ahead" || refusal?.code === "track_full")
-      ?.message ?? null;
-  if (
-    problem !== useOutboxStore.getState().problem &&
-    batch.some(({ message }) => message.type === "track_point")
-  ) {
-    useOutboxStore.setState({ problem });
   }
   return !isTemporary.includes(true);
 }
@@ -72,7 +67,7 @@ async function sendOutgoingMessages(services: Services, sender: SenderState): Pr
 export async function syncLiveSharing(services: Services): Promise<void> {
   const sender = getSender(services);
   await updateTrackingReasons(services, resolveAudience());
-  if (sender.isSending || !getSignedInAccount()) {
+  if (sender.isSending || !getSignedInAccount() || isSharedFlightLoading()) {
     return;
   }
   sender.isSending = true;
@@ -108,7 +103,7 @@ export function sendCrewMessage(
     id: services.createId(),
     kind,
     linkId,
-    t: convertToServerTime(services.clock.getTime()),
+    t: getServerTime(services),
     type: "message",
   } as const;
   useOutboxStore.setState(({ unsentMessages }) => ({

@@ -14,6 +14,7 @@ import { useServices } from "@/hooks/useServices";
 import { chaseText } from "@/i18n/chase";
 import { getPartner } from "@/store/chase/notices";
 import { useChaseStore } from "@/store/chase/useChaseStore";
+import { showToast } from "@/store/useFeedbackStore";
 import { requestLocationPermission } from "@/store/useLocationStore";
 import { updatePreferences, usePreferencesStore } from "@/store/usePreferencesStore";
 
@@ -30,6 +31,8 @@ export function ChaseRequests(): ReactNode {
       updatePreferences({ mode: "driver" });
       enqueueWrite({ kind: "acceptChase", linkId });
       router.dismissTo("/chase");
+    } else {
+      showToast(text.needsLocation);
     }
   }
 
@@ -41,11 +44,11 @@ export function ChaseRequests(): ReactNode {
           <AppText role="heading" variant="subheading">
             {text.title(pilot.displayName)}
           </AppText>
-          <AppText color="secondaryText" variant="caption">
-            {isDriverMode ? text.body : `${text.body} ${text.switchesMode}`}
-          </AppText>
         </Fill>
       </Row>
+      <AppText color="secondaryText">
+        {isDriverMode ? text.body : `${text.body} ${text.switchesMode}`}
+      </AppText>
       <ActionPair
         primary={{ label: text.accept, onPress: () => acceptRequest(id) }}
         secondary={{

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { FloatingChip } from "@/components/ui/FloatingChip";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
 import { getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useCrew } from "@/hooks/chase/useCrew";
 import { useServerNow } from "@/hooks/chase/useSignal";
@@ -27,7 +29,13 @@ function useLatestMessage(isFromPartner: boolean): ChaseMessage | undefined {
   );
 }
 
-export function PartnerMessage(): ReactNode {
+/** Returns the partner's latest message while it is worth showing. */
+function usePartnerMessage(): {
+  age: string;
+  isUrgent: boolean;
+  label: string;
+  name: string;
+} | null {
   const { partner } = useCrew();
   const message = useLatestMessage(true);
   const now = useServerNow();
@@ -36,12 +44,33 @@ export function PartnerMessage(): ReactNode {
   }
   const ageMillis = getAgeMillis(message.t, now);
   const isUrgent = message.kind === "needHelp";
-  return isUrgent || ageMillis <= MAX_SHOWN_AGE_MILLIS ? (
+  return isUrgent || ageMillis <= MAX_SHOWN_AGE_MILLIS
+    ? {
+        age: chaseText.ago(formatAge(ageMillis)),
+        isUrgent,
+        label: chaseText.messages[message.kind],
+        name: partner.displayName,
+      }
+    : null;
+}
+
+export function PartnerMessage(): ReactNode {
+  const message = usePartnerMessage();
+  return message ? (
     <Notice
-      icon={isUrgent ? undefined : "message-text-outline"}
-      title={`${text.received(partner.displayName, chaseText.messages[message.kind])} · ${chaseText.ago(formatAge(ageMillis))}`}
-      tone={isUrgent ? "error" : "primary"}
+      body={message.age}
+      icon={message.isUrgent ? undefined : "message-text-outline"}
+      title={text.received(message.name, message.label)}
+      tone={message.isUrgent ? "error" : "primary"}
     />
+  ) : null;
+}
+
+/** The one-line form of `PartnerMessage`, for use over a map. */
+export function PartnerMessageChip(): ReactNode {
+  const message = usePartnerMessage();
+  return message ? (
+    <FloatingChip icon="message-text-outline" label={`“${message.label}” · ${message.age}`} />
   ) : null;
 }
 
@@ -92,4 +121,6 @@ export function MessageButtons({ linkId }: { linkId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: "45%" } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: "45%", paddingHorizontal: Space.xs },
+});

@@ -6,7 +6,7 @@ import { SyncNotices } from "@/components/account/SyncNotices";
 import { GroupAvatar } from "@/components/groups/GroupAvatar";
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
-import { ListRow, SwitchRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/ui/ListRow";
 import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
@@ -14,37 +14,19 @@ import { Section } from "@/components/ui/Section";
 import { useEnqueueWrite } from "@/hooks/account/useAccountQuery";
 import { useGroups } from "@/hooks/account/useGroups";
 import { useCrew } from "@/hooks/chase/useCrew";
-import { usePremium } from "@/hooks/usePremium";
 import { chaseText } from "@/i18n/chase";
 import { groupsText } from "@/i18n/groups";
 import type { Group } from "@/services/account/applyWrites";
-import { useOutboxStore } from "@/store/chase/useOutboxStore";
 import { useTrackingStore } from "@/store/trackingReasons";
 import { requestConfirmation } from "@/store/useFeedbackStore";
-import { useLocationStore } from "@/store/useLocationStore";
 import { ChaseRequests } from "./ChaseRequests";
+import { ClockNotice } from "./ClockNotice";
+import { LiveShareSwitch } from "./LiveShareSwitch";
 import { PartnerSection } from "./PartnerSection";
 
 const text = chaseText.crew;
 
 function GroupSwitches({ groups }: { groups: Group[] }): ReactNode {
-  const { isPilot, sharedGroupIds } = useCrew();
-  const { requirePremium } = usePremium();
-  const enqueueWrite = useEnqueueWrite();
-  const hasLocation = useLocationStore((state) => state.permission === "granted");
-
-  function setShared(groupId: string, isShared: boolean): void {
-    if (!isShared) {
-      enqueueWrite({ groupId, kind: "stopLiveShare" });
-    } else if (isPilot) {
-      requirePremium("groups", () =>
-        enqueueWrite({ groupId, kind: "startLiveShare", role: "pilot" })
-      );
-    } else {
-      enqueueWrite({ groupId, kind: "startLiveShare", role: "driver" });
-    }
-  }
-
   return (
     <ListGroup>
       {groups.length === 0 ? (
@@ -55,14 +37,12 @@ function GroupSwitches({ groups }: { groups: Group[] }): ReactNode {
         />
       ) : null}
       {groups.map((group) => (
-        <SwitchRow
-          isDisabled={!(hasLocation || sharedGroupIds.includes(group.id))}
+        <LiveShareSwitch
+          groupId={group.id}
           key={group.id}
           leading={<GroupAvatar group={group} size={40} />}
-          onChange={(isShared) => setShared(group.id, isShared)}
           subtitle={groupsText.memberCount(group.memberCount)}
           title={group.name}
-          value={sharedGroupIds.includes(group.id)}
         />
       ))}
     </ListGroup>
@@ -73,7 +53,6 @@ export function CrewScreen(): ReactNode {
   const { isPilot, isSignedIn, link, sharedGroupIds } = useCrew();
   const groups = useGroups();
   const enqueueWrite = useEnqueueWrite();
-  const problem = useOutboxStore((state) => state.problem);
   const hasTrackingFailed = useTrackingStore((state) => state.hasStartFailed);
   const title = isPilot ? text.title : text.driverTitle;
 
@@ -121,9 +100,9 @@ export function CrewScreen(): ReactNode {
       <LocationNotice />
       <SyncNotices source={groups} />
       {isSharing && hasTrackingFailed ? <Notice body={text.trackingFailed} tone="warning" /> : null}
-      {problem ? <Notice body={problem} tone="warning" /> : null}
       <ChaseRequests />
       <PartnerSection />
+      <ClockNotice />
       <Section
         footnote={isPilot ? text.pilotGroupsHint : text.driverGroupsHint}
         title={text.groups}

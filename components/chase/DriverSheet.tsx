@@ -6,7 +6,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Notice } from "@/components/ui/Notice";
-import { Row } from "@/components/ui/Stacks";
+import { Fill, Row } from "@/components/ui/Stacks";
+import type { Destination } from "@/domain/chase/destination";
+import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -17,6 +19,7 @@ import type { ChaseLink } from "@/services/realtime/protocol";
 import type { PilotView } from "@/store/chase/pilotView";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { showToast } from "@/store/useFeedbackStore";
+import { useLocationStore } from "@/store/useLocationStore";
 import { MessageButtons, PartnerMessage } from "./CrewMessages";
 import { DriverActions } from "./DriverActions";
 import { DriverFigures } from "./DriverFigures";
@@ -24,6 +27,8 @@ import { EndChaseButton } from "./EndChaseButton";
 import { SignalBadge } from "./SignalBadge";
 
 const MOVE_NOTICE_MILLIS = 3 * MILLIS_PER_MINUTE;
+/** This close to the landed balloon, ending the chase replaces navigation. */
+const ARRIVAL_DISTANCE_M = 100;
 const text = chaseText.driver;
 
 function LandingMoveNotice(): ReactNode {
@@ -39,23 +44,53 @@ function LandingMoveNotice(): ReactNode {
   ) : null;
 }
 
-export function DriverSheet({
-  link,
-  view: { destination, phase },
+function NavigateButton({
+  destination,
+  isCompact,
 }: {
-  link: ChaseLink;
-  view: PilotView;
+  destination: Destination | null;
+  isCompact: boolean;
 }): ReactNode {
   const { links } = useServices();
-  const positionTime = useChaseStore((state) => state.partnerPosition?.t);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const pilotName = link.pilot.displayName;
-  const closeMenu = (): void => setIsMenuOpen(false);
+  const label = text.navigate[destination?.kind ?? "landing"];
 
   function startNavigation({ lat, lon }: LatLon): void {
     useChaseStore.setState({ landingAnchor: { lat, lon }, landingMove: null });
     links.openDirections({ lat, lon }).catch(() => showToast(text.navigationFailed));
   }
+
+  return (
+    <Button
+      accessibilityLabel={label}
+      icon="navigation-variant"
+      isDisabled={!destination}
+      isLarge
+      label={isCompact ? text.navigateShort : label}
+      onPress={() => destination && startNavigation(destination.position)}
+    />
+  );
+}
+
+interface DriverSheetProps {
+  /** Moves the message buttons into the menu, on a screen that has no room for them. */
+  isCompact: boolean;
+  link: ChaseLink;
+  view: PilotView;
+}
+
+export function DriverSheet({
+  isCompact,
+  link,
+  view: { destination, phase },
+}: DriverSheetProps): ReactNode {
+  const balloon = useChaseStore((state) => state.partnerPosition);
+  const fix = useLocationStore((state) => state.fix);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const pilotName = link.pilot.displayName;
+  const hasLanded = phase === "landed";
+  const hasArrived =
+    hasLanded && fix && balloon && getDistanceM(fix, balloon) <= ARRIVAL_DISTANCE_M;
+  const closeMenu = (): void => setIsMenuOpen(false);
 
   const header = (
     <>
@@ -63,7 +98,7 @@ export function DriverSheet({
         <AppText numberOfLines={1} role="heading" style={styles.shrink} variant="heading">
           {pilotName}
         </AppText>
-        <SignalBadge time={positionTime} />
+        <SignalBadge time={balloon?.t} />
       </Row>
       <PartnerMessage />
       {phase === "flying" ? <LandingMoveNotice /> : null}
@@ -72,14 +107,13 @@ export function DriverSheet({
   );
   const footer = (
     <Row gap="xs">
-      <Button
-        icon="navigation-variant"
-        isDisabled={!destination}
-        isLarge
-        label={text.navigate[destination?.kind ?? "landing"]}
-        onPress={() => destination && startNavigation(destination.position)}
-        style={styles.grow}
-      />
+      <Fill>
+        {hasArrived ? (
+          <EndChaseButton hasLanded isPrimary linkId={link.id} partnerName={pilotName} />
+        ) : (
+          <NavigateButton destination={destination} isCompact={isCompact} />
+        )}
+      </Fill>
       <IconButton
         icon="dots-vertical"
         isLarge
@@ -88,12 +122,14 @@ export function DriverSheet({
       />
     </Row>
   );
+  const messageButtons = <MessageButtons linkId={link.id} />;
   return (
     <>
       <MapSheet footer={footer} header={header}>
-        <MessageButtons linkId={link.id} />
+        {isCompact ? null : messageButtons}
       </MapSheet>
       <ModalSheet isVisible={isMenuOpen} onClose={closeMenu} title={pilotName}>
+        {isCompact ? messageButtons : null}
         {destination ? (
           <DriverActions
             destination={destination.position}
@@ -101,10 +137,10 @@ export function DriverSheet({
             pilotName={pilotName}
           />
         ) : null}
-        <EndChaseButton hasLanded={phase === "landed"} linkId={link.id} partnerName={pilotName} />
+        <EndChaseButton hasLanded={hasLanded} linkId={link.id} partnerName={pilotName} />
       </ModalSheet>
     </>
   );
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

@@ -8,11 +8,17 @@ const text = chaseText.end;
 
 interface EndChaseButtonProps {
   hasLanded: boolean;
+  isPrimary?: boolean;
   linkId: string;
   partnerName: string;
 }
 
-export function EndChaseButton({ hasLanded, linkId, partnerName }: EndChaseButtonProps): ReactNode {
+export function EndChaseButton({
+  hasLanded,
+  isPrimary = false,
+  linkId,
+  partnerName,
+}: EndChaseButtonProps): ReactNode {
   const enqueueWrite = useEnqueueWrite();
   const label = hasLanded ? text.recovered : text.action;
 
@@ -36,7 +42,7 @@ export function EndChaseButton({ hasLanded, linkId, partnerName }: EndChaseButto
       isLarge
       label={label}
       onPress={endChase}
-      variant="secondary"
+      variant={isPrimary ? "primary" : "secondary"}
     />
   );
 }

@@ -13,7 +13,10 @@ import { useEnqueueWrite, useIsPending } from "@/hooks/account/useAccountQuery";
 import { useCrew } from "@/hooks/chase/useCrew";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePremium } from "@/hooks/usePremium";
+import { useServices } from "@/hooks/useServices";
 import { chaseText } from "@/i18n/chase";
+import type { ApiSchemas } from "@/services/api/client";
+import type { ChaseLink } from "@/services/realtime/protocol";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { useOutboxStore } from "@/store/chase/useOutboxStore";
 import { useLocationStore } from "@/store/useLocationStore";
@@ -23,6 +26,7 @@ import { MessageButtons, PartnerMessage } from "./CrewMessages";
 import { EndChaseButton } from "./EndChaseButton";
 import { SignalBadge } from "./SignalBadge";
 
+const COMPLETED_REASONS: ChaseLink["endReason"][] = ["recovered", "ended"];
 const text = chaseText.crew;
 
 interface PartnerProps {
@@ -57,28 +61,30 @@ function ActiveCard({ linkId, name }: PartnerProps): ReactNode {
   const format = useFormatter();
   const position = useChaseStore((state) => state.partnerPosition);
   const fix = useLocationStore((state) => state.fix);
-  const hasSharedFlight = useOutboxStore((state) => state.flight !== null);
+  const hasTakenOff = useOutboxStore((state) => state.flight?.hasTakenOff === true);
   const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
   return (
     <>
       <Card>
-        <Row isWrapping>
-          <Avatar name={name} />
-          <Fill style={{ minWidth: 100 }}>
-            <AppText variant="bodyStrong">{name}</AppText>
-            {fix && position ? (
-              <AppText color="secondaryText" variant="caption">
-                {text.away(format.distance(getDistanceM(fix, position)).text)}
-              </AppText>
-            ) : null}
+        <Row>
+          <Avatar name={name} size={56} />
+          <Fill>
+            <AppText variant="subheading">{name}</AppText>
+            <Row gap="sm" isWrapping>
+              <SignalBadge time={position?.t} />
+              {fix && position ? (
+                <AppText color="secondaryText" variant="caption">
+                  {text.away(format.distance(getDistanceM(fix, position)).text)}
+                </AppText>
+              ) : null}
+            </Row>
           </Fill>
-          <SignalBadge time={position?.t} />
         </Row>
         <PartnerMessage />
         <MessageButtons linkId={linkId} />
       </Card>
       <EndChaseButton
-        hasLanded={position?.phase === "landed" || (hasSharedFlight && !isRecording)}
+        hasLanded={position?.phase === "landed" || (hasTakenOff && !isRecording)}
         linkId={linkId}
         partnerName={name}
       />
@@ -86,10 +92,47 @@ function ActiveCard({ linkId, name }: PartnerProps): ReactNode {
   );
 }
 
+function DriverChoice(): ReactNode {
+  const { createId } = useServices();
+  const { requirePremium } = usePremium();
+  const enqueueWrite = useEnqueueWrite();
+  const hasLocation = useLocationStore((state) => state.permission === "granted");
+  const previousDriver = useChaseStore(({ accountId, endedLink }) =>
+    endedLink?.pilot.id === accountId && COMPLETED_REASONS.includes(endedLink.endReason)
+      ? endedLink.driver
+      : null
+  );
+
+  function askDriver(driver: ApiSchemas["Person"]): void {
+    requirePremium("groups", () =>
+      enqueueWrite({ driver, kind: "requestChase", linkId: createId() })
+    );
+  }
+
+  const openPicker = (): void => requirePremium("groups", () => router.push("/choose-driver"));
+  return (
+    <ListGroup>
+      {previousDriver && hasLocation ? (
+        <ListRow
+          leading={<Avatar name={previousDriver.displayName} />}
+          onPress={() => askDriver(previousDriver)}
+          subtitle={text.askAgainHint}
+          title={text.askAgain(previousDriver.displayName)}
+        />
+      ) : null}
+      <ListRow
+        icon="car-outline"
+        onPress={hasLocation ? openPicker : undefined}
+        subtitle={text.chooseHint}
+        title={text.choose}
+        tone={hasLocation ? "primary" : "neutral"}
+      />
+    </ListGroup>
+  );
+}
+
 export function PartnerSection(): ReactNode {
   const { isPilot, link, partner } = useCrew();
-  const { requirePremium } = usePremium();
-  const hasLocation = useLocationStore((state) => state.permission === "granted");
   if (link && partner) {
     const PartnerCard = link.state === "active" ? ActiveCard : WaitingCard;
     return (
@@ -98,19 +141,10 @@ export function PartnerSection(): ReactNode {
       </Section>
     );
   }
-  const chooseDriver = (): void => requirePremium("groups", () => router.push("/choose-driver"));
   return isPilot ? (
     <Section title={text.yourDriver}>
       <EndedLinkNotice />
-      <ListGroup>
-        <ListRow
-          icon="car-outline"
-          onPress={hasLocation ? chooseDriver : undefined}
-          subtitle={text.chooseHint}
-          title={text.choose}
-          tone={hasLocation ? "primary" : "neutral"}
-        />
-      </ListGroup>
+      <DriverChoice />
     </Section>
   ) : null;
 }

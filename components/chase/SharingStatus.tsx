@@ -7,8 +7,10 @@ import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/Colors";
 import { useCrew } from "@/hooks/chase/useCrew";
 import { chaseText } from "@/i18n/chase";
+import { useReachabilityStore } from "@/store/chase/useReachabilityStore";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
 import { useLocationStore } from "@/store/useLocationStore";
+import { useRecordingStore } from "@/store/useRecordingStore";
 
 const text = chaseText.crew;
 
@@ -16,22 +18,27 @@ function openCrew(): void {
   router.push("/crew");
 }
 
+interface SharingStatus {
+  icon: IconName;
+  label: string;
+  tone: Tone;
+}
+
 /** Returns null while nobody sees the user and no request is open. */
-function useSharingStatus(): { icon: IconName; label: string; tone: Tone } | null {
-  const { link, partner, requests, sharedGroupIds } = useCrew();
+function useSharingStatus(): SharingStatus | null {
+  const { isDriver, link, partner, requests, sharedGroupIds } = useCrew();
   const isConnected = useConnectivityStore((state) => state.isConnected);
+  const isServerReachable = useReachabilityStore((state) => state.isServerReachable);
   const hasLocation = useLocationStore((state) => state.permission === "granted");
+  const isOnFlight = useRecordingStore((state) => state.flight !== null);
   const partnerName = link?.state === "active" ? (partner?.displayName ?? null) : null;
-  if (partnerName || sharedGroupIds.length > 0) {
+  const groupCount = isDriver || isOnFlight ? sharedGroupIds.length : 0;
+  if (partnerName || groupCount > 0) {
     if (!hasLocation) {
       return { icon: "map-marker-off-outline", label: text.pausedForLocation, tone: "warning" };
     }
-    return isConnected
-      ? {
-          icon: "access-point",
-          label: text.audience(partnerName, sharedGroupIds.length),
-          tone: "success",
-        }
+    return isConnected && isServerReachable
+      ? { icon: "access-point", label: text.audience(partnerName, groupCount), tone: "success" }
       : { icon: "access-point-off", label: text.paused, tone: "warning" };
   }
   if (partner) {
@@ -46,22 +53,38 @@ function useSharingStatus(): { icon: IconName; label: string; tone: Tone } | nul
     : null;
 }
 
-/** The indicator over a map. It leads to the controls. */
+/** The indicator over a map, which leads to the controls. It is short on the crowded map of a flight. */
 export function SharingChip(): ReactNode {
   const status = useSharingStatus();
-  return status ? <FloatingChip onPress={openCrew} {...status} /> : null;
+  const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
+  if (!status) {
+    return null;
+  }
+  const { icon, label, tone } = status;
+  const shortLabel = text.shortStatus[tone === "success" ? "sharing" : "paused"];
+  return (
+    <FloatingChip
+      accessibilityLabel={label}
+      icon={icon}
+      label={isRecording ? shortLabel : label}
+      onPress={openCrew}
+      tone={tone}
+    />
+  );
 }
 
 /** The indicator in a list, which is also the way to start sharing. */
 export function SharingCard(): ReactNode {
   const status = useSharingStatus();
-  const { isPilot } = useCrew();
+  const { isPilot, sharedGroupIds } = useCrew();
+  const groupCount = sharedGroupIds.length;
+  const idleLabel = groupCount > 0 ? text.audienceInFlight(groupCount) : text.noAudience;
   return (
     <ListGroup>
       <ListRow
         icon={status?.icon ?? "account-group-outline"}
         onPress={openCrew}
-        subtitle={status?.label ?? text.audience(null, 0)}
+        subtitle={status?.label ?? idleLabel}
         title={isPilot ? text.title : text.driverTitle}
         tone={status?.tone ?? "neutral"}
       />

@@ -7,13 +7,14 @@ import { useEnqueueWrite } from "@/hooks/account/useAccountQuery";
 import { useServices } from "@/hooks/useServices";
 import { groupsText } from "@/i18n/groups";
 import type { Group } from "@/services/account/applyWrites";
+import { getServerTime } from "@/store/chase/serverClock";
 
 const DEFAULT_EXTENSION_DAYS = 7;
 
 export function ExtendSheet({ group, onClose }: { group: Group; onClose: () => void }): ReactNode {
-  const { clock } = useServices();
+  const services = useServices();
   const enqueueWrite = useEnqueueWrite();
-  const [today] = useState(() => getCalendarDate(clock.getTime(), group.timeZone));
+  const [today] = useState(() => getCalendarDate(getServerTime(services), group.timeZone));
   const earliestDate = group.endDate > today ? group.endDate : today;
   const [endDate, setEndDate] = useState(addDays(earliestDate, DEFAULT_EXTENSION_DAYS));
 

@@ -21,6 +21,7 @@ import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { commonText } from "@/i18n/common";
 import { groupsText } from "@/i18n/groups";
 import type { Group } from "@/services/account/applyWrites";
+import { getServerTime } from "@/store/chase/serverClock";
 import { GroupPictureField } from "./GroupPictureField";
 
 type GroupValues = Pick<Group, "endDate" | "imageId" | "name" | "startDate" | "type">;
@@ -46,10 +47,10 @@ function getChanges(values: GroupValues, group: Group): Partial<GroupValues> {
 
 /** Creates a group, or edits `group`. */
 export function GroupEditor({ group }: { group?: Group }): ReactNode {
-  const { clock, createId } = useServices();
+  const services = useServices();
   const enqueueWrite = useEnqueueWrite();
   const [timeZone] = useState(() => moment.tz.guess());
-  const [today] = useState(() => getCalendarDate(clock.getTime(), timeZone));
+  const [today] = useState(() => getCalendarDate(getServerTime(services), timeZone));
   const [openDateField, setOpenDateField] = useState<"startDate" | "endDate" | null>(null);
 
   const form = useFormik<GroupValues>({
@@ -79,7 +80,7 @@ export function GroupEditor({ group }: { group?: Group }): ReactNode {
       });
       goBack();
     } else {
-      const id = createId();
+      const id = services.createId();
       enqueueWrite({ group: { ...savedValues, id, timeZone }, kind: "createGroup" });
       router.replace(`/groups/${id}`);
     }

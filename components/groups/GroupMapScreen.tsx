@@ -2,26 +2,18 @@ import { type ReactNode, useState } from "react";
 import { SyncNotices } from "@/components/account/SyncNotices";
 import { LiveMembersLayer } from "@/components/chase/LiveMembersLayer";
 import { LiveTrackLayer } from "@/components/chase/LiveTrackLayer";
-import { SignalBadge } from "@/components/chase/SignalBadge";
 import { MapScaffold } from "@/components/map/MapScaffold";
-import { AppText } from "@/components/ui/AppText";
-import { Badge } from "@/components/ui/Badge";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
-import { Fill, Row } from "@/components/ui/Stacks";
-import { getSignalState } from "@/domain/chase/signal";
 import type { LatLon } from "@/domain/geo/position";
 import { getOutlineCorners } from "@/domain/groups/trackOutlines";
-import { getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { ServerData } from "@/hooks/account/useAccountQuery";
 import { useGroupTracks } from "@/hooks/account/useGroups";
 import { useLiveMembers } from "@/hooks/chase/useLiveMembers";
-import { useServerNow } from "@/hooks/chase/useSignal";
 import { useColors } from "@/hooks/useColors";
 import { useSteadyBounds } from "@/hooks/useSteadyBounds";
-import { chaseText } from "@/i18n/chase";
 import { commonText } from "@/i18n/common";
 import { groupsText } from "@/i18n/groups";
 import type { ApiSchemas } from "@/services/api/client";
@@ -29,6 +21,7 @@ import { getErrorMessage } from "@/services/api/errors";
 import { useHomeGroupStore } from "@/store/account/useHomeGroupStore";
 import type { LiveMember } from "@/store/chase/useGroupFeedStore";
 import type { GroupScreenProps } from "./GroupGate";
+import { GroupTracksHeader, LiveMemberHeader } from "./GroupMapHeader";
 import { GroupTracksLayer } from "./GroupTracksLayer";
 import { PilotFilter } from "./PilotFilter";
 import { openGroup } from "./routes";
@@ -40,30 +33,9 @@ type SharedTrack = ApiSchemas["SharedTrack"];
 const text = groupsText.flights;
 const MAX_LISTED_FLIGHT_COUNT = 3;
 
-function TrackSummary({
-  pilotCount,
-  source,
-}: {
-  pilotCount: number;
-  source: ServerData<SharedTrack[]>;
-}): ReactNode {
-  if (source.error && !source.data) {
-    return (
-      <Notice
-        action={{ label: commonText.retry, onPress: source.refetch }}
-        body={getErrorMessage(source.error)}
-        tone="warning"
-      />
-    );
-  }
-  const summary = source.data?.length
-    ? text.summary(source.data.length, pilotCount)
-    : text.emptyTitle;
-  return (
-    <AppText color="secondaryText" variant="caption">
-      {source.data ? summary : commonText.loading}
-    </AppText>
-  );
+function describeTracks(tracks: SharedTrack[]): string {
+  const pilotCount = new Set(tracks.map(({ flight }) => flight.pilot.id)).size;
+  return tracks.length > 0 ? text.summary(tracks.length, pilotCount) : text.emptyTitle;
 }
 
 function GroupMapRows({
@@ -94,20 +66,13 @@ function GroupMapRows({
   );
 }
 
-function LiveCountBadge({ members }: { members: LiveMember[] }): ReactNode {
-  const now = useServerNow(MILLIS_PER_MINUTE);
-  const count = members.filter(({ t }) => getSignalState(getAgeMillis(t, now)) !== "lost").length;
-  return count > 0 ? (
-    <Badge icon="access-point" label={chaseText.live.count(count)} tone="success" />
-  ) : null;
-}
-
 interface LiveGroupMapProps extends GroupScreenProps {
   corners: LatLon[];
   onSelectPilot: (pilotId: string | null) => void;
   pilotId: string | null;
   pilots: Map<string, SharingPilot>;
   source: ServerData<SharedTrack[]>;
+  summary: string;
   tracks: SharedTrack[];
 }
 
@@ -119,6 +84,7 @@ function LiveGroupMap({
   pilotId,
   pilots,
   source,
+  summary,
   tracks,
 }: LiveGroupMapProps): ReactNode {
   const allMembers = useLiveMembers(group.id);
@@ -151,19 +117,18 @@ function LiveGroupMap({
 
   const header = (
     <>
-      <Row>
-        <Fill>
-          <AppText role="heading" variant="heading">
-            {selectedMember?.displayName ?? group.name}
-          </AppText>
-          <TrackSummary pilotCount={pilots.size} source={source} />
-        </Fill>
-        {selectedMember ? (
-          <SignalBadge time={selectedMember.t} />
-        ) : (
-          <LiveCountBadge members={allMembers} />
-        )}
-      </Row>
+      {selectedMember ? (
+        <LiveMemberHeader member={selectedMember} />
+      ) : (
+        <GroupTracksHeader members={members} name={group.name} summary={summary} />
+      )}
+      {source.error && !source.data ? (
+        <Notice
+          action={{ label: commonText.retry, onPress: source.refetch }}
+          body={getErrorMessage(source.error)}
+          tone="warning"
+        />
+      ) : null}
       {options.length > 0 || pilotId ? (
         <PilotFilter onSelect={selectPilot} pilots={options} selectedPilotId={pilotId} />
       ) : null}
@@ -192,6 +157,7 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
   const [pilotId, setPilotId] = useState<string | null>(null);
   const allTracks = source.data ?? [];
   const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);
+  const loadingSummary = source.error ? "" : commonText.loading;
   return (
     <LiveGroupMap
       corners={getOutlineCorners(tracks.map(({ outline }) => outline))}
@@ -200,6 +166,7 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
       pilotId={pilotId}
       pilots={getSharingPilots(allTracks, colors.series)}
       source={source}
+      summary={source.data ? describeTracks(tracks) : loadingSummary}
       tracks={tracks}
     />
   );

@@ -1,17 +1,20 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { SyncNotices } from "@/components/account/SyncNotices";
+import { LiveShareSwitch } from "@/components/chase/LiveShareSwitch";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
 import { useEnqueueWrite, useRefetchOnFocus } from "@/hooks/account/useAccountQuery";
 import { useMembers } from "@/hooks/account/useGroups";
+import { useCrew } from "@/hooks/chase/useCrew";
 import { goBack } from "@/hooks/navigation";
 import { groupsText } from "@/i18n/groups";
 import { requestConfirmation } from "@/store/useFeedbackStore";
@@ -82,7 +85,7 @@ function ManageSection({
           />
           <ListRow
             icon="crown-outline"
-            onPress={() => openGroup(group.id, "members")}
+            onPress={() => openGroup(group.id, "transfer")}
             subtitle={text.transferHint}
             title={text.transfer}
           />
@@ -110,6 +113,7 @@ function ManageSection({
 export function GroupScreen({ group }: GroupScreenProps): ReactNode {
   useRefetchOnFocus();
   const members = useMembers(group);
+  const { isDriver } = useCrew();
   const [isExtending, setIsExtending] = useState(false);
   const isOwner = group.role === "owner";
   const canEdit = group.role !== "member" && group.status === "active";
@@ -160,6 +164,14 @@ export function GroupScreen({ group }: GroupScreenProps): ReactNode {
           subtitle={text.mapHint}
           title={text.map}
         />
+        {group.status === "active" ? (
+          <LiveShareSwitch
+            groupId={group.id}
+            icon="access-point"
+            subtitle={text.shareLiveHints[isDriver ? "driver" : "pilot"]}
+            title={text.shareLive}
+          />
+        ) : null}
         <ListRow
           icon="airballoon-outline"
           onPress={() => openGroup(group.id, "flights")}
@@ -181,6 +193,7 @@ export function GroupScreen({ group }: GroupScreenProps): ReactNode {
           />
         ) : null}
       </ListGroup>
+      <LocationNotice />
       <ManageSection group={group} onExtend={() => setIsExtending(true)} />
       {isExtending ? <ExtendSheet group={group} onClose={() => setIsExtending(false)} /> : null}
     </Screen>

@@ -86,18 +86,21 @@ function MembershipRow({ group }: { group: Group }): ReactNode {
 
 function GroupSections({ groups, onCreate }: { groups: Group[]; onCreate: () => void }): ReactNode {
   const enqueueWrite = useEnqueueWrite();
+  const isDriver = usePreferencesStore((state) => state.mode === "driver");
   const [invitations, requests, memberships] = ["invited", "requested", "active"].map((state) =>
     groups.filter((group) => group.state === state)
   );
   if (groups.length === 0) {
+    const create = { label: text.create, onPress: onCreate };
+    const scan = { label: text.scan, onPress: openScanner };
     return (
       <EmptyState
-        action={{ label: text.create, onPress: onCreate }}
+        action={isDriver ? scan : create}
         body={text.emptyBody}
         icon="account-group-outline"
         title={text.emptyTitle}
       >
-        <Button icon="qrcode-scan" label={text.scan} onPress={openScanner} variant="secondary" />
+        <Button variant="secondary" {...(isDriver ? create : scan)} />
       </EmptyState>
     );
   }

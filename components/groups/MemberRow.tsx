@@ -7,6 +7,7 @@ import { useEnqueueWrite, useIsPending } from "@/hooks/account/useAccountQuery";
 import { groupsText } from "@/i18n/groups";
 import type { Group, Member } from "@/services/account/applyWrites";
 import { useSessionStore } from "@/store/account/useSessionStore";
+import { requestConfirmation } from "@/store/useFeedbackStore";
 import { PendingBadge } from "./PendingBadge";
 
 const text = groupsText.members;
@@ -26,13 +27,26 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
   );
   const canAnswer = state === "requested" && group.status === "active";
   const roleBadge = role === "member" ? null : <Badge label={groupsText.roles[role]} />;
+
+  async function rejectRequest(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      body: text.rejectBody,
+      confirmLabel: text.rejectAction,
+      isDestructive: true,
+      title: text.rejectTitle(displayName),
+    });
+    if (isConfirmed) {
+      await enqueueWrite({ groupId: group.id, kind: "removeMember", userId });
+    }
+  }
+
   const answerButtons = (
     <>
       <IconButton
         color="error"
         icon="close"
         label={text.reject(displayName)}
-        onPress={() => enqueueWrite({ groupId: group.id, kind: "removeMember", userId })}
+        onPress={rejectRequest}
       />
       <IconButton
         color="success"

@@ -10,13 +10,9 @@ import { type Confirmation, requestConfirmation } from "@/store/useFeedbackStore
 
 const text = groupsText.members;
 
-/** An expired group still lets its owner hand it over. */
 export function canManageMember(group: Group, member: Member): boolean {
-  if (member.role === "owner" || member.state === "requested") {
+  if (group.status === "expired" || member.role === "owner" || member.state === "requested") {
     return false;
-  }
-  if (group.status === "expired") {
-    return group.role === "owner" && member.state === "active";
   }
   return group.role === "owner" || (group.role === "admin" && member.role === "member");
 }
@@ -31,7 +27,6 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   const enqueueWrite = useEnqueueWrite();
   const { displayName, userId } = member;
   const groupId = group.id;
-  const isWritable = group.status === "active";
   const canPromote = group.role === "owner" && member.state === "active";
   const isAdmin = member.role === "admin";
 
@@ -44,15 +39,6 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
 
   const changeRole = (): Promise<void> =>
     applyWrite({ groupId, kind: "changeRole", role: isAdmin ? "member" : "admin", userId });
-  const transferGroup = (): Promise<void> =>
-    applyWrite(
-      { groupId, kind: "transferGroup", owner: { displayName, id: userId } },
-      {
-        body: text.makeOwnerBody,
-        confirmLabel: text.makeOwner,
-        title: text.makeOwnerTitle(displayName),
-      }
-    );
   const removeMember = (): Promise<void> =>
     applyWrite(
       { groupId, kind: "removeMember", userId },
@@ -69,7 +55,7 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
   return (
     <ModalSheet isVisible onClose={onClose} title={displayName}>
       <ListGroup>
-        {canPromote && isWritable ? (
+        {canPromote ? (
           <ListRow
             icon="shield-account-outline"
             onPress={changeRole}
@@ -77,17 +63,12 @@ export function MemberSheet({ group, member, onClose }: MemberSheetProps): React
             title={isAdmin ? text.makeMember : text.makeAdmin}
           />
         ) : null}
-        {canPromote ? (
-          <ListRow icon="crown-outline" onPress={transferGroup} title={text.makeOwner} />
-        ) : null}
-        {isWritable ? (
-          <ListRow
-            icon="account-remove-outline"
-            onPress={removeMember}
-            title={member.state === "active" ? text.remove : text.withdraw}
-            tone="error"
-          />
-        ) : null}
+        <ListRow
+          icon="account-remove-outline"
+          onPress={removeMember}
+          title={member.state === "active" ? text.remove : text.withdraw}
+          tone="error"
+        />
       </ListGroup>
     </ModalSheet>
   );

@@ -1,7 +1,10 @@
 import { router } from "expo-router";
 import type { ApiSchemas } from "@/services/api/client";
 
-export function openGroup(groupId: string, page?: "members" | "invite" | "flights" | "map"): void {
+export function openGroup(
+  groupId: string,
+  page?: "members" | "invite" | "flights" | "map" | "transfer"
+): void {
   router.push(page ? `/groups/${groupId}/${page}` : `/groups/${groupId}`);
 }
 

@@ -3,7 +3,7 @@ import { LiveMembersLayer } from "@/components/chase/LiveMembersLayer";
 import { PartnerMarker } from "@/components/chase/PartnerMarker";
 import { GroupTracksLayer } from "@/components/groups/GroupTracksLayer";
 import { getSharingPilots } from "@/components/groups/sharingPilots";
-import { useGroupTracks } from "@/hooks/account/useGroups";
+import { useGroups, useGroupTracks } from "@/hooks/account/useGroups";
 import { useCrew } from "@/hooks/chase/useCrew";
 import { useLiveMembers } from "@/hooks/chase/useLiveMembers";
 import { useColors } from "@/hooks/useColors";
@@ -22,13 +22,23 @@ function HomeGroupMembers({ groupId }: { groupId: string }): ReactNode {
   return <LiveMembersLayer members={members.filter(({ userId }) => userId !== partnerId)} />;
 }
 
+/** The phone still has the tracks of a group that the user has left or was removed from. */
+function HomeGroupLayers({ groupId }: { groupId: string }): ReactNode {
+  const isMember = useGroups().data?.some(({ id, state }) => id === groupId && state === "active");
+  return isMember ? (
+    <>
+      <HomeGroupTracks groupId={groupId} />
+      <HomeGroupMembers groupId={groupId} />
+    </>
+  ) : null;
+}
+
 /** The other people on the home map: the chase partner, and the group that the user has chosen to see. */
 export function CrewLayers(): ReactNode {
   const groupId = useHomeGroupStore((state) => state.groupId);
   return (
     <>
-      {groupId ? <HomeGroupTracks groupId={groupId} /> : null}
-      {groupId ? <HomeGroupMembers groupId={groupId} /> : null}
+      {groupId ? <HomeGroupLayers groupId={groupId} /> : null}
       <PartnerMarker />
     </>
   );

@@ -1,6 +1,7 @@
 import { getBounds } from "@/domain/geo/bounds";
 import type { LatLon } from "@/domain/geo/position";
 import { sampleTrack } from "@/domain/planning/trackSampling";
+import type { Task } from "@/domain/tasks/task";
 
 const MAX_DRAWN_POINT_COUNT = 8000;
 const MIN_POINTS_PER_TRACK = 8;
@@ -11,6 +12,19 @@ export function getPointsPerTrack(trackCount: number): number {
     MIN_POINTS_PER_TRACK,
     Math.floor(MAX_DRAWN_POINT_COUNT / Math.max(1, trackCount))
   );
+}
+
+/** Reduces each outline to the points that the map of all `tracks` draws. */
+export function* createThinningTask<Track extends { outline: LatLon[] }>(
+  tracks: Track[]
+): Task<Track[]> {
+  const pointCount = getPointsPerTrack(tracks.length);
+  const thinnedTracks: Track[] = [];
+  for (const track of tracks) {
+    thinnedTracks.push({ ...track, outline: sampleTrack(track.outline, pointCount) });
+    yield;
+  }
+  return thinnedTracks;
 }
 
 /** Returns two corners that stand for all of `outlines`, so that a live update does not scan them again. */

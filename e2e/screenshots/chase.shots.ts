@@ -1,9 +1,9 @@
-import { createGroup, signIn } from "../support/account";
+import { confirmDialog, createGroup, signIn } from "../support/account";
 import { captureScreen } from "../support/capture";
-import { acceptChase, askDriver, startCrew } from "../support/chase";
+import { acceptChase, askDriver, DRIVER_POSITION, startCrew } from "../support/chase";
 import { expect, test } from "../support/fixtures";
 import { flyBalloon, landBalloon, startRecording } from "../support/flight";
-import { addPlan } from "../support/plan";
+import { addPlan, getMarkerPosition } from "../support/plan";
 
 test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   const { group } = await startCrew(pilot, driver);
@@ -17,22 +17,30 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await expect(driver.getText(/^Planned: launch/)).toBeVisible();
   await captureScreen(driver, "chase-plan");
 
+  // The flight fast-forwards the clock by this much.
+  await pilot.run("advanceTime", -15 * 60_000);
   await startRecording(pilot);
   await flyBalloon(pilot, 0, 1);
   await flyBalloon(pilot, 600, 14);
   await expect(driver.getText(/assumes they start down now/)).toBeVisible();
   await captureScreen(driver, "chase-live");
-  await driver.tap("Send: On my way");
   await driver.tap(/^More/);
+  // A small screen has the message buttons in the menu, and any other screen behind it.
+  await driver.getButton("Send: On my way").dispatchEvent("click");
   await captureScreen(driver, "chase-menu");
   await driver.tap("Close");
   await driver.openRoute(`/groups/${group.id}/map`);
+  await driver.choose("Test Pilot");
   await captureScreen(driver, "group-map-live");
   await driver.tap(/^Back/);
   await pilot.openTab("Map");
   await captureScreen(pilot, "flight-map-with-driver");
   await pilot.openRoute("/crew");
   await captureScreen(pilot, "crew-active");
+  await pilot.tap("Send: Need help");
+  await expect(driver.getText(/Need help/)).toBeVisible();
+  await captureScreen(driver, "chase-need-help");
+  await pilot.tap("Send: Landing soon");
   await pilot.tap("Back");
   await pilot.openTab("Fly");
   await flyBalloon(pilot, 200, 6);
@@ -44,6 +52,17 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await driver.run("advanceTime", 8 * 60_000);
   await expect(driver.getText(/^Signal lost/)).toBeVisible();
   await captureScreen(driver, "chase-signal-lost");
+  const { lat, lon } = await getMarkerPosition(driver, "partner-marker");
+  await driver.setSimulator({ position: { ...DRIVER_POSITION, lat: lat + 0.0007, lon } });
+  await expect(driver.getButton("Balloon recovered")).toBeVisible();
+  await captureScreen(driver, "chase-arrived");
+  await driver.setSimulator({ isOffline: false });
+  await driver.tap("Balloon recovered");
+  await confirmDialog(driver, "Balloon recovered");
+  await expect(driver.getText(/clock is .* fast/)).toBeVisible();
+  await captureScreen(driver, "chase-clock-fast");
+  await pilot.openRoute("/crew");
+  await captureScreen(pilot, "crew-ask-again");
 });
 
 test("fiesta", async ({ phone }) => {
@@ -53,7 +72,7 @@ test("fiesta", async ({ phone }) => {
   await phone.openRoute(`/groups/${group.id}/map`);
   // The server's empty answers can still be on their way, and replace the sample.
   await expect(async () => {
-    await phone.run("showSampleFiesta", group.id);
+    await phone.run("showSampleFiesta", { groupId: group.id, pilotCount: 550 });
     await expect(phone.page.getByTestId("shared-track")).toHaveCount(550);
     await expect(phone.getText("550 live now")).toBeVisible();
   }).toPass();

@@ -71,6 +71,9 @@ test("joining", async ({ phone }) => {
   await phone.tap("Ask to join");
   await expect(phone.getText(/Request sent/)).toBeVisible();
   await captureScreen(phone, "join-requested");
+  await phone.tap("Done");
+  await phone.openTab("Chase");
+  await captureScreen(phone, "chase-unapproved");
 });
 
 test("groups", async ({ phone, secondPhone }) => {
@@ -111,11 +114,16 @@ test("groups", async ({ phone, secondPhone }) => {
     [/Group map/, "group-map"],
     [/Shared flights/, "group-flights"],
     [/Invite people/, "group-invite"],
+    [/Hand over the group/, "group-transfer"],
   ]) {
     await phone.tap(label);
     await captureScreen(phone, name);
     await phone.tap(/^Back/);
   }
+  await phone.openRoute("/choose-driver");
+  await expect(phone.getButton(/Test Driver/)).toBeVisible();
+  await captureScreen(phone, "choose-driver");
+  await phone.tap("Close");
   await phone.tap(/^Members/);
   await captureScreen(phone, "group-members");
   await phone.tap(/Test Driver/);

@@ -36,6 +36,21 @@ export function signIn(phone: Phone, displayName: string) {
   return phone.run("signInForTest", { displayName, email: createEmail() });
 }
 
+/** Completes the open sign-in form with the code that the server mailed to `email`. */
+export async function signInWithCode(phone: Phone, email: string, typedEmail = email) {
+  await phone.getField("Email address").fill(typedEmail);
+  await phone.tap("Send code");
+  await expect(phone.getText("Check your email")).toBeVisible();
+  const { code } = await callServer(null, "GET", `/dev/codes?email=${email}`);
+  await phone.getField("Code").fill(code);
+  await phone.tap(/^Sign in$/);
+}
+
+/** Taps `label` in the open confirmation dialog. */
+export function confirmDialog(phone: Phone, label: string) {
+  return phone.page.getByRole("alertdialog").getByRole("button", { name: label }).click();
+}
+
 /** Creates a premium account that has no phone. */
 export function createUser(displayName: string, mode = "hotAir") {
   return callServer(null, "POST", "/dev/logins", {

@@ -4,9 +4,9 @@ import type { Phone } from "./phone";
 
 export const DRIVER_POSITION = { altitudeM: 60, lat: 53.512, lon: 13.2 };
 
-/** Starts a pilot and a driver in one group. The pilot's clock starts early, because test flights fast-forward it. */
+/** Starts a pilot and a driver in one group. */
 export async function startCrew(pilotPhone: Phone, driverPhone: Phone) {
-  await pilotPhone.start({ isPremium: true, simulator: { clockOffsetMillis: -45 * 60_000 } });
+  await pilotPhone.start({ isPremium: true });
   await driverPhone.start({
     preferences: { mode: "driver" },
     route: "/chase",

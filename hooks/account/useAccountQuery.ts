@@ -6,12 +6,8 @@ import { useServices } from "@/hooks/useServices";
 import type { Write } from "@/services/account/writes";
 import { ApiRefusalError, isTemporaryError } from "@/services/api/errors";
 import { callSignedIn } from "@/store/account/connection";
-import {
-  ACCOUNT_QUERY_KEY,
-  type AccountQuery,
-  createQueryPersister,
-  refetchAccountData,
-} from "@/store/account/queries";
+import { ACCOUNT_QUERY_KEY, type AccountQuery, refetchAccountData } from "@/store/account/queries";
+import { createQueryPersister } from "@/store/account/queryCache";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
 import { enqueueWrite, useWriteQueueStore } from "@/store/account/writeQueue";
 
@@ -35,7 +31,7 @@ export function useAccountQuery<Data>(
   const queuedWrites = useWriteQueueStore((state) => state.queuedWrites);
   const { data, dataUpdatedAt, error, failureReason, isFetching, refetch } = useQuery<Data>({
     enabled: isSignedIn && query !== null,
-    persister: createQueryPersister(services.files).persisterFn,
+    persister: createQueryPersister(services.files, query?.reduceForCache).persisterFn,
     queryFn: () => callSignedIn(services, (query as AccountQuery<Data>).fetch),
     queryKey: [ACCOUNT_QUERY_KEY, ...(query?.key ?? [])],
     structuralSharing:

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { isGroupExpired } from "@/domain/groups/groupDates";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { useNow } from "@/hooks/useNow";
+import { useServerNow } from "@/hooks/chase/useSignal";
 import { useServices } from "@/hooks/useServices";
 import {
   applyWriteToGroups,
@@ -29,10 +29,10 @@ import { type ServerData, useAccountQuery, useIsPending } from "./useAccountQuer
 
 const MEDIA_TIMEOUT_MILLIS = 120_000;
 
-/** Returns the memberships, invitations and requests. `status` follows the clock, also offline. */
+/** Returns the memberships, invitations and requests. `status` follows the server's clock, also offline. */
 export function useGroups(): ServerData<Group[]> {
   const account = useSessionStore((state) => state.account);
-  const now = useNow(MILLIS_PER_MINUTE);
+  const now = useServerNow(MILLIS_PER_MINUTE);
   const groups = useAccountQuery(groupsQuery, (data, write) =>
     account ? applyWriteToGroups(data, write, account) : data
   );

@@ -1,7 +1,8 @@
 import type { TrackPoint } from "@/domain/recording/trackPoint";
+import { commonText } from "@/i18n/common";
 import { groupsText } from "@/i18n/groups";
 import { type ApiSchemas, unwrapResponse } from "@/services/api/client";
-import { ApiRefusalError } from "@/services/api/errors";
+import { ApiRefusalError, ServerUnavailableError } from "@/services/api/errors";
 import { readSavedFlight } from "@/services/flights/savedFlights";
 import { readTrack } from "@/services/flights/trackFile";
 import { type Connection, getMediaPath, readMedia, uploadMedia } from "./media";
@@ -68,8 +69,12 @@ export async function readSharedTrack(
   connection: Connection,
   trackId: string
 ): Promise<TrackPoint[]> {
-  const trackFile: ApiSchemas["TrackFile"] = JSON.parse(
-    new TextDecoder().decode(await readMedia(connection, trackId))
-  );
-  return trackFile.points;
+  const text = new TextDecoder().decode(await readMedia(connection, trackId));
+  try {
+    return (JSON.parse(text) as ApiSchemas["TrackFile"]).points;
+  } catch (cause) {
+    // A truncated file, or a captive portal's page, must not stay cached as the track.
+    await connection.services.files.delete(getMediaPath(trackId));
+    throw new ServerUnavailableError(commonText.serverFailed, { cause });
+  }
 }

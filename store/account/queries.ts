@@ -1,4 +1,5 @@
-import { experimental_createQueryPersister } from "@tanstack/react-query-persist-client";
+import { createThinningTask } from "@/domain/groups/trackOutlines";
+import type { Task } from "@/domain/tasks/task";
 import {
   applyWriteToGroups,
   applyWriteToMembers,
@@ -6,11 +7,10 @@ import {
   type Group,
   type Member,
 } from "@/services/account/applyWrites";
-import { ACCOUNT_DIRECTORY, type Connection } from "@/services/account/media";
+import type { Connection } from "@/services/account/media";
 import type { Write } from "@/services/account/writes";
 import { type ApiSchemas, unwrapResponse } from "@/services/api/client";
 import { fetchAllPages } from "@/services/api/pages";
-import type { FileStore } from "@/services/files";
 import { queryClient } from "@/store/queryClient";
 import type { Account } from "./useSessionStore";
 
@@ -18,32 +18,13 @@ import type { Account } from "./useSessionStore";
 export interface AccountQuery<Data> {
   fetch: (connection: Connection) => Promise<Data>;
   key: string[];
+  /** Returns the smaller form of `data` that is stored on the phone. */
+  reduceForCache?: (data: Data) => Task<Data>;
   /** Replaces the default deep comparison, which reuses the unchanged parts of `previous`. */
   reuseUnchanged?: (previous: Data | undefined, next: Data) => Data;
 }
 
 export const ACCOUNT_QUERY_KEY = "account";
-
-const CACHE_VERSION = "1";
-const NON_FILE_NAME_CHARACTERS = /[^\w-]+/g;
-
-export function createQueryPersister(
-  files: FileStore
-): ReturnType<typeof experimental_createQueryPersister<string>> {
-  const getPath = (key: string): string =>
-    `${ACCOUNT_DIRECTORY}/cache/${key.replace(NON_FILE_NAME_CHARACTERS, ".")}json`;
-  return experimental_createQueryPersister({
-    buster: CACHE_VERSION,
-    maxAge: Number.POSITIVE_INFINITY,
-    refetchOnRestore: "always",
-    storage: {
-      getItem: (key) => files.readText(getPath(key)),
-      removeItem: (key) => files.delete(getPath(key)),
-      // On a full disk the answer stays in memory.
-      setItem: (key, value) => files.write(getPath(key), value).catch(() => undefined),
-    },
-  });
-}
 
 export const groupsQuery: AccountQuery<Group[]> = {
   fetch: ({ api }) =>
@@ -88,10 +69,11 @@ export function reuseOutlines(
   next: ApiSchemas["SharedTrack"][]
 ): ApiSchemas["SharedTrack"][] {
   const outlines = new Map(previous?.map(({ flight, outline }) => [flight.trackId, outline]));
-  return next.map(({ flight, outline }) => ({
-    flight,
-    outline: outlines.get(flight.trackId) ?? outline,
-  }));
+  return next.map(({ flight, outline }) => {
+    const knownOutline = outlines.get(flight.trackId);
+    // An outline from the cache can be thinned.
+    return { flight, outline: knownOutline?.length === outline.length ? knownOutline : outline };
+  });
 }
 
 export function createTracksQuery(groupId: string): AccountQuery<ApiSchemas["SharedTrack"][]> {
@@ -103,6 +85,7 @@ export function createTracksQuery(groupId: string): AccountQuery<ApiSchemas["Sha
         )
       ),
     key: ["tracks", groupId],
+    reduceForCache: createThinningTask,
     reuseUnchanged: reuseOutlines,
   };
 }

@@ -7,7 +7,7 @@ import { useEntitlementStore } from "@/store/useEntitlementStore";
 import { usePreferencesStore } from "@/store/usePreferencesStore";
 import { callSignedIn } from "./connection";
 import { ACCOUNT_QUERY_KEY, refetchAccountData } from "./queries";
-import { syncDeletedFlights } from "./sharedCopies";
+import { syncSharedCopies } from "./sharedCopies";
 import { useHomeGroupStore } from "./useHomeGroupStore";
 import { type Account, getSignedInAccount, useSessionStore } from "./useSessionStore";
 import { enqueueWrite, useWriteQueueStore } from "./writeQueue";
@@ -92,7 +92,7 @@ export async function startSession(
   await Promise.all([
     syncPreferences(services),
     syncPurchase(services),
-    syncDeletedFlights(services),
+    syncSharedCopies(services),
   ]);
   refetchAccountData();
 }

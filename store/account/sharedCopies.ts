@@ -1,32 +1,25 @@
 import type { Services } from "@/services/services";
 import { useSessionStore } from "./useSessionStore";
-import { useSharedCopyStore } from "./useSharedCopyStore";
+import { markSharedCopies, useSharedCopyStore } from "./useSharedCopyStore";
 import { enqueueWrite, useWriteQueueStore } from "./writeQueue";
 
-/** Queues the deletion of the account's server copies whose flights are gone from the phone. */
-export async function syncDeletedFlights(services: Services): Promise<void> {
+/** Queues the renames and deletions that the account's copies on the server have missed. Both are idempotent. */
+export async function syncSharedCopies(services: Services, flightId?: string): Promise<void> {
   const { account } = useSessionStore.getState();
-  const { queuedWrites } = useWriteQueueStore.getState();
-  const isQueued = (flightId: string): boolean =>
-    queuedWrites.some(({ write }) => write.kind === "deleteFlight" && write.flightId === flightId);
-  const deletedCopies = useSharedCopyStore
+  const writes = useSharedCopyStore
     .getState()
-    .copies.filter(
-      ({ accountId, flightId, isDeleted }) =>
-        isDeleted && accountId === account?.id && !isQueued(flightId)
+    .copies.filter((copy) => copy.accountId === account?.id)
+    .filter((copy) => flightId === undefined || copy.flightId === flightId)
+    .flatMap((copy) =>
+      copy.pendingKind ? { flightId: copy.flightId, kind: copy.pendingKind } : []
     );
-  await Promise.all(
-    deletedCopies.map(({ flightId }) => enqueueWrite(services, { flightId, kind: "deleteFlight" }))
-  );
+  await Promise.all(writes.map((write) => enqueueWrite(services, write)));
 }
 
-/** Queues the flight's new name if the current account has shared the flight. Never rejects. */
-export async function renameSharedCopy(services: Services, flightId: string): Promise<void> {
-  const { account } = useSessionStore.getState();
-  const { copies } = useSharedCopyStore.getState();
-  if (copies.some((copy) => copy.flightId === flightId && copy.accountId === account?.id)) {
-    await enqueueWrite(services, { flightId, kind: "renameFlight" });
-  }
+/** Sends a flight's new name to its groups, now or at the next sign-in. Never rejects. */
+export function renameSharedCopy(services: Services, flightId: string): Promise<void> {
+  markSharedCopies(flightId, "renameFlight");
+  return syncSharedCopies(services, flightId);
 }
 
 /** Takes a deleted flight out of its groups, now or at the next sign-in. Never rejects. */
@@ -38,10 +31,6 @@ export function deleteSharedCopy(services: Services, flightId: string): Promise<
         write.flightId !== flightId
     ),
   }));
-  useSharedCopyStore.setState(({ copies }) => ({
-    copies: copies.map((copy) =>
-      copy.flightId === flightId ? { ...copy, isDeleted: true } : copy
-    ),
-  }));
-  return syncDeletedFlights(services);
+  markSharedCopies(flightId, "deleteFlight");
+  return syncSharedCopies(services, flightId);
 }

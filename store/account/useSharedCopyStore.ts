@@ -3,8 +3,8 @@ import { createPersistedStore } from "@/store/persistence";
 interface SharedCopy {
   accountId: string;
   flightId: string;
-  /** True once the flight is deleted on the phone, until the server has deleted its copy. */
-  isDeleted: boolean;
+  /** The write that the server's copy still needs. */
+  pendingKind: "deleteFlight" | "renameFlight" | null;
 }
 
 /** The flights that may have a copy on the server. Like the logbook, the list outlasts a sign-out. */
@@ -19,9 +19,17 @@ export function removeSharedCopy(accountId: string, flightId: string): void {
   }));
 }
 
-export function addSharedCopy(accountId: string, flightId: string): void {
+/** Records a copy that needs no write. */
+export function saveSharedCopy(accountId: string, flightId: string): void {
   removeSharedCopy(accountId, flightId);
   useSharedCopyStore.setState(({ copies }) => ({
-    copies: [...copies, { accountId, flightId, isDeleted: false }],
+    copies: [...copies, { accountId, flightId, pendingKind: null }],
+  }));
+}
+
+/** Records that the copies of `flightId` need a write of `pendingKind`, in every account. */
+export function markSharedCopies(flightId: string, pendingKind: SharedCopy["pendingKind"]): void {
+  useSharedCopyStore.setState(({ copies }) => ({
+    copies: copies.map((copy) => (copy.flightId === flightId ? { ...copy, pendingKind } : copy)),
   }));
 }

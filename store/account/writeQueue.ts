@@ -9,7 +9,7 @@ import { showToast } from "@/store/useFeedbackStore";
 import { callSignedIn, isUnauthorizedError } from "./connection";
 import { applyWriteToCache, refetchAccountData } from "./queries";
 import { type Account, getSignedInAccount, useSessionStore } from "./useSessionStore";
-import { addSharedCopy, removeSharedCopy } from "./useSharedCopyStore";
+import { removeSharedCopy, saveSharedCopy } from "./useSharedCopyStore";
 
 export interface QueuedWrite {
   /** The idempotency key. */
@@ -66,6 +66,8 @@ function applyAcceptedWrite(write: Write, account: Account): void {
   applyWriteToChaseState(write, account);
   if (write.kind === "deleteFlight") {
     removeSharedCopy(account.id, write.flightId);
+  } else if (write.kind === "renameFlight") {
+    saveSharedCopy(account.id, write.flightId);
   }
 }
 
@@ -123,7 +125,7 @@ export function flushWriteQueue(services: Services): Promise<void> {
 export function enqueueWrite(services: Services, write: Write): Promise<void> {
   const { account } = useSessionStore.getState();
   if (account && write.kind === "shareFlight") {
-    addSharedCopy(account.id, write.flightId);
+    saveSharedCopy(account.id, write.flightId);
   }
   useWriteQueueStore.setState(({ queuedWrites }) => ({
     queuedWrites: [...queuedWrites, { id: services.createId(), write }],

@@ -40,13 +40,21 @@ function updateSharedFlight(audienceKey: string | null): void {
   const isSameAudience = audienceKey === outbox.audienceKey;
   const flight = resolveSharedFlight(isSameAudience ? outbox.flight : null);
   if (!isSameAudience || flight?.id !== outbox.flight?.id) {
-    useOutboxStore.setState({ audienceKey, flight, problem: null, trackCursor: 0 });
+    useOutboxStore.setState({ audienceKey, flight, trackCursor: 0 });
   } else if (JSON.stringify(flight) !== JSON.stringify(outbox.flight)) {
     useOutboxStore.setState({ flight });
   }
 }
 
-/** Groups see a pilot from the start of a recording until the flight is saved and the recovery is over. */
+/** After a restart, a flight that is still being read would look finished and be withdrawn. */
+export function isSharedFlightLoading(): boolean {
+  return (
+    useOutboxStore.getState().flight !== null &&
+    useRecordingStore.getState().loadStatus === "loading"
+  );
+}
+
+/** Groups see a pilot from the start of a recording until the flight is saved or discarded. */
 export function resolveAudience(): Audience {
   const { hasPendingChange, isDriver, link, sharedGroupIds } = getCrew();
   const linkId = getActiveLinkId(link);
@@ -54,9 +62,7 @@ export function resolveAudience(): Audience {
   if (!useSessionStore.getState().isExpired) {
     updateSharedFlight(linkId ?? ([...sharedGroupIds].sort().join() || null));
   }
-  const isOnFlight =
-    useRecordingStore.getState().flight !== null ||
-    (linkId !== null && useOutboxStore.getState().flight !== null);
+  const isOnFlight = useRecordingStore.getState().flight !== null;
   return {
     groupIds: isDriver || isOnFlight ? sharedGroupIds : [],
     hasPendingChange,

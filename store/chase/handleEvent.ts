@@ -1,4 +1,3 @@
-import type { EpochMillis } from "@/domain/time/epoch";
 import type { ApiSchemas } from "@/services/api/client";
 import type { LivePosition, ServerEvent } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
@@ -6,21 +5,9 @@ import { scheduleGroupRefetch } from "@/store/account/groupRefetch";
 import { getSignedInAccount } from "@/store/account/useSessionStore";
 import { addLiveTrackPoints, updateLiveTrack } from "./liveTracks";
 import { announceChanges, announceGroupChange } from "./notices";
+import { updateServerOffset } from "./serverClock";
 import { type ChaseState, claimChaseState, useChaseStore } from "./useChaseStore";
 import { applyGroupPositions } from "./useGroupFeedStore";
-
-/** A smaller difference is as likely to be network delay as a wrong clock. */
-const MIN_CLOCK_OFFSET_MILLIS = 10_000;
-
-function updateServerOffset({ clock }: Services, serverTime: EpochMillis): void {
-  const offsetMillis = serverTime - clock.getTime();
-  const changeMillis = offsetMillis - useChaseStore.getState().serverOffsetMillis;
-  if (Math.abs(changeMillis) >= MIN_CLOCK_OFFSET_MILLIS) {
-    useChaseStore.setState({
-      serverOffsetMillis: Math.abs(offsetMillis) < MIN_CLOCK_OFFSET_MILLIS ? 0 : offsetMillis,
-    });
-  }
-}
 
 function fetchPartnerTrack(services: Services): void {
   const { accountId, link, partnerPosition } = useChaseStore.getState();

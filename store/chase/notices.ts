@@ -66,12 +66,15 @@ function announceMessages(
   { accountId, link, messages }: ChaseState,
   previous: ChaseState
 ): void {
+  if (!link) {
+    return;
+  }
   const newMessages = messages.filter(
     ({ id, senderId }) =>
       senderId !== accountId && !previous.messages.some((known) => known.id === id)
   );
-  for (const { id, kind } of link ? newMessages : []) {
-    const title = getPartner(link as ChaseLink, accountId).displayName;
+  for (const { id, kind } of newMessages) {
+    const title = getPartner(link, accountId).displayName;
     notify(services, {
       body: chaseText.messages[kind],
       id,
@@ -81,6 +84,22 @@ function announceMessages(
     if (kind === "needHelp") {
       services.alerts.playAlertSound().catch(() => undefined);
     }
+  }
+}
+
+/** The driver is usually in a maps app, on the way to a predicted point. */
+function announcePhaseChange(services: Services, state: ChaseState, previous: ChaseState): void {
+  const { link, partnerPosition } = state;
+  const phase = partnerPosition?.phase;
+  const previousPhase = previous.partnerPosition?.phase;
+  if (
+    link &&
+    previousPhase &&
+    phase !== previousPhase &&
+    (phase === "flying" || phase === "landed")
+  ) {
+    const { body, title } = chaseText.phaseChanges[phase];
+    notify(services, { body, id: "pilot-phase", title: title(link.pilot.displayName) });
   }
 }
 
@@ -111,6 +130,7 @@ export function announceChanges(services: Services, previous: ChaseState): void 
   const state = useChaseStore.getState();
   announceLinkChanges(services, state, previous);
   announceMessages(services, state, previous);
+  announcePhaseChange(services, state, previous);
   announceLandingMove(services, state);
 }
 

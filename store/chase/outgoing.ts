@@ -8,6 +8,7 @@ import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { type Audience, hasAudience } from "./audience";
 import { createPosition, createSharedPrediction, pickTimedPosition } from "./payloads";
+import { convertFixTime } from "./serverClock";
 import { useChaseStore } from "./useChaseStore";
 import { useOutboxStore } from "./useOutboxStore";
 
@@ -45,7 +46,7 @@ function listIfChanged(
 }
 
 function listPosition(
-  { createId }: Services,
+  services: Services,
   sender: SenderState,
   { groupIds, isDriver, linkId }: Audience
 ): OutgoingMessage[] {
@@ -59,13 +60,18 @@ function listPosition(
         sender,
         "position",
         [linkId, groupIds.join(), position.t, position.phase, position.flightId],
-        () => ({ groupIds, id: createId(), position, type: "position" })
+        () => ({
+          groupIds,
+          id: services.createId(),
+          position: { ...position, t: convertFixTime(services, position.t) },
+          type: "position",
+        })
       )
     : [];
 }
 
 function listPrediction(
-  { clock, createId }: Services,
+  services: Services,
   sender: SenderState,
   linkId: string
 ): OutgoingMessage[] {
@@ -79,8 +85,8 @@ function listPrediction(
     useIntendedFieldStore.getState().field,
   ];
   return listIfChanged(sender, "prediction", sources, () => ({
-    id: createId(),
-    prediction: createSharedPrediction(clock.getTime()),
+    id: services.createId(),
+    prediction: createSharedPrediction(services),
     type: "prediction",
   }));
 }

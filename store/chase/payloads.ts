@@ -1,4 +1,3 @@
-// Builds what this phone shares. Times are moved to the server's clock, so that ages come out right.
 import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { sampleTrack } from "@/domain/planning/trackSampling";
@@ -8,10 +7,11 @@ import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { ApiSchemas } from "@/services/api/client";
 import type { LivePosition, SharedPlan, SharedPrediction } from "@/services/realtime/protocol";
+import type { Services } from "@/services/services";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
-import { useChaseStore } from "./useChaseStore";
+import { convertFixTime, getServerTime } from "./serverClock";
 
 const MAX_SHARED_TRACK_POINT_COUNT = 40;
 /** The server refuses an outline of more than 500 points. */
@@ -21,10 +21,6 @@ const SHARED_BASES = {
   chosenTime: "pilotTime",
   intendedField: "intendedField",
 } as const;
-
-export function convertToServerTime(time: EpochMillis): EpochMillis {
-  return Math.round(time + useChaseStore.getState().serverOffsetMillis);
-}
 
 export function pickTimedPosition({ altM, lat, lon, t }: TimedPosition): TimedPosition {
   return { altM, lat, lon, t: Math.round(t) };
@@ -46,7 +42,7 @@ export function createSharedPlan(
   plan: FlightPlan,
   prediction: LandingPrediction | null,
   isPremium: boolean,
-  now: EpochMillis
+  serverTime: EpochMillis
 ): SharedPlan {
   const { durationMin, launch, launchTime, profile } = plan;
   return {
@@ -54,20 +50,24 @@ export function createSharedPlan(
     durationMin,
     estimate: prediction && createEstimate(prediction, isPremium),
     launch: pickTimedPosition({ ...launch, altM: launch.elevationM, t: launchTime }),
-    updatedAt: convertToServerTime(now),
+    updatedAt: serverTime,
   };
 }
 
-export function createSharedPrediction(now: EpochMillis): SharedPrediction {
+export function createSharedPrediction(services: Services): SharedPrediction {
   const { landing } = useLivePredictionStore.getState();
   const { field } = useIntendedFieldStore.getState();
   const estimate = landing && createEstimate(landing.prediction, landing.assessment !== null);
+  const startTime = landing?.request.start.t;
+  const computedAt =
+    startTime === undefined ? getServerTime(services) : convertFixTime(services, startTime);
+  const shiftMillis = computedAt - (startTime ?? computedAt);
   return {
     basis: SHARED_BASES[landing?.basis ?? "assumedNow"],
-    computedAt: convertToServerTime(landing?.request.start.t ?? now),
+    computedAt,
     estimate: estimate && {
       ...estimate,
-      landing: { ...estimate.landing, t: convertToServerTime(estimate.landing.t) },
+      landing: { ...estimate.landing, t: Math.round(estimate.landing.t + shiftMillis) },
     },
     intendedField: field && {
       ...field,
@@ -87,7 +87,7 @@ function getPilotPhase(
   return sharedFlightId ? "landed" : "preparing";
 }
 
-/** Returns the smoothed instruments while a flight is recording, and otherwise `fix`. */
+/** Returns the smoothed instruments while a flight is recording, and otherwise `fix`. `t` is not converted. */
 export function createPosition(
   fix: LocationFix | null,
   isDriver: boolean,
@@ -106,7 +106,7 @@ export function createPosition(
       lon,
       phase,
       speedMs: groundSpeedMs,
-      t: convertToServerTime(t),
+      t,
       verticalSpeedMs,
     };
   }
@@ -123,7 +123,7 @@ export function createPosition(
     lon,
     phase,
     speedMs,
-    t: convertToServerTime(t),
+    t,
     verticalSpeedMs: null,
   };
 }

@@ -7,14 +7,14 @@ import { callSignedIn, expireSession } from "@/store/account/connection";
 import { refetchAccountData } from "@/store/account/queries";
 import { handleEvent } from "./handleEvent";
 import { useGroupFeedStore } from "./useGroupFeedStore";
+import { useReachabilityStore } from "./useReachabilityStore";
 
 /** Android ends a background job after 15 s. */
 const HTTP_TIMEOUT_MILLIS = 6000;
 
 let socket: LiveSocket | null = null;
 
-/** Sends over the socket when it is open, and otherwise over HTTP. Rejects when there is no answer. */
-export async function sendMessages(
+async function transmitMessages(
   services: Services,
   messages: ClientMessage[]
 ): Promise<Acknowledgement[]> {
@@ -33,6 +33,21 @@ export async function sendMessages(
   return events.filter((event) => event.type === "ack");
 }
 
+/** Sends over the socket when it is open, and otherwise over HTTP. Rejects when there is no answer. */
+export async function sendMessages(
+  services: Services,
+  messages: ClientMessage[]
+): Promise<Acknowledgement[]> {
+  try {
+    const acknowledgements = await transmitMessages(services, messages);
+    useReachabilityStore.setState({ isServerReachable: true });
+    return acknowledgements;
+  } catch (error) {
+    useReachabilityStore.setState({ isServerReachable: false });
+    throw error;
+  }
+}
+
 function sendWatchedGroups(services: Services): void {
   const groupIds = [...new Set(useGroupFeedStore.getState().watchedGroupIds)];
   if (socket?.isOpen) {
@@ -47,6 +62,7 @@ export function openSocket(services: Services, token: string, onOpen: () => void
     network: services.network,
     onEvent: (event) => handleEvent(services, event),
     onOpen: () => {
+      useReachabilityStore.setState({ isServerReachable: true });
       sendWatchedGroups(services);
       // Changes to groups during the outage were not announced.
       refetchAccountData();

@@ -14,8 +14,6 @@ interface OutboxState {
   flight: SharedFlight | null;
   /** True while the server may hold a position from this phone. */
   hasSharedPosition: boolean;
-  /** The server's reason for refusing the latest update, for the user. */
-  problem: string | null;
   /** The byte offset in the track file up to which the server has acknowledged. */
   trackCursor: number;
   unsentMessages: ApiSchemas["CrewMessage"][];
@@ -27,7 +25,6 @@ export const useOutboxStore = createPersistedStore<OutboxState>(
     audienceKey: null,
     flight: null,
     hasSharedPosition: false,
-    problem: null,
     trackCursor: 0,
     unsentMessages: [],
   })

@@ -1,6 +1,9 @@
 import { createMemoryServices } from "@/dev/createMemoryServices";
 import { createFlight } from "@/domain/recording/flight";
+import { readSharedTrack } from "@/services/account/sharedTracks";
+import { ServerUnavailableError } from "@/services/api/errors";
 import { deleteFlight, importFlight, listFlightSummaries } from "@/services/flights/savedFlights";
+import { callSignedIn } from "@/store/account/connection";
 import { revokeStoredToken, signOut, startSession } from "@/store/account/session";
 import { deleteSharedCopy } from "@/store/account/sharedCopies";
 import { getSignedInAccount } from "@/store/account/useSessionStore";
@@ -157,6 +160,15 @@ test("sharing a flight sends its track and none of its notes", async () => {
   expect(JSON.stringify(server)).not.toContain("Private remark");
 });
 
+test("a shared track that arrived as an error page is downloaded again", async () => {
+  const { server, services } = await createSignedInPhone();
+  const readTrack = () => callSignedIn(services, (connection) => readSharedTrack(connection, "id"));
+  server.respond = () => new Response("<h1>Sign in to the network</h1>");
+  await expect(readTrack()).rejects.toThrow(ServerUnavailableError);
+  server.respond = () => Response.json({ points: [], version: 1 });
+  expect(await readTrack()).toEqual([]);
+});
+
 describe("editing a flight", () => {
   /** Shares a flight, edits it while the server lists `groupIds`, and returns the edit's uploads. */
   async function editSharedFlight(details, groupIds) {
@@ -182,6 +194,18 @@ describe("editing a flight", () => {
 
   test("uploads nothing after its last share ended", async () => {
     expect(await editSharedFlight({ name: "Dawn", notes: "" }, [])).toEqual([]);
+  });
+
+  test("while signed out sends the new name at the next sign-in", async () => {
+    const { server, services } = await createSignedInPhone();
+    await addFlight(services, { name: "Morning" });
+    server.respond = ({ method }) =>
+      method === "GET" ? Response.json({ groupIds: ["first"], trackId: "track" }) : accept();
+    await enqueueWrite(services, { flightId: "flight", groupId: "first", kind: "shareFlight" });
+    await signOut(services);
+    await editLogbookFlight(services, "flight", { name: "Dawn", notes: "" });
+    await startSession(services, { account: ACCOUNT, isNewAccount: false, token: "token" });
+    expect(JSON.parse(server.requests.at(-1).body).name).toBe("Dawn");
   });
 
   test("that was never shared sends nothing", async () => {

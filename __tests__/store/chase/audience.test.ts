@@ -48,6 +48,34 @@ describe("a group", () => {
     expect(getMessages("position").at(-1).position).toBeNull();
   });
 
+  test.each([
+    ["saved", (services) => saveRecording(services, { name: "", notes: "" })],
+    ["discarded", discardRecording],
+  ])("loses a %s flight while the driver still gets the position", async (_name, endFlight) => {
+    const { getMessages, phone } = await createLinkedPhone(PILOT, {
+      link: LINK,
+      shares: [createShare("club")],
+    });
+    await launchBalloon(phone);
+    await markLanding(phone.services);
+    await endFlight(phone.services);
+    await syncLiveSharing(phone.services);
+    expect(getMessages("position").at(-1)).toMatchObject({
+      groupIds: [],
+      position: { phase: "landed" },
+    });
+  });
+
+  test("keeps the track while a restarted app reads the flight", async () => {
+    const { getMessages, phone } = await createLinkedPhone(PILOT, {
+      shares: [createShare("club")],
+    });
+    await launchBalloon(phone);
+    phone.killProcess();
+    await syncLiveSharing(phone.services);
+    expect(getMessages("position").at(-1).position).not.toBeNull();
+  });
+
   test("chosen for flights does not see the same user drive", async () => {
     const { getMessages, phone } = await createLinkedPhone(DRIVER, {
       link: LINK,

@@ -6,11 +6,11 @@ import {
   PILOT,
   TRACK,
 } from "@/__tests__/support/linkedPhone";
-import { getAgeMillis } from "@/domain/time/epoch";
 import { readTrack } from "@/services/flights/trackFile";
 import { enqueueWrite } from "@/store/account/writeQueue";
 import { handleEvent } from "@/store/chase/handleEvent";
 import { useChaseStore } from "@/store/chase/useChaseStore";
+import { useReachabilityStore } from "@/store/chase/useReachabilityStore";
 import { sendCrewMessage, shareTrackedFixes, syncLiveSharing } from "@/store/liveSharing";
 import { markLanding, saveRecording } from "@/store/recording/flightActions";
 import { useRecordingStore } from "@/store/useRecordingStore";
@@ -100,8 +100,8 @@ describe("the pilot's phone", () => {
 });
 
 describe("the driver's phone", () => {
-  const createPositionEvent = (t) => ({
-    position: { flightId: null, lat: 50, lon: 11.5, phase: "flying", t },
+  const createPositionEvent = (t, phase = "flying") => ({
+    position: { flightId: null, lat: 50, lon: 11.5, phase, t },
     type: "position",
     userId: "pilot",
   });
@@ -118,12 +118,20 @@ describe("the driver's phone", () => {
     expect(useChaseStore.getState().partnerPosition.t).toBe(START_TIME + 300_000);
   });
 
-  test("gives the true age of a position although its own clock is an hour slow", async () => {
+  test("is notified once when the pilot lands", async () => {
     const { phone } = await createLinkedPhone(DRIVER);
-    const serverTime = START_TIME + 3_600_000;
-    handleEvent(phone.services, { id: "ping", refusal: null, serverTime, type: "ack" });
-    const serverNow = phone.state.now + useChaseStore.getState().serverOffsetMillis;
-    expect(getAgeMillis(serverTime - 40_000, serverNow)).toBe(40_000);
+    phone.services.alerts.showNotification.mockResolvedValue();
+    for (const phase of ["flying", "landed", "landed"]) {
+      handleEvent(phone.services, createPositionEvent(START_TIME, phase));
+    }
+    expect(phone.getAlertTitles()).toEqual(["Test Pilot has landed"]);
+  });
+
+  test("knows that its position does not arrive while the server is down", async () => {
+    const { phone, server } = await createLinkedPhone(DRIVER);
+    server.isReachable = false;
+    await shareTrackedFixes(phone.services, [createFix(TRACK[0])]);
+    expect(useReachabilityStore.getState().isServerReachable).toBe(false);
   });
 
   test("announces the landing area only once it has moved far", async () => {

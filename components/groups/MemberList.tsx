@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { Divider } from "react-native-paper";
+import { ServerDataView } from "@/components/account/ServerDataView";
+import { SyncNotices } from "@/components/account/SyncNotices";
+import { TextBox } from "@/components/forms/TextBox";
+import { AppText } from "@/components/ui/AppText";
+import { Column } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
+import type { ServerData } from "@/hooks/account/useAccountQuery";
+import { groupsText } from "@/i18n/groups";
+import type { Member } from "@/services/account/applyWrites";
+
+const text = groupsText.members;
+
+interface MemberListProps {
+  renderMember: (member: Member) => ReactElement;
+  source: ServerData<Member[]>;
+}
+
+/** A search box above the members that match it. */
+export function MemberList({ renderMember, source }: MemberListProps): ReactNode {
+  const [search, setSearch] = useState("");
+  const searchTerm = search.trim().toLowerCase();
+  return (
+    <>
+      <Column style={styles.header}>
+        <SyncNotices source={source} />
+        <TextBox
+          autoCorrect={false}
+          isLabelHidden
+          label={text.search}
+          onChangeText={setSearch}
+          placeholder={text.search}
+          value={search}
+        />
+      </Column>
+      <ServerDataView source={source}>
+        {(data) => (
+          <FlashList
+            data={data.filter(({ displayName }) => displayName.toLowerCase().includes(searchTerm))}
+            ItemSeparatorComponent={Divider}
+            keyboardShouldPersistTaps="handled"
+            keyExtractor={(member) => member.userId}
+            ListEmptyComponent={
+              <AppText color="secondaryText" isCentered style={styles.empty}>
+                {searchTerm ? text.noMatch : text.noOtherMember}
+              </AppText>
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={({ item }) => renderMember(item)}
+            tabIndex={0}
+          />
+        )}
+      </ServerDataView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { padding: Space.xl },
+  header: { paddingBottom: Space.sm, paddingHorizontal: Space.lg },
+});
