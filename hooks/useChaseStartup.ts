@@ -49,6 +49,35 @@ function clearLiveData(): void {
   useLiveTrackStore.setState({}, true);
 }
 
+function shareOnChanges(services: Services): Unsubscribe {
+  const sync = (): Promise<void> => syncLiveSharing(services);
+  const unsubscribeFunctions = [
+    useLocationStore.subscribe(({ fix }) => shareTrackedFixes(services, fix ? [fix] : [])),
+    useRecordingStore.subscribe(
+      (state, previous) =>
+        (state.flight?.state !== previous.flight?.state ||
+          state.loadStatus !== previous.loadStatus) &&
+        sync()
+    ),
+    useChaseStore.subscribe(
+      (state, previous) =>
+        (state.link !== previous.link || state.shares !== previous.shares) && sync()
+    ),
+    useWriteQueueStore.subscribe(sync),
+    useSessionStore.subscribe((state, previous) => {
+      if (state.account?.id !== previous.account?.id) {
+        clearLiveData();
+      }
+      sync();
+    }),
+  ];
+  return () => {
+    for (const unsubscribe of unsubscribeFunctions) {
+      unsubscribe();
+    }
+  };
+}
+
 function useSharedPlan(): void {
   const services = useServices();
   const { isPilot, link } = useCrew();
@@ -85,29 +114,5 @@ export function useChaseStartup(): void {
     }
   }, [accountId, services]);
 
-  useEffect(() => {
-    const sync = (): Promise<void> => syncLiveSharing(services);
-    const unsubscribeFunctions = [
-      useLocationStore.subscribe(({ fix }) => shareTrackedFixes(services, fix ? [fix] : [])),
-      useRecordingStore.subscribe(
-        (state, previous) => state.flight?.state !== previous.flight?.state && sync()
-      ),
-      useChaseStore.subscribe(
-        (state, previous) =>
-          (state.link !== previous.link || state.shares !== previous.shares) && sync()
-      ),
-      useWriteQueueStore.subscribe(sync),
-      useSessionStore.subscribe((state, previous) => {
-        if (state.account?.id !== previous.account?.id) {
-          clearLiveData();
-        }
-        sync();
-      }),
-    ];
-    return () => {
-      for (const unsubscribe of unsubscribeFunctions) {
-        unsubscribe();
-      }
-    };
-  }, [services]);
+  useEffect(() => shareOnChanges(services), [services]);
 }
