@@ -20,6 +20,7 @@ const light = {
   errorContainer: "#fcecec",
   powerLine: "#c2185b",
   terrain: "#d9cdb4",
+  sun: "#ffd27a",
   scrim: "#0b131b99",
   shadow: "#0b131b38",
   /** Distinct colours for tracks and profiles that share one map or chart. */
@@ -48,6 +49,7 @@ const dark: Palette = {
   errorContainer: "#3a2329",
   powerLine: "#ff6fae",
   terrain: "#4a4535",
+  sun: "#c9d9ea",
   scrim: "#000000b3",
   shadow: "#00000080",
   series: ["#7cbcff", "#ff9a5c", "#5fd08f", "#c59bff", "#4fd6e0", "#ff8fc7", "#e3d05a", "#b8c4d4"],

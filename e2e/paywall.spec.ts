@@ -2,9 +2,16 @@ import { expect, test } from "./support/fixtures";
 
 const getGasMode = (phone) => phone.page.getByRole("radio", { name: /Gas pilot/ });
 
-test("a purchase unlocks premium and lasts offline", async ({ phone }) => {
+test("a purchase resumes the action that opened the Paywall", async ({ phone }) => {
   await phone.start({ route: "/settings" });
   await getGasMode(phone).click();
+  await phone.tap("Subscribe");
+  await expect(getGasMode(phone)).toBeChecked();
+});
+
+test("a purchase unlocks premium and lasts offline", async ({ phone }) => {
+  await phone.start({ route: "/settings" });
+  await phone.tap(/Driftline Premium/);
   await phone.tap("Subscribe");
   await expect(phone.getText(/Active until/)).toBeVisible();
   await phone.setSimulator({ isOffline: true });

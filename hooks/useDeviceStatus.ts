@@ -1,5 +1,5 @@
 import { type Href, router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useSyncExternalStore } from "react";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
 import { refreshPurchase } from "@/store/useEntitlementStore";
 import { refreshLocationPermission, useLocationStore } from "@/store/useLocationStore";
@@ -13,6 +13,7 @@ function setConnected(isConnected: boolean): void {
 export function useDeviceStatus(): void {
   const { alerts, billing, lifecycle, location, network } = useServices();
   const permission = useLocationStore((state) => state.permission);
+  const isForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isForeground);
 
   useEffect(() => network.subscribe(setConnected), [network]);
 
@@ -22,15 +23,13 @@ export function useDeviceStatus(): void {
   );
 
   useEffect(() => {
-    const refreshStatus = (isForeground: boolean): void => {
-      if (isForeground) {
-        network.isConnected().then(setConnected);
-        refreshLocationPermission(location);
-        refreshPurchase(billing);
-      }
+    const refreshStatus = (): void => {
+      network.isConnected().then(setConnected);
+      refreshLocationPermission(location);
+      refreshPurchase(billing);
     };
-    refreshStatus(true);
-    return lifecycle.subscribe(refreshStatus);
+    refreshStatus();
+    return lifecycle.subscribe((hasReturned) => hasReturned && refreshStatus());
   }, [billing, lifecycle, location, network]);
 
   useEffect(() => {
@@ -38,12 +37,15 @@ export function useDeviceStatus(): void {
       useLocationStore.setState({ fix: null });
       return;
     }
-    // The watch is rejected while the phone's location services are off; the position stays unknown.
+    if (!isForeground) {
+      return;
+    }
+    // The watch is rejected while location services are off. The return from Settings starts it again.
     const watch = location
       .watchPosition((fix) => useLocationStore.setState({ fix }))
       .catch(() => null);
     return () => {
       watch.then((unsubscribe) => unsubscribe?.());
     };
-  }, [location, permission]);
+  }, [isForeground, location, permission]);
 }

@@ -2,17 +2,29 @@ import { router } from "expo-router";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import type { PremiumFeature } from "@/i18n/paywall";
 import { hasPremium, useEntitlementStore } from "@/store/useEntitlementStore";
+import { goBack } from "./navigation";
 import { useNow } from "./useNow";
 import { useServices } from "./useServices";
 
 interface Premium {
   isPremium: boolean;
-  /** Runs `action` for a subscriber, and opens the Paywall on `feature` for anyone else. */
+  /** Runs `action` for a subscriber. Anyone else gets the Paywall on `feature` first. */
   requirePremium: (feature: PremiumFeature, action: () => void) => void;
 }
 
-export function openPaywall(feature?: PremiumFeature): void {
+/** The action that the open Paywall interrupted. */
+let lockedAction: (() => void) | undefined;
+
+export function openPaywall(feature?: PremiumFeature, onUnlock?: () => void): void {
+  lockedAction = onUnlock;
   router.push({ pathname: "/paywall", params: feature ? { feature } : {} });
+}
+
+/** Closes the Paywall once Premium is active, and resumes the action that opened it. */
+export function leavePaywallUnlocked(): void {
+  goBack();
+  lockedAction?.();
+  lockedAction = undefined;
 }
 
 export function usePremium(): Premium {
@@ -24,6 +36,6 @@ export function usePremium(): Premium {
   return {
     isPremium,
     requirePremium: (feature, action) =>
-      hasPremium(clock.getTime()) ? action() : openPaywall(feature),
+      hasPremium(clock.getTime()) ? action() : openPaywall(feature, action),
   };
 }

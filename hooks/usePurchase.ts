@@ -3,7 +3,7 @@ import { paywallText } from "@/i18n/paywall";
 import type { BillingPlan, Entitlement } from "@/services/billing";
 import { savePurchase } from "@/store/useEntitlementStore";
 import { showToast } from "@/store/useFeedbackStore";
-import { goBack } from "./navigation";
+import { leavePaywallUnlocked } from "./usePremium";
 import { useServices } from "./useServices";
 
 interface Purchase {
@@ -32,7 +32,7 @@ export function usePurchase(): Purchase {
     savePurchase(entitlement);
     alerts.playHaptic("success");
     showToast(paywallText.purchased);
-    goBack();
+    leavePaywallUnlocked();
   }
 
   const purchase = useMutation({

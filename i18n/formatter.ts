@@ -56,6 +56,12 @@ export function formatQuantity(
   return createQuantity(formatNumber(convertFromBaseUnit(baseValue, unit), fractionDigits), unit);
 }
 
+/** Rounds to tens, because GPS does not resolve single feet per minute. */
+function formatFeetPerMinute(speedMs: number): Quantity {
+  const roundedValue = Math.round(convertFromBaseUnit(speedMs, "ft/min") / 10) * 10;
+  return createQuantity(formatNumber(roundedValue), "ft/min");
+}
+
 /** Returns three digits and a degree sign, such as "052°". */
 export function formatBearing(bearingDeg: number): string {
   return `${String(normalizeBearing(Math.round(bearingDeg))).padStart(3, "0")}°`;
@@ -97,7 +103,7 @@ export function formatElapsed(elapsedMillis: number): string {
 /** Returns "3 s", "24 min", "3 h 10 min" or "2 days", to be followed by "old" or "ago". */
 export function formatAge(ageMillis: number): string {
   if (ageMillis < MILLIS_PER_MINUTE) {
-    return `${Math.floor(ageMillis / MILLIS_PER_SECOND)} s`;
+    return `${Math.floor(Math.max(ageMillis, 0) / MILLIS_PER_SECOND)} s`;
   }
   if (ageMillis < 2 * MILLIS_PER_DAY) {
     return formatDuration(Math.floor(ageMillis / MILLIS_PER_MINUTE));
@@ -173,7 +179,9 @@ export function createFormatter(units: DisplayUnits): Formatter {
         units.temperature
       ),
     verticalSpeed: (speedMs) =>
-      formatQuantity(speedMs, units.verticalSpeed, units.verticalSpeed === "m/s" ? 1 : 0),
+      units.verticalSpeed === "m/s"
+        ? formatQuantity(speedMs, "m/s", 1)
+        : formatFeetPerMinute(speedMs),
     volume: (volumeM3) => formatQuantity(volumeM3, units.volume),
   };
 }

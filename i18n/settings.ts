@@ -33,7 +33,7 @@ export const onboardingText = {
   next: "Continue",
   mode: {
     title: "Know where you’ll land",
-    body: "Driftline predicts your landing area from the winds, shows what’s on the ground there, and works without signal.",
+    body: "See your landing area and what’s on the ground there, even without signal.",
   },
   units: {
     title: "Your units",

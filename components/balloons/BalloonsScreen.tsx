@@ -44,13 +44,13 @@ function ProfileRow({
     <Row gap="xs">
       <Fill>
         <ChoiceRow
-          icon={isGas ? "balloon" : "airballoon"}
+          badge={isGas && !isPremium ? <PremiumBadge /> : null}
+          icon={isGas ? "gas-balloon" : "airballoon"}
           isSelected={isSelected}
           onPress={isGas ? () => requirePremium("gas", select) : select}
           subtitle={describeProfile(profile, format, getTankUnit(fuelUnit, format.units))}
           title={profile.name}
           tone="balloon"
-          trailing={isGas && !isPremium ? <PremiumBadge /> : null}
         />
       </Fill>
       <IconButton

@@ -95,12 +95,12 @@ export function BalloonRow({ launchKg, profile }: BalloonRowProps): ReactNode {
         <ListGroup>
           {profiles.map((balloon) => (
             <ChoiceRow
+              badge={isLocked(balloon) ? <PremiumBadge /> : null}
               isSelected={balloon.id === profile?.id}
               key={balloon.id}
               onPress={() => handleChoice(balloon)}
               subtitle={describeSupply(balloon)}
               title={balloon.name}
-              trailing={isLocked(balloon) ? <PremiumBadge /> : null}
             />
           ))}
         </ListGroup>

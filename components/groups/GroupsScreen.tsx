@@ -75,11 +75,11 @@ function MembershipRow({ group }: { group: Group }): ReactNode {
     ) : null;
   return (
     <ListRow
+      badge={<GroupBadge fallback={requestBadge} group={group} />}
       leading={<GroupAvatar group={group} />}
       onPress={() => openGroup(group.id)}
       subtitle={`${groupsText.types[group.type]} · ${groupsText.memberCount(group.memberCount)}`}
       title={group.name}
-      trailing={<GroupBadge fallback={requestBadge} group={group} />}
     />
   );
 }

@@ -59,6 +59,7 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
   return (
     <ListRow
       actions={canAnswer ? answerButtons : undefined}
+      badge={isPending ? <PendingBadge /> : roleBadge}
       leading={<Avatar name={displayName} />}
       onPress={onPress}
       subtitle={
@@ -67,7 +68,6 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
           : `${isDriver ? text.driver : text.pilot} · ${text.states[state]}`
       }
       title={isSelf ? text.you(displayName) : displayName}
-      trailing={isPending ? <PendingBadge /> : roleBadge}
     />
   );
 }

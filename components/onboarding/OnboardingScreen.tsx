@@ -1,6 +1,6 @@
 import { useLocales } from "expo-localization";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { ModeChoice } from "@/components/settings/ModeChoice";
@@ -12,7 +12,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Illustration } from "@/components/ui/Illustration";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
+import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
+import { useFooterDivider } from "@/hooks/useFooterDivider";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { onboardingText } from "@/i18n/settings";
@@ -29,6 +32,7 @@ const STEPS: { content?: ReactNode; icon?: IconName; name: "mode" | "units" | "l
 function finishOnboarding(): void {
   applyDefaultHeights(getFormatter().units.altitude);
   updatePreferences({ hasCompletedOnboarding: true });
+  router.dismissAll();
   router.replace("/");
 }
 
@@ -54,27 +58,30 @@ function StepDots({ stepIndex }: { stepIndex: number }): ReactNode {
   );
 }
 
-export function OnboardingScreen(): ReactNode {
+/** Each step is a screen of the stack, so that the system's back gesture returns to the previous one. */
+export function OnboardingScreen({ stepName }: { stepName?: string }): ReactNode {
   const { location } = useServices();
   const [{ measurementSystem, regionCode }] = useLocales();
-  const [stepIndex, setStepIndex] = useState(0);
+  const isShortWindow = useIsShortWindow();
+  const { footerStyle, scrollProps } = useFooterDivider();
+  const stepIndex = Math.max(
+    STEPS.findIndex((step) => step.name === stepName),
+    0
+  );
   const { content, icon, name } = STEPS[stepIndex];
   const isImperialLocale = measurementSystem ? measurementSystem === "us" : regionCode === "US";
 
-  useEffect(
-    () => updatePreferences({ unitSystem: isImperialLocale ? "imperial" : "metric" }),
-    [isImperialLocale]
-  );
+  useEffect(() => {
+    if (stepIndex === 0) {
+      updatePreferences({ unitSystem: isImperialLocale ? "imperial" : "metric" });
+    }
+  }, [isImperialLocale, stepIndex]);
 
   return (
     <SafeAreaView style={styles.screen}>
       <Row isSpread style={styles.header}>
         {stepIndex > 0 ? (
-          <IconButton
-            icon="arrow-left"
-            label={commonText.back}
-            onPress={() => setStepIndex(stepIndex - 1)}
-          />
+          <IconButton icon="arrow-left" label={commonText.back} onPress={goBack} />
         ) : (
           <AppText color="primary" style={styles.brand} variant="subheading">
             {commonText.appName}
@@ -82,10 +89,14 @@ export function OnboardingScreen(): ReactNode {
         )}
         <StepDots stepIndex={stepIndex} />
       </Row>
-      <ScrollView contentContainerStyle={styles.content} key={name} tabIndex={0}>
-        <Illustration icon={icon} width={288} />
+      <ScrollView
+        contentContainerStyle={[styles.content, isShortWindow && styles.shortContent]}
+        tabIndex={0}
+        {...scrollProps}
+      >
+        {isShortWindow && content ? null : <Illustration icon={icon} width={288} />}
         <Column gap="sm">
-          <AppText isCentered role="heading" variant="title">
+          <AppText isCentered role="heading" variant={isShortWindow ? "heading" : "title"}>
             {onboardingText[name].title}
           </AppText>
           <AppText color="secondaryText" isCentered>
@@ -94,7 +105,7 @@ export function OnboardingScreen(): ReactNode {
         </Column>
         {content}
       </ScrollView>
-      <Column gap="xs" style={styles.footer}>
+      <Column gap="xs" style={[styles.footer, footerStyle]}>
         {name === "location" ? (
           <>
             <Button
@@ -108,7 +119,12 @@ export function OnboardingScreen(): ReactNode {
             />
           </>
         ) : (
-          <Button label={onboardingText.next} onPress={() => setStepIndex(stepIndex + 1)} />
+          <Button
+            label={onboardingText.next}
+            onPress={() =>
+              router.push({ pathname: "/onboarding", params: { step: STEPS[stepIndex + 1].name } })
+            }
+          />
         )}
       </Column>
     </SafeAreaView>
@@ -121,5 +137,6 @@ const styles = StyleSheet.create({
   dot: { borderRadius: Radius.pill, height: 6, width: 20 },
   footer: { padding: Space.lg },
   header: { minHeight: TouchTarget.inFlight, paddingLeft: Space.sm, paddingRight: Space.lg },
+  shortContent: { gap: Space.md, paddingVertical: Space.xs },
   screen: { alignSelf: "center", flex: 1, maxWidth: 480, width: "100%" },
 });

@@ -12,7 +12,7 @@ export const FEATURE_ICONS: Record<PremiumFeature, IconName> = {
   planningTools: "map-marker-path",
   savedPlans: "bookmark-outline",
   groups: "account-group-outline",
-  gas: "balloon",
+  gas: "gas-balloon",
 };
 
 export const FEATURES = Object.keys(FEATURE_ICONS) as PremiumFeature[];

@@ -7,8 +7,8 @@ import { Illustration } from "@/components/ui/Illustration";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
-import { goBack } from "@/hooks/navigation";
-import { usePremium } from "@/hooks/usePremium";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
+import { leavePaywallUnlocked, usePremium } from "@/hooks/usePremium";
 import { usePurchase } from "@/hooks/usePurchase";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
@@ -21,7 +21,7 @@ import { PlanChoice } from "./PlanChoice";
 function SubscribedScreen({ endDate }: { endDate: string }): ReactNode {
   return (
     <Screen
-      footer={<Button label={commonText.done} onPress={goBack} />}
+      footer={<Button label={commonText.done} onPress={leavePaywallUnlocked} />}
       kind="modal"
       title={paywallText.title}
     >
@@ -51,6 +51,7 @@ function OfferScreen({
   } = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
   const isSignedIn = useSessionStore((state) => getSignedInAccount(state) !== null);
+  const isShortWindow = useIsShortWindow();
   const planId = chosenPlanId ?? plans?.[0]?.id;
   const feature = FEATURES.find((candidate) => candidate === requestedFeature);
 
@@ -63,19 +64,12 @@ function OfferScreen({
         label={paywallText.subscribe}
         onPress={() => purchasePlan(planId)}
       />
-      <Button
-        isBusy={isRestoring}
-        isDisabled={isPurchasing}
-        label={paywallText.restore}
-        onPress={restorePurchase}
-        variant="text"
-      />
     </>
   ) : null;
 
   return (
     <Screen footer={footer} kind="modal" title={paywallText.title}>
-      <Illustration icon={feature && FEATURE_ICONS[feature]} />
+      {isShortWindow ? null : <Illustration icon={feature && FEATURE_ICONS[feature]} />}
       <Column gap="xs">
         <AppText isCentered role="heading" variant="title">
           {feature ? paywallText.features[feature].title : paywallText.headline}
@@ -112,6 +106,13 @@ function OfferScreen({
           <AppText color="secondaryText" isCentered variant="caption">
             {paywallText.renewal}
           </AppText>
+          <Button
+            isBusy={isRestoring}
+            isDisabled={isPurchasing}
+            label={paywallText.restore}
+            onPress={restorePurchase}
+            variant="text"
+          />
         </>
       ) : null}
       <FeatureList />

@@ -31,16 +31,16 @@ export function PlanChoice({ onSelect, plans, selectedPlanId }: PlanChoiceProps)
           const savingPercent = getSavingPercent(plan, plans);
           return (
             <ChoiceRow
+              badge={
+                savingPercent > 0 ? (
+                  <Badge label={paywallText.saving(savingPercent)} tone="success" />
+                ) : null
+              }
               isSelected={plan.id === selectedPlanId}
               key={plan.id}
               onPress={() => onSelect(plan.id)}
               subtitle={paywallText.price(price, plan.period)}
               title={paywallText.periods[plan.period]}
-              trailing={
-                savingPercent > 0 ? (
-                  <Badge label={paywallText.saving(savingPercent)} tone="success" />
-                ) : null
-              }
             />
           );
         })}

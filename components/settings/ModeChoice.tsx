@@ -10,7 +10,7 @@ import { type UserMode, updatePreferences, usePreferencesStore } from "@/store/u
 
 const MODES: { icon: IconName; mode: UserMode }[] = [
   { icon: "airballoon-outline", mode: "hotAir" },
-  { icon: "balloon", mode: "gas" },
+  { icon: "gas-balloon", mode: "gas" },
   { icon: "car-outline", mode: "driver" },
 ];
 

@@ -6,10 +6,12 @@ import { Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { AppText } from "./AppText";
 import { Icon, type IconName, IconTile } from "./Icon";
-import { Fill } from "./Stacks";
+import { Fill, Row } from "./Stacks";
 import { Touchable } from "./Touchable";
 
 interface RowContentProps {
+  /** Stands beside the title, and moves under it when both do not fit. */
+  badge?: ReactNode;
   icon?: IconName;
   /** Replaces the icon, for a thumbnail or a number. */
   leading?: ReactNode;
@@ -18,12 +20,20 @@ interface RowContentProps {
   tone?: Tone;
 }
 
-function RowContent({ icon, leading, subtitle, title, tone }: RowContentProps): ReactNode {
+function RowContent({ badge, icon, leading, subtitle, title, tone }: RowContentProps): ReactNode {
+  const titleText = <AppText variant="bodyStrong">{title}</AppText>;
   return (
     <>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
       <Fill>
-        <AppText variant="bodyStrong">{title}</AppText>
+        {badge ? (
+          <Row gap="xs" isSpread isWrapping>
+            {titleText}
+            {badge}
+          </Row>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <AppText color="secondaryText" variant="caption">
             {subtitle}
@@ -39,7 +49,7 @@ interface ListRowProps extends RowContentProps {
   /** Buttons beside the row, outside its own touch area. */
   actions?: ReactNode;
   onPress?: () => void;
-  /** Non-interactive content before the chevron, such as a badge. */
+  /** An icon or a short value before the chevron. */
   trailing?: ReactNode;
 }
 
@@ -103,7 +113,6 @@ interface ChoiceRowProps extends RowContentProps {
   isSelected: boolean;
   onPress: () => void;
   role?: "radio" | "checkbox";
-  trailing?: ReactNode;
 }
 
 const CHOICE_ICONS = {
@@ -115,14 +124,12 @@ export function ChoiceRow({
   isSelected,
   onPress,
   role = "radio",
-  trailing,
   ...content
 }: ChoiceRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable aria-checked={isSelected} onPress={onPress} role={role} style={styles.row}>
       <RowContent {...content} />
-      {trailing}
       <Icon
         color={isSelected ? colors.primary : colors.outlineStrong}
         name={CHOICE_ICONS[role][isSelected ? "selected" : "unselected"]}

@@ -1,9 +1,11 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactNode, use, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
+import { useFooterDivider } from "@/hooks/useFooterDivider";
 import { commonText } from "@/i18n/common";
 import { getFloatingStyle } from "./floatingStyle";
 import { Touchable } from "./Touchable";
@@ -17,36 +19,58 @@ interface MapSheetProps {
   header: ReactNode;
 }
 
-/** The panel at the bottom of a map. Its handle collapses it to show more of the map. */
+interface SheetHandleProps {
+  isExpanded: boolean;
+  onChange: (isExpanded: boolean) => void;
+}
+
+function SheetHandle({ isExpanded, onChange }: SheetHandleProps): ReactNode {
+  const colors = useColors();
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-Space.md, Space.md])
+    .onEnd(({ translationY }) => onChange(translationY < 0));
+  return (
+    <GestureDetector gesture={swipe}>
+      <View collapsable={false} hitSlop={Space.md}>
+        <Touchable
+          aria-expanded={isExpanded}
+          aria-label={isExpanded ? commonText.collapseSheet : commonText.expandSheet}
+          hitSlop={Space.md}
+          onPress={() => onChange(!isExpanded)}
+          style={styles.handleArea}
+        >
+          <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />
+        </Touchable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The panel at the bottom of a map. A tap or a swipe on its handle collapses it. */
 export function MapSheet({ children, footer, header }: MapSheetProps): ReactNode {
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(true);
   const insets = useSafeAreaInsets();
+  const { footerStyle, scrollProps } = useFooterDivider();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
     <View style={[styles.sheet, getFloatingStyle(colors), { paddingBottom }]}>
       {children ? (
-        <Touchable
-          aria-expanded={isExpanded}
-          aria-label={isExpanded ? commonText.collapseSheet : commonText.expandSheet}
-          hitSlop={Space.md}
-          onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.handleArea}
-        >
-          <View style={[styles.handle, { backgroundColor: colors.outlineStrong }]} />
-        </Touchable>
+        <SheetHandle isExpanded={isExpanded} onChange={setIsExpanded} />
       ) : (
         <View style={styles.topSpace} />
       )}
       <ScrollView
         contentContainerStyle={[styles.content, footer ? styles.aboveFooter : null]}
         tabIndex={0}
+        {...scrollProps}
       >
         {header}
         {isExpanded ? children : null}
       </ScrollView>
-      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, styles.footer, footerStyle]}>{footer}</View> : null}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { MAX_CONTENT_WIDTH, Space, TouchTarget } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
+import { useFooterDivider } from "@/hooks/useFooterDivider";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -48,6 +49,7 @@ export function Screen({
     paddingRight: insets.right,
     paddingTop: insets.top,
   };
+  const { footerStyle, scrollProps } = useFooterDivider();
   const column = isFullWidth ? null : styles.column;
   return (
     <KeyboardAvoidingView
@@ -82,13 +84,18 @@ export function Screen({
             ref={scrollRef}
             scrollEnabled={scrollEnabled}
             tabIndex={0}
+            {...scrollProps}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
+        {footer ? (
+          <View style={footerStyle}>
+            <View style={[styles.footer, column]}>{footer}</View>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

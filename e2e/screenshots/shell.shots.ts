@@ -4,6 +4,8 @@ import { expect, test } from "../support/fixtures";
 test("onboarding", async ({ phone }) => {
   await phone.start({ isFreshInstall: true });
   await captureScreen(phone, "onboarding-mode");
+  await phone.choose(/Driver/);
+  await captureScreen(phone, "onboarding-driver");
   await phone.tap("Continue");
   await captureScreen(phone, "onboarding-units");
   await phone.tap("Continue");

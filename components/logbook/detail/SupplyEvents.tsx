@@ -18,7 +18,7 @@ const PREVIEW_ROW_COUNT = 6;
 const ICONS: Record<ConsumableKind, IconName> = {
   ballast: "sack",
   fuel: "propane-tank-outline",
-  gas: "balloon",
+  gas: "gas-balloon",
 };
 
 const text = logbookText.supplies;
