@@ -39,12 +39,16 @@ export function getNearestFraction(point: PlanePoint, from: PlanePoint, to: Plan
   return Math.max(0, Math.min(1, projection / (along * along + across * across || 1)));
 }
 
-export function getSegmentDistanceM(point: PlanePoint, from: PlanePoint, to: PlanePoint): number {
-  const fraction = getNearestFraction(point, from, to);
-  return Math.hypot(
-    from.along + fraction * (to.along - from.along) - point.along,
-    from.across + fraction * (to.across - from.across) - point.across
-  );
+/** Returns the distance from `point` to the segment's point at `fraction`. */
+export function getSegmentDistanceM(
+  point: PlanePoint,
+  from: PlanePoint,
+  to: PlanePoint,
+  fraction = getNearestFraction(point, from, to)
+): number {
+  const along = from.along + fraction * (to.along - from.along) - point.along;
+  const across = from.across + fraction * (to.across - from.across) - point.across;
+  return Math.sqrt(along * along + across * across);
 }
 
 /** Returns the `along` of every point at which the open `ring` crosses the plane's axis. */

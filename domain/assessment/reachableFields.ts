@@ -15,8 +15,9 @@ import {
 export const SEARCH_WINDOW_MIN = 15;
 /** The search follows every few touchdowns; a shortlisted field is then measured against all. */
 const SEARCH_POINT_COUNT = 6;
-/** Low flight steers a balloon this far, however certain the wind is. */
-const MIN_REACH_M = 300;
+/** However certain the wind is, low flight steers a balloon by this fraction of its drift, up to a limit. */
+const STEERING_FRACTION = 0.3;
+const MAX_STEERING_M = 300;
 const FIELDS_PER_YIELD = 100;
 
 export interface ReachableField {
@@ -47,10 +48,12 @@ function getReachScore(point: PlanePoint, halfWidthM: number, path: SearchPoint[
   for (let index = 0; index < path.length - 1; index += 1) {
     const from = path[index];
     const to = path[index + 1];
-    const missM = Math.max(0, getSegmentDistanceM(point, from, to) - halfWidthM);
-    if (missM <= to.reachM) {
-      const delay = from.delay + getNearestFraction(point, from, to) * (to.delay - from.delay);
-      const sigmas = (missM / to.reachM) * RADIUS_90_PER_SIGMA;
+    const fraction = getNearestFraction(point, from, to);
+    const missM = Math.max(0, getSegmentDistanceM(point, from, to, fraction) - halfWidthM);
+    const reachM = from.reachM + fraction * (to.reachM - from.reachM);
+    if (missM <= reachM) {
+      const delay = from.delay + fraction * (to.delay - from.delay);
+      const sigmas = (missM / (reachM || 1)) * RADIUS_90_PER_SIGMA;
       bestScore = Math.max(bestScore, Math.exp(-sigmas - delay ** 2));
     }
   }
@@ -70,7 +73,10 @@ export function* findReachableFields(
     return {
       ...plane.toPoint(touchdown),
       delay: (touchdown.descentStartMin - prediction.descentStartMin) / SEARCH_WINDOW_MIN,
-      reachM: Math.max(MIN_REACH_M, touchdown.radiusM),
+      reachM: Math.max(
+        touchdown.radiusM,
+        Math.min(MAX_STEERING_M, STEERING_FRACTION * touchdown.distanceM)
+      ),
     };
   });
   const surroundings = path.flatMap(({ along, across, reachM }): LatLon[] =>

@@ -34,7 +34,9 @@ export interface DescentAdvice {
 
 function getTouchdown(conditions: FlightConditions, from: SimulatedPoint, startTime: number) {
   const descentSeconds = (from.altM - from.groundM) / conditions.descentRateMs;
-  const stepSeconds = Math.max(STEP_SECONDS, descentSeconds / DESCENT_STEP_COUNT);
+  // Whole steps let the descents from one altitude look up the wind at the same altitudes.
+  const stepSeconds =
+    STEP_SECONDS * Math.max(1, Math.round(descentSeconds / DESCENT_STEP_COUNT / STEP_SECONDS));
   const landing = descendToGround(conditions, from, stepSeconds).at(-1) ?? from;
   const varianceM2 =
     landing.driftVarianceM2 +

@@ -54,14 +54,13 @@ function readHeader(bytes: Uint8Array) {
 
 /** The last word of a tile is a polynomial hash of the others. */
 function verifyChecksum(words: Int32Array): void {
-  const lastIndex = words.length - 1;
-  let checksum = 0;
-  for (let index = 0; index < lastIndex; index += 1) {
+  const checksum = words
+    .subarray(0, -1)
     // biome-ignore lint/suspicious/noBitwiseOperators: the format defines the hash modulo 2³².
-    checksum = (Math.imul(checksum, CHECKSUM_MULTIPLIER) + words[index]) | 0;
-  }
-  if (checksum !== words[lastIndex]) {
-    throw new Error(`Ground tile checksum is ${checksum}; expected ${words[lastIndex]}.`);
+    .reduce((hash, word) => (CHECKSUM_MULTIPLIER * hash + word) | 0, 0);
+  const expectedChecksum = words.at(-1);
+  if (checksum !== expectedChecksum) {
+    throw new Error(`Ground tile checksum is ${checksum}; expected ${expectedChecksum}.`);
   }
 }
 

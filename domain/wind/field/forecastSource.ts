@@ -182,6 +182,7 @@ export function createForecastSource(forecast: WindForecast, model: WindErrorMod
   return {
     getLevelAltitudes: (query) =>
       getLevelAltitudes(getNearestProfile(forecast, query), query.groundM),
+    minVariance: FORECAST_VARIANCE,
     readWind: (query) => readForecast(forecast, model, query),
   };
 }

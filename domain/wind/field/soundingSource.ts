@@ -65,6 +65,7 @@ function createSoundingSource(sounding: WindLayer[], model: WindErrorModel): Win
   const baseVariance = isMeasured ? model.baseVariance + INSTRUMENT_VARIANCE : FORECAST_VARIANCE;
   return {
     getLevelAltitudes: () => levels.map((level) => level.altitudeM),
+    minVariance: baseVariance,
     readWind: ({ altM, t }) => {
       const { eastMs, northMs } = convertToVector(interpolateLevels(levels, altM));
       const dataAltitudeM = isMeasured

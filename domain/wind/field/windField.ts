@@ -33,15 +33,30 @@ const OVERRIDE_COST_RATIO = 2;
 /** This far outside its own heights, a source costs twice its variance, because it cannot know the shear. */
 const EXTRAPOLATION_HEIGHT_M = 100;
 
+function getCost({ dataAltitudeM, variance }: WindReading, altM: number): number {
+  return variance * (1 + ((altM - dataAltitudeM) / EXTRAPOLATION_HEIGHT_M) ** 2);
+}
+
+/** Reads `sources` in order, except those that an earlier one is certain to override. */
+function readSources(sources: readonly WindSource[], query: WindQuery): WindReading[] {
+  const readings: WindReading[] = [];
+  let leastCost = Number.POSITIVE_INFINITY;
+  for (const source of sources) {
+    if (source.minVariance < OVERRIDE_COST_RATIO * leastCost) {
+      const reading = source.readWind(query);
+      readings.push(reading);
+      leastCost = Math.min(leastCost, getCost(reading, query.altM));
+    }
+  }
+  return readings;
+}
+
 /**
  * Weights readings by inverse cost, less a cutoff. A fresh measurement therefore replaces the
  * forecast entirely at its heights, and gives way to it smoothly with age and outside them.
  */
 function blendReadings(readings: readonly WindReading[], altM: number): WindReading {
-  const costs = readings.map(
-    ({ dataAltitudeM, variance }) =>
-      variance * (1 + ((altM - dataAltitudeM) / EXTRAPOLATION_HEIGHT_M) ** 2)
-  );
+  const costs = readings.map((reading) => getCost(reading, altM));
   const leastCost = Math.min(...costs);
   const cutoffWeight = 1 / (OVERRIDE_COST_RATIO * leastCost);
   let weightSum = 0;
@@ -64,13 +79,8 @@ function blendReadings(readings: readonly WindReading[], altM: number): WindRead
 }
 
 function estimateWind(sources: readonly WindSource[], query: WindQuery): WindEstimate {
-  const reading =
-    sources.length === 1
-      ? sources[0].readWind(query)
-      : blendReadings(
-          sources.map((source) => source.readWind(query)),
-          query.altM
-        );
+  const readings = readSources(sources, query);
+  const reading = readings.length === 1 ? readings[0] : blendReadings(readings, query.altM);
   const { directionDeg, speedMs } = convertToWind(reading);
   return {
     dataAltitudeM: reading.dataAltitudeM,

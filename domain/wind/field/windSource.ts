@@ -26,5 +26,7 @@ export interface WindReading extends WindVector {
 /** One forecast, sounding or flown track. */
 export interface WindSource {
   getLevelAltitudes: (query: WindQuery) => number[];
+  /** No reading has less variance. */
+  minVariance: number;
   readWind: (query: WindQuery) => WindReading;
 }
