@@ -24,6 +24,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     // Flights start at dawn, when the Sleep focus would silence an ordinary notification.
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    // By default AsyncStorage is left out of backups, and a new phone would have no balloons or places.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     supportsTablet: true,
   },
   android: {
@@ -44,6 +46,7 @@ const config: ExpoConfig = {
   plugins: [
     // Mods run in reverse order, so this one sees what the other plugins add.
     "./plugins/withoutUnusedCapabilities.js",
+    "./plugins/withAndroidBackupRules.js",
     "expo-router",
     "expo-asset",
     "expo-font",
