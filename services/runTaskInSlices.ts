@@ -1,11 +1,17 @@
 import type { Task } from "@/domain/tasks/task";
 
-const SLICE_MILLIS = 20;
+/** Shorter than a frame, and several slices in one event-loop turn still stay under 50 ms. */
+const SLICE_MILLIS = 12;
 
 /**
  * Runs `task` and returns to the event loop between slices. Resolves to null once `signal` is
  * aborted. Timers do not fire in a background task on Android: use `runTask` there.
  */
+export function runTaskInSlices<Result>(task: Task<Result>): Promise<Result>;
+export function runTaskInSlices<Result>(
+  task: Task<Result>,
+  signal: AbortSignal | undefined
+): Promise<Result | null>;
 export async function runTaskInSlices<Result>(
   task: Task<Result>,
   signal?: AbortSignal
