@@ -7,7 +7,7 @@ async function openAssessment(phone, planChanges = {}) {
   await phone.start({ isPremium: true });
   await addPlan(phone, planChanges);
   await phone.tap("Assess landing area");
-  await expect(phone.page.getByRole("radio", { name: "Timeline" })).toBeVisible();
+  await expect(phone.getButton("Back, Landing area")).toBeVisible();
 }
 
 /** The list row, whose label goes on after the field's name. The map marker's label ends there. */
@@ -41,7 +41,7 @@ test("a place to avoid takes its field out of the ranking", async ({ phone }) =>
   await phone.choose("Avoid");
   await phone.getField("Name").fill("Stud farm");
   await phone.tap("Save place");
-  await expect(phone.getText("Your intended field isn’t among these")).toBeVisible();
+  await expect(phone.getText("Your intended field no longer fits")).toBeVisible();
 });
 
 test("without a detailed map the ground is not assessed, and the rest still is", async ({
@@ -49,7 +49,6 @@ test("without a detailed map the ground is not assessed, and the rest still is",
 }) => {
   await openAssessment(phone, { launch: { elevationM: 100, lat: 48.5, lon: 1.5, name: null } });
   await expect(phone.getText("Ground not assessed")).toBeVisible();
-  await phone.choose("Reasons");
   await expect(phone.getText(/^Landing wind/)).toBeVisible();
   await expect(phone.getText(/^Lands with .* of fuel/)).toBeVisible();
   await expect(phone.getText("No power line mapped")).toBeHidden();
@@ -60,7 +59,6 @@ test("a 72 h gas plan is assessed without suggesting a field", async ({ phone })
   await addGasPlan(phone);
   await phone.openRoute("/landing");
   await expect(phone.getText("Too far ahead to choose a field")).toBeVisible();
-  await phone.choose("Reasons");
   await expect(phone.getText(/kg of ballast|^Ballast runs out/)).toBeVisible();
 });
 

@@ -4,6 +4,7 @@ import { getTileKey, parseTileKey } from "@/domain/geo/tiles";
 import type { GroundData } from "@/domain/terrain/groundData";
 import { selectGroundTiles } from "@/domain/terrain/selectGroundTiles";
 import { loadGroundTiles } from "@/services/ground/loadGroundData";
+import { RETRY_DELAY_MILLIS } from "@/services/ground/readGroundTile";
 import { useServices } from "./useServices";
 
 interface GroundLoad {
@@ -14,7 +15,8 @@ interface GroundLoad {
 
 /**
  * Returns the terrain service for `bounds`: null until the first load, and the previous one during
- * a reload. Tiles that were missing are looked for again when the connection returns.
+ * a reload. Tiles that were missing are looked for again at intervals, and when the connection
+ * changes.
  */
 export function useGroundLoad(bounds: Bounds | null, focus: readonly LatLon[] = []): GroundLoad {
   const services = useServices();
@@ -29,13 +31,19 @@ export function useGroundLoad(bounds: Bounds | null, focus: readonly LatLon[] = 
     const loadGround = async (): Promise<void> => {
       const loadedGround = await loadGroundTiles(services, tileKeys.split(",").map(parseTileKey));
       if (isCurrent) {
-        setLoaded({ ground: loadedGround, tileKeys });
+        setLoaded((previous) =>
+          previous?.ground === loadedGround && previous.tileKeys === tileKeys
+            ? previous
+            : { ground: loadedGround, tileKeys }
+        );
       }
     };
     loadGround();
     const unsubscribe = services.network.subscribe(loadGround);
+    const timer = setInterval(loadGround, RETRY_DELAY_MILLIS);
     return () => {
       isCurrent = false;
+      clearInterval(timer);
       unsubscribe();
     };
   }, [services, tileKeys]);

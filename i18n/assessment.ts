@@ -17,7 +17,7 @@ const VERDICT_TITLES: Record<VerdictKind, string> = {
   mostlyOpen: "Mostly open fields",
   probablyOpen: "Probably open land",
   mixed: "Mixed ground",
-  fewFields: "Few open fields",
+  fewFields: "Little open land",
   mostlyForest: "Mostly forest",
   mostlyWater: "Mostly water",
   mostlyBuiltUp: "Mostly built-up",

@@ -2,9 +2,12 @@ import type { HazardKind } from "@/domain/assessment/fieldApproach";
 import type { FieldReason } from "@/domain/assessment/fieldReasons";
 import { isConcern } from "@/domain/assessment/level";
 import type { RankedField } from "@/domain/assessment/rankFields";
+import { formatCoordinates } from "@/domain/geo/coordinates";
 import type { AccessPoint, CandidateField, FieldKind } from "@/domain/terrain/groundData";
+import { convertToBaseUnit } from "@/domain/units/units";
 import type { ReasonText } from "./assessment";
-import { type Formatter, formatDuration } from "./formatter";
+import type { Formatter } from "./formatter";
+import { describeDescent } from "./minutes";
 
 const FIELD_NAMES: Record<FieldKind, string> = {
   meadow: "Meadow",
@@ -22,6 +25,7 @@ const HAZARD_NAMES: Record<HazardKind, string> = {
   forest: "Trees",
   water: "Water",
   builtUp: "Built-up land",
+  mapEdge: "Edge of the map",
 };
 
 const FIXED_REASONS = {
@@ -38,8 +42,7 @@ const FIXED_REASONS = {
   outsideDaylight: { title: "Lands with the sun down", detail: "Wires are hard to see" },
 } satisfies Partial<Record<FieldReason["kind"], ReasonText>>;
 
-/** A descent this close is announced as "now". */
-export const IMMEDIATE_DESCENT_MIN = 0.5;
+const FIELD_LENGTH_STEP = 10;
 const NOTABLE_MISS_M = 500;
 
 /** Returns "Meadow, 6.2 ha". */
@@ -50,17 +53,22 @@ export function describeField(
   return `${FIELD_NAMES[kind]}, ${format.area(areaM2).text}`;
 }
 
-/** A plan counts its minutes from the launch, and a flight from now. */
-export function describeDescent(descentStartMin: number, isInFlight: boolean): string {
-  if (!isInFlight) {
-    return `Descend at ${formatDuration(descentStartMin)}`;
-  }
-  return descentStartMin < IMMEDIATE_DESCENT_MIN
-    ? "Descend now"
-    : `Descend in ${formatDuration(descentStartMin)}`;
+/** Returns a message for a crew that does not use the app. */
+export function createFieldMessage(field: CandidateField, format: Formatter): string {
+  const { access } = field;
+  return [
+    `Landing field (${describeField(field, format)}): ${formatCoordinates(field)}`,
+    access ? `Drive to: ${formatCoordinates(access)}` : describeAccess(null, format).title,
+  ].join("\n");
 }
 
-export function describeAccess(access: AccessPoint | null, format: Formatter): ReasonText {
+/** Unlike `format.distance`, keeps to metres or feet: every field would be 0.2 or 0.3 mi long. */
+function formatFieldLength(lengthM: number, format: Formatter): string {
+  const stepM = convertToBaseUnit(FIELD_LENGTH_STEP, format.units.length);
+  return format.length(Math.round(lengthM / stepM) * stepM).text;
+}
+
+function describeAccess(access: AccessPoint | null, format: Formatter): ReasonText {
   if (!access) {
     return { title: "No road or track mapped nearby", detail: "Expect a long carry" };
   }
@@ -89,13 +97,13 @@ function describeSlope(slopePercent: number | null, isGood: boolean): ReasonText
 export function describeFieldReason(reason: FieldReason, format: Formatter): ReasonText {
   switch (reason.kind) {
     case "clearLength": {
-      const clear = format.distance(reason.clearLengthM).text;
+      const clear = formatFieldLength(reason.clearLengthM, format);
       return {
         title:
           reason.level === "good"
             ? `${clear} clear along the wind`
             : `Only ${clear} along the wind`,
-        detail: `About ${format.distance(reason.neededLengthM).text} suits this wind and approach`,
+        detail: `About ${formatFieldLength(reason.neededLengthM, format)} suits this wind and approach`,
       };
     }
     case "hazard": {

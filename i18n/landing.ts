@@ -1,10 +1,7 @@
-import type { LandingWindow, TimelineKind } from "@/domain/assessment/landingTimeline";
+import type { TimelineKind } from "@/domain/assessment/landingTimeline";
 import type { Level } from "@/domain/assessment/level";
 import { coverLabels, formatShare } from "./assessment";
-import { IMMEDIATE_DESCENT_MIN } from "./fields";
-import { formatDuration } from "./formatter";
-
-const MAX_SHORT_RANGE_MIN = 180;
+import { formatMinute, IMMEDIATE_DESCENT_MIN } from "./minutes";
 
 export const timelineLabels: Record<TimelineKind, string> = {
   ...coverLabels,
@@ -12,28 +9,8 @@ export const timelineLabels: Record<TimelineKind, string> = {
   zone: "Prohibited zone",
 };
 
-/** Returns "54 min", and "70 h 10 min" on a long flight. */
-export function formatMinute(minute: number): string {
-  return minute <= MAX_SHORT_RANGE_MIN ? `${Math.round(minute)} min` : formatDuration(minute);
-}
-
-/** Returns 54 "min", and 70:10 "h" on a long flight. */
-export function formatMinuteFigure(minute: number): { unit: string; value: string } {
-  const wholeMin = Math.round(minute);
-  return minute <= MAX_SHORT_RANGE_MIN
-    ? { unit: "min", value: String(wholeMin) }
-    : {
-        unit: "h",
-        value: `${Math.floor(wholeMin / 60)}:${String(wholeMin % 60).padStart(2, "0")}`,
-      };
-}
-
-export function formatMinuteRange({
-  fromMin,
-  toMin,
-}: Pick<LandingWindow, "fromMin" | "toMin">): string {
-  const from = toMin <= MAX_SHORT_RANGE_MIN ? Math.round(fromMin) : formatDuration(fromMin);
-  return `${from}–${formatMinute(toMin)}`;
+function nameField(rank: number | null): string {
+  return rank === null ? "this field" : `field ${rank}`;
 }
 
 export const landingText = {
@@ -48,11 +25,26 @@ export const landingText = {
   basis: (descentStartMin: number): string =>
     descentStartMin < IMMEDIATE_DESCENT_MIN
       ? "If you descend now"
-      : `If you descend in ${formatDuration(descentStartMin)}`,
+      : `If you descend in ${formatMinute(descentStartMin)}`,
   tooWide: {
     title: "Too far ahead to choose a field",
     body: (radius: string): string =>
       `The wind could shift this landing by ${radius}. Fields and the timeline follow in flight, as the landing comes closer.`,
+  },
+  missingMap: {
+    unavailable: {
+      title: "No detailed map here",
+      body: "Look out for fields and power lines yourself.",
+    },
+    offline: {
+      title: "This map isn’t on your phone",
+      body: "Fields and power lines appear once you have a connection.",
+    },
+    notLoaded: {
+      title: "The detailed map is missing here",
+      body: "It hasn’t loaded yet, or it ends near this landing.",
+      action: "Download this area",
+    },
   },
   views: { label: "Show", fields: "Fields", timeline: "Timeline", reasons: "Reasons" },
   noPlan: {
@@ -81,11 +73,6 @@ export const landingText = {
       title: "No field found within reach",
       body: "The timeline shows where the ground opens up, earlier or later.",
     },
-    notAssessed: {
-      title: "No detailed map here",
-      body: "Fields and power lines aren’t assessed. Zones, wind, daylight and fuel are, under Reasons.",
-      action: "Check offline maps",
-    },
     places: "Your places",
     placesHint: "Hold the map to mark where you’re welcome, or not",
     footnote:
@@ -101,26 +88,33 @@ export const landingText = {
       caution: "Needs care",
       poor: "Poor choice",
     } satisfies Record<Level, string>,
-    clearLength: "Clear length",
+    immediateDescent: { label: "Descend", value: "Now" },
+    landingWind: "Landing wind",
+    dropped: {
+      title: "No longer among the best fields",
+      body: "Others fit your landing better now.",
+    },
     access: "Crew access point",
-    copyAccess: "Copy access point",
-    accessCopied: "Access point copied",
+    share: "Share coordinates",
     savePlace: "Save as a place",
   },
   intended: {
     status: "Your intended field",
     marker: "Intended field",
-    choose: (rank: number): string => `Aim for field ${rank}`,
+    choose: (rank: number | null): string => `Aim for ${nameField(rank)}`,
+    send: (rank: number | null): string => `Send ${nameField(rank)} to crew`,
+    shared: (driverName: string): string => `Shared with ${driverName}`,
+    queued: (driverName: string): string => `Goes to ${driverName} once you have a connection`,
     clear: "Clear intended field",
     cleared: "Intended field cleared",
     outOfReach: {
-      title: "Your intended field isn’t among these",
+      title: "Your intended field no longer fits",
       body: "It’s out of reach of this landing, or touches a zone or a place you avoid.",
     },
   },
   timeline: {
-    captionPlan: "Your landing if the wind holds, by minutes after launch",
-    captionFlight: "Your landing if the wind holds, by minutes from now",
+    captionPlan: "Minutes after launch, if the wind holds",
+    captionFlight: "Minutes from now, if the wind holds",
     chart: (segments: string[]): string => `Landing timeline. ${segments.join(". ")}`,
     predicted: "Landing",
     limits: {

@@ -2,7 +2,7 @@ import { assessSubject, createSubject } from "@/__tests__/support/landingAssessm
 import { getSamplePosition, sampleGround } from "@/__tests__/support/sampleGround";
 import { getDisplayUnits } from "@/domain/units/units";
 import { describeReason, describeVerdict, formatShare } from "@/i18n/assessment";
-import { describeFieldReason, summarizeField } from "@/i18n/fields";
+import { createFieldMessage, describeFieldReason, summarizeField } from "@/i18n/fields";
 import { createFormatter } from "@/i18n/formatter";
 
 function createUnitFormatter(unitSystem) {
@@ -45,6 +45,26 @@ test("the power line radius is in the pilot's units", () => {
   const reason = { kind: "powerLine", level: "caution", share: 0.12 };
   expect(describeReason(reason, createUnitFormatter("imperial")).detail).toBe(
     "12% of landings within 330 ft"
+  );
+});
+
+test("a field's length stays in feet beyond a fifth of a mile", () => {
+  const reason = { kind: "clearLength", level: "good", clearLengthM: 400, neededLengthM: 160 };
+  expect(describeFieldReason(reason, createUnitFormatter("imperial")).title).toBe(
+    "1,310 ft clear along the wind"
+  );
+});
+
+test("the message to a crew has the field's and the access point's coordinates", () => {
+  const field = {
+    access: { lat: 53.5, lon: 13.25 },
+    areaM2: 46_000,
+    kind: "meadow",
+    lat: 53.501,
+    lon: 13.251,
+  };
+  expect(createFieldMessage(field, format)).toBe(
+    "Landing field (Meadow, 4.6 ha): 53.50100, 13.25100\nDrive to: 53.50000, 13.25000"
   );
 });
 

@@ -1,7 +1,8 @@
 import sample from "@/__tests__/fixtures/formats/v1/landingStores.json";
 import { createMemoryStorage } from "@/dev/createMemoryServices";
+import { MILLIS_PER_HOUR } from "@/domain/time/epoch";
 import { loadPersistedStores } from "@/store/persistence";
-import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { clearExpiredIntendedField, useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { usePilotPlaceStore } from "@/store/usePilotPlaceStore";
 
 beforeEach(() => {
@@ -11,6 +12,15 @@ beforeEach(() => {
 
 test("a version 1 intended field opens whole", () => {
   expect(useIntendedFieldStore.getState().field).toEqual(sample["store/intendedField"].state.field);
+});
+
+test.each([
+  [23, true],
+  [25, false],
+])("an intended field chosen %i h ago is kept: %s", (ageHours, isKept) => {
+  const { chosenAt } = useIntendedFieldStore.getState().field;
+  clearExpiredIntendedField(chosenAt + ageHours * MILLIS_PER_HOUR);
+  expect(useIntendedFieldStore.getState().field !== null).toBe(isKept);
 });
 
 test("version 1 places open whole", () => {

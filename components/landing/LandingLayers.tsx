@@ -3,17 +3,18 @@ import { PlaceLayer } from "@/components/places/PlaceLayer";
 import type { EllipseKind } from "@/components/plan/EllipseLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { TrackLine } from "@/components/plan/TrackLine";
+import { LandingMarker } from "@/components/plan/TrackMarkers";
 import { addOpacity } from "@/constants/Colors";
-import type { LandingTimeline } from "@/domain/assessment/landingTimeline";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { getBearingDeg, getDestination } from "@/domain/geo/geodesy";
-import type { Bounds } from "@/domain/geo/position";
 import { useColors } from "@/hooks/useColors";
 import { useGroundColors } from "@/hooks/useGroundColors";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { FieldMarkers } from "./FieldMarkers";
 import { AccessMarker, IntendedFieldLayer } from "./IntendedFieldLayer";
+import { getAreaBounds } from "./landingBounds";
+import type { LandingView } from "./OverviewSheet";
 
 const ARROW_BARB_M = 35;
 const ARROW_BARB_ANGLE_DEG = 28;
@@ -37,7 +38,7 @@ function ApproachLayer({ ranked }: { ranked: RankedField }): ReactNode {
   );
 }
 
-function TimelineLayer({ timeline }: { timeline: LandingTimeline }): ReactNode {
+function TimelineLayer({ assessment: { timeline }, prediction }: AssessedLanding): ReactNode {
   const { text } = useColors();
   const groundColors = useGroundColors();
   return (
@@ -46,6 +47,7 @@ function TimelineLayer({ timeline }: { timeline: LandingTimeline }): ReactNode {
       {timeline.segments.map(({ fromMin, kind, path }) => (
         <TrackLine color={groundColors[kind]} key={`${kind}-${fromMin}`} points={path} width={6} />
       ))}
+      <LandingMarker position={prediction.landing} />
     </>
   );
 }
@@ -60,48 +62,48 @@ function LaterLandingsLine({ assessment, prediction }: AssessedLanding): ReactNo
 }
 
 interface LandingLayersProps {
-  bounds: Bounds;
   framedEllipse: EllipseKind;
-  hasTimeline: boolean;
   landing: AssessedLanding;
   onSelectField: (fieldId: string) => void;
   selectedField: RankedField | undefined;
+  view: LandingView;
 }
 
 export function LandingLayers({
-  bounds,
   framedEllipse,
-  hasTimeline,
   landing,
   onSelectField,
   selectedField,
+  view,
 }: LandingLayersProps): ReactNode {
   const { assessment, prediction } = landing;
   const intendedField = useIntendedFieldStore((state) => state.field);
-  const isIntendedRanked = assessment.fields.some(({ field }) => field.id === intendedField?.id);
-  // The ellipses and runs would cover a single field or the timeline's colours.
-  const hasSpread = !(selectedField || hasTimeline);
+  // At the scale of the other views, the markers would overlap and hide the subject.
+  const fields = view === "fields" || selectedField ? assessment.fields : [];
+  const isIntendedDrawn = fields.some(({ field }) => field.id === intendedField?.id);
   return (
     <>
-      <PlaceLayer bounds={bounds} />
-      {hasTimeline ? null : <LaterLandingsLine {...landing} />}
-      {hasTimeline ? (
-        <TimelineLayer timeline={assessment.timeline} />
+      <PlaceLayer bounds={getAreaBounds(prediction, assessment.fields)} />
+      {view === "timeline" && !selectedField ? (
+        <TimelineLayer {...landing} />
       ) : (
-        <PredictionLayer
-          framedEllipse={framedEllipse}
-          hasTimeMarks={false}
-          prediction={hasSpread ? prediction : null}
-          track={prediction.track}
-        />
+        <>
+          <LaterLandingsLine {...landing} />
+          <PredictionLayer
+            framedEllipse={framedEllipse}
+            hasTimeMarks={false}
+            prediction={selectedField ? null : prediction}
+            track={prediction.track}
+          />
+        </>
       )}
       <FieldMarkers
-        fields={assessment.fields}
+        fields={fields}
         onSelect={onSelectField}
         selectedId={selectedField?.field.id ?? intendedField?.id}
       />
       {selectedField ? <ApproachLayer ranked={selectedField} /> : null}
-      {intendedField && !isIntendedRanked ? <IntendedFieldLayer field={intendedField} /> : null}
+      {intendedField && !isIntendedDrawn ? <IntendedFieldLayer field={intendedField} /> : null}
     </>
   );
 }

@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { openNewPlace } from "@/components/places/placeNavigation";
 import type { EllipseKind } from "@/components/plan/EllipseLayer";
-import { isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
+import { hasLandingOptions } from "@/domain/assessment/assessLanding";
+import { assessSurfaceWind } from "@/domain/assessment/landingConditions";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { containsPosition } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
@@ -38,7 +39,7 @@ function getFocusBounds(
   if (selectedField) {
     return getFieldBounds(selectedField);
   }
-  if (view === "timeline" && !isLandingAreaTooWide(prediction)) {
+  if (view === "timeline") {
     return getTimelineBounds(prediction, assessment.timeline);
   }
   return getAreaBounds(prediction, assessment.fields, getFramedEllipse(landing, view));
@@ -59,16 +60,18 @@ export function LandingScreen({
   status,
 }: LandingScreenProps): ReactNode {
   const { assessment, prediction } = landing;
-  const [view, setView] = useState<LandingView>("fields");
-  const [selectedId, setSelectedId] = useState(initialFieldId);
+  const [chosenView, setChosenView] = useState<LandingView>("fields");
+  const view = hasLandingOptions(assessment, prediction) ? chosenView : "reasons";
+  const findField = (id?: string) => assessment.fields.find(({ field }) => field.id === id);
+  // A field's sheet stays open when a newer ranking drops it, so that no button changes under a thumb.
+  const [selectedField, setSelectedField] = useState(findField(initialFieldId));
+  const rankedSelection = findField(selectedField?.field.id);
+  if (rankedSelection && rankedSelection !== selectedField) {
+    setSelectedField(rankedSelection);
+  }
+  const selectField = (id: string) => setSelectedField(findField(id));
   const [isCompact, setIsCompact] = useState(false);
   const { fontScale } = useWindowDimensions();
-  const selectedField = assessment.fields.find(({ field }) => field.id === selectedId);
-  if (selectedId && !selectedField) {
-    // The field has left the ranking. Its sheet must not reopen by itself if it returns.
-    setSelectedId(undefined);
-  }
-  const areaBounds = getAreaBounds(prediction, assessment.fields);
 
   // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
   const cameraKey = selectedField?.field.id ?? view;
@@ -98,17 +101,18 @@ export function LandingScreen({
           selectedField ? (
             <FieldSheet
               isInFlight={isInFlight}
-              onClose={() => setSelectedId(undefined)}
+              isRanked={rankedSelection !== undefined}
+              landingWind={assessSurfaceWind(prediction.landingWind, landing.limits)}
+              onClose={() => setSelectedField(undefined)}
               ranked={selectedField}
             />
           ) : (
             <OverviewSheet
-              bounds={areaBounds}
               isCompact={isCompact}
               isInFlight={isInFlight}
               landing={landing}
-              onSelectField={setSelectedId}
-              onViewChange={setView}
+              onSelectField={selectField}
+              onViewChange={setChosenView}
               view={view}
             />
           )
@@ -116,12 +120,11 @@ export function LandingScreen({
         status={status}
       >
         <LandingLayers
-          bounds={areaBounds}
           framedEllipse={getFramedEllipse(landing, view)}
-          hasTimeline={view === "timeline" && !selectedField && !isLandingAreaTooWide(prediction)}
           landing={landing}
-          onSelectField={setSelectedId}
+          onSelectField={selectField}
           selectedField={selectedField}
+          view={view}
         />
       </MapScaffold>
     </View>

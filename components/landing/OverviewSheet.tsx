@@ -2,9 +2,7 @@ import type { ReactNode } from "react";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Column } from "@/components/ui/Stacks";
-import { isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
-import type { Bounds } from "@/domain/geo/position";
+import { hasLandingOptions, isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
 import { getEllipseRadiusM } from "@/domain/landing/ellipse";
 import { useFormatter } from "@/hooks/useFormatter";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
@@ -12,7 +10,9 @@ import { landingText } from "@/i18n/landing";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { EllipseLegend } from "./EllipseLegend";
 import { FieldList } from "./FieldList";
-import { IntendedFieldButton } from "./IntendedFieldButton";
+import { GroundShares } from "./GroundShares";
+import { clearIntendedField, IntendedFieldButton } from "./IntendedFieldButton";
+import { MissingMapNotice } from "./MissingMapNotice";
 import { ReasonList } from "./ReasonList";
 import { TimelinePanel } from "./TimelinePanel";
 import { VerdictSummary } from "./VerdictSummary";
@@ -23,8 +23,7 @@ const VIEW_OPTIONS = VIEWS.map((value) => ({ label: landingText.views[value], va
 export type LandingView = (typeof VIEWS)[number];
 
 interface OverviewSheetProps {
-  bounds: Bounds;
-  /** Leaves out the footer and moves the legend to the end, to make room for the view. */
+  /** Leaves out the footer and moves the shares to the reasons, to make room for the fields. */
   isCompact: boolean;
   isInFlight: boolean;
   landing: AssessedLanding;
@@ -33,71 +32,87 @@ interface OverviewSheetProps {
   view: LandingView;
 }
 
-function ViewContent({
-  bounds,
-  isInFlight,
-  landing,
-  onSelectField,
-  view,
-}: OverviewSheetProps): ReactNode {
+function NoOptionsNotice({ landing: { prediction } }: { landing: AssessedLanding }): ReactNode {
   const format = useFormatter();
+  if (!isLandingAreaTooWide(prediction)) {
+    return <MissingMapNotice prediction={prediction} />;
+  }
+  const { body, title } = landingText.tooWide;
+  const radius = format.distance(getEllipseRadiusM(prediction.calibrated.ellipse)).text;
+  return <Notice body={body(radius)} icon="map-marker-radius-outline" title={title} />;
+}
+
+function ViewContent(props: OverviewSheetProps): ReactNode {
+  const { isCompact, isInFlight, landing, onSelectField, view } = props;
   const { assessment, prediction } = landing;
-  if (view === "reasons") {
-    return <ReasonList reasons={assessment.verdict.reasons} />;
+  switch (view) {
+    case "fields":
+      return <FieldList isInFlight={isInFlight} landing={landing} onSelect={onSelectField} />;
+    case "timeline":
+      return (
+        <TimelinePanel
+          isInFlight={isInFlight}
+          landingMin={prediction.durationMin}
+          timeline={assessment.timeline}
+        />
+      );
+    default:
+      return (
+        <>
+          {isCompact ? <GroundShares shares={assessment.shares} /> : null}
+          <EllipseLegend isInFlight={isInFlight} />
+          <ReasonList reasons={assessment.verdict.reasons} />
+        </>
+      );
   }
-  if (isLandingAreaTooWide(prediction)) {
-    const { body, title } = landingText.tooWide;
-    const radius = format.distance(getEllipseRadiusM(prediction.calibrated.ellipse)).text;
-    return <Notice body={body(radius)} icon="map-marker-radius-outline" title={title} />;
-  }
-  return view === "fields" ? (
-    <FieldList
-      assessment={assessment}
-      bounds={bounds}
-      isInFlight={isInFlight}
-      onSelect={onSelectField}
-    />
-  ) : (
-    <TimelinePanel
-      isInFlight={isInFlight}
-      landingMin={prediction.durationMin}
-      timeline={assessment.timeline}
-    />
-  );
 }
 
 /** The verdict, above the fields, the timeline or the reasons. */
 export function OverviewSheet(props: OverviewSheetProps): ReactNode {
   const { isCompact, isInFlight, landing, onViewChange, view } = props;
-  const { fields } = landing.assessment;
+  const { assessment, prediction } = landing;
+  const { intended } = landingText;
   const intendedId = useIntendedFieldStore((state) => state.field?.id);
-  const suggestedField = fields.find(({ field }) => field.id === intendedId) ?? fields[0];
-  const legend = view === "timeline" ? null : <EllipseLegend isInFlight={isInFlight} />;
+  const intendedField = assessment.fields.find(({ field }) => field.id === intendedId);
+  const suggestedField = intendedField ?? assessment.fields[0];
   return (
     <MapSheet
       footer={
         suggestedField && view === "fields" && !isCompact ? (
-          <IntendedFieldButton isInFlight={isInFlight} ranked={suggestedField} />
+          <IntendedFieldButton
+            field={suggestedField.field}
+            isInFlight={isInFlight}
+            rank={suggestedField.rank}
+          />
         ) : null
       }
       header={
-        <Column gap="sm">
-          <VerdictSummary
-            assessment={landing.assessment}
-            basis={isInFlight ? landingText.basis(landing.prediction.descentStartMin) : null}
-          />
-          {isCompact ? null : legend}
-        </Column>
+        <VerdictSummary
+          assessment={assessment}
+          basis={isInFlight ? landingText.basis(prediction.descentStartMin) : null}
+          hasShares={!isCompact}
+        />
       }
     >
-      <SegmentedControl
-        label={landingText.views.label}
-        onChange={onViewChange}
-        options={VIEW_OPTIONS}
-        value={view}
-      />
+      {intendedId && !intendedField ? (
+        <Notice
+          {...intended.outOfReach}
+          action={{ label: intended.clear, onPress: clearIntendedField }}
+          icon="flag-outline"
+          tone="warning"
+        />
+      ) : null}
+      {hasLandingOptions(assessment, prediction) ? (
+        <SegmentedControl
+          label={landingText.views.label}
+          onChange={onViewChange}
+          options={VIEW_OPTIONS}
+          value={view}
+        />
+      ) : (
+        <NoOptionsNotice landing={landing} />
+      )}
       <ViewContent {...props} />
-      {isCompact ? legend : null}
     </MapSheet>
   );
 }

@@ -19,6 +19,7 @@ const REASON_ICONS: Record<ReasonKind | HazardKind, IconName> = {
   endurance: "gauge",
   forest: "forest-outline",
   inReserve: "gauge-low",
+  mapEdge: "map-outline",
   mast: "radio-tower",
   motorway: "highway",
   noObstacleMapped: "transmission-tower",

@@ -9,7 +9,8 @@ import { clipToTimeLimits } from "@/domain/assessment/descentOptions";
 import type { LandingTimeline } from "@/domain/assessment/landingTimeline";
 import { useColors } from "@/hooks/useColors";
 import { useGroundColors } from "@/hooks/useGroundColors";
-import { formatMinuteFigure, formatMinuteRange, landingText, timelineLabels } from "@/i18n/landing";
+import { landingText, timelineLabels } from "@/i18n/landing";
+import { formatMinuteFigure, formatMinuteRange } from "@/i18n/minutes";
 
 const BAR_HEIGHT = 28;
 const MARK_SIZE = 18;

@@ -8,8 +8,8 @@ import { Notice } from "@/components/ui/Notice";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
 import { findLandingWindows, type LandingTimeline } from "@/domain/assessment/landingTimeline";
-import { describeDescent } from "@/i18n/fields";
-import { formatMinute, formatMinuteRange, landingText, timelineLabels } from "@/i18n/landing";
+import { landingText, timelineLabels } from "@/i18n/landing";
+import { describeDescent, formatMinute, formatMinuteRange } from "@/i18n/minutes";
 import { GroundLegend } from "./GroundLegend";
 import { TimelineChart, type TimelineMark } from "./TimelineChart";
 
@@ -44,7 +44,6 @@ export function TimelinePanel({ isInFlight, landingMin, timeline }: TimelinePane
   const marks = listMarks(timeline, landingMin);
   const kinds = [...new Set(timeline.segments.map(({ kind }) => kind))];
   const windows = findLandingWindows(timeline);
-  const isAssessed = kinds.some((kind) => kind !== "notAssessed");
   return (
     <>
       <Column gap="sm">
@@ -65,8 +64,9 @@ export function TimelinePanel({ isInFlight, landingMin, timeline }: TimelinePane
           ))}
         </Row>
       </Column>
-      {windows.length === 0 && isAssessed ? <Notice {...text.noWindow} tone="warning" /> : null}
-      {windows.length > 0 ? (
+      {windows.length === 0 ? (
+        <Notice {...text.noWindow} tone="warning" />
+      ) : (
         <ListGroup>
           {windows.map((window) => (
             <ListRow
@@ -78,7 +78,7 @@ export function TimelinePanel({ isInFlight, landingMin, timeline }: TimelinePane
             />
           ))}
         </ListGroup>
-      ) : null}
+      )}
     </>
   );
 }

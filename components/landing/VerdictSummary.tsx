@@ -5,22 +5,13 @@ import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Column, Row } from "@/components/ui/Stacks";
 import { getToneColors } from "@/constants/Colors";
-import { Radius } from "@/constants/Layout";
 import type { AreaAssessment } from "@/domain/assessment/assessLandingArea";
 import { findMainConcern, type Reason } from "@/domain/assessment/verdict";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
-import { useGroundColors } from "@/hooks/useGroundColors";
-import {
-  coverLabels,
-  describeReason,
-  describeVerdict,
-  formatShare,
-  levelLabels,
-  listCoverShares,
-} from "@/i18n/assessment";
+import { describeReason, describeVerdict, levelLabels } from "@/i18n/assessment";
 import { landingText } from "@/i18n/landing";
-import { GroundLegend } from "./GroundLegend";
+import { GroundShares } from "./GroundShares";
 import { LEVEL_ICONS, LEVEL_TONES } from "./levelAppearance";
 
 function MainConcern({ reason }: { reason: Reason }): ReactNode {
@@ -40,13 +31,12 @@ interface VerdictSummaryProps {
   assessment: AreaAssessment;
   /** Names the descent that the verdict is for. */
   basis: string | null;
+  hasShares: boolean;
 }
 
 /** The verdict, the shares of the ground under the runs, and the most severe reason. */
-export function VerdictSummary({ assessment, basis }: VerdictSummaryProps): ReactNode {
-  const groundColors = useGroundColors();
+export function VerdictSummary({ assessment, basis, hasShares }: VerdictSummaryProps): ReactNode {
   const { shares, verdict } = assessment;
-  const coverShares = listCoverShares(shares);
   const concern = findMainConcern(verdict);
   return (
     <Column gap="sm">
@@ -73,27 +63,12 @@ export function VerdictSummary({ assessment, basis }: VerdictSummaryProps): Reac
           />
         )}
       </Row>
-      <View style={styles.bar}>
-        {coverShares.map(({ kind, share }) => (
-          <View
-            key={kind}
-            style={[styles.share, { backgroundColor: groundColors[kind], flexGrow: share }]}
-          />
-        ))}
-      </View>
-      <GroundLegend
-        items={coverShares.map(({ kind, share }) => ({
-          kind,
-          label: `${coverLabels[kind]} ${formatShare(share)}`,
-        }))}
-      />
+      {hasShares ? <GroundShares shares={shares} /> : null}
       {concern ? <MainConcern reason={concern} /> : null}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderRadius: Radius.pill, flexDirection: "row", gap: 2, height: 10, overflow: "hidden" },
-  share: { flexBasis: 2 },
   shrink: { flexShrink: 1 },
 });

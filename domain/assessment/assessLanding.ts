@@ -26,6 +26,17 @@ export function isLandingAreaTooWide({ calibrated }: LandingPrediction): boolean
   return getEllipseRadiusM(calibrated.ellipse) > MAX_RANKING_RADIUS_M;
 }
 
+/** Returns whether there is a field or a stretch of known ground to choose a landing from. */
+export function hasLandingOptions(
+  { fields, timeline }: LandingAssessment,
+  prediction: LandingPrediction
+): boolean {
+  const hasKnownGround = timeline.segments.some(
+    ({ kind }) => kind !== "notAssessed" && kind !== "zone"
+  );
+  return !isLandingAreaTooWide(prediction) && (fields.length > 0 || hasKnownGround);
+}
+
 /** `input.ground` should cover the runs and the touchdowns of `options`. */
 export function* createAssessmentTask(
   input: AssessmentInput,

@@ -7,7 +7,8 @@ import {
   type PlanePoint,
 } from "./localPlane";
 
-export type HazardKind = ObstacleKind | "forest" | "water" | "builtUp";
+/** Beyond a `mapEdge`, no obstacle is known. */
+export type HazardKind = ObstacleKind | "forest" | "water" | "builtUp" | "mapEdge";
 
 export interface Hazard {
   /** From the edge of the field. */
@@ -80,8 +81,8 @@ function findCoverHazards(ground: GroundData, plane: LocalPlane, fieldSide: Fiel
   const { edgeM, side, sign } = fieldSide;
   for (const distanceM of COVER_SAMPLE_DISTANCES_M) {
     const { lat, lon } = plane.toPosition(sign * (edgeM + distanceM), 0);
-    const kind = ground.getSurface(lat, lon)?.cover;
-    if (kind === "forest" || kind === "water" || kind === "builtUp") {
+    const kind = ground.getSurface(lat, lon)?.cover ?? "mapEdge";
+    if (kind !== "open" && kind !== "unmapped") {
       return [{ distanceM, kind, side }];
     }
   }

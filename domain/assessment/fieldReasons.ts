@@ -43,6 +43,7 @@ const SERIOUS_HAZARDS = new Set<HazardKind>([
   "windTurbine",
   "railway",
   "motorway",
+  "mapEdge",
 ]);
 
 function assessClearLength({ approach, windSpeedMs }: FieldFacts): FieldReason {

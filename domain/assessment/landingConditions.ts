@@ -32,8 +32,15 @@ export interface LandingLimits {
   surfaceWindLimitMs: number | null;
 }
 
+export interface SurfaceWindCondition {
+  kind: "surfaceWind";
+  level: Level;
+  limitMs: number;
+  wind: SurfaceWind;
+}
+
 export type LandingCondition = { level: Level } & (
-  | { kind: "surfaceWind"; limitMs: number; wind: SurfaceWind }
+  | SurfaceWindCondition
   /** `untilSunsetMin` is negative after sunset, and null on a day without one. */
   | { kind: "daylight"; light: Light; untilSunsetMin: number | null }
   /** `remainingMin` is negative when the supply runs out before the landing. */
@@ -46,7 +53,7 @@ export type LandingCondition = { level: Level } & (
   | ({ kind: "ballast" } & BallastBudget)
 );
 
-export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): LandingCondition {
+export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): SurfaceWindCondition {
   const limitMs = limits.surfaceWindLimitMs ?? PROFILE_DEFAULTS.surfaceWindLimitMs;
   let level: Level = wind.isEstimate || getOutdatedAgeMin(wind) !== null ? "unknown" : "good";
   if (wind.speedMs > limitMs) {

@@ -38,6 +38,8 @@ const FULL_SIZE_M2 = 80_000;
 const ACCESS_POINTS = 10;
 const NO_ACCESS_DISTANCE_M = 300;
 const WELCOME_POINTS = 30;
+/** For the first of the previous ranking, and less for the others. A caution outweighs it. */
+const PREVIOUS_RANK_POINTS = 15;
 const POINTS_PER_SLOPE_PERCENT = -0.5;
 const POINTS_PER_HAZARD = -3;
 const KIND_POINTS: Record<FieldKind, number> = { meadow: 12, farmland: 8, unmapped: 0 };
@@ -62,6 +64,8 @@ export interface RankingInput {
   intendedFieldId: string | null;
   places: readonly PilotPlace[];
   prediction: LandingPrediction;
+  /** The ranking that the pilot is looking at, which a slightly better field must not reorder. */
+  previousFields?: readonly RankedField[];
   zones: ZoneIndex;
 }
 
@@ -83,6 +87,15 @@ function getBaseScore({ field, reachScore }: ReachableField): number {
     ACCESS_POINTS * Math.max(0, 1 - accessDistanceM / NO_ACCESS_DISTANCE_M) +
     POINTS_PER_SLOPE_PERCENT * (field.slopePercent ?? 0) +
     KIND_POINTS[field.kind]
+  );
+}
+
+function getPreviousRankPoints({ previousFields = [] }: RankingInput): Map<string, number> {
+  return new Map(
+    previousFields.map(({ field }, index) => [
+      field.id,
+      PREVIOUS_RANK_POINTS * (1 - index / RANKED_FIELD_COUNT),
+    ])
   );
 }
 
@@ -135,10 +148,11 @@ function orderCandidates(reachableFields: ReachableField[], context: RankingCont
       getDistanceM(landing, place) <=
         searchRadiusM + calibrated.ellipse.semiMajorM + place.radiusM + MIN_SEPARATION_M
   );
+  const previousRankPoints = getPreviousRankPoints(context);
   return reachableFields
     .map((reachable) => {
       const { field } = reachable;
-      const baseScore = getBaseScore(reachable);
+      const baseScore = getBaseScore(reachable) + (previousRankPoints.get(field.id) ?? 0);
       const isNearWelcomePlace = welcomePlaces.some(
         (place) => getDistanceM(field, place) <= place.radiusM + Math.sqrt(field.areaM2)
       );

@@ -42,6 +42,18 @@ test("landing states", async ({ phone }) => {
   await captureScreen(phone, "landing-locked");
 });
 
+test("landing area in strong and stale winds", async ({ phone }) => {
+  await phone.start({ isPremium: true, preferences: { unitSystem: "imperial" } });
+  await addPlan(phone, { durationMin: 20, windSource: "manual" });
+  await phone.run("addSampleWinds", { rows: [[100, 270, 8]] });
+  await phone.run("advanceTime", 4 * 3_600_000);
+  await phone.tap("Assess landing area");
+  await expect(phone.getButton(/4 h.* old/)).toBeVisible();
+  await captureScreen(phone, "landing-stale-winds");
+  await phone.tap(/^Field 1: .*Descend/);
+  await captureScreen(phone, "landing-field-strong-wind");
+});
+
 test("landing area in flight", async ({ phone }) => {
   await phone.start({ isPremium: true });
   await addBalloon(phone);
@@ -53,6 +65,14 @@ test("landing area in flight", async ({ phone }) => {
   await captureScreen(phone, "landing-flight");
   await phone.tap(/^Field 1: .*Descend/);
   await captureScreen(phone, "landing-flight-field");
+  await flyBalloon(phone, 400, 20);
+  await expect(phone.getText("No longer among the best fields")).toBeVisible();
+  await captureScreen(phone, "landing-flight-field-dropped");
+  await phone.tap("Back to all fields");
+  await phone.run("setBalloon", { hasSignal: false });
+  await phone.run("advanceTime", 120_000);
+  await expect(phone.getText(/^From your position .* ago/)).toBeVisible();
+  await captureScreen(phone, "landing-flight-stale");
 });
 
 test("landing area of a gas plan", async ({ phone }) => {

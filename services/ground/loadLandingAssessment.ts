@@ -10,8 +10,8 @@ import type { MapServices } from "@/services/maps/regionCatalog";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { loadGroundData } from "./loadGroundData";
 
-/** Takes in the fields and obstacles next to the outermost run. */
-const GROUND_MARGIN_M = 500;
+/** Takes in the fields next to the outermost run, and their approaches. */
+const GROUND_MARGIN_M = 1500;
 
 /**
  * Loads the ground under every possible landing, and assesses it in slices.

@@ -3,6 +3,7 @@ import { assessSubject, createSubject, createZones } from "@/__tests__/support/l
 import { getSampleBox, getSamplePosition, sampleGround } from "@/__tests__/support/sampleGround";
 import { measureApproach } from "@/domain/assessment/fieldApproach";
 import { getDistanceToOutlineM } from "@/domain/assessment/localPlane";
+import { predictLanding } from "@/domain/landing/predictLanding";
 
 const MEADOW_CENTER = getSamplePosition(700, 650);
 const MEADOW_OUTLINE = getSampleBox(500, 500, 900, 800);
@@ -94,6 +95,38 @@ test("the intended field stays in the ranking when it is not among the best", ()
   expect(rankFields({ intendedFieldId: outsider.id }).map(({ field }) => field.id)).toContain(
     outsider.id
   );
+});
+
+test("a field of the previous ranking stays ahead of a slightly better one", () => {
+  const previous = rankFields()[3];
+  const fields = rankFields({ previousFields: [previous] });
+  expect(fields.find(({ field }) => field.id === previous.field.id).rank).toBeLessThan(4);
+});
+
+test("a field that a low balloon has passed is not suggested", () => {
+  const { limits, request: plannedRequest } = createSubject(
+    sampleGround,
+    MEADOW_CENTER,
+    NORTH_WIND
+  );
+  const request = {
+    ...plannedRequest,
+    end: { kind: "descendAfter", startMin: 0 },
+    start: { ...plannedRequest.start, ...getSamplePosition(700, 950), altM: 330 },
+  };
+  const subject = { limits, prediction: predictLanding(request), request };
+  expect(findMeadow(assessSubject(sampleGround, subject).fields)).toBeUndefined();
+});
+
+test("a field with the edge of the map downwind needs caution", () => {
+  const landing = getSamplePosition(150, 1500);
+  const [{ field: edgeField }] = rankFields({}, NORTH_WIND, landing);
+  const fields = rankFields({ intendedFieldId: edgeField.id }, { directionDeg: 90 }, landing);
+  const { reasons } = fields.find(({ field }) => field.id === edgeField.id);
+  expect(reasons[0]).toMatchObject({
+    hazard: { kind: "mapEdge", side: "downwind" },
+    level: "caution",
+  });
 });
 
 describe("measureApproach", () => {
