@@ -29,7 +29,6 @@ function LaunchHint(): ReactNode {
       style={styles.title}
     >
       <Row>
-        {" "}
         <IconTile name={map ? "gesture-tap-hold" : "map-marker-outline"} />
         <Fill>
           <AppText role="heading" variant="subheading">
