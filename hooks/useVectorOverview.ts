@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
-import { getTileKey, listTiles } from "@/domain/geo/tiles";
-import { VECTOR_TILE_ZOOM, type VectorOverview } from "@/domain/maps/overview/vectorTile";
+import {
+  listVectorTiles,
+  MIN_VECTOR_OVERVIEW_ZOOM,
+  type VectorOverview,
+} from "@/domain/maps/overview/vectorTile";
 import {
   getOverviewBounds,
-  MIN_VECTOR_OVERVIEW_ZOOM,
   selectVisibleOverview,
   type VisibleOverview,
 } from "@/domain/maps/overview/visibleOverview";
@@ -26,20 +28,19 @@ export function useVectorOverview(
   const [overview, setOverview] = useState<VectorOverview | null>(null);
   const isShown = viewport.zoom >= MIN_VECTOR_OVERVIEW_ZOOM;
   // A string, so that a pan within the same tiles loads nothing.
-  const joinedTileKeys = isShown
-    ? listTiles(getOverviewBounds(viewport), VECTOR_TILE_ZOOM).map(getTileKey).join()
-    : null;
+  const tilesJson = JSON.stringify(listVectorTiles(getOverviewBounds(viewport), viewport.zoom));
 
   useEffect(() => {
-    const controller = new AbortController();
-    if (joinedTileKeys) {
-      loadVectorOverview(files, joinedTileKeys.split(","), controller.signal).then(
-        (loadedOverview) => loadedOverview && setOverview(loadedOverview),
-        () => setOverview(null)
-      );
+    if (!isShown) {
+      return;
     }
+    const controller = new AbortController();
+    loadVectorOverview(files, JSON.parse(tilesJson), controller.signal).then(
+      (loadedOverview) => loadedOverview && setOverview(loadedOverview),
+      () => setOverview(null)
+    );
     return () => controller.abort();
-  }, [files, joinedTileKeys]);
+  }, [files, isShown, tilesJson]);
 
   const areaLayers = BUNDLE_LAYERS.filter((layer) => layer !== WORLD_LAYER);
   const detailBounds = [...areaLayers, ...(isDetailMissing ? [] : regions)]

@@ -1,7 +1,7 @@
 import { containsPosition, getBoundsCenter } from "@/domain/geo/bounds";
 import { getTileAt, getTileKey } from "@/domain/geo/tiles";
 import type { MapRegion, TileLayer } from "@/domain/maps/mapRegion";
-import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/visibleOverview";
+import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/vectorTile";
 import type { Viewport } from "@/domain/maps/viewport";
 import { listVisibleTiles } from "@/domain/maps/visibleTiles";
 import type { FileStore } from "@/services/files";
@@ -15,8 +15,8 @@ import { incrementRevision } from "./useMapDataStore";
 
 /**
  * The detail at the centre of a map.
- * - `unavailable`: the server has none there.
- * - `missing`: the server has some, or has never said, and it is not on the phone.
+ * - `unavailable`: the server has none there, or has never listed its regions.
+ * - `missing`: the server has some, and it is not on the phone.
  */
 export type DetailStatus = "stored" | "unavailable" | "missing";
 

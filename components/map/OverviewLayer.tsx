@@ -8,13 +8,17 @@ import {
   type OverviewPlace,
   type OverviewShape,
 } from "@/domain/maps/overview/vectorTile";
-import type { VisibleOverview } from "@/domain/maps/overview/visibleOverview";
+import {
+  MAX_LABEL_WIDTH_POINTS,
+  type VisibleOverview,
+} from "@/domain/maps/overview/visibleOverview";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import { convertToLatLng } from "./coordinates";
 import { MapMarker } from "./MapMarker";
 
 const NAME_HEIGHT_POINTS = 16;
+const NAME_FONT_SIZES: Record<OverviewPlace["kind"], number> = { airfield: 10, city: 13, town: 11 };
 
 /** The colours are translucent, because iOS draws the shape that was mounted last over the track. */
 function Shape({ shape }: { shape: OverviewShape }): ReactNode {
@@ -40,7 +44,7 @@ function Shape({ shape }: { shape: OverviewShape }): ReactNode {
 
 function PlaceMarker({ place }: { place: OverviewPlace }): ReactNode {
   const colors = useMapColors();
-  const isTown = place.kind === "town";
+  const isTown = place.kind !== "airfield";
   const color = isTown ? colors.town : colors.airfield;
   return (
     <MapMarker appearanceKey={color} label={place.name} position={place} testID="overview-place">
@@ -53,7 +57,7 @@ function PlaceMarker({ place }: { place: OverviewPlace }): ReactNode {
         <AppText
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.name, { color, fontSize: isTown ? 13 : 10 }]}
+          style={[styles.name, { color, fontSize: NAME_FONT_SIZES[place.kind] }]}
           variant="captionStrong"
         >
           {place.name}
@@ -78,8 +82,8 @@ export function OverviewLayer({ overview }: { overview: VisibleOverview }): Reac
 }
 
 const styles = StyleSheet.create({
-  dot: { borderRadius: Radius.pill, height: 7, width: 7 },
-  name: { lineHeight: NAME_HEIGHT_POINTS, maxWidth: 130 },
+  dot: { borderRadius: Radius.pill, height: 6, width: 6 },
+  name: { lineHeight: NAME_HEIGHT_POINTS, maxWidth: MAX_LABEL_WIDTH_POINTS },
   // The same space above the symbol as the name takes below keeps the symbol on its position.
   place: { alignItems: "center", paddingTop: NAME_HEIGHT_POINTS },
 });

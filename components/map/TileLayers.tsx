@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { boundsOverlap } from "@/domain/maps/offlineArea";
-import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/visibleOverview";
+import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/vectorTile";
 import type { Viewport } from "@/domain/maps/viewport";
 import { MAX_MAP_ZOOM } from "@/domain/maps/visibleTiles";
 import { useColorScheme } from "@/hooks/useColors";

@@ -1,7 +1,7 @@
 import { TextDecoder } from "@exodus/bytes/encoding-lite.js";
 import { unzipSync } from "fflate";
 import archiveAsset from "@/assets/map/vectors.zip";
-import { getTileKey, type Tile } from "@/domain/geo/tiles";
+import { getAncestorTile, getTileKey, type Tile } from "@/domain/geo/tiles";
 import type { TileLayer } from "@/domain/maps/mapRegion";
 import { decodeVectorTile, type VectorOverview } from "@/domain/maps/overview/vectorTile";
 import type { Task } from "@/domain/tasks/task";
@@ -12,35 +12,40 @@ import { cacheByFileStore } from "./cacheByFileStore";
 /** Holds tiles of one colour, which are the ground that the overview's shapes are drawn on. */
 export const LAND_DIRECTORY = "maps/land";
 
+/** The archive holds one inner archive for each tile of this zoom, which keeps every directory short. */
+const GROUP_ZOOM = 4;
+
 const loadArchive = cacheByFileStore((files) => files.readAsset(archiveAsset));
 
 function readEntry(archive: Uint8Array, entryName: string): Uint8Array | undefined {
   return unzipSync(archive, { filter: ({ name }) => name === entryName })[entryName];
 }
 
-function* readVectorTiles(archive: Uint8Array, tileKeys: readonly string[]): Task<VectorOverview> {
+function* readVectorTiles(archive: Uint8Array, tiles: readonly Tile[]): Task<VectorOverview> {
   const overview: VectorOverview = { places: [], shapes: [] };
-  for (const tileKey of tileKeys) {
+  for (const tile of tiles) {
+    const group = readEntry(archive, getTileKey(getAncestorTile(tile, GROUP_ZOOM)));
     yield;
     // The archive has no entry for a tile without features.
-    const bytes = readEntry(archive, tileKey);
+    const bytes = group && readEntry(group, getTileKey(tile));
     yield;
     if (bytes) {
-      const tile = yield* decodeVectorTile(JSON.parse(new TextDecoder().decode(bytes)), tileKey);
-      overview.places.push(...tile.places);
-      overview.shapes.push(...tile.shapes);
+      const encodedTile = JSON.parse(new TextDecoder().decode(bytes));
+      const { places, shapes } = yield* decodeVectorTile(encodedTile, getTileKey(tile));
+      overview.places.push(...places);
+      overview.shapes.push(...shapes);
     }
   }
   return overview;
 }
 
-/** Returns the features of the tiles with these "z/x/y" keys, or null once `signal` is aborted. */
+/** Returns the features of `tiles`, or null once `signal` is aborted. */
 export async function loadVectorOverview(
   files: FileStore,
-  tileKeys: readonly string[],
+  tiles: readonly Tile[],
   signal?: AbortSignal
 ): Promise<VectorOverview | null> {
-  return runTaskInSlices(readVectorTiles(await loadArchive(files), tileKeys), signal);
+  return runTaskInSlices(readVectorTiles(await loadArchive(files), tiles), signal);
 }
 
 /** Resolves to whether any of `tiles` was missing from the disk. */

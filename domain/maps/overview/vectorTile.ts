@@ -1,8 +1,17 @@
 import { getBounds } from "@/domain/geo/bounds";
 import type { Bounds, LatLon } from "@/domain/geo/position";
+import { listTiles, type Tile } from "@/domain/geo/tiles";
 import type { Task } from "@/domain/tasks/task";
 
-export const VECTOR_TILE_ZOOM = 6;
+/** From this zoom on, the world tiles are enlarged too far to read, and shapes replace them. */
+export const MIN_VECTOR_OVERVIEW_ZOOM = 6;
+
+/** The tiles of zoom 5 are generalised, and those of zoom 8 only add the smaller places. */
+const LEVELS = [
+  { maxZoom: 8, minZoom: MIN_VECTOR_OVERVIEW_ZOOM, tileZoom: 5 },
+  { maxZoom: Number.POSITIVE_INFINITY, minZoom: 8, tileZoom: 6 },
+  { maxZoom: Number.POSITIVE_INFINITY, minZoom: 10, tileZoom: 8 },
+];
 const UNITS_PER_DEGREE = 1000;
 
 export type ShapeKind = "builtUp" | "water" | "river" | "road" | "border" | "grid";
@@ -16,7 +25,7 @@ export interface OverviewShape {
 }
 
 export interface OverviewPlace extends LatLon {
-  kind: "town" | "airfield";
+  kind: "city" | "town" | "airfield";
   /** The lowest zoom at which the place is labelled, which also ranks it. */
   minZoom: number;
   name: string;
@@ -31,6 +40,13 @@ export interface VectorOverview {
 export interface EncodedVectorTile {
   places: OverviewPlace[];
   shapes: { kind: ShapeKind; paths: number[][] }[];
+}
+
+/** Returns the tiles that a map at `zoom` draws within `bounds`. */
+export function listVectorTiles(bounds: Bounds, zoom: number): Tile[] {
+  return LEVELS.filter(({ maxZoom, minZoom }) => zoom >= minZoom && zoom < maxZoom).flatMap(
+    ({ tileZoom }) => listTiles(bounds, tileZoom)
+  );
 }
 
 export function isAreaKind(kind: ShapeKind): boolean {

@@ -5,23 +5,15 @@ import { boundsOverlap } from "../offlineArea";
 import { createPadding, getPaddedBounds, getScreenPoint, type Viewport } from "../viewport";
 import { listGridLines } from "./graticule";
 import { subtractBounds } from "./subtractBounds";
-import type { OverviewPlace, OverviewShape, ShapeKind, VectorOverview } from "./vectorTile";
+import type { OverviewPlace, OverviewShape, VectorOverview } from "./vectorTile";
 
-/** From this zoom on, the world tiles are enlarged too far to read, and shapes replace them. */
-export const MIN_VECTOR_OVERVIEW_ZOOM = 7;
-
-const MIN_SHAPE_ZOOMS: Record<ShapeKind, number> = {
-  border: 7,
-  builtUp: 8,
-  grid: 9,
-  river: 7,
-  road: 7.5,
-  water: 7,
-};
+const MIN_GRID_ZOOM = 9;
 /** Each shape is a native view, and each label also a bitmap. */
 const MAX_SHAPE_COUNT = 200;
-const MAX_LABEL_COUNT = 16;
-const LABEL_SPACING_POINTS = { x: 130, y: 44 };
+const MAX_LABEL_COUNT = 30;
+/** A label takes this much room, with its margins, and its name is cut at the maximum width. */
+const LABEL_SIZE_POINTS = { character: 7, height: 40, margin: 24 };
+export const MAX_LABEL_WIDTH_POINTS = 170;
 const VIEWPORT_MARGIN_POINTS = 128;
 
 export interface VisibleOverview extends VectorOverview {
@@ -44,9 +36,9 @@ function selectShapes(
   detailBounds: readonly Bounds[]
 ): OverviewShape[] {
   const bounds = getOverviewBounds(viewport);
-  const isVisible = (shape: OverviewShape): boolean =>
-    viewport.zoom >= MIN_SHAPE_ZOOMS[shape.kind] && boundsOverlap(shape.bounds, bounds);
-  let visibleShapes = [...listGridLines(bounds, viewport.zoom), ...shapes]
+  const isVisible = (shape: OverviewShape): boolean => boundsOverlap(shape.bounds, bounds);
+  const gridLines = viewport.zoom >= MIN_GRID_ZOOM ? listGridLines(bounds, viewport.zoom) : [];
+  let visibleShapes = [...gridLines, ...shapes]
     .filter(isVisible)
     .sort((a, b) => getExtentDeg(b) - getExtentDeg(a))
     .slice(0, MAX_SHAPE_COUNT);
@@ -56,30 +48,38 @@ function selectShapes(
   return visibleShapes.filter(isVisible);
 }
 
+/** An airfield comes before the towns that appear at the same zoom. */
+function getRank({ kind, minZoom }: OverviewPlace): number {
+  return kind === "airfield" ? minZoom - 0.5 : minZoom;
+}
+
 /** Returns the highest-ranked of `places` whose labels do not collide. */
 function selectLabels(places: readonly OverviewPlace[], viewport: Viewport): OverviewPlace[] {
-  const labels: { place: OverviewPlace; x: number; y: number }[] = [];
-  for (const place of [...places].sort((a, b) => a.minZoom - b.minZoom)) {
+  const { character, height, margin } = LABEL_SIZE_POINTS;
+  const labels: { place: OverviewPlace; width: number; x: number; y: number }[] = [];
+  for (const place of [...places].sort((a, b) => getRank(a) - getRank(b))) {
     const { x, y } = getScreenPoint(viewport, place);
+    const width = Math.min(place.name.length * character, MAX_LABEL_WIDTH_POINTS) + margin;
     const hasCollision = labels.some(
-      (label) =>
-        Math.abs(label.x - x) < LABEL_SPACING_POINTS.x &&
-        Math.abs(label.y - y) < LABEL_SPACING_POINTS.y
+      (label) => Math.abs(label.x - x) < (label.width + width) / 2 && Math.abs(label.y - y) < height
     );
     if (!hasCollision) {
-      labels.push({ place, x, y });
+      labels.push({ place, width, x, y });
     }
   }
   return labels.slice(0, MAX_LABEL_COUNT).map(({ place }) => place);
 }
 
 function findNearestTown(places: readonly OverviewPlace[], { bounds }: Viewport) {
+  const towns = places.filter(({ kind }) => kind !== "airfield");
+  if (towns.some((town) => containsPosition(bounds, town))) {
+    return null;
+  }
   const center = getBoundsCenter(bounds);
-  const [nearest] = places
-    .filter(({ kind }) => kind === "town")
+  const [nearest] = towns
     .map((town) => ({ distanceM: getDistanceM(center, town), town }))
     .sort((a, b) => a.distanceM - b.distanceM);
-  return nearest && !containsPosition(bounds, nearest.town) ? nearest.town : null;
+  return nearest?.town ?? null;
 }
 
 /** Returns what to draw of `overview`. Nothing lies within `detailBounds`, where tiles show more. */

@@ -33,7 +33,7 @@ from driftline.maps.tiling import (
 )
 
 FORMAT_VERSION = 1
-ATTRIBUTION = "Natural Earth · OurAirports"
+ATTRIBUTION = "Natural Earth · GeoNames · OurAirports"
 JPEG_QUALITY = 55
 COLOR_COUNT = 32
 MAX_SEA_COLOR_COUNT = 200
