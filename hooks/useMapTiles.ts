@@ -43,12 +43,12 @@ export function useMapTiles(viewport: Viewport): { isLoading: boolean; status: T
       const { regions } = useMapDataStore.getState();
       const status = regions
         ? await loadDetailTiles(services, { regions, theme, viewport }, controller.signal)
-        : "missing";
+        : "unavailable";
       if (controller.signal.aborted) {
         return;
       }
       setDetail({ status, theme, viewport });
-      if (status === "missing" && isConnected) {
+      if ((status === "missing" || !regions) && isConnected) {
         retryTimer = setTimeout(loadTiles, RETRY_DELAY_MILLIS);
       }
     }

@@ -1,6 +1,6 @@
 import type { Bounds } from "@/domain/geo/position";
 import { getBoundsSizeM } from "@/domain/maps/viewport";
-import { type Formatter, formatByteCount, formatNumber } from "./formatter";
+import { type Formatter, formatByteCount, formatNumber, formatQuantity } from "./formatter";
 
 function formatPercent(fraction: number): string {
   return `${formatNumber(Math.floor(fraction * 100))}%`;
@@ -17,27 +17,34 @@ export const offlineText = {
     title: "Your offline areas can’t be read",
     body: "Nothing has been deleted. The stored map still shows.",
   },
+  confirmReset: {
+    title: "Start again?",
+    body: "This deletes the downloaded maps. You’ll need a connection to download your areas again.",
+    confirmLabel: "Start again",
+    isDestructive: true,
+  },
   alsoStored: "Also on this phone",
   offline: "You’re offline. Stored areas work; downloads need a connection.",
   measuring: "Checking what is stored",
   stored: (byteCount: number, date: string): string => `${formatByteCount(byteCount)} · ${date}`,
   partlyStored: (byteCount: number, totalByteCount: number): string =>
-    `${formatByteCount(byteCount)} of ${formatByteCount(totalByteCount)} stored`,
+    `${formatByteCount(byteCount)} of ${formatByteCount(totalByteCount)}`,
   progress: (fraction: number, totalByteCount: number): string =>
     `${formatPercent(fraction)} of ${formatByteCount(totalByteCount)}`,
   coverage: (fraction: number): string =>
-    `The server has detail for ${formatPercent(Math.max(0.01, fraction))} of this area.`,
+    `The detailed map covers ${formatPercent(Math.max(0.01, fraction))} of this area.`,
   states: {
     ready: "Ready offline",
     outdated: "Update available",
     incomplete: "Incomplete",
     downloading: "Downloading",
-    failed: "Download stopped",
+    failed: "Stopped",
     deleting: "Deleting",
   },
   failures: {
-    connection: "The server couldn’t be reached. What arrived is kept.",
-    noDetail: "The server no longer has a detailed map of this area.",
+    connection:
+      "The connection failed, and what arrived is kept. On hotel Wi-Fi, you may need to sign in again.",
+    noDetail: "The detailed map of this area is no longer offered.",
     storageFull: "The phone is full. Free some space, then resume.",
   },
   actions: { cancel: "Cancel", resume: "Resume", update: "Update" },
@@ -75,18 +82,17 @@ export const offlineText = {
     download: "Download",
     downloadSize: (byteCount: number, isExact: boolean): string =>
       `Download ${isExact ? "" : "~"}${formatByteCount(byteCount)}`,
-    partialCoverage: (fraction: number): string =>
-      `The server has detail for ${formatPercent(Math.max(0.01, fraction))} of this area. The rest stays overview only.`,
-    noDetail: "The server has no detailed map here. The built-in overview works offline anyway.",
-    showRegion: (name: string): string => `Show ${name}`,
+    noDetail: "No detailed map here yet. What you see already works offline.",
+    showRegion: (name: string): string => `Nearest: ${name}`,
     offline: "You’re offline. Connect to download an area.",
     noRoom: "This area doesn’t fit on the phone. Frame a smaller one, or free some space.",
     saveFailed: "The area couldn’t be saved. The phone may be full.",
   },
 };
 
-/** Returns text such as "12.4 km × 18.0 km". */
+/** Returns text such as "12.4 × 18.0 km". */
 export function describeAreaSize(bounds: Bounds, format: Formatter): string {
   const { height, width } = getBoundsSizeM(bounds);
-  return `${format.distance(width).text} × ${format.distance(height).text}`;
+  const unit = format.units.distance;
+  return `${formatQuantity(width, unit, 1).value} × ${formatQuantity(height, unit, 1).text}`;
 }

@@ -13,7 +13,7 @@ const NO_BREAK_SPACE = "\u00a0";
 export const overlayText = {
   title: "Overlays",
   importFile: "Import KML or KMZ",
-  reading: (fileName: string): string => `Reading ${fileName}`,
+  reading: (fileName: string, percent: number): string => `Reading ${fileName} · ${percent}%`,
   listFootnote: "Driftline warns you about the zones of every overlay that is switched on.",
   approximate: "Approximate and unofficial",
   hidden: "Off: not drawn, no warnings",
@@ -40,6 +40,8 @@ export const overlayText = {
     title: "Your overlays can’t be read",
     body: "No zone is shown or checked until they open. Nothing has been deleted.",
   },
+  recover: "Recover my zones",
+  recoveredName: (number: number): string => `Recovered zones ${number}`,
   saveFailed: "That couldn’t be saved, so your overlays are unchanged. The phone may be full.",
   importFailed: (fileName: string | null): string => `${fileName ?? "The file"} wasn’t imported`,
   unchanged: "Your overlays are unchanged.",
@@ -48,7 +50,7 @@ export const overlayText = {
     archiveTooLarge: "This KMZ unpacks to more than 20 MB. Save it again without its pictures.",
     archiveWithoutKml: "This archive has no KML file in it. Ask for the zones as KML or KMZ.",
     fileTooLarge: "The file is larger than 5 MB. Ask for one with only the zones in it.",
-    malformedXml: "The file is damaged or cut off, or is empty or not KML. Download it again.",
+    malformedXml: "The file is damaged or cut off, or isn’t KML. Download it again.",
     noFeatures:
       "The file has no zones or points with valid coordinates. Lines, pictures and links to online maps can’t be used as zones.",
     notKml: "This isn’t a KML file. It may be a web page or a GPX track.",
@@ -61,8 +63,9 @@ export const overlayText = {
   preview: {
     title: "Check the import",
     drawnOnly: "Points and lines are drawn on the map. Only red and yellow zones give warnings.",
-    assumedTitle: (count: number): string => `${formatCount(count, "area")} neither red nor yellow`,
-    assumedFootnote: "The file’s colours don’t tell the rule. You can change each one later.",
+    assumedTitle: (count: number): string => `Rule for ${formatCount(count, "other area")}`,
+    assumedFootnote:
+      "For areas that the file colours neither red nor yellow. You can change each one later.",
     skipped: (count: number): string => `${formatCount(count, "item")} left out`,
     moreSkipped: (count: number): string => `and ${formatCount(count, "other")}`,
     destination: "Add or replace",
@@ -71,7 +74,6 @@ export const overlayText = {
     replaceDetail: "Its zones are deleted",
     replaceDetailWithRings: "Its zones are deleted; its rings stay",
     confirmAdd: "Add overlay",
-    confirmReplace: "Replace overlay",
     imported: (name: string): string => `${name} is on the map`,
   },
   skipReasons: {
@@ -84,6 +86,7 @@ export const overlayText = {
   } satisfies Record<SkipReason, string>,
   detail: {
     rename: "Rename",
+    download: { title: "Download the map here", subtitle: "To fly without a signal" },
     deleteOverlay: "Delete overlay",
     confirmDelete: (name: string) => ({
       title: `Delete ${name}?`,

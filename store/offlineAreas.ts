@@ -6,6 +6,7 @@ import { getCacheSizeBytes, trimCache } from "@/services/maps/cacheIndex";
 import type { AreaListing } from "@/services/maps/mapServer";
 import {
   deleteArea,
+  deleteUnreadableAreas,
   downloadArea,
   measureArea,
   NoDetailError,
@@ -134,6 +135,13 @@ export async function deleteOfflineArea(files: FileStore, area: OfflineArea): Pr
     await measureOfflineStorage(files);
     setActivity(area.id);
   }
+}
+
+/** Starts again with no areas, after their list could not be read. */
+export async function resetOfflineAreas(files: FileStore): Promise<void> {
+  await deleteUnreadableAreas(files);
+  incrementRevision("detailRevision");
+  await measureOfflineStorage(files);
 }
 
 /** Deletes the tiles that were cached while browsing. Offline areas keep theirs. */

@@ -8,9 +8,11 @@ import {
   type ZoneRule,
 } from "@/domain/overlays/overlay";
 import { createZoneIndex, type ZoneIndex } from "@/domain/overlays/zoneIndex";
+import { overlayText } from "@/i18n/overlays";
 import { cacheByFileStore } from "@/services/maps/cacheByFileStore";
 import {
   readOverlays,
+  rebuildOverlayIndex,
   STORED_FIESTA_OVERLAY,
   type StoredOverlay,
   writeOverlays,
@@ -33,6 +35,12 @@ const fillStore = cacheByFileStore(async (files) => setOverlays(await readOverla
 export async function loadZones({ files }: Pick<Services, "files">): Promise<ZoneIndex> {
   await fillStore(files).catch(() => useOverlayStore.setState({ status: "failed" }));
   return useOverlayStore.getState().zoneIndex;
+}
+
+/** Brings back the zones after their list could not be read. Their names and rings are lost. */
+export async function recoverOverlays({ files }: Pick<Services, "files">): Promise<void> {
+  await rebuildOverlayIndex(files, overlayText.recoveredName);
+  await loadZones({ files });
 }
 
 /** Rejects, and leaves the overlays as they were, when they cannot be read or saved. */

@@ -4,6 +4,7 @@ import {
   createOfflineArea,
   deleteOfflineArea,
   measureOfflineStorage,
+  resetOfflineAreas,
   startAreaDownload,
   stopAreaDownload,
 } from "@/store/offlineAreas";
@@ -40,6 +41,19 @@ test("a lost connection is reported and leaves the area incomplete", async () =>
   const area = await downloadNewArea(services);
   expect(getActivity()).toEqual({ kind: "failed", failure: "connection" });
   expect(isAreaDownloaded(area)).toBe(false);
+});
+
+test("a single dropped request does not stop the download", async () => {
+  const { services, state } = createMapSetup();
+  state.onTileRequest = () => (state.tileRequests.length === 30 ? failRequest() : undefined);
+  expect(isAreaDownloaded(await downloadNewArea(services))).toBe(true);
+});
+
+test("a sign-in page in the middle of a download is reported as a connection failure", async () => {
+  const { services, state } = createMapSetup();
+  interruptAfter(state, 30, () => new Response("<html>Hotel Wi-Fi</html>"));
+  await downloadNewArea(services);
+  expect(getActivity()).toEqual({ kind: "failed", failure: "connection" });
 });
 
 test("after a restart, a download resumes at its last finished batch", async () => {
@@ -106,4 +120,14 @@ test("an unreadable list of areas is never overwritten", async () => {
   await services.files.write("maps/areas.json", "{");
   await expect(downloadNewArea(services)).rejects.toThrow();
   expect(await services.files.readText("maps/areas.json")).toBe("{");
+});
+
+test("a reset after an unreadable list leaves no area and no tile", async () => {
+  const { contents, services } = createMapSetup();
+  await downloadNewArea(services);
+  await services.files.write("maps/areas.json", "{");
+  const restarted = createMapSetup(contents);
+  await resetOfflineAreas(restarted.services.files);
+  expect(useOfflineAreaStore.getState()).toMatchObject({ areas: [], status: "ready" });
+  expect(restarted.listTilePaths()).toEqual([]);
 });

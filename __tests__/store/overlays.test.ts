@@ -5,6 +5,7 @@ import {
   deleteOverlay,
   importOverlay,
   loadZones,
+  recoverOverlays,
   restoreFiestaOverlay,
   setZoneRule,
   updateOverlay,
@@ -83,4 +84,13 @@ test("an unreadable index is never overwritten", async () => {
   await services.files.write("overlays/index.json", "{");
   await expect(importOverlay(services, CLUB_OVERLAY, null)).rejects.toThrow();
   expect(await services.files.readText("overlays/index.json")).toBe("{");
+});
+
+test("after an unreadable index, recovery brings back the imported zones", async () => {
+  const contents = new Map();
+  await importOverlay(startApp(contents), CLUB_OVERLAY, null);
+  const services = startApp(contents);
+  await services.files.write("overlays/index.json", "{");
+  await recoverOverlays(services);
+  expect(getOverlays()).toMatchObject([{ features: CLUB_OVERLAY.features }, { id: "fiesta" }]);
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
 import { Polygon } from "react-native-svg";
 import { getSvgPoints } from "@/components/map/svgPoints";
 import { TileBackdrop } from "@/components/map/TileBackdrop";
@@ -98,24 +99,6 @@ function AreaThumbnail({ bounds }: { bounds: Bounds }): ReactNode {
   );
 }
 
-function DownloadProgress({ fraction, label }: { fraction: number; label: string }): ReactNode {
-  const colors = useColors();
-  const percent = Math.floor(fraction * 100);
-  return (
-    <View
-      accessible
-      aria-label={label}
-      aria-valuemax={100}
-      aria-valuemin={0}
-      aria-valuenow={percent}
-      role="progressbar"
-      style={[styles.bar, { backgroundColor: colors.outline }]}
-    >
-      <View style={[styles.bar, { backgroundColor: colors.primary, width: `${percent}%` }]} />
-    </View>
-  );
-}
-
 /** What an offline area really has on the disk, and the one action that its state allows. */
 export function AreaCard({
   area,
@@ -146,7 +129,9 @@ export function AreaCard({
         <AreaThumbnail bounds={area.bounds} />
         <Fill>
           <Column gap="xs" style={styles.header}>
-            <AppText variant="bodyStrong">{area.name}</AppText>
+            <AppText style={styles.name} variant="bodyStrong">
+              {area.name}
+            </AppText>
             <Badge icon={icon} label={offlineText.states[areaState]} tone={tone} />
             <AppText color="secondaryText" variant="caption">
               {`${describeAreaSize(area.bounds, format)}\n${describeStorage(area, usage, activity)}`}
@@ -169,7 +154,13 @@ export function AreaCard({
         </AppText>
       )}
       {activity?.kind === "downloading" ? (
-        <DownloadProgress fraction={activity.storedFraction} label={area.name} />
+        <View style={styles.bar}>
+          <ProgressBar
+            aria-label={area.name}
+            progress={activity.storedFraction}
+            style={styles.bar}
+          />
+        </View>
       ) : null}
       {activity?.kind === "failed" ? (
         <AppText color="error" role="alert" variant="caption">
@@ -193,7 +184,8 @@ export function AreaCard({
 
 const styles = StyleSheet.create({
   bar: { borderRadius: Radius.pill, height: 6 },
-  deleteButton: { margin: -Space.md },
+  deleteButton: { position: "absolute", right: -Space.md, top: -Space.md },
   header: { alignItems: "flex-start" },
+  name: { marginRight: Space.xxl },
   thumbnail: { borderRadius: Radius.icon, height: 88, width: 88 },
 });

@@ -49,6 +49,6 @@ export function AreaNotice({
     return <Notice body={text.noRoom} tone="error" />;
   }
   return isFullCoverage(coveredFraction) ? null : (
-    <Notice body={text.partialCoverage(coveredFraction)} tone="warning" />
+    <Notice body={offlineText.coverage(coveredFraction)} tone="warning" />
   );
 }

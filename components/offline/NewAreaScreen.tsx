@@ -66,8 +66,9 @@ export function NewAreaScreen({ proposedBounds, proposedName }: NewAreaScreenPro
       return;
     }
     setIsSaving(true);
+    const area = { ...download, name: name.trim() || defaultName };
     try {
-      await createOfflineArea(services, { ...download, name: name.trim() || defaultName });
+      await createOfflineArea(services, area);
       router.dismissTo("/offline-areas");
     } catch {
       showToast(text.saveFailed);

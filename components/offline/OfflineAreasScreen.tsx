@@ -11,7 +11,7 @@ import { useMapRegions } from "@/hooks/useMapRegions";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { offlineText } from "@/i18n/offlineAreas";
-import { clearTileCache, measureOfflineStorage } from "@/store/offlineAreas";
+import { clearTileCache, measureOfflineStorage, resetOfflineAreas } from "@/store/offlineAreas";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
 import { requestConfirmation, showToast } from "@/store/useFeedbackStore";
 import { useOfflineAreaStore } from "@/store/useOfflineAreaStore";
@@ -60,6 +60,12 @@ export function OfflineAreasScreen(): ReactNode {
   }, [files]);
   useFocusEffect(measureStorage);
 
+  async function confirmReset(): Promise<void> {
+    if (await requestConfirmation(offlineText.confirmReset)) {
+      await resetOfflineAreas(files).catch(() => showToast(offlineText.deleteFailed));
+    }
+  }
+
   if (status !== "ready") {
     return (
       <Screen title={offlineText.title}>
@@ -70,7 +76,13 @@ export function OfflineAreasScreen(): ReactNode {
             {...offlineText.loadFailed}
             action={{ label: commonText.retry, onPress: measureStorage }}
             icon="alert-outline"
-          />
+          >
+            <Button
+              label={offlineText.confirmReset.confirmLabel}
+              onPress={confirmReset}
+              variant="text"
+            />
+          </EmptyState>
         )}
       </Screen>
     );

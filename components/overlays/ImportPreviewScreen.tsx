@@ -13,6 +13,7 @@ import { Section } from "@/components/ui/Section";
 import type { Overlay, ZoneClass } from "@/domain/overlays/overlay";
 import { setAssumedClass } from "@/domain/overlays/overlaySummary";
 import type { ParsedOverlay, SkippedItem } from "@/domain/overlays/parseOverlayFile";
+import { findSupersededOverlay } from "@/domain/overlays/supersededOverlay";
 import { goBack } from "@/hooks/navigation";
 import { useServices } from "@/hooks/useServices";
 import { useOverlays } from "@/hooks/useZones";
@@ -82,6 +83,7 @@ function DestinationPicker(): ReactNode {
 
 function ImportForm({ parsed }: { parsed: ParsedOverlay }): ReactNode {
   const { setFieldValue, status, values } = useFormikContext<ImportValues>();
+  const replaced = useOverlays().find(({ id }) => id === values.replacedId);
   const assumedCount = parsed.features.filter(({ properties }) => properties.isClassAssumed).length;
   const overlay = useMemo(
     (): Overlay => ({
@@ -99,7 +101,7 @@ function ImportForm({ parsed }: { parsed: ParsedOverlay }): ReactNode {
       footer={
         <>
           {status ? <Notice body={status} tone="error" /> : null}
-          <SubmitButton label={values.replacedId ? text.confirmReplace : text.confirmAdd} />
+          <SubmitButton label={replaced ? text.replace(replaced.name) : text.confirmAdd} />
         </>
       }
       title={text.title}
@@ -112,7 +114,7 @@ function ImportForm({ parsed }: { parsed: ParsedOverlay }): ReactNode {
         </AppText>
       ) : null}
       {parsed.skipped.length > 0 ? <SkippedNotice skipped={parsed.skipped} /> : null}
-      <TextField label={overlayText.name} name="name" />
+      <DestinationPicker />
       {assumedCount > 0 ? (
         <Section footnote={text.assumedFootnote} title={text.assumedTitle(assumedCount)}>
           <ZoneClassPicker
@@ -121,7 +123,7 @@ function ImportForm({ parsed }: { parsed: ParsedOverlay }): ReactNode {
           />
         </Section>
       ) : null}
-      <DestinationPicker />
+      <TextField label={overlayText.name} name="name" />
     </Screen>
   );
 }
@@ -129,15 +131,19 @@ function ImportForm({ parsed }: { parsed: ParsedOverlay }): ReactNode {
 /** Shows what a parsed file contains and what was left out, before it changes any overlay. */
 export function ImportPreviewScreen(): ReactNode {
   const services = useServices();
+  const overlays = useOverlays();
   const [current] = useState(() => useOverlayImportStore.getState().current);
   if (current?.status !== "parsed") {
     return <Redirect href="/overlays" />;
   }
   const { fileName, overlay } = current;
+  const defaultName = (overlay.name || fileName)
+    .replace(FILE_EXTENSION, "")
+    .slice(0, MAX_OVERLAY_NAME_LENGTH);
   const initialValues: ImportValues = {
     assumedClass: "noOverflight",
-    name: (overlay.name || fileName).replace(FILE_EXTENSION, "").slice(0, MAX_OVERLAY_NAME_LENGTH),
-    replacedId: null,
+    name: defaultName,
+    replacedId: findSupersededOverlay(overlays, { ...overlay, name: defaultName })?.id ?? null,
   };
 
   async function saveOverlay({ assumedClass, name, replacedId }: ImportValues): Promise<void> {

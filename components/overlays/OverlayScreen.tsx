@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
+import { getNewOfflineAreaHref } from "@/components/offline/offlineAreaHref";
 import { Badge } from "@/components/ui/Badge";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
@@ -11,10 +12,12 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
+import { getFeaturesBounds } from "@/domain/overlays/featureBounds";
 import { getFeatureKind } from "@/domain/overlays/overlaySummary";
 import { type LocatedFeature, locateFeatures } from "@/domain/overlays/visibleFeatures";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useOfflineCoverage } from "@/hooks/useOfflineCoverage";
 import { useServices } from "@/hooks/useServices";
 import { useOverlays } from "@/hooks/useZones";
 import { describeFloor, overlayText } from "@/i18n/overlays";
@@ -49,6 +52,25 @@ function FeatureRow({ item, onPress }: { item: LocatedFeature; onPress: () => vo
 
 function RowDivider(): ReactNode {
   return <Divider bold style={styles.divider} />;
+}
+
+/** Offers the detailed map around the zones while some of it is not on the phone. */
+function DownloadRow({ overlay }: { overlay: StoredOverlay }): ReactNode {
+  const bounds = overlay.isUnreadable ? null : getFeaturesBounds(overlay.features);
+  const coverage = useOfflineCoverage(bounds);
+  if (!(bounds && (coverage === "missing" || coverage === "partial"))) {
+    return null;
+  }
+  return (
+    <>
+      <ListRow
+        {...text.download}
+        icon="download-outline"
+        onPress={() => router.push(getNewOfflineAreaHref(bounds, overlay.name))}
+      />
+      <RowDivider />
+    </>
+  );
 }
 
 function OverlayDetail({ overlay }: { overlay: StoredOverlay }): ReactNode {
@@ -96,6 +118,7 @@ function OverlayDetail({ overlay }: { overlay: StoredOverlay }): ReactNode {
         data={locateFeatures([overlay])}
         ItemSeparatorComponent={RowDivider}
         keyExtractor={({ featureIndex }) => String(featureIndex)}
+        ListHeaderComponent={<DownloadRow overlay={overlay} />}
         renderItem={({ item }) => <FeatureRow item={item} onPress={() => setSelection(item)} />}
       />
       {isRenaming ? (

@@ -12,7 +12,7 @@ import { useServices } from "@/hooks/useServices";
 import { useOverlays } from "@/hooks/useZones";
 import { commonText } from "@/i18n/common";
 import { overlayText } from "@/i18n/overlays";
-import { loadZones, restoreFiestaOverlay } from "@/store/overlays";
+import { loadZones, recoverOverlays, restoreFiestaOverlay } from "@/store/overlays";
 import { requestConfirmation } from "@/store/useFeedbackStore";
 import {
   cancelOverlayImport,
@@ -30,7 +30,7 @@ function ImportStatus(): ReactNode {
       <Notice
         action={{ label: commonText.cancel, onPress: cancelOverlayImport }}
         icon="file-search-outline"
-        title={overlayText.reading(current.fileName)}
+        title={overlayText.reading(current.fileName, current.percent)}
       />
     );
   }
@@ -129,7 +129,13 @@ export function OverlaysScreen(): ReactNode {
           {...overlayText.loadFailed}
           action={{ label: commonText.retry, onPress: () => loadZones(services) }}
           icon="alert-outline"
-        />
+        >
+          <Button
+            label={overlayText.recover}
+            onPress={() => recoverOverlays(services).catch(showSaveFailure)}
+            variant="text"
+          />
+        </EmptyState>
       ) : null}
       {status === "ready" ? <OverlayList /> : null}
     </Screen>

@@ -2,6 +2,7 @@ import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
 import {
   CLUB_FILE,
+  createFiestaFile,
   FIESTA_POSITION,
   getDrawnTiles,
   MALFORMED_FILE,
@@ -15,8 +16,6 @@ test("map and overlays", async ({ phone }) => {
   await captureScreen(phone, "map-detail");
   await phone.tap("Map layers");
   await captureScreen(phone, "map-layers");
-  await phone.getText(/always look before you land/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, "map-legend");
   await phone.tap(/^Overlays/);
   await captureScreen(phone, "overlays");
   await phone.pickFile("Import KML or KMZ", MALFORMED_FILE);
@@ -25,7 +24,7 @@ test("map and overlays", async ({ phone }) => {
   await phone.pickFile("Import KML or KMZ", CLUB_FILE);
   await expect(phone.getText("Check the import")).toBeVisible();
   await captureScreen(phone, "overlays-preview");
-  await phone.getText(/^Replace /).scrollIntoViewIfNeeded();
+  await phone.getField("Name").scrollIntoViewIfNeeded();
   await captureScreen(phone, "overlays-preview-options");
   await phone.tap("Add overlay");
   await captureScreen(phone, "overlays-imported");
@@ -55,21 +54,23 @@ test("fiesta map", async ({ phone }) => {
     simulator: { position: FIESTA_POSITION },
   });
   await expect(getDrawnTiles(phone, "bundle/albuquerque").first()).toBeVisible();
-  await phone.page.mouse.move(180, 330);
-  await phone.page.mouse.wheel(0, 400);
   await captureScreen(phone, "map-fiesta");
   await phone.openRoute("/offline-areas/new");
-  await expect(phone.getText(/no detailed map here/)).toBeVisible();
+  await expect(phone.getText(/No detailed map here/)).toBeVisible();
   await captureScreen(phone, "offline-new-no-detail");
+  await phone.openRoute("/overlays");
+  await phone.pickFile("Import KML or KMZ", createFiestaFile(8));
+  await expect(phone.getText("Check the import")).toBeVisible();
+  await captureScreen(phone, "overlays-preview-replace");
 });
 
 test("overview map", async ({ phone }) => {
   await phone.start({ simulator: { position: { altitudeM: 450, lat: 47.72, lon: 9.25 } } });
-  await expect(phone.getText(/^About .* of /)).toBeVisible();
+  await expect(phone.getText("Konstanz")).toBeVisible();
   await captureScreen(phone, "map-overview");
-  await phone.page.mouse.move(180, 330);
   for (const name of ["map-overview-district", "map-overview-country"]) {
-    await phone.page.mouse.wheel(0, 400);
+    await phone.page.mouse.move(180, 330);
+    await phone.page.mouse.wheel(0, 190);
     await captureScreen(phone, name);
   }
 });
@@ -109,10 +110,24 @@ test("offline areas", async ({ phone }) => {
   await phone.page.unrouteAll();
   await phone.setSimulator({ isDiskFull: true });
   await phone.tap("Resume Home field");
-  await expect(phone.getText("Download stopped")).toBeVisible();
+  await expect(phone.getText("Stopped")).toBeVisible();
   await captureScreen(phone, "offline-disk-full");
   await phone.setSimulator({ isDiskFull: false });
   await phone.tap("Resume Home field");
   await expect(phone.getText("Ready offline")).toBeVisible();
   await captureScreen(phone, "offline-ready");
+  await phone.run("outdateOfflineAreas");
+  await expect(phone.getText("Update available")).toBeVisible();
+  await captureScreen(phone, "offline-outdated");
+});
+
+test("unreadable lists", async ({ phone }) => {
+  await phone.start();
+  await phone.run("damageMapLists");
+  await phone.restart("/offline-areas");
+  await expect(phone.getText("Your offline areas can’t be read")).toBeVisible();
+  await captureScreen(phone, "offline-unreadable");
+  await phone.openRoute("/overlays");
+  await expect(phone.getText("Your overlays can’t be read")).toBeVisible();
+  await captureScreen(phone, "overlays-unreadable");
 });

@@ -22,14 +22,20 @@ function createZone(name: string, color: string, [lon, lat]: number[], descripti
   </Placemark>`;
 }
 
-const CLUB_KML = `<?xml version="1.0" encoding="UTF-8"?>
-<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>Club zones</name>
+function createKml(name: string, placemarks: string) {
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${name}</name>${placemarks}</Document></kml>`;
+}
+
+const CLUB_KML = createKml(
+  "Club zones",
+  `
   ${createZone("Stud farm", "7f0000ff", [13.185, 53.522], "<b>Mares with foals</b> &amp; a riding school.<br>No burner use overhead.")}
   ${createZone("Seed crop", "7f00ffff", [13.165, 53.508])}
   ${createZone("Quarry", "7fff0000", [13.195, 53.506])}
   <Placemark><name>Club field</name><Point><coordinates>13.16,53.52</coordinates></Point></Placemark>
-  <Placemark><name>Old orchard</name><Polygon/></Placemark>
-</Document></kml>`;
+  <Placemark><name>Old orchard</name><Polygon/></Placemark>`
+);
 
 function createKmlFile(name: string, text: string) {
   return { buffer: Buffer.from(text), mimeType: "application/vnd.google-earth.kml+xml", name };
@@ -38,6 +44,17 @@ function createKmlFile(name: string, text: string) {
 /** A red, a yellow and a blue polygon, a point, and a polygon without coordinates. */
 export const CLUB_FILE = createKmlFile("club.kml", CLUB_KML);
 export const MALFORMED_FILE = createKmlFile("zones.kml", CLUB_KML.slice(0, 600));
+
+/** An organiser's file with `zoneCount` red zones in rows of four, the first one over the launch field. */
+export function createFiestaFile(zoneCount: number) {
+  const zones = Array.from({ length: zoneCount }, (_, index) =>
+    createZone(`PZ ${index + 1}`, "7f0000ff", [
+      FIESTA_FIELD.lon + (index % 4) * 0.025,
+      FIESTA_FIELD.lat - Math.floor(index / 4) * 0.015,
+    ])
+  );
+  return createKmlFile("zones.kml", createKml("Official zones", zones.join("")));
+}
 
 /** Returns the drawn tiles whose file is below `directory`, such as "detail/light". */
 export function getDrawnTiles(phone: Phone, directory: string) {

@@ -40,6 +40,11 @@ export function updateArea(
   );
 }
 
+/** For a list that cannot be read. One that has been loaded stays in memory. */
+export function deleteAreaList(files: FileStore): Promise<void> {
+  return files.delete(AREAS_PATH);
+}
+
 export function isTileInAreas(areas: readonly OfflineArea[], tile: Tile): boolean {
   return areas.some(({ bounds }) => boundsTouchTile(bounds, tile));
 }

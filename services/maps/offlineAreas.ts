@@ -4,15 +4,24 @@ import { isAreaOutdated, type OfflineArea } from "@/domain/maps/offlineArea";
 import { commonText } from "@/i18n/common";
 import { ServerUnavailableError } from "@/services/api/errors";
 import type { FileStore } from "@/services/files";
-import { isTileInAreas, loadAreas, updateArea, updateAreas } from "./areaList";
-import { removeCacheEntry } from "./cacheIndex";
+import type { Network } from "@/services/network";
+import { deleteAreaList, isTileInAreas, loadAreas, updateArea, updateAreas } from "./areaList";
+import { removeCacheEntry, trimCache } from "./cacheIndex";
 import { forEachInSlices } from "./forEachInSlices";
 import { type AreaListing, fetchAreaListing, fetchTile } from "./mapServer";
 import type { MapServices } from "./regionCatalog";
 import { saveCache } from "./tileCache";
-import { DISK_RESERVE_BYTES, getTilePath, hasTileFile, listStoredTiles } from "./tileFiles";
+import {
+  DETAIL_DIRECTORY,
+  DISK_RESERVE_BYTES,
+  getTilePath,
+  hasTileFile,
+  listStoredTiles,
+} from "./tileFiles";
 
-const TILE_TIMEOUT_MILLIS = 30_000;
+const TILE_TIMEOUT_MILLIS = 20_000;
+/** A crowded network drops single requests, which must not stop a download of thousands. */
+const MAX_ATTEMPT_COUNT = 3;
 const CONCURRENT_REQUEST_COUNT = 6;
 /** Progress is saved after each batch, so an interrupted download repeats at most one. */
 const BATCH_TILE_COUNT = 24;
@@ -58,14 +67,31 @@ function throwStorageFullError(cause: unknown): never {
   throw new StorageFullError({ cause });
 }
 
+async function fetchTileWithRetries(
+  network: Network,
+  tile: LayerTile,
+  version: string,
+  cancelSignal: AbortSignal
+): Promise<Uint8Array | null> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const signal = AbortSignal.any([cancelSignal, AbortSignal.timeout(TILE_TIMEOUT_MILLIS)]);
+    try {
+      return await fetchTile(network, tile, { signal, version });
+    } catch (error) {
+      if (cancelSignal.aborted || attemptCount === MAX_ATTEMPT_COUNT) {
+        throw error;
+      }
+    }
+  }
+}
+
 async function downloadTile(
   { files, network }: MapServices,
   tile: LayerTile,
   version: string,
   cancelSignal: AbortSignal
 ): Promise<void> {
-  const signal = AbortSignal.any([cancelSignal, AbortSignal.timeout(TILE_TIMEOUT_MILLIS)]);
-  const bytes = await fetchTile(network, tile, { signal, version });
+  const bytes = await fetchTileWithRetries(network, tile, version, cancelSignal);
   if (!bytes) {
     throw new ServerUnavailableError(commonText.serverFailed);
   }
@@ -161,4 +187,11 @@ export async function deleteArea(files: FileStore, area: OfflineArea): Promise<v
   });
   await updateAreas(files, (areas) => areas.filter(({ id }) => id !== area.id));
   await saveCache(files);
+}
+
+/** Deletes a list of areas that cannot be read, and every detailed tile, since none has an owner then. */
+export async function deleteUnreadableAreas(files: FileStore): Promise<void> {
+  await files.delete(DETAIL_DIRECTORY);
+  await deleteAreaList(files);
+  await trimCache(files, 0);
 }

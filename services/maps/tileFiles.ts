@@ -10,7 +10,7 @@ import type { FileStore } from "@/services/files";
 import { forEachInSlices } from "./forEachInSlices";
 
 /** Offline areas and the cache share one directory, which the map draws as one layer. */
-const DETAIL_DIRECTORY = "maps/detail";
+export const DETAIL_DIRECTORY = "maps/detail";
 
 /** Tiles never take the last of the disk, which a flight's recording needs. */
 export const DISK_RESERVE_BYTES = 100_000_000;

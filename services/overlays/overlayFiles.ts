@@ -3,7 +3,9 @@ import type { Overlay, OverlayFeature } from "@/domain/overlays/overlay";
 import type { FileStore } from "@/services/files";
 import { readVersionedFile, writeVersionedFile } from "@/services/flights/versionedFile";
 
-const INDEX_PATH = "overlays/index.json";
+const DIRECTORY = "overlays";
+const INDEX_NAME = "index.json";
+const INDEX_PATH = `${DIRECTORY}/${INDEX_NAME}`;
 
 export interface StoredOverlay extends Overlay {
   /** Null while the overlay has the features that ship with the app. */
@@ -22,8 +24,12 @@ export const STORED_FIESTA_OVERLAY: StoredOverlay = {
   isVisible: true,
 };
 
+function toIndexEntry({ features, isUnreadable, ...entry }: StoredOverlay): IndexEntry {
+  return entry;
+}
+
 function getFeaturesPath(featuresFileId: string): string {
-  return `overlays/${featuresFileId}.json`;
+  return `${DIRECTORY}/${featuresFileId}.json`;
 }
 
 async function readOverlay(files: FileStore, entry: IndexEntry): Promise<StoredOverlay> {
@@ -72,11 +78,32 @@ export async function writeOverlays(
         await writeVersionedFile(files, getFeaturesPath(featuresFileId), features);
       }
     }
-    const entries: IndexEntry[] = next.map(({ features, isUnreadable, ...entry }) => entry);
-    await writeVersionedFile(files, INDEX_PATH, entries);
+    await writeVersionedFile(files, INDEX_PATH, next.map(toIndexEntry));
   } catch (error) {
     await deleteUnusedFiles(files, next, previous);
     throw error;
   }
   await deleteUnusedFiles(files, previous, next);
+}
+
+/** Replaces an unreadable index with one that lists every features file, and the fiesta overlay. */
+export async function rebuildOverlayIndex(
+  files: FileStore,
+  getName: (number: number) => string
+): Promise<void> {
+  const entries = (await files.list(DIRECTORY))
+    .filter(({ name }) => name !== INDEX_NAME)
+    .map(({ name }) => name.replace(".json", ""))
+    .map(
+      (id, index): IndexEntry => ({
+        featuresFileId: id,
+        id,
+        isVisible: true,
+        name: getName(index + 1),
+        ringCenter: null,
+        ringRadiiM: [],
+        source: "kml",
+      })
+    );
+  await writeVersionedFile(files, INDEX_PATH, [...entries, toIndexEntry(STORED_FIESTA_OVERLAY)]);
 }
