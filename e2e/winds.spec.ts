@@ -91,6 +91,8 @@ test("pasted rows ask for their units before the preview", async ({ phone }) => 
 
   await phone.choose(/^ft$/);
   await phone.choose(/^kt$/);
+  await expect(phone.getButton("Save sounding")).toBeDisabled();
+  await phone.choose("MSL");
   await expect(phone.getText("305 m MSL")).toBeVisible();
   await phone.tap("Save sounding");
 

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { expandBounds, getBounds } from "@/domain/geo/bounds";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { PlanInputs } from "@/domain/planning/planOutcome";
+import type { VariantInputs } from "@/domain/solvers/planVariants";
 import {
   createPreviewsTask,
   createSummaryTask,
@@ -24,6 +25,21 @@ export interface PlanVariant extends VariantPreview {
 interface Summaries {
   previews: readonly VariantPreview[];
   summaries: VariantSummary[];
+}
+
+function* summarizePreviews(
+  previews: readonly VariantPreview[],
+  inputs: VariantInputs,
+  onProgress: (progress: Summaries) => void
+): Task<void> {
+  const summaries: VariantSummary[] = [];
+  for (const { plan } of previews) {
+    summaries.push(yield* createSummaryTask(plan, inputs));
+    if (summaries.length % SUMMARIES_PER_RENDER === 0 || summaries.length === previews.length) {
+      onProgress({ previews, summaries: [...summaries] });
+    }
+    yield;
+  }
 }
 
 /**
@@ -53,21 +69,9 @@ export function usePlanVariants(plans: readonly FlightPlan[], inputs: PlanInputs
       return;
     }
     const variantInputs = { ground, windField, windStatus: getWindStatus(), zones };
-    function* summarizeAll(allPreviews: readonly VariantPreview[]): Task<void> {
-      const summaries: VariantSummary[] = [];
-      for (const { plan } of allPreviews) {
-        summaries.push(yield* createSummaryTask(plan, variantInputs));
-        if (
-          summaries.length % SUMMARIES_PER_RENDER === 0 ||
-          summaries.length === allPreviews.length
-        ) {
-          setProgress({ previews: allPreviews, summaries: [...summaries] });
-        }
-        yield;
-      }
-    }
+
     const controller = new AbortController();
-    runTaskInSlices(summarizeAll(previews), controller.signal);
+    runTaskInSlices(summarizePreviews(previews, variantInputs, setProgress), controller.signal);
     return () => controller.abort();
   }, [ground, previews, windField, zones]);
 

@@ -25,7 +25,7 @@ export const placesText = {
     notesHint: "Landowner, phone number, gate, livestock",
     radius: "Radius",
     moveHint: "Tap the map to move the place",
-    useLocation: "Use my position",
+    currentPosition: "Use my position",
     save: "Save place",
     tooLong: (maxLength: number): string => `Use at most ${maxLength} characters`,
   },

@@ -41,7 +41,7 @@ export const planText = {
     manual: "My own winds",
     manualHint: "The sounding that you typed or pasted",
     withMeasurement: (source: string): string => `${source} + measured`,
-    useForecast: "Use the forecast",
+    chooseForecast: "Use the forecast",
     view: "See the winds",
     type: "Type winds",
     paste: "Paste or open winds",

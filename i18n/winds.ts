@@ -70,7 +70,7 @@ export const windsText = {
   model: (name: string, runTime: string | null): string =>
     runTime === null ? `Model: ${name}` : `Model: ${name}, run of ${runTime}`,
   view: "Wind source",
-  useInPlan: { forecast: "Plan with the forecast", manual: "Plan with this sounding" },
+  applyToPlan: { forecast: "Plan with the forecast", manual: "Plan with this sounding" },
   notInPlan: { forecast: "Your plan uses your sounding.", manual: "Your plan uses the forecast." },
   steering: {
     title: (time: string): string => `Steering, ${time}`,
@@ -123,7 +123,7 @@ export const windsText = {
       tooFar: "Too far away",
       tooOld: "Not near launch time",
     },
-    useHere: "Use it for this plan",
+    applyHere: "Use it for this plan",
     deleted: "Winds deleted",
     rule: (distance: string): string =>
       `A measurement overrides other winds at its heights, fading with age. It counts within ${distance} and 3 hours of the launch.`,

@@ -75,7 +75,7 @@ function PositionFields(): ReactNode {
       {fix ? (
         <Button
           icon="crosshairs-gps"
-          label={text.useLocation}
+          label={text.currentPosition}
           onPress={() => movePlace(fix)}
           variant="secondary"
         />

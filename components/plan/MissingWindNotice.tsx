@@ -27,7 +27,7 @@ function useWindProblem() {
   const actions = {
     noForecast: { label: planText.checks.changeTime, onPress: () => router.push("/plan/time") },
     noSounding: {
-      label: planText.windSource.useForecast,
+      label: planText.windSource.chooseForecast,
       onPress: () => updateDraft({ windSource: "forecast" }),
     },
     unreachable: { label: commonText.retry, onPress: refreshWinds },

@@ -1,23 +1,19 @@
 import type { ReactNode } from "react";
 import { convertToLatLng } from "@/components/map/coordinates";
-import { getDistanceM } from "@/domain/geo/geodesy";
-import type { Ellipse } from "@/domain/geo/position";
 import type { LandingSpread } from "@/domain/landing/predictLanding";
 import { listTimeMarks } from "@/domain/planning/timeMarks";
 import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { useColors } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
+import { useMapScale } from "@/hooks/useMapScale";
 import { type EllipseKind, EllipseLayer } from "./EllipseLayer";
 import { TrackLine } from "./TrackLine";
 import { LandingMarker, TimeMarker } from "./TrackMarkers";
 
 /** Every update resends all vertices to the native map. */
 const MAX_DRAWN_POINT_COUNT = 240;
-/** About the width in pixels that a map gives to a prediction when it frames it. */
-const FRAME_SIZE = 260;
-const MIN_FRAMED_EXTENT_M = 1000;
-const EXTENT_POINT_COUNT = 12;
+/** In screen points. */
 const RUN_RADIUS = 1.6;
 
 interface LandingSpreads {
@@ -25,19 +21,12 @@ interface LandingSpreads {
   nominal: LandingSpread;
 }
 
-/** Estimates the scale of a map that frames `track` and `ellipse`. */
-function getFramedMetersPerPixel(track: readonly TimedPosition[], ellipse?: Ellipse): number {
-  const radiusM = ellipse?.semiMajorM ?? 0;
-  const reachM = Math.max(...track.map((point) => getDistanceM(point, ellipse ?? track[0])));
-  return Math.max(MIN_FRAMED_EXTENT_M, Math.max(reachM, radiusM) + radiusM) / FRAME_SIZE;
-}
-
 function SpreadLayer({
   calibrated,
   framedEllipse,
   nominal,
-  runRadiusM,
-}: LandingSpreads & { framedEllipse: EllipseKind; runRadiusM: number }): ReactNode {
+}: LandingSpreads & { framedEllipse: EllipseKind }): ReactNode {
+  const runRadiusM = RUN_RADIUS * useMapScale();
   const { Circle } = useMapComponents();
   const { primary } = useColors();
   return (
@@ -65,7 +54,7 @@ function SpreadLayer({
 }
 
 interface PredictionLayerProps {
-  /** The ellipse that the map's camera frames, which sets the size of the runs and the spacing of the marks. */
+  /** The ellipse that the map's camera frames. The calibrated one is filled only then. */
   framedEllipse?: EllipseKind;
   hasTimeMarks?: boolean;
   /** Null draws the track alone. */
@@ -82,16 +71,14 @@ export function PredictionLayer({
   track,
 }: PredictionLayerProps): ReactNode {
   const colors = useColors();
+  const metersPerPoint = useMapScale();
   const landing = track.at(-1);
   if (!landing) {
     return null;
   }
   const points = sampleTrack(track, MAX_DRAWN_POINT_COUNT);
-  const metersPerPixel = getFramedMetersPerPixel(
-    sampleTrack(points, EXTENT_POINT_COUNT),
-    prediction?.[framedEllipse].ellipse
-  );
-  const timeMarks = hasTimeMarks ? listTimeMarks(track, metersPerPixel) : [];
+
+  const timeMarks = hasTimeMarks ? listTimeMarks(track, metersPerPoint) : [];
   return (
     <>
       {prediction ? (
@@ -99,7 +86,6 @@ export function PredictionLayer({
           calibrated={prediction.calibrated}
           framedEllipse={framedEllipse}
           nominal={prediction.nominal}
-          runRadiusM={RUN_RADIUS * metersPerPixel}
         />
       ) : null}
       <TrackLine color={colors.background} points={points} width={7} />

@@ -88,7 +88,7 @@ function ObservationSheet({
       <LayerList groundM={use === "tooFar" ? null : context.site.groundM} layers={layers} />
       {kind === "sounding" && !isInUse ? (
         <Button
-          label={text.useHere}
+          label={text.applyHere}
           onPress={closeAfter(() =>
             saveObservation({
               ...rebaseObservation(observation, context.site.groundM),

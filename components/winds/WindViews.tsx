@@ -44,7 +44,7 @@ function StatusNotices({
       {planSource === source ? null : (
         <Notice
           action={{
-            label: windsText.useInPlan[source],
+            label: windsText.applyToPlan[source],
             onPress: () => updateDraft({ windSource: source }),
           }}
           body={windsText.notInPlan[source]}
@@ -92,9 +92,8 @@ export function ForecastView({
 }
 
 export function SoundingView({ context, winds: { inputs, status } }: SourceViewProps): ReactNode {
-  const soundings = useWindObservationStore((state) => state.observations).filter(
-    (observation) => observation.kind === "sounding"
-  );
+  const observations = useWindObservationStore((state) => state.observations);
+  const soundings = observations.filter((observation) => observation.kind === "sounding");
   return (
     <>
       {inputs && status.source === "manual" ? (
@@ -129,9 +128,8 @@ export function SoundingView({ context, winds: { inputs, status } }: SourceViewP
 
 export function MeasuredView({ context }: { context: WindContext }): ReactNode {
   const format = useFormatter();
-  const measurements = useWindObservationStore((state) => state.observations).filter(
-    (observation) => observation.kind !== "sounding"
-  );
+  const observations = useWindObservationStore((state) => state.observations);
+  const measurements = observations.filter((observation) => observation.kind !== "sounding");
   const pibalAction = {
     label: windsText.entry.pibal.title,
     onPress: () => router.push("/winds/pibal"),

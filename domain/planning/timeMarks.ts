@@ -28,8 +28,8 @@ function hasRoomForLabel(from: LatLon, to: LatLon, metersPerPixel: number): bool
   const distance = getDistanceM(from, to) / metersPerPixel;
   const bearing = getBearingDeg(from, to) * RADIANS_PER_DEGREE;
   return (
-    Math.abs(distance * Math.sin(bearing)) > MARK_LABEL_SIZE.width ||
-    Math.abs(distance * Math.cos(bearing)) > MARK_LABEL_SIZE.height
+    Math.abs(distance * Math.sin(bearing)) > MARK_LABEL_SIZE.width + LABEL_GAP ||
+    Math.abs(distance * Math.cos(bearing)) > MARK_LABEL_SIZE.height + LABEL_GAP
   );
 }
 

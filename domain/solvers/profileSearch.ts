@@ -71,6 +71,25 @@ function getNeighbors(
   return neighbors.filter((neighbor) => isFeasible(space, neighbor));
 }
 
+/** Returns the profiles that move one start and one altitude together, which follows a diagonal valley of the miss. */
+function getDiagonalNeighbors(
+  space: SearchSpace,
+  profile: AltitudeProfile,
+  moveM: number,
+  moveMin: number
+): AltitudeProfile[] {
+  const hasSameStarts = (one: AltitudeProfile, other: AltitudeProfile): boolean =>
+    one.durationMin === other.durationMin &&
+    one.steps.every((step, index) => step.fromMin === other.steps[index].fromMin);
+  return getNeighbors(space, profile, moveM, moveMin)
+    .filter((shifted) => !hasSameStarts(shifted, profile))
+    .flatMap((shifted) =>
+      getNeighbors(space, shifted, moveM, moveMin).filter((neighbor) =>
+        hasSameStarts(neighbor, shifted)
+      )
+    );
+}
+
 /** Moves `profile` toward `aim` by pattern search, in whole minutes and altitude increments. */
 export function* refineProfile(
   space: SearchSpace,
@@ -83,7 +102,14 @@ export function* refineProfile(
   for (let sweep = 0; sweep < MAX_SWEEP_COUNT; sweep += 1) {
     const moveM = space.altitudeIncrementM * Math.max(1, Math.round(moveShare * incrementCount));
     const moveMin = Math.max(1, Math.round(moveShare * space.maxDurationMin));
-    const [nearest] = yield* rankProfiles(space, aim, getNeighbors(space, best, moveM, moveMin));
+    let [nearest] = yield* rankProfiles(space, aim, getNeighbors(space, best, moveM, moveMin));
+    if (moveMin === 1 && nearest && nearest.missM >= best.missM) {
+      [nearest] = yield* rankProfiles(
+        space,
+        aim,
+        getDiagonalNeighbors(space, best, moveM, moveMin)
+      );
+    }
     if (nearest && nearest.missM < best.missM) {
       best = nearest;
     } else if (moveM === space.altitudeIncrementM && moveMin === 1) {

@@ -93,6 +93,23 @@ describe("fly to a target", () => {
     expect((altitudeM - LIMITS.minAltitudeM) / 0.3048).toBeCloseTo(1575);
   });
 
+  it("reaches a target that needs a step's altitude and start to move together", () => {
+    const windField = createField(
+      createLayers([
+        [100, 356, 8],
+        [500, 45, 2],
+      ])
+    );
+    const request = createSolverRequest({ durationMin: 65, windField });
+    const steps = [
+      { altitudeM: 325, fromMin: 0 },
+      { altitudeM: 1354, fromMin: 33 },
+    ];
+    const { distanceM, landing } = flyProfile(request, { durationMin: 65, steps });
+
+    expect(runTask(createTargetTask(request, landing)).missM).toBeLessThan(0.02 * distanceM);
+  });
+
   it("lands early for a near target", () => {
     const request = createSolverRequest({ windField: createRequest().windField });
     const solution = runTask(createTargetTask(request, getDestination(START, 90, 6000)));

@@ -7,9 +7,11 @@ import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
+import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { type LevelLanding, measureReach } from "@/domain/solvers/reachableArea";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useMapScale } from "@/hooks/useMapScale";
 import { useReachableArea } from "@/hooks/usePlanSolvers";
 import { formatBearing, formatDuration } from "@/i18n/formatter";
 import { reachText } from "@/i18n/planTools";
@@ -21,8 +23,8 @@ import { SheetHeading } from "../SheetHeading";
 import { ToolMap } from "../ToolMap";
 import { ToolSheet } from "../ToolSheet";
 
-/** Labels nearer to each other than this fraction of the reach would overlap. */
-const MIN_LABEL_SPACING_FRACTION = 0.28;
+/** In screen points: the width of the longest label. */
+const MIN_LABEL_SPACING = 72;
 
 /** Returns the highest and the lowest landing, and those between that have room for a label. */
 function selectLabeledLandings(
@@ -40,6 +42,30 @@ function selectLabeledLandings(
 
 function openTarget({ lat, lon }: LatLon): void {
   router.push({ params: { lat, lon }, pathname: "/plan/target" });
+}
+
+function HeightLabels({
+  landings,
+  plan,
+}: {
+  landings: readonly LevelLanding[];
+  plan: FlightPlan;
+}): ReactNode {
+  const colors = useColors();
+  const format = useFormatter();
+  return selectLabeledLandings(landings, MIN_LABEL_SPACING * useMapScale()).map((landing) => {
+    const height = format.altitude(landing.altitudeM - plan.launch.elevationM).text;
+    return (
+      <LabelMarker
+        color={colors.primary}
+        key={landing.altitudeM}
+        label={reachText.levelLanding(height)}
+        onPress={() => openTarget(landing)}
+        position={landing}
+        text={height}
+      />
+    );
+  });
 }
 
 function Reach({ inputs, plan }: PlanToolProps): ReactNode {
@@ -82,26 +108,11 @@ function Reach({ inputs, plan }: PlanToolProps): ReactNode {
       sheet={sheet}
       title={reachText.title}
     >
-      {area && reach ? (
+      {area ? (
         <>
           <AreaLayer color={colors.primary} outline={area.outline} testID="reachable-area" />
           <TrackLine color={colors.primary} isDashed points={area.levelLandings} width={2} />
-          {selectLabeledLandings(
-            area.levelLandings,
-            MIN_LABEL_SPACING_FRACTION * reach.farthestM
-          ).map((landing) => {
-            const height = format.altitude(landing.altitudeM - plan.launch.elevationM).text;
-            return (
-              <LabelMarker
-                color={colors.primary}
-                key={landing.altitudeM}
-                label={reachText.levelLanding(height)}
-                onPress={() => openTarget(landing)}
-                position={landing}
-                text={height}
-              />
-            );
-          })}
+          <HeightLabels landings={area.levelLandings} plan={plan} />
         </>
       ) : null}
     </ToolMap>

@@ -3,14 +3,14 @@ import { convertToLatLng } from "@/components/map/coordinates";
 import { EllipseLayer } from "@/components/plan/EllipseLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { getToneColors } from "@/constants/Colors";
-import { getDistanceM } from "@/domain/geo/geodesy";
 import { useColors } from "@/hooks/useColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
+import { useMapScale } from "@/hooks/useMapScale";
 import type { PlanVariant } from "@/hooks/usePlanVariants";
 import { getVariantStatus } from "../variantStatus";
 
-/** A dot's radius, as a fraction of the longest drift, which the camera frames. */
-const DOT_RADIUS_FRACTION = 0.014;
+/** In screen points. */
+const DOT_RADIUS = 4;
 
 interface WindowLayerProps {
   selected: PlanVariant;
@@ -21,9 +21,7 @@ interface WindowLayerProps {
 export function WindowLayer({ selected, variants }: WindowLayerProps): ReactNode {
   const { Circle } = useMapComponents();
   const colors = useColors();
-  const longestM = Math.max(
-    ...variants.map(({ landing, plan }) => getDistanceM(plan.launch, landing))
-  );
+  const radiusM = DOT_RADIUS * useMapScale();
   return (
     <>
       {selected.summary ? (
@@ -34,7 +32,7 @@ export function WindowLayer({ selected, variants }: WindowLayerProps): ReactNode
           center={convertToLatLng(landing)}
           fillColor={getToneColors(colors, getVariantStatus(summary).tone).content}
           key={plan.launchTime}
-          radius={DOT_RADIUS_FRACTION * longestM}
+          radius={radiusM}
           strokeColor={colors.background}
           strokeWidth={1}
         />

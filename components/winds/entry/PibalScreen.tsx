@@ -80,6 +80,10 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
     });
   }
 
+  function stopTimer(): void {
+    setTimer(timer && { ...timer, isRunning: false });
+  }
+
   function addDueReadings(dueCount: number): void {
     const length = Math.min(MAX_READING_COUNT, Math.max(dueCount, readings.length));
     form.setFieldValue(
@@ -89,10 +93,6 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
     if (dueCount >= MAX_READING_COUNT) {
       stopTimer();
     }
-  }
-
-  function stopTimer(): void {
-    setTimer(timer && { ...timer, isRunning: false });
   }
 
   const footer = (
