@@ -9,6 +9,7 @@ import { Illustration } from "@/components/ui/Illustration";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { goBack } from "@/hooks/navigation";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useServices } from "@/hooks/useServices";
 import { accountText } from "@/i18n/account";
 import { commonText } from "@/i18n/common";
@@ -41,6 +42,8 @@ function Step<Values extends FormikValues>({
   ...formProps
 }: StepProps<Values>): ReactNode {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  // The illustration would push the field behind the keyboard.
+  const isShortWindow = useIsShortWindow();
 
   async function submitValues(values: Values): Promise<void> {
     setErrorMessage(null);
@@ -61,7 +64,7 @@ function Step<Values extends FormikValues>({
     <Formik onSubmit={submitValues} {...formProps}>
       {({ submitForm }) => (
         <Screen footer={footer} kind="modal" title={accountText.signIn}>
-          <Illustration icon={icon} width={192} />
+          {isShortWindow ? null : <Illustration icon={icon} width={192} />}
           <AppText isCentered role="heading" variant="heading">
             {title}
           </AppText>

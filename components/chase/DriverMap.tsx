@@ -1,11 +1,9 @@
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback, useState } from "react";
-import { useWindowDimensions } from "react-native";
+import { type ReactNode, useCallback } from "react";
 import { IntendedFieldLayer } from "@/components/landing/IntendedFieldLayer";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { EllipseLayer } from "@/components/plan/EllipseLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
-import { Fill } from "@/components/ui/Stacks";
 import { getEllipseOutline } from "@/domain/geo/geodesy";
 import { useServices } from "@/hooks/useServices";
 import { useSteadyBounds } from "@/hooks/useSteadyBounds";
@@ -21,14 +19,9 @@ import { PersonMarker } from "./PersonMarker";
 import { SharingChip } from "./SharingStatus";
 
 const OUTLINE_SEGMENT_COUNT = 8;
-/** At normal text size, the full sheet does not fit on a shorter screen. */
-const MIN_REGULAR_HEIGHT_POINTS = 640;
 
 export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
   const { lifecycle } = useServices();
-  const { fontScale } = useWindowDimensions();
-  const [heightPoints, setHeightPoints] = useState(Number.POSITIVE_INFINITY);
-  const isCompact = heightPoints < MIN_REGULAR_HEIGHT_POINTS * fontScale;
   const chase = useChaseStore();
   const fix = useLocationStore((state) => state.fix);
   const view = getPilotView(chase);
@@ -45,29 +38,27 @@ export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
   useFocusEffect(useCallback(() => lifecycle.keepScreenAwake(), [lifecycle]));
 
   return (
-    <Fill onLayout={(event) => setHeightPoints(event.nativeEvent.layout.height)}>
-      <MapScaffold
-        focusBounds={focusBounds}
-        isUserPositionHidden
-        sheet={<DriverSheet isCompact={isCompact} link={link} view={view} />}
-        status={<SharingChip />}
-      >
-        {estimate?.calibratedEllipse ? (
-          <EllipseLayer ellipse={estimate.calibratedEllipse} kind="calibrated" />
-        ) : null}
-        {estimate?.nominalEllipse ? (
-          <EllipseLayer ellipse={estimate.nominalEllipse} kind="nominal" />
-        ) : null}
-        {estimate ? (
-          <PredictionLayer hasTimeMarks={false} prediction={null} track={estimate.track} />
-        ) : null}
-        {flightId ? <LiveTrackLayer flightId={flightId} userId={link.pilot.id} /> : null}
-        {field ? <IntendedFieldLayer field={field} /> : null}
-        {fix ? (
-          <PersonMarker content="driver" label={chaseText.driver.ownPosition} position={fix} />
-        ) : null}
-        <PartnerMarker />
-      </MapScaffold>
-    </Fill>
+    <MapScaffold
+      focusBounds={focusBounds}
+      isUserPositionHidden
+      sheet={<DriverSheet link={link} view={view} />}
+      status={<SharingChip />}
+    >
+      {estimate?.calibratedEllipse ? (
+        <EllipseLayer ellipse={estimate.calibratedEllipse} kind="calibrated" />
+      ) : null}
+      {estimate?.nominalEllipse ? (
+        <EllipseLayer ellipse={estimate.nominalEllipse} kind="nominal" />
+      ) : null}
+      {estimate ? (
+        <PredictionLayer hasTimeMarks={false} prediction={null} track={estimate.track} />
+      ) : null}
+      {flightId ? <LiveTrackLayer flightId={flightId} userId={link.pilot.id} /> : null}
+      {field ? <IntendedFieldLayer field={field} /> : null}
+      {fix ? (
+        <PersonMarker content="driver" label={chaseText.driver.ownPosition} position={fix} />
+      ) : null}
+      <PartnerMarker />
+    </MapScaffold>
   );
 }

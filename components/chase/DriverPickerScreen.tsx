@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
+import { filterByName } from "@/domain/groups/filterByName";
 import { useAccountQuery, useEnqueueWrite } from "@/hooks/account/useAccountQuery";
 import { useCrew } from "@/hooks/chase/useCrew";
 import { goBack } from "@/hooks/navigation";
@@ -26,9 +27,7 @@ function CandidateList({ candidates }: { candidates: ApiSchemas["DriverCandidate
   const { createId } = useServices();
   const enqueueWrite = useEnqueueWrite();
   const [search, setSearch] = useState("");
-  const matches = candidates.filter(({ displayName }) =>
-    displayName.toLowerCase().includes(search.trim().toLowerCase())
-  );
+  const matches = filterByName(candidates, search);
 
   function askDriver({ displayName, id }: ApiSchemas["Person"]): void {
     enqueueWrite({ driver: { displayName, id }, kind: "requestChase", linkId: createId() });

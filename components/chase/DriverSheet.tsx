@@ -12,6 +12,7 @@ import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { chaseText } from "@/i18n/chase";
@@ -72,19 +73,15 @@ function NavigateButton({
 }
 
 interface DriverSheetProps {
-  /** Moves the message buttons into the menu, on a screen that has no room for them. */
-  isCompact: boolean;
   link: ChaseLink;
   view: PilotView;
 }
 
-export function DriverSheet({
-  isCompact,
-  link,
-  view: { destination, phase },
-}: DriverSheetProps): ReactNode {
+export function DriverSheet({ link, view: { destination, phase } }: DriverSheetProps): ReactNode {
   const balloon = useChaseStore((state) => state.partnerPosition);
   const fix = useLocationStore((state) => state.fix);
+  // A short window has no room for the message buttons, which then move into the menu.
+  const isCompact = useIsShortWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const pilotName = link.pilot.displayName;
   const hasLanded = phase === "landed";

@@ -120,7 +120,11 @@ function LiveGroupMap({
       {selectedMember ? (
         <LiveMemberHeader member={selectedMember} />
       ) : (
-        <GroupTracksHeader members={members} name={group.name} summary={summary} />
+        <GroupTracksHeader
+          members={members}
+          name={pilots.get(pilotId ?? "")?.displayName ?? group.name}
+          summary={summary}
+        />
       )}
       {source.error && !source.data ? (
         <Notice

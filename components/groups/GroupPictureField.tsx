@@ -1,6 +1,8 @@
 import { useField, useFormikContext } from "formik";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stacks";
 import { useServices } from "@/hooks/useServices";
 import { groupsText } from "@/i18n/groups";
@@ -30,16 +32,23 @@ export function GroupPictureField(): ReactNode {
   }
 
   return (
-    <Row isWrapping>
+    <Row gap="sm">
       <GroupAvatar group={values} size={72} />
       <Button
         label={values.imageId ? text.changePicture : text.addPicture}
         onPress={() => pickPicture().catch(() => showToast(text.pictureFailed))}
+        style={styles.pickButton}
         variant="text"
       />
       {values.imageId ? (
-        <Button label={text.removePicture} onPress={() => setValue(null)} variant="text" />
+        <IconButton
+          icon="trash-can-outline"
+          label={text.removePicture}
+          onPress={() => setValue(null)}
+        />
       ) : null}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ pickButton: { flexShrink: 1 } });

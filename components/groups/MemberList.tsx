@@ -8,6 +8,7 @@ import { TextBox } from "@/components/forms/TextBox";
 import { AppText } from "@/components/ui/AppText";
 import { Column } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
+import { filterByName } from "@/domain/groups/filterByName";
 import type { ServerData } from "@/hooks/account/useAccountQuery";
 import { groupsText } from "@/i18n/groups";
 import type { Member } from "@/services/account/applyWrites";
@@ -22,7 +23,6 @@ interface MemberListProps {
 /** A search box above the members that match it. */
 export function MemberList({ renderMember, source }: MemberListProps): ReactNode {
   const [search, setSearch] = useState("");
-  const searchTerm = search.trim().toLowerCase();
   return (
     <>
       <Column style={styles.header}>
@@ -39,13 +39,13 @@ export function MemberList({ renderMember, source }: MemberListProps): ReactNode
       <ServerDataView source={source}>
         {(data) => (
           <FlashList
-            data={data.filter(({ displayName }) => displayName.toLowerCase().includes(searchTerm))}
+            data={filterByName(data, search)}
             ItemSeparatorComponent={Divider}
             keyboardShouldPersistTaps="handled"
             keyExtractor={(member) => member.userId}
             ListEmptyComponent={
               <AppText color="secondaryText" isCentered style={styles.empty}>
-                {searchTerm ? text.noMatch : text.noOtherMember}
+                {search ? text.noMatch : text.noOtherMember}
               </AppText>
             }
             maintainVisibleContentPosition={{ disabled: true }}

@@ -2,10 +2,14 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { groupsText } from "@/i18n/groups";
+import { PilotSearch } from "./PilotSearch";
+
+const MIN_SEARCHABLE_COUNT = 6;
 
 interface PilotFilterProps {
   onSelect: (pilotId: string | null) => void;
@@ -18,35 +22,40 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
   const colors = useColors();
   const options = [{ color: null, displayName: groupsText.flights.allPilots, id: null }, ...pilots];
   return (
-    <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
-      <FlashList
-        data={options}
-        extraData={selectedPilotId}
-        horizontal
-        keyExtractor={({ id }) => id ?? ""}
-        renderItem={({ item: { color, displayName, id } }) => {
-          const isSelected = id === selectedPilotId;
-          const fill = {
-            backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
-            borderColor: isSelected ? colors.primary : colors.outline,
-          };
-          return (
-            <Touchable
-              aria-checked={isSelected}
-              onPress={() => onSelect(id)}
-              role="radio"
-              style={[styles.chip, fill]}
-            >
-              {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
-              <AppText numberOfLines={1} variant="bodyStrong">
-                {displayName}
-              </AppText>
-            </Touchable>
-          );
-        }}
-        showsHorizontalScrollIndicator={false}
-      />
-    </View>
+    <Row gap="xs">
+      {pilots.length >= MIN_SEARCHABLE_COUNT ? (
+        <PilotSearch onSelect={onSelect} pilots={pilots} />
+      ) : null}
+      <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
+        <FlashList
+          data={options}
+          extraData={selectedPilotId}
+          horizontal
+          keyExtractor={({ id }) => id ?? ""}
+          renderItem={({ item: { color, displayName, id } }) => {
+            const isSelected = id === selectedPilotId;
+            const fill = {
+              backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
+              borderColor: isSelected ? colors.primary : colors.outline,
+            };
+            return (
+              <Touchable
+                aria-checked={isSelected}
+                onPress={() => onSelect(id)}
+                role="radio"
+                style={[styles.chip, fill]}
+              >
+                {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
+                <AppText numberOfLines={1} variant="bodyStrong">
+                  {displayName}
+                </AppText>
+              </Touchable>
+            );
+          }}
+          showsHorizontalScrollIndicator={false}
+        />
+      </View>
+    </Row>
   );
 }
 
@@ -61,6 +70,6 @@ const styles = StyleSheet.create({
     marginRight: Space.sm,
     paddingHorizontal: Space.lg,
   },
-  row: { height: TouchTarget.standard },
+  row: { flex: 1, height: TouchTarget.standard },
   swatch: { borderRadius: Radius.pill, height: 4, width: 16 },
 });

@@ -77,4 +77,9 @@ test("fiesta", async ({ phone }) => {
     await expect(phone.getText("550 live now")).toBeVisible();
   }).toPass();
   await captureScreen(phone, "group-map-fiesta");
+  await phone.tap("Find a pilot");
+  await phone.getField("Pilot’s name").fill("pilot 43");
+  await captureScreen(phone, "group-map-search");
+  await phone.tap("Test Pilot 431");
+  await expect(phone.page.getByTestId("shared-track")).toHaveCount(1);
 });

@@ -19,7 +19,9 @@ async function uploadTrack(connection: Connection, points: TrackPoint[]): Promis
   const { createId, files } = connection.services;
   const id = createId();
   const trackFile: ApiSchemas["TrackFile"] = { points: thinTrack(points), version: 1 };
-  await files.write(getMediaPath(id), JSON.stringify(trackFile));
+  await files.write(getMediaPath(id), JSON.stringify(trackFile)).catch(() => {
+    throw new ApiRefusalError(507, "storage_full", groupsText.sharing.storageFull);
+  });
   try {
     await uploadMedia(connection, { id, kind: "track" });
   } finally {

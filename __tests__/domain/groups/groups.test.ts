@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { filterByName } from "@/domain/groups/filterByName";
 import { getExpiryTime } from "@/domain/groups/groupDates";
 import { formatInviteCode, parseInviteCode } from "@/domain/groups/inviteCode";
 
@@ -30,4 +31,9 @@ test("a displayed code parses back to itself", () => {
     }),
     { seed: 1 }
   );
+});
+
+test("a name search ignores case, accents and surrounding spaces", () => {
+  const people = [{ displayName: "Café Pilot" }, { displayName: "Test Driver" }];
+  expect(filterByName(people, " CAFE ")).toEqual([people[0]]);
 });

@@ -160,6 +160,15 @@ test("sharing a flight sends its track and none of its notes", async () => {
   expect(JSON.stringify(server)).not.toContain("Private remark");
 });
 
+test("sharing a flight on a full disk names the cause", async () => {
+  const { server, services } = await createSignedInPhone();
+  await addFlight(services);
+  server.respond = () => Response.json({ groupIds: [], trackId: null });
+  services.files.write = () => Promise.reject(new Error("No space left on device"));
+  await enqueueWrite(services, { flightId: "flight", groupId: "first", kind: "shareFlight" });
+  expect(useWriteQueueStore.getState().refusals[0].reason).toContain("storage is full");
+});
+
 test("a shared track that arrived as an error page is downloaded again", async () => {
   const { server, services } = await createSignedInPhone();
   const readTrack = () => callSignedIn(services, (connection) => readSharedTrack(connection, "id"));
