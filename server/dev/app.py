@@ -9,7 +9,7 @@ from pydantic import SecretStr
 from dev import logins
 from dev.stand_ins import ConsoleMailer, FakeReceiptVerifier, QueryTokenMiddleware
 from dev.wind_fixture import create_development_wind_source
-from driftline.app import create_app
+from driftline.app import create_app, create_state
 from driftline.clock import Clock
 from driftline.settings import Settings
 
@@ -27,14 +27,15 @@ def create_development_settings(data_directory: Path, port: int) -> Settings:
 
 def create_development_app(settings: Settings, clock: Clock) -> FastAPI:
     mailer = ConsoleMailer()
-    app = create_app(
+    state = create_state(
         settings=settings,
         mailer=mailer,
         wind_source=create_development_wind_source(settings.forecast_directory, clock),
         receipt_verifier=FakeReceiptVerifier(),
         clock=clock,
     )
-    app.state.console_mailer = mailer
+    state.console_mailer = mailer
+    app = create_app(state)
     app.include_router(logins.router)
     app.add_middleware(QueryTokenMiddleware)
     # The browser preview runs on another port. Phones need no CORS.

@@ -8,8 +8,8 @@ from pathlib import Path
 from dev.app import create_development_settings
 from driftline.auth.tokens import sign_in
 from driftline.chase.models import ChaseLink
-from driftline.clock import HOUR_MILLIS, convert_to_millis, get_utc_now
-from driftline.database import create_sqlite_engine, open_write_session
+from driftline.clock import HOUR_MILLIS, get_utc_now
+from driftline.database import create_sqlite_engine, open_transaction
 from driftline.field_types import TrackPoint
 from driftline.flights.models import Flight, FlightShare
 from driftline.groups.models import Group, Membership
@@ -57,8 +57,7 @@ def seed_fiesta(data_directory: Path, crew_count: int) -> list[Crew]:
     settings = create_development_settings(data_directory, port=0)
     migrate_database(settings.database_url)
     engine = create_sqlite_engine(settings.database_url)
-    with open_write_session(engine) as session:
-        transaction = Transaction(session, convert_to_millis(get_utc_now()))
+    with open_transaction(engine, get_utc_now) as transaction:
         add_event(transaction)
         outline = simplify_track(create_sample_track(transaction.now))
         crews = []
@@ -72,10 +71,10 @@ def seed_fiesta(data_directory: Path, crew_count: int) -> list[Crew]:
                 state="active",
                 requested_at=transaction.now,
             )
-            session.add(link)
+            transaction.session.add(link)
             add_shared_flight(transaction, pilot_id, outline)
             crews.append(Crew(pilot_token, driver_token))
-        session.commit()
+        transaction.session.commit()
     engine.dispose()
     return crews
 

@@ -45,7 +45,7 @@ def create_login(
 async def get_last_code(
     request: Request, database: DatabaseDependency, settings: SettingsDependency, email: str
 ) -> dict[str, str]:
-    """Return the address's valid code, waiting up to 5 s for its mail."""
+    """Return the address's valid code, waiting up to 5 s for the app to request one."""
     mailer: ConsoleMailer = request.app.state.console_mailer
     address = email.strip().lower()
     for _ in range(POLL_COUNT):

@@ -15,9 +15,9 @@ from pydantic import TypeAdapter, ValidationError
 from sqlalchemy.exc import ArgumentError, DatabaseError
 
 from driftline import maintenance
-from driftline.app import create_app
-from driftline.clock import DAY_MILLIS, convert_to_millis, get_utc_now
-from driftline.database import create_sqlite_engine, open_write_session
+from driftline.app import create_app, create_state
+from driftline.clock import DAY_MILLIS, get_utc_now
+from driftline.database import create_sqlite_engine, create_write_engine, open_transaction
 from driftline.field_types import EmailAddress
 from driftline.http_server import run_http_server
 from driftline.mail.smtp import SmtpMailer
@@ -26,7 +26,6 @@ from driftline.schema import describe_validation_errors
 from driftline.settings import Settings, find_production_problems
 from driftline.subscriptions.service import grant_premium
 from driftline.subscriptions.verifier import NoStoreReceiptVerifier
-from driftline.transaction import Transaction
 from driftline.users.service import get_or_create_user
 from driftline.winds.netcdf_source import NetcdfWindSource
 
@@ -37,13 +36,14 @@ cli.add_typer(map_commands)
 
 
 def create_production_app(settings: Settings) -> FastAPI:
-    return create_app(
+    state = create_state(
         settings=settings,
         mailer=SmtpMailer(settings),
         wind_source=NetcdfWindSource(settings.forecast_directory),
         receipt_verifier=NoStoreReceiptVerifier(),
         clock=get_utc_now,
     )
+    return create_app(state)
 
 
 @contextmanager
@@ -55,7 +55,9 @@ def exit_on_error() -> Iterator[None]:
         raise SystemExit(describe_validation_errors(error.errors())) from error
     except DatabaseError as error:
         raise SystemExit(f"The database at DATABASE_URL failed: {error.orig}.") from error
-    except (ArgumentError, CommandError, OSError, ValueError, sqlite3.Error) as error:
+    except sqlite3.Error as error:
+        raise SystemExit(f"The database at DATABASE_URL failed: {error}.") from error
+    except (ArgumentError, CommandError, OSError, ValueError) as error:
         raise SystemExit(str(error)) from error
 
 
@@ -100,17 +102,16 @@ def grant_premium_to_address(
     email: str, days: Annotated[int, typer.Option(min=0, max=36_500)] = 365
 ) -> None:
     """Give EMAIL premium for the next DAYS days. With --days 0, withdraw an earlier grant."""
-    now = convert_to_millis(get_utc_now())
-    premium_until = now + days * DAY_MILLIS
     with exit_on_error():
         settings = Settings()
         require_current_database(settings)
         address = TypeAdapter(EmailAddress).validate_python(email)
-        with open_write_session(create_sqlite_engine(settings.database_url)) as session:
-            transaction = Transaction(session, now)
+        engine = create_write_engine(create_sqlite_engine(settings.database_url))
+        with open_transaction(engine, get_utc_now) as transaction:
+            premium_until = transaction.now + days * DAY_MILLIS
             user = get_or_create_user(transaction, address)
             grant_premium(transaction, user, premium_until)
-            session.commit()
+            transaction.session.commit()
     end_time = datetime.fromtimestamp(premium_until / 1000, UTC)
     print(f"The grant for {address} ends on {end_time:%Y-%m-%d at %H:%M} UTC.")
     if user.registered_at is None:

@@ -7,6 +7,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
+from fastapi.datastructures import State
 from fastapi.middleware.gzip import GZipMiddleware
 
 from driftline.api import protected_router, public_router
@@ -15,9 +16,9 @@ from driftline.clock import Clock
 from driftline.database import Database, create_sqlite_engine
 from driftline.error_handlers import add_error_handlers
 from driftline.errors import ErrorBody
-from driftline.jobs import schedule_jobs
+from driftline.jobs import JOB_INTERVAL_S, run_jobs
 from driftline.mail.mailer import Mailer
-from driftline.mail.queue import MailQueue
+from driftline.mail.sender import MailSender
 from driftline.rate_limits import RateLimiter
 from driftline.realtime.connections import ConnectionRegistry
 from driftline.realtime.group_feed import GroupFeed
@@ -29,29 +30,7 @@ from driftline.transaction import Effects
 from driftline.winds.source import WindSource
 
 
-def create_app(
-    *,
-    settings: Settings,
-    mailer: Mailer,
-    wind_source: WindSource,
-    receipt_verifier: ReceiptVerifier,
-    clock: Clock,
-) -> FastAPI:
-    scheduler = AsyncIOScheduler(timezone=UTC)
-    mail_queue = MailQueue(mailer, scheduler)
-    connections = ConnectionRegistry()
-    group_feed = GroupFeed()
-
-    def apply_effects(effects: Effects) -> None:
-        if effects.revoked_token_ids:
-            connections.close_revoked_connections(effects.revoked_token_ids)
-        for user_ids, event in effects.events:
-            connections.send_event(user_ids, event)
-        group_feed.request_refresh(effects.changed_group_ids)
-        for mail in effects.mails:
-            mail_queue.enqueue_mail(mail)
-
-    database = Database(create_sqlite_engine(settings.database_url), clock, apply_effects)
+def create_app(state: State) -> FastAPI:
     app = FastAPI(
         title="Driftline",
         version="1.0.0",
@@ -61,16 +40,7 @@ def create_app(
         lifespan=run_background_work,
         responses={"4XX": {"model": ErrorBody}},
     )
-    app.state.settings = settings
-    app.state.clock = clock
-    app.state.wind_source = wind_source
-    app.state.receipt_verifier = receipt_verifier
-    app.state.database = database
-    app.state.scheduler = scheduler
-    app.state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
-    app.state.upload_lock = asyncio.Lock()
-    app.state.hub = Hub(connections, group_feed, UpdateQueue(database, clock))
-
+    app.state = state
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     add_error_handlers(app)
@@ -79,11 +49,51 @@ def create_app(
     return app
 
 
+def create_state(
+    *,
+    settings: Settings,
+    mailer: Mailer,
+    wind_source: WindSource,
+    receipt_verifier: ReceiptVerifier,
+    clock: Clock,
+) -> State:
+    """Create everything that the routes depend on."""
+    connections = ConnectionRegistry()
+    group_feed = GroupFeed()
+
+    def apply_effects(effects: Effects) -> None:
+        if effects.revoked_token_ids:
+            connections.close_revoked_connections(effects.revoked_token_ids)
+        for user_ids, event in effects.events:
+            connections.send_event(user_ids, event)
+        group_feed.request_refresh(effects.changed_group_ids)
+
+    database = Database(create_sqlite_engine(settings.database_url), clock, apply_effects)
+    state = State()
+    state.settings = settings
+    state.wind_source = wind_source
+    state.receipt_verifier = receipt_verifier
+    state.database = database
+    state.mail_sender = MailSender(mailer)
+    state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
+    state.upload_lock = asyncio.Lock()
+    update_queue = UpdateQueue(database, clock)
+    state.hub = Hub(connections, group_feed, update_queue, state.rate_limiter, clock)
+    return state
+
+
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     state = app.state
-    schedule_jobs(state.scheduler, state.database, state.rate_limiter)
-    state.scheduler.start()
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    scheduler.add_job(
+        run_jobs,
+        "interval",
+        args=(state.database, state.rate_limiter, state.mail_sender, state.settings),
+        seconds=JOB_INTERVAL_S,
+        misfire_grace_time=None,
+    )
+    scheduler.start()
     tasks = [
         asyncio.create_task(state.hub.update_queue.run_forever()),
         asyncio.create_task(state.hub.group_feed.run_forever(state.database)),
@@ -92,5 +102,5 @@ async def run_background_work(app: FastAPI) -> AsyncIterator[None]:
     for task in tasks:
         task.cancel()
     await asyncio.wait(tasks)
-    state.scheduler.shutdown(wait=False)
+    scheduler.shutdown(wait=False)
     state.database.engine.dispose()

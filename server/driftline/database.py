@@ -1,18 +1,24 @@
 """SQLite connections and transactions."""
 
 import asyncio
+import logging
 import sqlite3
-from collections.abc import AsyncIterator, Callable
-from contextlib import asynccontextmanager
+from collections.abc import AsyncIterator, Callable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from typing import TypeVar
 
 from sqlalchemy import Connection, Engine, event
+from sqlalchemy.exc import DatabaseError
 from sqlmodel import Session, create_engine
 
 from driftline.clock import Clock, convert_to_millis
+from driftline.errors import StorageError
 from driftline.transaction import Effects, Transaction
 
-BUSY_TIMEOUT_S = 10
+logger = logging.getLogger(__name__)
+
+# Shorter than the time for which the app waits for an answer.
+BUSY_TIMEOUT_S = 5
 
 ResultT = TypeVar("ResultT")
 
@@ -46,16 +52,27 @@ def create_sqlite_engine(database_url: str) -> Engine:
     return engine
 
 
-def open_write_session(engine: Engine) -> Session:
-    """Open a session that holds SQLite's write lock from its first statement, reads included."""
-    return Session(engine.execution_options(is_writer=True), expire_on_commit=False)
+def create_write_engine(engine: Engine) -> Engine:
+    """Its transactions hold SQLite's write lock from their first statement, reads included."""
+    return engine.execution_options(is_writer=True)
+
+
+@contextmanager
+def open_transaction(engine: Engine, clock: Clock) -> Iterator[Transaction]:
+    """Roll back unless the caller commits."""
+    with Session(engine, expire_on_commit=False) as session:
+        yield Transaction(session, now=convert_to_millis(clock()))
 
 
 class Database:
-    """Runs write transactions one at a time, and applies their effects in commit order."""
+    """Runs write transactions one at a time, and applies their effects in commit order.
+
+    Every method logs a failure of the database and raises `StorageError` for it.
+    """
 
     def __init__(self, engine: Engine, clock: Clock, apply_effects: Callable[[Effects], None]):
         self.engine = engine
+        self._write_engine = create_write_engine(engine)
         self._clock = clock
         self._apply_effects = apply_effects
         # Writers queue here, in order, instead of polling SQLite's lock from worker threads.
@@ -63,24 +80,23 @@ class Database:
 
     @asynccontextmanager
     async def begin_read(self) -> AsyncIterator[Transaction]:
-        with Session(self.engine) as session:
-            yield self._create_transaction(session)
+        with self._open_transaction(self.engine) as transaction:
+            yield transaction
 
     @asynccontextmanager
     async def begin_write(self) -> AsyncIterator[Transaction]:
         async with self._write_lock:
-            with open_write_session(self.engine) as session:
-                transaction = self._create_transaction(session)
+            with self._open_transaction(self._write_engine) as transaction:
                 yield transaction
-                await asyncio.to_thread(session.commit)
+                await asyncio.to_thread(transaction.session.commit)
             self._apply_effects(transaction.effects)
 
     async def read(self, operation: Callable[[Transaction], ResultT]) -> ResultT:
         """Run `operation` in a worker thread, on a snapshot of the database."""
 
         def run_operation() -> ResultT:
-            with Session(self.engine) as session:
-                return operation(self._create_transaction(session))
+            with self._open_transaction(self.engine) as transaction:
+                return operation(transaction)
 
         return await asyncio.to_thread(run_operation)
 
@@ -88,10 +104,9 @@ class Database:
         """Run `operation` in a worker thread, and commit."""
 
         def run_operation() -> tuple[ResultT, Effects]:
-            with open_write_session(self.engine) as session:
-                transaction = self._create_transaction(session)
+            with self._open_transaction(self._write_engine) as transaction:
                 result = operation(transaction)
-                session.commit()
+                transaction.session.commit()
                 return result, transaction.effects
 
         async with self._write_lock:
@@ -99,5 +114,11 @@ class Database:
             self._apply_effects(effects)
         return result
 
-    def _create_transaction(self, session: Session) -> Transaction:
-        return Transaction(session, now=convert_to_millis(self._clock()))
+    @contextmanager
+    def _open_transaction(self, engine: Engine) -> Iterator[Transaction]:
+        try:
+            with open_transaction(engine, self._clock) as transaction:
+                yield transaction
+        except DatabaseError as error:
+            logger.error("Database error: %s", error.orig)
+            raise StorageError from error

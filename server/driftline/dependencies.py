@@ -6,9 +6,9 @@ from typing import Annotated
 from fastapi import Depends, Path, Request, params
 from starlette.requests import HTTPConnection
 
-from driftline.clock import Clock
 from driftline.database import Database
 from driftline.field_types import ID_PATTERN
+from driftline.mail.sender import MailSender
 from driftline.rate_limits import RateLimit, RateLimiter
 from driftline.settings import Settings
 from driftline.transaction import Transaction
@@ -17,11 +17,6 @@ from driftline.transaction import Transaction
 async def get_settings(connection: HTTPConnection) -> Settings:
     settings: Settings = connection.app.state.settings
     return settings
-
-
-async def get_clock(connection: HTTPConnection) -> Clock:
-    clock: Clock = connection.app.state.clock
-    return clock
 
 
 async def get_database(connection: HTTPConnection) -> Database:
@@ -34,10 +29,15 @@ async def get_rate_limiter(connection: HTTPConnection) -> RateLimiter:
     return rate_limiter
 
 
+async def get_mail_sender(connection: HTTPConnection) -> MailSender:
+    mail_sender: MailSender = connection.app.state.mail_sender
+    return mail_sender
+
+
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
-ClockDependency = Annotated[Clock, Depends(get_clock)]
 DatabaseDependency = Annotated[Database, Depends(get_database)]
 RateLimiterDependency = Annotated[RateLimiter, Depends(get_rate_limiter)]
+MailSenderDependency = Annotated[MailSender, Depends(get_mail_sender)]
 
 
 def limit_client_requests(limit: RateLimit) -> params.Depends:

@@ -6,7 +6,6 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DatabaseError
 from starlette.exceptions import HTTPException
 
 from driftline.errors import ApiError, ErrorBody, StorageError
@@ -33,14 +32,13 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_request", message)
 
     @app.exception_handler(HTTPException)
-    def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports a failure to spool an upload as a 400, which the app would not retry.
+        if isinstance(error.__cause__, OSError):
+            logger.error("Failed to write an upload to a temporary file: %s", error.__cause__)
+            return handle_api_error(request, StorageError())
         code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
         return create_error_response(error.status_code, code, error.detail)
-
-    @app.exception_handler(DatabaseError)
-    def handle_database_error(request: Request, error: DatabaseError) -> JSONResponse:
-        logger.error("Database error: %s", error.orig)
-        return handle_api_error(request, StorageError())
 
     @app.exception_handler(DuplicateWriteError)
     def handle_duplicate_write(_request: Request, _error: DuplicateWriteError) -> Response:

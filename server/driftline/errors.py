@@ -59,3 +59,13 @@ class StorageError(ApiError):
         super().__init__(
             "storage_unavailable", "The server can't reach its storage. Try again in a moment."
         )
+
+
+class MailError(ApiError):
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+    def __init__(self) -> None:
+        super().__init__(
+            "mail_unavailable",
+            "The email could not be sent. Check the address, or try again in a few minutes.",
+        )

@@ -2,19 +2,30 @@
 
 import gc
 import logging
+import sys
 
 import uvicorn
 from fastapi import FastAPI
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
 SHUTDOWN_TIMEOUT_S = 5
+YOUNG_GENERATION_OBJECT_COUNT = 20_000
+THREAD_SWITCH_INTERVAL_S = 0.0005
+
+
+def tune_interpreter() -> None:
+    # A full collection walks the objects of every socket, and stops all of them meanwhile. With
+    # the default threshold of 700, messages that wait for a commit cause one every few seconds.
+    gc.set_threshold(YOUNG_GENERATION_OBJECT_COUNT)
+    gc.freeze()
+    # sqlite3 releases the GIL for each row, and by default waits up to 5 ms to get it back.
+    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_S)
 
 
 def run_http_server(app: FastAPI, host: str, port: int) -> None:
     """Serve in one process: sockets and rate limits live in its memory."""
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
-    # Otherwise every full collection walks the imported modules while all sockets wait.
-    gc.freeze()
+    tune_interpreter()
     print(f"Driftline server listening on http://{host}:{port}", flush=True)
     uvicorn.run(
         app,

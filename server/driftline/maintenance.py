@@ -13,6 +13,7 @@ from sqlalchemy import make_url
 from driftline.database import create_sqlite_engine
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+OWNER_ONLY_MODE = 0o600
 
 
 def get_database_path(database_url: str) -> Path:
@@ -27,8 +28,21 @@ def create_alembic_config(database_url: str) -> Config:
 
 
 def migrate_database(database_url: str) -> None:
-    get_database_path(database_url).parent.mkdir(parents=True, exist_ok=True)
+    database_path = get_database_path(database_url)
+    database_path.parent.mkdir(parents=True, exist_ok=True)
+    if database_path.exists():
+        check_integrity(database_path)
+    else:
+        # SQLite gives the `-wal` and `-shm` files the same mode.
+        database_path.touch(mode=OWNER_ONLY_MODE)
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+def check_integrity(database_path: Path) -> None:
+    with closing(sqlite3.connect(database_path)) as connection:
+        [finding] = connection.execute("PRAGMA quick_check(1)").fetchone()
+    if finding != "ok":
+        raise sqlite3.DatabaseError(" ".join(finding.split()))
 
 
 def is_database_current(database_url: str) -> bool:
@@ -50,7 +64,7 @@ def back_up_database(database_url: str, output_path: Path) -> None:
     partial_path = output_path.with_name(f"{output_path.name}.partial")
     partial_path.unlink(missing_ok=True)
     try:
-        partial_path.touch(mode=0o600)
+        partial_path.touch(mode=OWNER_ONLY_MODE)
         with closing(sqlite3.connect(get_database_path(database_url))) as connection:
             connection.execute("VACUUM INTO ?", (str(partial_path),))
         partial_path.rename(output_path)

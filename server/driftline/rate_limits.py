@@ -27,14 +27,17 @@ CODES_PER_CLIENT = RateLimit(
     200, HOUR_MILLIS, "Too many sign-ins from this network. Try again later or switch networks."
 )
 CODE_ATTEMPTS_PER_CLIENT = RateLimit(600, HOUR_MILLIS, CODES_PER_CLIENT.message)
-INVITE_LOOKUPS_PER_CLIENT = RateLimit(120, MINUTE_MILLIS)
+INVITE_LOOKUPS_PER_CLIENT = RateLimit(1200, MINUTE_MILLIS)
 TELEMETRY_REPORTS_PER_CLIENT = RateLimit(60, MINUTE_MILLIS)
 FORECASTS_PER_CLIENT = RateLimit(300, MINUTE_MILLIS)
 REQUESTS_PER_USER = RateLimit(600, MINUTE_MILLIS)
-SOCKET_MESSAGES_PER_USER = RateLimit(1200, MINUTE_MILLIS)
+LIVE_MESSAGES_PER_USER = RateLimit(1200, MINUTE_MILLIS)
 UPLOADS_PER_USER = RateLimit(60, MINUTE_MILLIS)
 INVITATIONS_PER_USER = RateLimit(
     1500, DAY_MILLIS, "You have sent the most invitations allowed in a day. Share the link instead."
+)
+INVITATIONS_PER_ADDRESS = RateLimit(
+    20, DAY_MILLIS, "This address was invited too often today. Share the link instead."
 )
 
 

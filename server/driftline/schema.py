@@ -15,6 +15,8 @@ class Schema(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel,
         allow_inf_nan=False,
+        # An error that reaches the log must not quote a position or an address.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
         serialize_by_alias=True,
         validate_by_name=True,

@@ -5,7 +5,6 @@ from dataclasses import dataclass, field
 
 from sqlmodel import Session
 
-from driftline.mail.mailer import Mail
 from driftline.schema import Schema
 
 
@@ -14,7 +13,6 @@ class Effects:
     """Actions outside the database. They run after the commit, and never after a rollback."""
 
     events: list[tuple[Collection[str], Schema]] = field(default_factory=list)
-    mails: list[Mail] = field(default_factory=list)
     changed_group_ids: set[str] = field(default_factory=set)
     revoked_token_ids: set[str] = field(default_factory=set)
 

@@ -82,11 +82,20 @@ def test_delivered_code_signs_in(server, smtp_port):
     assert server.verify_code(EMAIL, code).status_code == 200
 
 
-def test_mail_arrives_after_smtp_outage(server, smtp_port, caplog):
-    server.client.post("/auth/request-code", json={"email": EMAIL})
-    wait_until(lambda: "Mail delivery failed" in caplog.text)
+def test_code_request_reports_smtp_outage(server):
+    response = server.client.post("/auth/request-code", json={"email": EMAIL})
+
+    assert response.json()["code"] == "mail_unavailable"
+
+
+def test_invitation_arrives_after_smtp_outage(server, smtp_port):
+    owner = server.sign_in("owner", premium=True)
+    owner.post(f"/groups/{owner.create_group()}/invitations", {"email": EMAIL})
+    server.clock.advance(minutes=1)
 
     with run_mailpit(smtp_port) as wait_for_message:
+        server.run_jobs()
+
         assert wait_for_message()["To"][0]["Address"] == EMAIL
 
 

@@ -3,7 +3,7 @@ import shutil
 import pytest
 
 from driftline.maintenance import migrate_database
-from tests.support.server import start_server
+from tests.support.server import create_test_app, start_server
 
 
 @pytest.fixture(scope="session")
@@ -13,10 +13,16 @@ def empty_database_path(tmp_path_factory):
     return path
 
 
+@pytest.fixture(scope="session")
+def app():
+    """Shared, because FastAPI takes longer to prepare the routes than most tests take to run."""
+    return create_test_app()
+
+
 @pytest.fixture
-def server(tmp_path, empty_database_path):
+def server(tmp_path, empty_database_path, app):
     shutil.copy(empty_database_path, tmp_path)
-    with start_server(tmp_path) as running_server:
+    with start_server(tmp_path, app=app) as running_server:
         yield running_server
 
 

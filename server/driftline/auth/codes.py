@@ -20,8 +20,8 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
     return hmac.new(key, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-def send_code(transaction: Transaction, settings: Settings, email: str) -> None:
-    """Replace the address's code. The work is the same whether or not it has an account."""
+def issue_code(transaction: Transaction, settings: Settings, email: str) -> Mail:
+    """Replace the address's code and return its mail, whether or not it has an account."""
     code = f"{secrets.randbelow(1_000_000):06}"
     transaction.session.merge(
         SignInCode(
@@ -35,7 +35,7 @@ def send_code(transaction: Transaction, settings: Settings, email: str) -> None:
         f"It works once, for the next {CODE_LIFETIME_MINUTES} minutes. "
         "If you didn't ask for it, you can ignore this email.\n"
     )
-    transaction.effects.mails.append(Mail(email, "Your Driftline sign-in code", body))
+    return Mail(email, "Your Driftline sign-in code", body)
 
 
 def consume_code(transaction: Transaction, settings: Settings, email: str, code: str) -> bool:

@@ -13,7 +13,7 @@ class SignInCode(Table, table=True):
 
 
 class AccessToken(Table, table=True):
-    """A JWT is valid only while the row that its `jti` claim names exists."""
+    """A JWT is valid only while the row that its `jti` claim names exists and has not expired."""
 
     __tablename__ = "access_token"
 

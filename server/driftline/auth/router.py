@@ -6,12 +6,14 @@ from driftline.auth.dependencies import CurrentToken
 from driftline.auth.schemas import CodeRequest, CodeVerification, SignInResult
 from driftline.dependencies import (
     DatabaseDependency,
+    MailSenderDependency,
     RateLimiterDependency,
     SettingsDependency,
     TransactionDependency,
     limit_client_requests,
 )
 from driftline.errors import ApiError
+from driftline.transaction import Transaction
 
 public_router = APIRouter(prefix="/auth", tags=["auth"])
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -26,11 +28,14 @@ async def request_code(
     database: DatabaseDependency,
     settings: SettingsDependency,
     rate_limiter: RateLimiterDependency,
+    mail_sender: MailSenderDependency,
     body: CodeRequest,
 ) -> None:
+    """Answer once the mail server has accepted the code, or with 503 when it has not."""
     rate_limiter.count_request(rate_limits.CODES_PER_ADDRESS, body.email)
     rate_limiter.count_request(rate_limits.DAILY_CODES_PER_ADDRESS, body.email)
-    await database.write(lambda transaction: codes.send_code(transaction, settings, body.email))
+    mail = await database.write(lambda each: codes.issue_code(each, settings, body.email))
+    await mail_sender.send_mail(mail)
 
 
 @public_router.post(
@@ -39,16 +44,16 @@ async def request_code(
 async def verify_code(
     database: DatabaseDependency, settings: SettingsDependency, body: CodeVerification
 ) -> SignInResult:
-    is_valid = await database.write(
-        lambda transaction: codes.consume_code(transaction, settings, body.email, body.code)
-    )
-    if not is_valid:
+    def exchange_code(transaction: Transaction) -> SignInResult | None:
+        is_valid = codes.consume_code(transaction, settings, body.email, body.code)
+        return tokens.sign_in(transaction, settings, body.email) if is_valid else None
+
+    result = await database.write(exchange_code)
+    if result is None:
         raise ApiError(
             "invalid_code", "That code is wrong or has expired. Check it, or ask for a new one."
         )
-    return await database.write(
-        lambda transaction: tokens.sign_in(transaction, settings, body.email)
-    )
+    return result
 
 
 @router.post("/sign-out", status_code=204)

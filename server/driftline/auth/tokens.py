@@ -1,12 +1,12 @@
 """Revocable bearer tokens."""
 
 import jwt
-from sqlmodel import col, delete, select
+from sqlmodel import bindparam, col, delete, select
 
 from driftline.auth.models import AccessToken
 from driftline.auth.schemas import SignInResult
 from driftline.chase.service import end_own_link
-from driftline.clock import DAY_MILLIS, SECOND_MILLIS
+from driftline.clock import DAY_MILLIS
 from driftline.errors import UnauthorizedError
 from driftline.realtime.models import LiveShare
 from driftline.realtime.sharing import stop_live_shares
@@ -16,6 +16,9 @@ from driftline.users.service import describe_account, get_or_create_user
 
 ALGORITHM = "HS256"
 TOKEN_LIFETIME_MILLIS = 365 * DAY_MILLIS
+RENEWAL_INTERVAL_MILLIS = 30 * DAY_MILLIS
+
+SELECT_TOKEN = select(AccessToken).where(AccessToken.id == bindparam("token_id"))
 
 
 def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInResult:
@@ -26,7 +29,7 @@ def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInR
         user.registered_at = transaction.now
     token = AccessToken(user_id=user.id, expires_at=transaction.now + TOKEN_LIFETIME_MILLIS)
     transaction.session.add(token)
-    claims = {"sub": user.id, "jti": token.id, "exp": token.expires_at // SECOND_MILLIS}
+    claims = {"sub": user.id, "jti": token.id}
     return SignInResult(
         token=jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM),
         account=describe_account(user, transaction.now),
@@ -47,8 +50,7 @@ def decode_token_id(settings: Settings, encoded_token: str) -> str:
             encoded_token,
             settings.secret_key.get_secret_value(),
             algorithms=[ALGORITHM],
-            # `get_valid_token` checks the expiry against the injected clock.
-            options={"require": ["jti"], "verify_exp": False},
+            options={"require": ["jti"]},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError from error
@@ -56,10 +58,17 @@ def decode_token_id(settings: Settings, encoded_token: str) -> str:
 
 
 def get_valid_token(transaction: Transaction, token_id: str) -> AccessToken:
-    token = transaction.session.get(AccessToken, token_id)
+    token = transaction.session.exec(SELECT_TOKEN, params={"token_id": token_id}).first()
     if token is None or token.expires_at <= transaction.now:
         raise UnauthorizedError
     return token
+
+
+def renew_token(transaction: Transaction, token: AccessToken) -> None:
+    """Restart the lifetime of a token that is in use, so that it cannot expire during a chase."""
+    expires_at = transaction.now + TOKEN_LIFETIME_MILLIS
+    if expires_at - token.expires_at >= RENEWAL_INTERVAL_MILLIS:
+        token.expires_at = expires_at
 
 
 def revoke_token(transaction: Transaction, token_id: str) -> None:

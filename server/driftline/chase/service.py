@@ -1,12 +1,12 @@
 """The life cycle of a chase link. A user is in at most one active link, in either role."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 
-from sqlmodel import col, delete
+from sqlmodel import col, delete, select
 
 from driftline.chase.models import ChaseLink, EndReason
 from driftline.chase.schemas import ChaseLinkCreation, ChaseRequestEvent
-from driftline.chase.state import describe_link, list_open_links, publish_chase_states
+from driftline.chase.state import describe_link, publish_chase_states
 from driftline.errors import ConflictError, ForbiddenError, NotFoundError
 from driftline.groups.access import select_common_groups
 from driftline.groups.models import Group
@@ -40,7 +40,8 @@ def request_link(transaction: Transaction, pilot: User, creation: ChaseLinkCreat
     )
     session.add(link)
     publish_chase_states(transaction, link)
-    event = ChaseRequestEvent(link=describe_link(transaction, link))
+    driver = session.get_one(User, link.driver_id)
+    event = ChaseRequestEvent(link=describe_link(link, pilot.display_name, driver.display_name))
     transaction.publish_event([link.driver_id], event)
 
 
@@ -83,6 +84,12 @@ def end_links_without_common_group(transaction: Transaction, user_ids: Collectio
         common_groups = select_common_groups(link.pilot_id, link.driver_id)
         if transaction.session.exec(common_groups).first() is None:
             close_link(transaction, link, "leftGroup", None)
+
+
+def list_open_links(transaction: Transaction, user_ids: Collection[str]) -> Sequence[ChaseLink]:
+    has_user = col(ChaseLink.pilot_id).in_(user_ids) | col(ChaseLink.driver_id).in_(user_ids)
+    statement = select(ChaseLink).where(has_user, ChaseLink.state != "ended")
+    return transaction.session.exec(statement).all()
 
 
 def get_own_link(transaction: Transaction, user: User, link_id: str) -> ChaseLink:

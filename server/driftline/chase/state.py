@@ -1,9 +1,7 @@
 """Reads a user's chase state."""
 
-from collections.abc import Collection, Sequence
-
-from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlalchemy.orm import aliased
+from sqlmodel import String, bindparam, col, func, select
 
 from driftline.chase.models import ChaseLink, ChaseMessage
 from driftline.chase.schemas import (
@@ -21,24 +19,30 @@ from driftline.realtime.payloads import Position, SharedPlan, SharedPrediction
 from driftline.transaction import Transaction
 from driftline.users.models import User
 from driftline.users.schemas import Person
+from driftline.users.search import match_search
 
 MAX_MESSAGE_COUNT = 50
 
-
-def match_participants(user_ids: Collection[str]) -> ColumnElement[bool]:
-    return col(ChaseLink.pilot_id).in_(user_ids) | col(ChaseLink.driver_id).in_(user_ids)
-
-
-def list_open_links(transaction: Transaction, user_ids: Collection[str]) -> Sequence[ChaseLink]:
-    return transaction.session.exec(
-        select(ChaseLink)
-        .where(match_participants(user_ids), ChaseLink.state != "ended")
-        .order_by(col(ChaseLink.requested_at))
-    ).all()
-
-
-def get_partner_id(link: ChaseLink, user_id: str) -> str:
-    return link.driver_id if link.pilot_id == user_id else link.pilot_id
+# These run for every handshake, and building a statement costs more than running it.
+USER_ID = bindparam("user_id", type_=String)
+Pilot, Driver = aliased(User), aliased(User)
+SELECT_LINKS = (
+    select(ChaseLink, Pilot.display_name, Driver.display_name)
+    .join(Pilot, col(Pilot.id) == ChaseLink.pilot_id)
+    .join(Driver, col(Driver.id) == ChaseLink.driver_id)
+    .where((col(ChaseLink.pilot_id) == USER_ID) | (col(ChaseLink.driver_id) == USER_ID))
+    .order_by(col(ChaseLink.requested_at))
+)
+SELECT_POSITION = select(LivePosition).where(col(LivePosition.user_id) == USER_ID)
+SELECT_DOCUMENTS = select(col(LiveDocument.kind), LiveDocument.content).where(
+    col(LiveDocument.user_id) == USER_ID
+)
+SELECT_NEWEST_MESSAGES = (
+    select(ChaseMessage)
+    .where(ChaseMessage.link_id == bindparam("link_id"))
+    .order_by(col(ChaseMessage.t).desc())
+    .limit(MAX_MESSAGE_COUNT)
+)
 
 
 def publish_chase_states(transaction: Transaction, link: ChaseLink) -> None:
@@ -47,20 +51,17 @@ def publish_chase_states(transaction: Transaction, link: ChaseLink) -> None:
 
 
 def get_chase_state(transaction: Transaction, user_id: str) -> ChaseStateEvent:
-    open_links = list_open_links(transaction, [user_id])
+    rows = transaction.session.exec(SELECT_LINKS, params={"user_id": user_id})
+    links = [describe_link(*row) for row in rows]
+    open_links = [link for link in links if link.state != "ended"]
+    ended_links = [link for link in links if link.state == "ended"]
     active_link = next((link for link in open_links if link.state == "active"), None)
-    own_link = active_link or next((link for link in open_links if link.pilot_id == user_id), None)
-    ended_link = transaction.session.exec(
-        select(ChaseLink)
-        .where(match_participants([user_id]), ChaseLink.state == "ended")
-        .order_by(col(ChaseLink.ended_at).desc())
-        .limit(1)
-    ).first()
+    own_link = active_link or next((link for link in open_links if link.pilot.id == user_id), None)
     state = ChaseStateEvent(
         server_time=transaction.now,
-        link=describe_link(transaction, own_link) if own_link else None,
-        ended_link=describe_link(transaction, ended_link) if ended_link else None,
-        requests=[describe_link(transaction, link) for link in open_links if link is not own_link],
+        link=own_link,
+        ended_link=max(ended_links, key=lambda link: link.ended_at or 0, default=None),
+        requests=[link for link in open_links if link is not own_link],
     )
     if active_link:
         add_partner_data(transaction, state, active_link, user_id)
@@ -68,22 +69,20 @@ def get_chase_state(transaction: Transaction, user_id: str) -> ChaseStateEvent:
 
 
 def add_partner_data(
-    transaction: Transaction, state: ChaseStateEvent, link: ChaseLink, user_id: str
+    transaction: Transaction, state: ChaseStateEvent, link: ChaseLinkView, user_id: str
 ) -> None:
     session = transaction.session
-    if position := session.get(LivePosition, get_partner_id(link, user_id)):
+    is_driver = user_id == link.driver.id
+    partner = {"user_id": link.pilot.id if is_driver else link.driver.id}
+    if position := session.exec(SELECT_POSITION, params=partner).first():
         state.partner_position = Position.model_validate(position.model_dump())
-    if user_id == link.driver_id:
-        if prediction := session.get(LiveDocument, (link.pilot_id, "prediction")):
-            state.partner_prediction = SharedPrediction.model_validate_json(prediction.content)
-        if plan := session.get(LiveDocument, (link.pilot_id, "plan")):
-            state.partner_plan = SharedPlan.model_validate_json(plan.content)
-    newest_first = session.exec(
-        select(ChaseMessage)
-        .where(ChaseMessage.link_id == link.id)
-        .order_by(col(ChaseMessage.t).desc())
-        .limit(MAX_MESSAGE_COUNT)
-    ).all()
+    if is_driver:
+        documents = dict(session.exec(SELECT_DOCUMENTS, params=partner).all())
+        if "prediction" in documents:
+            state.partner_prediction = SharedPrediction.model_validate_json(documents["prediction"])
+        if "plan" in documents:
+            state.partner_plan = SharedPlan.model_validate_json(documents["plan"])
+    newest_first = session.exec(SELECT_NEWEST_MESSAGES, params={"link_id": link.id}).all()
     state.messages = [describe_message(message) for message in reversed(newest_first)]
 
 
@@ -91,11 +90,9 @@ def describe_message(message: ChaseMessage) -> ChaseMessageView:
     return ChaseMessageView.model_validate(message.model_dump())
 
 
-def describe_link(transaction: Transaction, link: ChaseLink) -> ChaseLinkView:
-    pilot, driver = (
-        Person.model_validate(transaction.session.get_one(User, user_id).model_dump())
-        for user_id in (link.pilot_id, link.driver_id)
-    )
+def describe_link(link: ChaseLink, pilot_name: str, driver_name: str) -> ChaseLinkView:
+    pilot = Person(id=link.pilot_id, display_name=pilot_name)
+    driver = Person(id=link.driver_id, display_name=driver_name)
     return ChaseLinkView.model_validate(link.model_dump() | {"pilot": pilot, "driver": driver})
 
 
@@ -111,12 +108,12 @@ def list_driver_candidates(
         .join(Group)
         .where(col(Group.id).in_(select_active_group_ids(user.id)))
         .where(Group.expires_at > transaction.now, Membership.state == "active", User.id != user.id)
-        .where(col(User.display_name).icontains(query.search.strip(), autoescape=True))
+        .where(match_search(col(User.folded_name), query.search))
         .group_by(col(User.id))
         .order_by(
             is_teammate.desc(),
             col(User.mode) != "driver",
-            func.lower(User.display_name),
+            col(User.folded_name),
             col(User.id),
         )
     )

@@ -48,7 +48,7 @@ def list_group_pilots(
         .join(FlightShare, col(FlightShare.user_id) == User.id)
         .where(FlightShare.group_id == group_id)
         .group_by(col(User.id))
-        .order_by(func.lower(User.display_name), col(User.id))
+        .order_by(col(User.folded_name), col(User.id))
     )
     return load_page(
         transaction.session,

@@ -10,10 +10,8 @@ from driftline.groups.access import (
     require_writable_group,
 )
 from driftline.groups.events import notify_admins, notify_members, notify_users
-from driftline.groups.invite_codes import describe_invite
+from driftline.groups.invitation_mail import delete_mail, store_mail
 from driftline.groups.models import Group, Membership, MembershipState, Role
-from driftline.mail.mailer import Mail
-from driftline.settings import Settings
 from driftline.subscriptions.entitlement import require_premium_unless_driver
 from driftline.transaction import Transaction
 from driftline.users.models import User
@@ -34,11 +32,10 @@ def join_group(transaction: Transaction, user: User, group: Group) -> None:
         notify_admins(transaction, group, "requested")
     elif membership.state == "invited":
         activate_membership(transaction, group, membership)
+        delete_mail(transaction, group.id, user.id)
 
 
-def invite_address(
-    transaction: Transaction, settings: Settings, user: User, group_id: str, email: str
-) -> None:
+def invite_address(transaction: Transaction, user: User, group_id: str, email: str) -> None:
     group = require_writable_group(transaction, user, group_id, "admin")
     require_premium_unless_driver(user, transaction.now)
     invitee = get_or_create_user(transaction, email)
@@ -47,21 +44,11 @@ def invite_address(
         add_pending_membership(transaction, group, invitee, "invited")
         notify_users(transaction, group, [invitee.id], "invited")
         notify_admins(transaction, group, "members")
-        transaction.effects.mails.append(create_invitation_mail(settings, user, group, email))
+        store_mail(transaction, group.id, invitee.id, inviter_id=user.id)
     elif membership.state == "requested":
         approve_request(transaction, user, group_id, invitee.id)
     elif membership.state == "active":
         raise ConflictError("already_member", "This person is already in the group.")
-
-
-def create_invitation_mail(settings: Settings, inviter: User, group: Group, email: str) -> Mail:
-    body = (
-        f"{inviter.display_name} invited you to the group “{group.name}” on Driftline.\n\n"
-        f"Open this link on your phone, and sign in with {email}:\n"
-        f"{describe_invite(settings, group).url}\n\n"
-        "If you don't want to join, you can ignore this email.\n"
-    )
-    return Mail(email, "You are invited to a group on Driftline", body)
 
 
 def accept_invitation(transaction: Transaction, user: User, group_id: str) -> None:

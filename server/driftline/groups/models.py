@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Literal
 
-from sqlmodel import AutoString, Field, Index, text
+from sqlmodel import AutoString, Field, ForeignKeyConstraint, Index, text
 
 from driftline.table import Table
 
@@ -33,3 +33,22 @@ class Membership(Table, table=True):
     role: Role = Field(default="member", sa_type=AutoString)
     state: MembershipState = Field(sa_type=AutoString)
     created_at: int
+
+
+class InvitationMail(Table, table=True):
+    """A mail that the mail server has not accepted yet."""
+
+    __tablename__ = "invitation_mail"
+    __table_args__ = (
+        ForeignKeyConstraint(
+            ["group_id", "user_id"],
+            ["membership.group_id", "membership.user_id"],
+            ondelete="CASCADE",
+        ),
+    )
+
+    group_id: str = Field(primary_key=True)
+    user_id: str = Field(primary_key=True)
+    inviter_id: str = Field(foreign_key="user.id", ondelete="CASCADE", index=True)
+    created_at: int
+    due_at: int

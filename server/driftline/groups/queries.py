@@ -15,6 +15,7 @@ from driftline.settings import Settings
 from driftline.transaction import Transaction
 from driftline.users.models import User
 from driftline.users.schemas import Person
+from driftline.users.search import match_search
 
 
 def list_groups(
@@ -113,14 +114,15 @@ def list_members(
     # An invitation must not reveal whether its address has an account.
     is_invited = query.state == "invited"
     name = col(User.email if is_invited else User.display_name)
+    folded_name = col(User.email if is_invited else User.folded_name)
     statement = (
         select(Membership, name, col(User.mode))
         .join(User)
         .where(Membership.group_id == group_id, Membership.state == query.state)
-        .where(name.icontains(query.search.strip(), autoescape=True))
+        .where(match_search(folded_name, query.search))
         .order_by(
             case({"owner": 0, "admin": 1}, value=Membership.role, else_=2),
-            func.lower(name),
+            folded_name,
             col(User.id),
         )
     )

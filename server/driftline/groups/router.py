@@ -1,18 +1,21 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, BackgroundTasks, Query
 
 from driftline.auth.dependencies import CurrentUser
 from driftline.dependencies import (
+    DatabaseDependency,
     GroupId,
+    MailSenderDependency,
     RateLimiterDependency,
     SettingsDependency,
     TransactionDependency,
     UserId,
 )
 from driftline.groups import departures, members, queries, schemas, service
+from driftline.groups.invitation_mail import send_invitation_mails
 from driftline.paging import Page, PageQuery
-from driftline.rate_limits import INVITATIONS_PER_USER
+from driftline.rate_limits import INVITATIONS_PER_ADDRESS, INVITATIONS_PER_USER
 
 router = APIRouter(prefix="/groups", tags=["groups"])
 
@@ -91,12 +94,18 @@ def invite_address(
     transaction: TransactionDependency,
     settings: SettingsDependency,
     rate_limiter: RateLimiterDependency,
+    database: DatabaseDependency,
+    mail_sender: MailSenderDependency,
+    background_tasks: BackgroundTasks,
     user: CurrentUser,
     group_id: GroupId,
     body: schemas.Invitation,
 ) -> None:
     rate_limiter.count_request(INVITATIONS_PER_USER, user.id)
-    members.invite_address(transaction, settings, user, group_id, body.email)
+    members.invite_address(transaction, user, group_id, body.email)
+    # Counted last, so that only a group's admin can use up the limit of an address.
+    rate_limiter.count_request(INVITATIONS_PER_ADDRESS, body.email)
+    background_tasks.add_task(send_invitation_mails, database, mail_sender, settings)
 
 
 @router.post("/{groupId}/accept", status_code=204)

@@ -8,7 +8,8 @@ from email.utils import formatdate, make_msgid, parseaddr
 from driftline.mail.mailer import Mail
 from driftline.settings import Settings
 
-TIMEOUT_S = 15
+# Shorter than the time for which the app waits for an answer.
+TIMEOUT_S = 10
 
 
 class SmtpMailer:

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 from pydantic import Field
-from typing_extensions import TypeAliasType
+from typing_extensions import TypeAliasType, TypedDict
 
 from driftline.chase.schemas import ChaseMessageView, ChaseRequestEvent, ChaseStateEvent
 from driftline.errors import ApiError, ErrorBody
@@ -72,7 +72,8 @@ class LiveSharesEvent(Schema):
     shares: list[LiveShareView]
 
 
-class GroupSharer(Schema):
+# Not models: a large group has thousands of each, and dictionaries are much faster to build.
+class GroupSharer(TypedDict):
     user_id: str
     display_name: str
     role: LiveRole
@@ -80,7 +81,7 @@ class GroupSharer(Schema):
     flight_id: str | None
 
 
-class GroupPosition(Schema):
+class GroupPosition(TypedDict):
     user_id: str
     lat: float
     lon: float

@@ -8,10 +8,8 @@ from sqlmodel import col, insert, select
 from driftline.clock import SECOND_MILLIS
 from driftline.realtime.audience import USER_IDS, Audience
 from driftline.realtime.events import PositionEvent
-from driftline.realtime.messages import PositionMessage
 from driftline.realtime.models import LivePosition, Phase
 from driftline.realtime.payloads import Position
-from driftline.realtime.retention import delete_live_data
 from driftline.transaction import Transaction
 
 CLOCK_TOLERANCE_MILLIS = 30 * SECOND_MILLIS
@@ -41,20 +39,19 @@ class PositionWriter:
         rows = transaction.session.connection().execute(SELECT_STORED_POSITIONS, parameters).all()
         self._stored = {user_id: StoredPosition(*values) for user_id, *values in rows}
 
-    def add_position(self, user_id: str, audience: Audience, message: PositionMessage) -> None:
-        if message.position is None:
-            self._delete_position(user_id)
-            return
+    def add_position(
+        self, user_id: str, audience: Audience, position: Position, group_ids: list[str]
+    ) -> None:
         now = self._transaction.now
-        fixed_at = message.position.t
-        if user_id in self._stored and is_superseded(message.position, self._stored[user_id], now):
+        if user_id in self._stored and is_superseded(position, self._stored[user_id], now):
             return
+        fixed_at = position.t
         # A viewer computes the age from `t`, so it must not be in the future.
-        position = message.position.model_copy(update={"t": min(fixed_at, now)})
+        position = position.model_copy(update={"t": min(fixed_at, now)})
         self._stored[user_id] = StoredPosition(fixed_at, now, position.phase)
         self._rows[user_id] = position.model_dump(by_alias=False) | {
             "user_id": user_id,
-            "group_ids": message.group_ids,
+            "group_ids": group_ids,
             "fixed_at": fixed_at,
             "received_at": now,
         }
@@ -67,10 +64,9 @@ class PositionWriter:
             connection = self._transaction.session.connection()
             connection.execute(UPSERT_POSITIONS, list(self._rows.values()))
 
-    def _delete_position(self, user_id: str) -> None:
+    def discard_position(self, user_id: str) -> None:
         self._rows.pop(user_id, None)
         self._stored.pop(user_id, None)
-        delete_live_data(self._transaction, [user_id])
 
 
 def is_superseded(position: Position, stored: StoredPosition, now: int) -> bool:

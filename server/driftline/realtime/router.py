@@ -7,20 +7,17 @@ from pydantic import Field
 from starlette.requests import HTTPConnection
 
 from driftline.auth.dependencies import CurrentToken, CurrentUser
-from driftline.clock import convert_to_millis
 from driftline.dependencies import (
-    ClockDependency,
     DatabaseDependency,
     FlightId,
     GroupId,
     TransactionDependency,
     UserId,
 )
-from driftline.errors import InvalidInputError
 from driftline.realtime import sharing, tracks
-from driftline.realtime.events import AckEvent, LiveSharesEvent, ServerEvent, create_ack
+from driftline.realtime.events import LiveSharesEvent, ServerEvent
 from driftline.realtime.hub import Hub, load_state_events
-from driftline.realtime.messages import ClientMessage, Update, find_message_id, parse_message
+from driftline.realtime.messages import ClientMessage
 from driftline.realtime.models import LiveRole
 from driftline.schema import Schema
 
@@ -47,21 +44,10 @@ class LiveShareCreation(Schema):
     role: LiveRole
 
 
-async def submit_message(hub: Hub, user_id: str, text: str, now: int) -> AckEvent:
-    try:
-        message = parse_message(text)
-    except InvalidInputError as error:
-        return create_ack(find_message_id(text), now, error)
-    if isinstance(message, Update):
-        return await hub.update_queue.submit_update(user_id, message)
-    return create_ack(message.id, now)
-
-
 @router.post("/messages")
 async def send_live_messages(
     database: DatabaseDependency,
     hub: HubDependency,
-    clock: ClockDependency,
     token: CurrentToken,
     body: MessageBatch,
 ) -> EventBatch:
@@ -69,9 +55,8 @@ async def send_live_messages(
 
     `ping` and `watch_groups` concern only a socket, and have no effect here.
     """
-    now = convert_to_millis(clock())
     acks = await asyncio.gather(
-        *(submit_message(hub, token.user_id, json.dumps(each), now) for each in body.messages)
+        *(hub.submit_message(token.user_id, json.dumps(message)) for message in body.messages)
     )
     state = await database.read(lambda transaction: load_state_events(transaction, token.user_id))
     return EventBatch(events=[*acks, *state])

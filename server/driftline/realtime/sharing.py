@@ -3,11 +3,12 @@
 from collections.abc import Collection
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, func, select
+from sqlmodel import bindparam, col, delete, func, select
 
 from driftline.errors import ConflictError
 from driftline.groups.access import require_writable_group
 from driftline.groups.models import Group
+from driftline.realtime.audience import USER_IDS
 from driftline.realtime.events import LiveSharesEvent, LiveShareView
 from driftline.realtime.messages import MAX_LIVE_SHARE_COUNT
 from driftline.realtime.models import LiveRole, LiveShare
@@ -15,6 +16,13 @@ from driftline.realtime.retention import delete_unshared_live_data
 from driftline.subscriptions.entitlement import require_premium
 from driftline.transaction import Transaction
 from driftline.users.models import User
+
+SELECT_NAMED_SHARES = (
+    select(LiveShare, Group.name)
+    .join(Group)
+    .where(col(LiveShare.user_id).in_(USER_IDS), col(Group.expires_at) > bindparam("now"))
+    .order_by(func.lower(Group.name))
+)
 
 
 def start_live_share(transaction: Transaction, user: User, group_id: str, role: LiveRole) -> None:
@@ -66,12 +74,8 @@ def load_live_shares(
     transaction: Transaction, user_ids: Collection[str]
 ) -> dict[str, LiveSharesEvent]:
     events = {user_id: LiveSharesEvent(shares=[]) for user_id in user_ids}
-    rows = transaction.session.exec(
-        select(LiveShare, Group.name)
-        .join(Group)
-        .where(col(LiveShare.user_id).in_(user_ids), Group.expires_at > transaction.now)
-        .order_by(func.lower(Group.name))
-    )
+    parameters = {"user_ids": list(user_ids), "now": transaction.now}
+    rows = transaction.session.exec(SELECT_NAMED_SHARES, params=parameters)
     for share, group_name in rows:
         view = LiveShareView.model_validate(share.model_dump() | {"group_name": group_name})
         events[share.user_id].shares.append(view)

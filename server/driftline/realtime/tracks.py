@@ -2,8 +2,7 @@
 
 from sqlmodel import col, func, insert, select
 
-from driftline.clock import MINUTE_MILLIS
-from driftline.errors import ConflictError, InvalidInputError, NotFoundError
+from driftline.errors import ConflictError, NotFoundError
 from driftline.field_types import TimedPosition
 from driftline.groups.access import select_active_group_ids
 from driftline.realtime.audience import Audience, load_audiences, match_visible_shares
@@ -14,10 +13,7 @@ from driftline.schema import Schema
 from driftline.transaction import Transaction
 from driftline.users.models import User
 
-MAX_CLOCK_LEAD_MILLIS = 10 * MINUTE_MILLIS
 MAX_POINTS_PER_USER = 200_000
-# Counting a user's points is too slow for every message, so only larger messages are checked.
-MIN_COUNTED_MESSAGE_SIZE = 10
 PAGE_SIZE = 2000
 
 INSERT_NEW_POINTS = (
@@ -43,21 +39,17 @@ class TrackWriter:
         self._events: list[tuple[Audience, TrackPointEvent]] = []
 
     def add_points(self, user_id: str, audience: Audience, message: TrackPointMessage) -> None:
-        """Raise for points dated in the future, after keeping the message's other points."""
-        if len(message.points) >= MIN_COUNTED_MESSAGE_SIZE:
+        # Counting is too slow for every fix. The rate limit bounds the messages with one point.
+        if len(message.points) > 1:
             self._require_capacity(user_id)
-        max_time = self._transaction.now + MAX_CLOCK_LEAD_MILLIS
-        points = {point.t: point for point in message.points if point.t <= max_time}
+        points = {point.t: point for point in message.points}
         event = TrackPointEvent(
             user_id=user_id, flight_id=message.flight_id, points=[points[t] for t in sorted(points)]
         )
         self._events.append((audience, event))
-        if any(point.t > max_time for point in message.points):
-            raise InvalidInputError(
-                "clock_ahead",
-                "Your phone's clock is wrong, so your crew sees your position but not your track. "
-                "Set the date and time to automatic.",
-            )
+
+    def discard_points(self, user_id: str) -> None:
+        self._events = [pair for pair in self._events if pair[1].user_id != user_id]
 
     def write_points(self) -> None:
         """Store the points that are new, and forward only those."""

@@ -54,8 +54,10 @@ class UpdateQueue:
         updates = [(pending.user_id, pending.update) for pending in batch]
         try:
             return await self._database.write(lambda each: store_updates(each, updates))
+        except StorageError:
+            pass
         except Exception:
             # One failed batch must not stop the loop that serves every phone.
             logger.exception("Failed to store a batch of %d live updates.", len(batch))
-            now = convert_to_millis(self._clock())
-            return [create_ack(update.id, now, StorageError()) for _, update in updates]
+        now = convert_to_millis(self._clock())
+        return [create_ack(update.id, now, StorageError()) for _, update in updates]

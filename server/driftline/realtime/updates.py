@@ -24,7 +24,9 @@ from driftline.realtime.messages import (
     Update,
 )
 from driftline.realtime.models import LiveDocument
+from driftline.realtime.payloads import Position
 from driftline.realtime.positions import PositionWriter
+from driftline.realtime.retention import delete_live_data
 from driftline.realtime.tracks import TrackWriter
 from driftline.transaction import Transaction
 
@@ -44,8 +46,12 @@ def store_updates(
         try:
             audience = require_audience(audiences.get(user_id), update)
             match update:
-                case PositionMessage():
-                    position_writer.add_position(user_id, audience, update)
+                case PositionMessage(position=None):
+                    position_writer.discard_position(user_id)
+                    track_writer.discard_points(user_id)
+                    delete_live_data(transaction, [user_id])
+                case PositionMessage(position=Position() as position):
+                    position_writer.add_position(user_id, audience, position, update.group_ids)
                 case TrackPointMessage():
                     track_writer.add_points(user_id, audience, update)
                 case CrewMessage():

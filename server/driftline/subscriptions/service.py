@@ -1,4 +1,4 @@
-from sqlmodel import col, func, select, update
+from sqlmodel import func, select
 
 from driftline.errors import ConflictError
 from driftline.subscriptions.entitlement import has_premium
@@ -33,11 +33,3 @@ def save_subscription(
         select(func.max(Subscription.premium_until)).where(Subscription.user_id == user.id)
     ).one()
     user.premium = has_premium(user, transaction.now)
-
-
-def lapse_subscriptions(transaction: Transaction) -> None:
-    transaction.session.exec(
-        update(User)
-        .where(col(User.premium), col(User.premium_until) <= transaction.now)
-        .values(premium=False)
-    )

@@ -15,6 +15,8 @@ class User(Table, table=True):
     id: str = Field(default_factory=generate_id, primary_key=True)
     email: str = Field(unique=True)
     display_name: str = "Balloonist"
+    # `display_name` after `fold_text`.
+    folded_name: str = "balloonist"
     mode: Mode = Field(default="hotAir", sa_type=AutoString)
     units: Units = Field(default="metric", sa_type=AutoString)
     theme: Theme = Field(default="system", sa_type=AutoString)

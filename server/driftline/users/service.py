@@ -4,6 +4,7 @@ from driftline.subscriptions.entitlement import has_premium
 from driftline.transaction import Transaction
 from driftline.users.models import User
 from driftline.users.schemas import Account, AccountUpdate
+from driftline.users.search import fold_text
 
 
 def get_or_create_user(transaction: Transaction, email: str) -> User:
@@ -21,3 +22,4 @@ def describe_account(user: User, now: int) -> Account:
 
 def update_account(user: User, update: AccountUpdate) -> None:
     user.sqlmodel_update(update.model_dump(by_alias=False, exclude_none=True))
+    user.folded_name = fold_text(user.display_name)

@@ -78,11 +78,19 @@ def test_code_allows_five_attempts(server, wrong_attempt_count, expected_status)
     assert server.verify_code(EMAIL, code).status_code == expected_status
 
 
+def test_code_survives_failure_to_store_token(server):
+    code = server.request_code(EMAIL)
+    server.execute_sql("ALTER TABLE access_token RENAME TO unavailable")
+    server.verify_code(EMAIL, code)
+    server.execute_sql("ALTER TABLE unavailable RENAME TO access_token")
+
+    assert server.verify_code(EMAIL, code).status_code == 200
+
+
 def test_answers_do_not_reveal_whether_address_is_known(server, pilot):
     def collect_answers(email):
         wrong_code = get_wrong_code(server.request_code(email))
         responses = [server.verify_code(email, wrong_code), post_code_request(server, email)]
-        server.mailer.wait_for_mail()
         return [(response.status_code, response.content) for response in responses]
 
     assert collect_answers(pilot.email) == collect_answers("unknown@example.com")
@@ -121,3 +129,17 @@ def test_job_deletes_expired_codes(server):
     server.run_jobs()
 
     assert server.count_rows("sign_in_code") == 0
+
+
+def test_mail_outage_is_reported(server):
+    server.mailer.is_down = True
+
+    assert get_error(post_code_request(server, EMAIL)) == (503, "mail_unavailable")
+
+
+def test_mail_outage_is_logged_without_address_or_code(server, caplog):
+    server.mailer.is_down = True
+
+    post_code_request(server, EMAIL)
+
+    assert caplog.messages == ["Mail delivery failed with OSError."]

@@ -38,3 +38,13 @@ def test_token_without_server_signature_is_refused(pilot, key, algorithm):
 @pytest.mark.parametrize("header", ["", "Bearer", "Bearer a.b.c", "Basic YTpi"])
 def test_malformed_header_is_refused(pilot, header):
     assert get_error(pilot.get("/users/me", headers={"Authorization": header})) == UNAUTHORIZED
+
+
+def test_connecting_renews_token(server, pilot):
+    server.clock.advance(days=364)
+    with pilot.open_socket():
+        pass
+
+    server.clock.advance(days=364)
+
+    assert pilot.get("/users/me").status_code == 200

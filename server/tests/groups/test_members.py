@@ -86,3 +86,18 @@ def test_search_matches_literal_text(pilot, group_id, member, search, expected):
     path = f"/groups/{group_id}/members"
 
     assert pilot.list_values(path, "displayName", search=search) == expected
+
+
+@pytest.mark.parametrize("search", ["örjan", "ORJAN", "weiss"])
+def test_search_ignores_case_and_accents(pilot, group_id, member, search):
+    member.patch("/users/me", {"displayName": "Örjan Weiß"})
+
+    assert pilot.list_values(f"/groups/{group_id}/members", "userId", search=search) == [member.id]
+
+
+def test_accented_name_is_sorted_with_its_base_letter(pilot, group_id, driver, member):
+    driver.patch("/users/me", {"displayName": "Émile"})
+
+    names = pilot.list_values(f"/groups/{group_id}/members", "displayName")
+
+    assert names == ["pilot", "Émile", "member"]

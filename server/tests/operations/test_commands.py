@@ -70,6 +70,21 @@ def test_migrate_reports_corrupt_database_and_leaves_it(tmp_path):
     assert path.read_bytes() == b"not a database" * 100
 
 
+def test_migrate_creates_database_that_only_its_owner_can_read(tmp_path):
+    run_command(tmp_path / "driftline.sqlite", "migrate")
+
+    assert (tmp_path / "driftline.sqlite").stat().st_mode & 0o077 == 0
+
+
+def test_migrate_reports_damaged_page(tmp_path, empty_database_path):
+    path = tmp_path / "driftline.sqlite"
+    path.write_bytes(empty_database_path.read_bytes()[:-4096] + bytes(4096))
+
+    result = run_command(path, "migrate")
+
+    assert result.output.startswith("The database at DATABASE_URL failed")
+
+
 def test_grant_applies_at_first_sign_in(server):
     run_command(server.database_path, "grant-premium", "Anna@Example.com", "--days", 36_500)
     server.run_jobs()

@@ -1,6 +1,13 @@
+import errno
+import sqlite3
+from contextlib import closing
+from tempfile import SpooledTemporaryFile
+
 import pytest
 from sqlalchemy import event
+from starlette.websockets import WebSocketDisconnect
 
+from driftline.realtime.connections import CloseCode
 from tests.support import bodies
 from tests.support.user import get_error
 
@@ -33,6 +40,15 @@ def test_full_disk_refuses_upload_and_stores_no_part_of_it(server, pilot, disk):
     assert server.count_rows("media") == 0
 
 
+def test_full_temporary_directory_refuses_upload_as_temporary_failure(pilot, monkeypatch):
+    def fail_write(*_):
+        raise OSError(errno.ENOSPC, "No space left on device")
+
+    monkeypatch.setattr(SpooledTemporaryFile, "write", fail_write)
+
+    assert get_error(pilot.post_media("track", bodies.create_track_file())) == STORAGE_UNAVAILABLE
+
+
 def test_full_disk_still_serves_reads(pilot, group_id, disk):
     disk.is_full = True
 
@@ -58,6 +74,43 @@ def test_storage_failure_is_logged_without_positions(pilot, link_id, disk, caplo
 
     assert "disk is full" in caplog.text
     assert "106.6" not in caplog.text
+
+
+@pytest.fixture
+def locking_connection(server, pilot):
+    """Another program's open write transaction."""
+    event.listen(
+        server.state.database.engine,
+        "checkout",
+        lambda connection, *_: connection.execute("PRAGMA busy_timeout = 0"),
+    )
+    with closing(sqlite3.connect(server.database_path, isolation_level=None)) as connection:
+        connection.execute("BEGIN IMMEDIATE")
+        yield connection
+
+
+def test_locked_database_refuses_write(pilot, locking_connection):
+    assert get_error(pilot.patch("/users/me", {"theme": "dark"})) == STORAGE_UNAVAILABLE
+
+
+def test_locked_database_still_serves_reads(pilot, locking_connection):
+    assert pilot.get("/users/me").status_code == 200
+
+
+def test_write_refused_by_locked_database_is_applied_on_retry(pilot, locking_connection):
+    pilot.patch("/users/me", {"theme": "dark"}, headers={"Idempotency-Key": "key"})
+    locking_connection.close()
+
+    pilot.patch("/users/me", {"theme": "dark"}, headers={"Idempotency-Key": "key"})
+
+    assert pilot.get_json("/users/me")["theme"] == "dark"
+
+
+def test_locked_database_tells_socket_to_reconnect(pilot, locking_connection):
+    with pytest.raises(WebSocketDisconnect) as disconnect, pilot.open_socket():
+        pass
+
+    assert disconnect.value.code == CloseCode.TRY_AGAIN
 
 
 def test_health_reports_corrupt_database(server):

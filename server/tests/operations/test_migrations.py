@@ -1,6 +1,7 @@
 """tests/fixtures/database-v1.sql is a database at the first migration. Never change it."""
 
 import json
+import re
 import sqlite3
 import sys
 from contextlib import closing
@@ -37,14 +38,13 @@ def test_migrations_match_models(empty_database_path, capsys):
 
 
 def test_every_table_of_fixture_has_readable_rows(server):
-    with Session(server.state.database.engine) as session:
-        empty_table_names = [
-            name
-            for name, table in SQLModel.metadata.tables.items()
-            if not session.exec(select(*table.columns)).all()
-        ]
+    names = re.findall(r'CREATE TABLE "?(\w+)', FIXTURE_PATH.read_text())
+    tables = [SQLModel.metadata.tables[name] for name in names if name != "alembic_version"]
 
-    assert empty_table_names == []
+    with Session(server.state.database.engine) as session:
+        empty_tables = [each for each in tables if not session.exec(select(*each.columns)).all()]
+
+    assert empty_tables == []
 
 
 def test_shared_flight_of_fixture_opens(server):

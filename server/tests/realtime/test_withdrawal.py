@@ -1,11 +1,12 @@
 """What stays visible after a flight, a chase or a session has ended."""
 
 from tests.support import bodies
-from tests.support.bodies import START_TIME, create_position_message, create_track_message
-
-
-def create_withdrawal_message():
-    return bodies.create_message("position", position=None, groupIds=[])
+from tests.support.bodies import (
+    START_TIME,
+    create_position_message,
+    create_track_message,
+    create_withdrawal_message,
+)
 
 
 def test_null_position_removes_pilot_from_group_map(pilot, member, group_id):
@@ -26,6 +27,12 @@ def test_null_position_hides_track(pilot, member, group_id):
     pilot.send_messages(create_withdrawal_message())
 
     assert member.get(f"/live/tracks/{pilot.id}/flight").status_code == 404
+
+
+def test_null_position_deletes_track_points_of_same_batch(server, pilot, link_id):
+    pilot.send_messages(create_track_message([0]), create_withdrawal_message())
+
+    assert server.count_rows("live_track_point") == 0
 
 
 def test_null_position_needs_no_audience(pilot):

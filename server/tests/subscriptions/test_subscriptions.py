@@ -109,3 +109,35 @@ def test_lapse_does_not_interrupt_chase(server, pilot, link_id):
     )
 
     assert refusals == [None, None]
+
+
+@pytest.mark.parametrize(("hours", "expected_count"), [(95, 1), (96, 0)])
+def test_live_share_of_pilot_ends_four_days_after_lapse(
+    server, pilot, group_id, hours, expected_count
+):
+    pilot.share_live(group_id)
+    server.sign_in("pilot", premium=False)
+    server.clock.advance(hours=hours)
+
+    server.run_jobs()
+
+    assert len(pilot.get_json("/live/shares")["shares"]) == expected_count
+
+
+def test_chase_ends_four_days_after_lapse_of_pilot(server, pilot, link_id):
+    server.sign_in("pilot", premium=False)
+    server.clock.advance(days=4)
+
+    server.run_jobs()
+
+    assert pilot.get_json("/chase")["link"] is None
+
+
+def test_lapse_does_not_affect_driver(server, group_id, driver, link_id):
+    driver.share_live(group_id, "driver")
+    server.sign_in("driver", premium=False)
+    server.clock.advance(days=4)
+
+    server.run_jobs()
+
+    assert (server.count_rows("live_share"), bool(driver.get_json("/chase")["link"])) == (1, True)

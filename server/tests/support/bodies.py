@@ -67,6 +67,10 @@ def create_position_message(t=START_TIME, group_ids=(), **overrides):
     return create_message("position", position=position | overrides, groupIds=list(group_ids))
 
 
+def create_withdrawal_message():
+    return create_message("position", position=None, groupIds=[])
+
+
 def create_track_message(times):
     return create_message("track_point", flightId="flight", points=[create_point(t) for t in times])
 

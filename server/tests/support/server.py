@@ -4,14 +4,14 @@ import re
 import sqlite3
 from contextlib import closing, contextmanager
 from datetime import UTC, datetime, timedelta
-from queue import Queue
 
+from fastapi.datastructures import State
 from fastapi.testclient import TestClient
 
 from dev import logins
 from dev.app import create_development_settings
 from dev.stand_ins import FakeReceiptVerifier
-from driftline.app import create_app
+from driftline.app import create_app, create_state
 from driftline.clock import convert_to_millis
 from driftline.jobs import run_jobs
 from driftline.winds.netcdf_source import NetcdfWindSource
@@ -38,13 +38,13 @@ class FakeClock:
 
 class RecordingMailer:
     def __init__(self):
-        self.mails = Queue()
+        self.mails = []
+        self.is_down = False
 
     def send_mail(self, mail):
-        self.mails.put(mail)
-
-    def wait_for_mail(self):
-        return self.mails.get(timeout=TIMEOUT_S)
+        if self.is_down:
+            raise OSError(f"Refused {mail.recipient}: {mail.body}")
+        self.mails.append(mail)
 
 
 class Server:
@@ -61,13 +61,15 @@ class Server:
 
     def request_code(self, email):
         self.client.post("/auth/request-code", json={"email": email}).raise_for_status()
-        return re.search(r"\d{6}", self.mailer.wait_for_mail().body)[0]
+        return re.search(r"\d{6}", self.mailer.mails[-1].body)[0]
 
     def verify_code(self, email, code):
         return self.client.post("/auth/verify-code", json={"email": email, "code": code})
 
     def run_jobs(self):
-        self.client.portal.call(run_jobs, self.state.database, self.state.rate_limiter)
+        state = self.state
+        arguments = (state.database, state.rate_limiter, state.mail_sender, state.settings)
+        self.client.portal.call(run_jobs, *arguments)
 
     def execute_sql(self, statement):
         with closing(sqlite3.connect(self.database_path, isolation_level=None)) as connection:
@@ -81,21 +83,28 @@ class Server:
             return "\n".join(connection.iterdump())
 
 
+def create_test_app():
+    """The app has no state until `start_server` gives it one."""
+    app = create_app(State())
+    app.include_router(logins.router)
+    return app
+
+
 @contextmanager
-def start_server(data_directory, mailer=None):
+def start_server(data_directory, mailer=None, app=None):
     """Serve the migrated database in `data_directory`, with the production rate limits."""
     settings = create_development_settings(data_directory, port=8000)
     settings.rate_limit_factor = 1
     settings.map_directory = data_directory
     clock = FakeClock()
     mailer = mailer or RecordingMailer()
-    app = create_app(
+    app = app or create_test_app()
+    app.state = create_state(
         settings=settings,
         mailer=mailer,
         wind_source=NetcdfWindSource(data_directory),
         receipt_verifier=FakeReceiptVerifier(),
         clock=clock,
     )
-    app.include_router(logins.router)
     with TestClient(app) as client:
         yield Server(client, clock, mailer, data_directory / "driftline.sqlite")

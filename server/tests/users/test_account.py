@@ -2,6 +2,12 @@ from tests.support import bodies
 from tests.support.user import get_error
 
 
+def test_default_name_does_not_reveal_address(server):
+    result = server.verify_code("anna@example.com", server.request_code("anna@example.com"))
+
+    assert result.json()["account"]["displayName"] == "Balloonist"
+
+
 def test_update_keeps_omitted_fields(pilot):
     pilot.patch("/users/me", {"units": "imperial"})
 

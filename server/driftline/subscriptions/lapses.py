@@ -1,0 +1,37 @@
+"""What ends when premium does."""
+
+from sqlmodel import col, select, update
+
+from driftline.chase.models import ChaseLink, EndReason
+from driftline.chase.service import close_link
+from driftline.clock import DAY_MILLIS
+from driftline.realtime.models import LiveShare
+from driftline.realtime.sharing import stop_live_shares
+from driftline.transaction import Transaction
+from driftline.users.models import User
+
+# Longer than a gas flight, so that a lapse never interrupts one.
+GRACE_PERIOD_MILLIS = 4 * DAY_MILLIS
+
+
+def lapse_subscriptions(transaction: Transaction) -> None:
+    transaction.session.exec(
+        update(User)
+        .where(col(User.premium), col(User.premium_until) <= transaction.now)
+        .values(premium=False)
+    )
+
+
+def stop_lapsed_sharing(transaction: Transaction) -> None:
+    """End the live shares and the chase link that a pilot started with premium."""
+    cutoff = transaction.now - GRACE_PERIOD_MILLIS
+    lapsed_user_ids = select(User.id).where(col(User.premium_until) <= cutoff)
+    stop_live_shares(
+        transaction, col(LiveShare.role) == "pilot", col(LiveShare.user_id).in_(lapsed_user_ids)
+    )
+    open_links = select(ChaseLink).where(
+        ChaseLink.state != "ended", col(ChaseLink.pilot_id).in_(lapsed_user_ids)
+    )
+    for link in transaction.session.exec(open_links).all():
+        reason: EndReason = "ended" if link.state == "active" else "cancelled"
+        close_link(transaction, link, reason, link.pilot_id)
