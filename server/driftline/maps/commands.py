@@ -4,10 +4,11 @@ The builders are imported inside the commands, because the server needs neither 
 """
 
 import os
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from typing import Annotated
+from typing import TYPE_CHECKING, Annotated
 
 import typer
 
@@ -16,6 +17,9 @@ from driftline.maps.ground.commands import commands as ground_commands
 from driftline.maps.ground.tile_format import GROUND_TILE_ZOOM
 from driftline.maps.storage.region_file import REGION_SUFFIX
 from driftline.maps.tiling import MAX_ZOOM, Bounds
+
+if TYPE_CHECKING:
+    from driftline.maps.sources.elevation import ElevationGrid
 
 CORE_COUNT = os.cpu_count() or 1
 
@@ -34,17 +38,27 @@ def exit_on_file_error() -> Iterator[None]:
         raise typer.Exit(1) from error
 
 
+def read_elevation_files(paths: list[Path], bounds: Bounds) -> "ElevationGrid":
+    from driftline.maps.sources import elevation
+
+    grid = elevation.merge_grids([elevation.read_elevation_grid(path, bounds) for path in paths])
+    fraction = elevation.measure_covered_fraction(grid, bounds)
+    typer.echo(f"The elevation covers {fraction:.0%} of the region")
+    return grid
+
+
 @commands.command()
 def build_map(
     osm: Annotated[Path, typer.Option(exists=True, dir_okay=False, help="A .osm.pbf extract")],
     output: Annotated[Path, typer.Option(file_okay=False, help="The server's map directory")],
     elevation: Annotated[
-        Path | None, typer.Option(exists=True, dir_okay=False, help="A GeoTIFF or SRTM .hgt grid")
+        list[Path] | None,
+        typer.Option(exists=True, dir_okay=False, help="A GeoTIFF or SRTM .hgt grid; repeatable"),
     ] = None,
     elevation_credit: Annotated[
         str | None, typer.Option(help="The elevation source, for the map's attribution")
     ] = None,
-    name: Annotated[str | None, typer.Option(help="The region's name in the app")] = None,
+    name: Annotated[str | None, typer.Option(help="The name in the app, and of the file")] = None,
     bounds: Annotated[
         tuple[float, float, float, float] | None,
         typer.Option(metavar="WEST SOUTH EAST NORTH", help="Build only this part of the extract"),
@@ -54,17 +68,18 @@ def build_map(
 ) -> None:
     """Build a map region, with light and dark tiles and ground data, from OpenStreetMap."""
     from driftline.maps.builder.region import build_region
-    from driftline.maps.sources.elevation import read_elevation_grid
     from driftline.maps.sources.osm import read_osm_extract
 
     stem = osm.name.removesuffix(".pbf").removesuffix(".osm")
-    output_path = output / f"{stem}{REGION_SUFFIX}"
+    # Parts of one extract that have different names must not replace each other.
+    file_stem = "-".join(re.findall(r"\w+", (name or "").lower())) or stem
+    output_path = output / f"{file_stem}{REGION_SUFFIX}"
     with exit_on_file_error():
         typer.echo(f"Reading {osm}")
         extract = read_osm_extract(osm, Bounds(*bounds) if bounds else None)
         build_region(
             extract,
-            read_elevation_grid(elevation, extract.bounds) if elevation else None,
+            read_elevation_files(elevation, extract.bounds) if elevation else None,
             output_path,
             name=name or stem.removesuffix("-latest").replace("_", " ").title(),
             elevation_credit=elevation_credit,

@@ -75,6 +75,23 @@ def test_elevation_with_voids_is_accepted(tmp_path):
     assert list_tile_sets(tmp_path / "maps")[0].region.attribution.endswith("NASA SRTM")
 
 
+def test_parts_of_one_extract_with_different_names_are_both_kept(tmp_path):
+    run_small_build(tmp_path, "--name", "West valley", "--bounds", 10.03, 50.02, 10.04, 50.03)
+    run_small_build(tmp_path, "--name", "East valley", "--bounds", 10.04, 50.02, 10.05, 50.03)
+    file_names = sorted(path.name for path in (tmp_path / "maps").iterdir())
+    assert file_names == ["east-valley.region", "west-valley.region"]
+
+
+@pytest.mark.parametrize(("file_count", "expected"), [(1, "50%"), (2, "100%")])
+def test_build_reports_how_much_its_elevation_files_cover(tmp_path, file_count, expected):
+    options = []
+    for index, west in enumerate([10.025, 10.04][:file_count]):
+        elevations = np.full((30, 15), 300, np.int16)
+        path = write_geotiff(tmp_path / f"{index}.tif", elevations, west, 50.035, 0.001)
+        options += ["--elevation", path]
+    assert f"covers {expected} of the region" in run_small_build(tmp_path, *options).output
+
+
 def test_rebuilding_the_same_extract_keeps_the_version(tmp_path):
     versions = []
     for _ in range(2):

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from driftline.maps.errors import MapFileError
-from driftline.maps.sources.elevation import read_elevation_grid
+from driftline.maps.sources.elevation import ElevationGrid, merge_grids, read_elevation_grid
 from driftline.maps.tiling import Bounds
 from tests.maps.support import write_geotiff
 
@@ -68,3 +68,18 @@ def test_damaged_file_is_refused(tmp_path, name, message):
     (tmp_path / name).write_bytes(b"truncated")
     with pytest.raises(MapFileError, match=message):
         read_elevation_grid(tmp_path / name)
+
+
+def create_level_grid(elevation_m, west, north, step=0.5):
+    return ElevationGrid(np.full((3, 3), elevation_m, np.float32), west, north, step, step)
+
+
+def test_merged_grids_keep_their_positions():
+    grid = merge_grids([create_level_grid(100, 11, 50), create_level_grid(200, 10, 51)])
+    samples = grid.sample_elevations([11.7, 10.2, 10.2], [49.3, 50.8, 49.3])
+    assert samples == pytest.approx([100, 200, np.nan], nan_ok=True)
+
+
+def test_grids_of_different_cell_sizes_are_not_merged():
+    with pytest.raises(MapFileError, match="different cell sizes"):
+        merge_grids([create_level_grid(100, 11, 50), create_level_grid(200, 10, 51, step=0.25)])

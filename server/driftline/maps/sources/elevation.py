@@ -18,6 +18,7 @@ HGT_NAME_PATTERN = re.compile(r"([NS])(\d{2})([EW])(\d{3})", re.IGNORECASE)
 LOWEST_ELEVATION_M = -500
 HIGHEST_ELEVATION_M = 9000
 CROP_MARGIN_CELLS = 32
+COVERAGE_SAMPLES_PER_SIDE = 100
 GEOGRAPHIC_MODEL_TYPE = 2
 PIXEL_IS_POINT = 2
 FOOT_UNIT_CODES = {9002, 9003}
@@ -89,6 +90,31 @@ def read_elevation_grid(path: Path, bounds: Bounds | None = None) -> ElevationGr
     if np.isnan(elevations_m).all():
         raise MapFileError(f"{path} contains only voids.")
     return grid
+
+
+def merge_grids(grids: list[ElevationGrid]) -> ElevationGrid:
+    """Join neighbouring grids of one cell size. Cells that none of them covers are voids."""
+    steps = [(grid.latitude_step, grid.longitude_step) for grid in grids]
+    if not np.allclose(steps, steps[0]):
+        raise MapFileError(
+            f"The elevation files have different cell sizes, {steps} degrees. "
+            "Join them with `gdalwarp`."
+        )
+    north, west = max(grid.north for grid in grids), min(grid.west for grid in grids)
+    distances = np.array([(north - grid.north, grid.west - west) for grid in grids])
+    starts = np.rint(distances / steps[0]).astype(int)
+    stops = starts + [grid.elevations_m.shape for grid in grids]
+    elevations_m = np.full(stops.max(axis=0), np.nan, np.float32)
+    for grid, (top, left), (bottom, right) in zip(grids, starts, stops, strict=True):
+        window = elevations_m[top:bottom, left:right]
+        np.fmax(window, grid.elevations_m, out=window)
+    return replace(grids[0], elevations_m=elevations_m, west=west, north=north)
+
+
+def measure_covered_fraction(grid: ElevationGrid, bounds: Bounds) -> float:
+    longitudes = np.linspace(bounds.west, bounds.east, COVERAGE_SAMPLES_PER_SIDE)
+    latitudes = np.linspace(bounds.south, bounds.north, COVERAGE_SAMPLES_PER_SIDE)
+    return float(np.isfinite(grid.sample_elevations(longitudes, latitudes[:, np.newaxis])).mean())
 
 
 def read_hgt(path: Path) -> ElevationGrid:

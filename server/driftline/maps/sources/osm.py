@@ -49,7 +49,10 @@ def read_osm_extract(path: Path, bounds: Bounds | None = None) -> OsmExtract:
         features = [*read_points(path), *read_lines(path), *read_areas(path)]
         file_bounds = read_declared_bounds(path) or bounds or estimate_bounds(features)
     except (DataLayerError, DataSourceError) as error:
-        raise MapFileError(f"{path} is not a readable OpenStreetMap extract: {error}") from error
+        raise MapFileError(
+            f"{path} is not a readable OpenStreetMap extract; expected a whole .osm.pbf file or "
+            f"an uncompressed .osm file. {error}"
+        ) from error
     if not features:
         raise MapFileError(f"{path} contains no map features.")
     if file_bounds is None:
