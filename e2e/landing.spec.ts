@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { flyBalloon, startRecording } from "./support/flight";
-import { addGasPlan } from "./support/landing";
+import { addGasPlan, getFieldRow } from "./support/landing";
 import { addBalloon, addPlan } from "./support/plan";
 
 async function openAssessment(phone, planChanges = {}) {
@@ -8,11 +8,6 @@ async function openAssessment(phone, planChanges = {}) {
   await addPlan(phone, planChanges);
   await phone.tap("Assess landing area");
   await expect(phone.getButton("Back, Landing area")).toBeVisible();
-}
-
-/** The list row, whose label goes on after the field's name. The map marker's label ends there. */
-function getFieldRow(phone, rank) {
-  return phone.getButton(new RegExp(`^Field ${rank}: .*Descend`));
 }
 
 test("a plan in the demo region leads to an intended field, which survives a restart offline", async ({

@@ -8,6 +8,8 @@ import { getTimeZone } from "@/domain/time/timeZone";
 import type { LandingLimits } from "./landingConditions";
 import type { LandingSubject } from "./landingSubject";
 
+/** Fields are looked for this long before and after the predicted descent. */
+export const SEARCH_WINDOW_MIN = 15;
 const MAX_MIN_BEFORE_DESCENT = 60;
 const MAX_MIN_AFTER_DESCENT = 120;
 /** How far past the predicted descent to look while the endurance is unknown. */
@@ -25,7 +27,7 @@ export interface TimeLimits {
 
 export interface DescentOptions {
   timeLimits: TimeLimits;
-  /** For a descent at each minute around the predicted one, up to the first limit. Not empty. */
+  /** For a descent at each minute around the predicted one. Not empty. */
   touchdowns: Touchdown[];
 }
 
@@ -78,7 +80,8 @@ export function* createDescentOptionsTask({
     descentStartMin + MAX_MIN_AFTER_DESCENT
   );
   const descentMin = durationMin - descentStartMin;
-  const untilMin = Math.ceil(Math.max(descentStartMin, limitMin - descentMin));
+  // A pilot who is over a lake at sunset, or short of fuel, still needs the fields ahead.
+  const untilMin = Math.ceil(Math.max(descentStartMin + SEARCH_WINDOW_MIN, limitMin - descentMin));
   const fromMin = Math.max(0, Math.floor(descentStartMin) - MAX_MIN_BEFORE_DESCENT);
   return {
     timeLimits,

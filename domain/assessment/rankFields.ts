@@ -10,18 +10,13 @@ import {
 import { findZonesAt, type ZoneIndex } from "@/domain/overlays/zoneIndex";
 import type { Task } from "@/domain/tasks/task";
 import type { CandidateField, FieldKind, GroundData } from "@/domain/terrain/groundData";
-import type { DescentOptions, TimeLimits } from "./descentOptions";
+import { type DescentOptions, SEARCH_WINDOW_MIN, type TimeLimits } from "./descentOptions";
 import { type FieldApproach, measureApproach } from "./fieldApproach";
 import { type FieldReason, listFieldReasons } from "./fieldReasons";
 import { findTouchingPlaces, overlapsZone } from "./fieldRestrictions";
 import { getWorstLevel, type Level, listKnownLevels } from "./level";
 import type { PilotPlace } from "./pilotPlace";
-import {
-  findReachableFields,
-  type ReachableField,
-  SEARCH_WINDOW_MIN,
-  selectTouchdowns,
-} from "./reachableFields";
+import { findReachableFields, type ReachableField, selectTouchdowns } from "./reachableFields";
 
 const RANKED_FIELD_COUNT = 5;
 /** Only this many fields have their approach measured. */

@@ -4,6 +4,7 @@ import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import type { Touchdown } from "@/domain/landing/touchdowns";
 import type { Task } from "@/domain/tasks/task";
 import type { CandidateField, GroundData } from "@/domain/terrain/groundData";
+import { SEARCH_WINDOW_MIN } from "./descentOptions";
 import {
   createLocalPlane,
   getNearestFraction,
@@ -11,8 +12,6 @@ import {
   type PlanePoint,
 } from "./localPlane";
 
-/** Fields are looked for this long before and after the predicted descent. */
-export const SEARCH_WINDOW_MIN = 15;
 /** The search follows every few touchdowns; a shortlisted field is then measured against all. */
 const SEARCH_POINT_COUNT = 6;
 /** However certain the wind is, low flight steers a balloon by this fraction of its drift, up to a limit. */

@@ -6,3 +6,8 @@ export async function addGasPlan(phone: Phone) {
   await addPlan(phone, { altitudeSteps: [{ altitudeM: 1500, fromMin: 0 }], durationMin: 72 * 60 });
   await addBalloon(phone, { type: "gas" });
 }
+
+/** The list row, whose label goes on after the field's name. The map marker's label ends there. */
+export function getFieldRow(phone: Phone, rank: number) {
+  return phone.getButton(new RegExp(`^Field ${rank}: .*Descend`));
+}

@@ -46,6 +46,12 @@ test("a field just past the searched 15 minutes gets its own landing time", () =
   expect(descent.landingMin - subject.prediction.durationMin).toBeCloseTo(17, 0);
 });
 
+test("after sunset a field ahead is still suggested, with a caution", () => {
+  const options = { ...NORTH_WIND, startTime: Date.parse("2026-06-20T20:00:00Z") };
+  const { reasons } = findMeadow(rankFields({}, options, getSamplePosition(700, -800)));
+  expect(reasons[0]).toEqual({ kind: "outsideDaylight", level: "caution" });
+});
+
 test("a power line downwind is the field's first reason", () => {
   expect(findMeadow(rankFields({}, { directionDeg: 270 })).reasons[0]).toMatchObject({
     hazard: { distanceM: expect.closeTo(103, -1), kind: "powerLine", side: "downwind" },
