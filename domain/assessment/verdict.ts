@@ -100,10 +100,7 @@ function limitToUnknown(reason: GroundReason): GroundReason {
   return { ...reason, level: getWorstLevel([reason.level, "unknown"]) };
 }
 
-function gradeZones({ hasZonesNearby, inZone, zoneNames }: LandingShares): GroundReason {
-  if (!hasZonesNearby) {
-    return { kind: "noZones", level: "unknown" };
-  }
+function gradeZones({ inZone, zoneNames }: LandingShares): GroundReason {
   const level = getLevel(inZone, ZONE_THRESHOLDS);
   const reason: GroundReason = { kind: "zone", level, share: inZone, zoneNames };
   return inZone > 0 ? limitToUnknown(reason) : reason;
@@ -125,7 +122,7 @@ function listCoverReasons({ cover }: LandingShares, verdictKind: VerdictKind): G
 
 function listGroundReasons(shares: LandingShares, verdictKind: VerdictKind): GroundReason[] {
   const { cover, nearPowerLine, notAssessed, onSteepSlope } = shares;
-  const reasons = [gradeZones(shares)];
+  const reasons = shares.hasZonesNearby ? [gradeZones(shares)] : [];
   if (notAssessed >= MIN_UNKNOWN_SHARE) {
     reasons.unshift({ kind: "outsideMap", level: "unknown", share: notAssessed });
   }
@@ -169,6 +166,9 @@ export function createVerdict(
 ): Verdict {
   const kind = getVerdictKind(shares);
   const groundReasons = sortBySeverity(listGroundReasons(shares, kind));
+  if (!shares.hasZonesNearby) {
+    groundReasons.push({ kind: "noZones", level: "unknown" });
+  }
   const groundLevel = getWorstLevel([
     KIND_LEVELS[kind],
     shares.notAssessed >= MIN_UNKNOWN_SHARE ? "unknown" : "good",

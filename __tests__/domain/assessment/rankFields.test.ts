@@ -104,7 +104,7 @@ test("the intended field stays in the ranking when it is not among the best", ()
 });
 
 test("a field of the previous ranking stays ahead of a slightly better one", () => {
-  const previous = rankFields()[3];
+  const previous = rankFields().find(({ rank }) => rank === 4);
   const fields = rankFields({ previousFields: [previous] });
   expect(fields.find(({ field }) => field.id === previous.field.id).rank).toBeLessThan(4);
 });

@@ -1,6 +1,6 @@
 """Command-line entry points of the map builders.
 
-The builders are imported inside the commands, because the server needs neither matplotlib nor GDAL.
+Each command imports its builder, so that the server loads no matplotlib, SciPy or GDAL.
 """
 
 import os
@@ -13,7 +13,6 @@ from typing import TYPE_CHECKING, Annotated
 import typer
 
 from driftline.maps.errors import MapFileError
-from driftline.maps.ground.commands import commands as ground_commands
 from driftline.maps.ground.tile_format import GROUND_TILE_ZOOM
 from driftline.maps.storage.region_file import REGION_SUFFIX
 from driftline.maps.tiling import MAX_ZOOM, Bounds
@@ -24,7 +23,6 @@ if TYPE_CHECKING:
 CORE_COUNT = os.cpu_count() or 1
 
 commands = typer.Typer()
-commands.add_typer(ground_commands)
 
 WorkerCountOption = Annotated[int, typer.Option(min=1, help="The number of drawing processes")]
 
@@ -106,3 +104,18 @@ def build_overview(
         build_bundle(sources, output, workers)
         build_vector_overview(sources, output)
     typer.echo(f"Wrote {output}")
+
+
+@commands.command()
+def build_world_elevation(
+    source: Annotated[Path, typer.Option(exists=True, dir_okay=False, help="pvlib's Altitude.h5")],
+    output: Annotated[Path, typer.Option(dir_okay=False, help="The ZIP file to write")],
+) -> None:
+    """Build the coarse world elevation that ships with the app."""
+    from driftline.maps.ground.world_elevation import read_altitude_grid, write_world_elevation
+
+    try:
+        grid = read_altitude_grid(source)
+    except (OSError, ValueError) as error:
+        raise typer.BadParameter(str(error), param_hint="--source") from error
+    write_world_elevation(grid, output)

@@ -5,7 +5,7 @@ import numpy as np
 import pytest
 from typer.testing import CliRunner
 
-from driftline.maps.ground.commands import commands
+from driftline.maps.commands import commands
 from driftline.maps.ground.world_elevation import GRID_SHAPE, SEA_LEVEL_VALUE, SOURCE_NODATA
 
 
@@ -19,7 +19,7 @@ def archive(tmp_path):
         dataset.createDimension("column", GRID_SHAPE[1])
         dataset.createVariable("Altitude", "u1", ("row", "column"), zlib=True)[:] = grid
     arguments = ["--source", str(tmp_path / "Altitude.h5"), "--output", str(tmp_path / "out.zip")]
-    CliRunner().invoke(commands, arguments, catch_exceptions=False)
+    CliRunner().invoke(commands, ["build-world-elevation", *arguments], catch_exceptions=False)
     with zipfile.ZipFile(tmp_path / "out.zip") as output:
         yield output
 
@@ -40,5 +40,5 @@ def test_coastal_depth_is_raised_to_sea_level(archive):
 def test_other_file_is_refused_without_output(tmp_path):
     (tmp_path / "notes.txt").write_text("no elevation")
     arguments = ["--source", str(tmp_path / "notes.txt"), "--output", str(tmp_path / "out.zip")]
-    assert CliRunner().invoke(commands, arguments).exit_code == 2
+    assert CliRunner().invoke(commands, ["build-world-elevation", *arguments]).exit_code == 2
     assert not (tmp_path / "out.zip").exists()
