@@ -3,9 +3,12 @@ import type { LatLon } from "@/domain/geo/position";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { type GpxField, GpxFileError, MAX_GPX_POINT_COUNT } from "./gpxFileError";
 import { parseGpxValue } from "./gpxValues";
+import { readPlainPoints } from "./plainPoints";
 
 const MAX_DEPTH = 32;
 const MAX_QUOTED_LENGTH = 40;
+const POINT_END_TAG = "</trkpt>";
+const LINE_CONTENT = /[^\r\n]+/g;
 
 /** A null field is absent from the file. */
 export interface GpxPoint extends LatLon {
@@ -56,12 +59,42 @@ export class GpxReader {
   }
 
   write(chunk: string): void {
-    this.parser.write(chunk);
+    let offset = 0;
+    for (
+      let tagOffset = chunk.indexOf(POINT_END_TAG);
+      tagOffset >= 0;
+      tagOffset = chunk.indexOf(POINT_END_TAG, offset)
+    ) {
+      const endOffset = tagOffset + POINT_END_TAG.length;
+      // The tag's last character closes no element when the tag lies in a comment or in CDATA.
+      this.parser.write(chunk.slice(offset, endOffset - 1));
+      const depth = this.paths.length;
+      this.parser.write(">");
+      const isBetweenPoints = this.paths.length < depth && this.paths.at(-1) === "/gpx/trk/trkseg";
+      offset = isBetweenPoints ? this.addPlainPoints(chunk, endOffset) : endOffset;
+    }
+    this.parser.write(chunk.slice(offset));
   }
 
   close(): GpxDocument {
     this.parser.close();
     return this.document;
+  }
+
+  /** Returns the offset at which the parser continues. It gets only the line breaks, to count them. */
+  private addPlainPoints(chunk: string, offset: number): number {
+    const { endOffset, points } = readPlainPoints(chunk, offset);
+    this.addPoints(points);
+    this.parser.write(chunk.slice(offset, endOffset).replace(LINE_CONTENT, " "));
+    return endOffset;
+  }
+
+  private addPoints(points: GpxPoint[]): void {
+    this.pointCount += points.length;
+    if (this.pointCount > MAX_GPX_POINT_COUNT) {
+      throw new GpxFileError({ code: "tooManyPoints" });
+    }
+    this.track.points.push(...points);
   }
 
   private readValue(field: GpxField, text: string): number {
@@ -78,17 +111,13 @@ export class GpxReader {
   }
 
   private openPoint({ lat = "", lon = "" }: SaxesTagPlain["attributes"]): void {
-    this.pointCount += 1;
-    if (this.pointCount > MAX_GPX_POINT_COUNT) {
-      throw new GpxFileError({ code: "tooManyPoints" });
-    }
     this.point = {
       altM: null,
       lat: this.readValue("lat", lat),
       lon: this.readValue("lon", lon),
       t: null,
     };
-    this.track.points.push(this.point);
+    this.addPoints([this.point]);
   }
 
   private openElement({ attributes, name }: SaxesTagPlain): void {

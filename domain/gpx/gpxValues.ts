@@ -34,6 +34,10 @@ function parseNumber(field: keyof typeof RANGES, text: string): number {
   return result.kind === "ambiguous" && field !== "ele" ? result.asDecimal : Number.NaN;
 }
 
+export function isInRange(field: keyof typeof RANGES, value: number): boolean {
+  return value >= RANGES[field].min && value <= RANGES[field].max;
+}
+
 /** Returns null when `text` is not a valid value of `field`. */
 export function parseGpxValue(field: GpxField, text: string): number | null {
   if (field === "time") {
@@ -41,5 +45,5 @@ export function parseGpxValue(field: GpxField, text: string): number | null {
     return Number.isNaN(time) ? null : time;
   }
   const value = parseNumber(field, text);
-  return value >= RANGES[field].min && value <= RANGES[field].max ? value : null;
+  return isInRange(field, value) ? value : null;
 }

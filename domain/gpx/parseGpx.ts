@@ -71,12 +71,25 @@ function* readDocument(
   return reader.close();
 }
 
+function isTimed(point: GpxPoint): point is TimedGpxPoint {
+  return point.t !== null;
+}
+
 /** Returns the timed `points` in time order, split at long pauses. */
 function* splitIntoRuns(points: GpxPoint[], counts: GpxPointCounts): Task<TimedGpxPoint[][]> {
-  const timedPoints = points.filter((point): point is TimedGpxPoint => point.t !== null);
+  const timedPoints: TimedGpxPoint[] = [];
+  let isSorted = true;
+  yield* forEachInSteps(points, (point) => {
+    if (isTimed(point)) {
+      isSorted &&= point.t >= (timedPoints.at(-1)?.t ?? point.t);
+      timedPoints.push(point);
+    }
+  });
   counts.untimed += points.length - timedPoints.length;
-  yield;
-  timedPoints.sort((first, second) => first.t - second.t);
+  // A sort cannot yield, and takes a frame or more on a three-day track.
+  if (!isSorted) {
+    timedPoints.sort((first, second) => first.t - second.t);
+  }
   const runs: TimedGpxPoint[][] = [];
   yield* forEachInSteps(timedPoints, (point, index) => {
     const intervalMillis = index === 0 ? null : point.t - timedPoints[index - 1].t;

@@ -138,3 +138,19 @@ test("a file that is cut off anywhere is refused", () => {
     { seed: 1 }
   );
 });
+
+test.each([
+  ["a comment", `<!-- ${createPoint(4)}${createPoint(6)} -->`],
+  ["CDATA", `<![CDATA[${createPoint(4)}${createPoint(6)}]]>`],
+  ["an extension", `<extensions>${createPoint(4)}${createPoint(6)}</extensions>`],
+])("points inside %s are not part of the track", (_, markup) => {
+  expect(parseGpx(createFile([...TWO_POINTS, markup])).flights[0].points).toHaveLength(2);
+});
+
+test("a bad value after thousands of plain points is reported at its line", () => {
+  const points = Array.from({ length: 3000 }, (_, second) => createPoint(second));
+  expect(getFault(createFile([...points, createPoint(3000, { lat: "91.5" })]))).toMatchObject({
+    field: "lat",
+    lineNumber: 3001,
+  });
+});
