@@ -52,7 +52,7 @@ test("fuel is logged in two taps, refused above the remainder, and undone", asyn
   await expect(phone.getText("Tank 2 has only 20 kg left")).toBeVisible();
 
   await phone.tap("Undo last entry");
-  await phone.choose("Gauge reads");
+  await phone.choose("Amount left");
   await phone.choose("%");
   await phone.tap("Log 80% left");
   await expect(phone.getButton("Tank 2, 80% left")).toBeVisible();

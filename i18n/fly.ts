@@ -1,5 +1,6 @@
 import type { Hazard } from "@/domain/recording/hazards";
-import type { Formatter } from "./formatter";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { type Formatter, formatDuration } from "./formatter";
 
 export const flyText = {
   titles: {
@@ -16,9 +17,9 @@ export const flyText = {
   },
   abandon: "Start a new flight instead",
   abandonQuestion: {
-    title: "Give up the earlier flight?",
-    body: "It won’t be in the logbook, and you can record again.",
-    confirmLabel: "Give it up",
+    title: "Close the earlier flight?",
+    body: "Its track goes to the logbook, without its fuel or ballast entries.",
+    confirmLabel: "Close flight",
   },
   preflight: {
     title: "Ready when you are",
@@ -36,9 +37,10 @@ export const flyText = {
     gpsAccuracy: (accuracy: string): string => `Accurate to ${accuracy}`,
     gpsHint: "Needs a clear view of the sky",
     gpsOffHint: "Allow precise location to record",
-    usePlan: "Fly the plan",
+    flyPlan: "Fly the plan",
     planSummary: (duration: string, distance: string): string => `${duration} · ${distance}`,
     planElsewhere: (distance: string): string => `Its launch point is ${distance} from here`,
+    planOtherTime: (time: string): string => `It’s for ${time}`,
     noPlan: "No plan",
     noPlanBody: "You can fly without one",
   },
@@ -60,17 +62,16 @@ export const flyText = {
   aloft: (elapsed: string): string => `Aloft ${elapsed}`,
   instruments: {
     altitude: "Altitude MSL",
-    altitudeShort: "MSL",
-    heightLabels: { ground: "AGL", coarseGround: "Rough AGL", launch: "Over launch" },
+    msl: "MSL",
+    heightDatums: { ground: "AGL", coarseGround: "AGL, rough", launch: "over launch" },
     heightSuffixes: {
       ground: "above ground",
-      coarseGround: "above ground, roughly",
+      coarseGround: "AGL, roughly",
       launch: "above launch",
     },
-    unknownGround: "Height above ground unknown",
+    unknownGround: "AGL unknown",
     vertical: "Vertical",
     groundSpeed: "Ground speed",
-    speedShort: "Speed",
     heading: "Heading",
   },
   signal: {
@@ -88,10 +89,10 @@ export const flyText = {
       body: "The phone’s location service is off. Turn it on to carry on.",
     },
   },
-  clockAhead: (offset: string) => ({
-    title: `The phone’s clock is ${offset} fast`,
-    body: "This flight’s times follow it. Correct it before you start the next one.",
-  }),
+  recovered: {
+    title: "Flight recovered from its track",
+    body: "Its balloon and its fuel or ballast entries were damaged. Recording carries on.",
+  },
   storageFull: {
     title: "Phone storage is full",
     body: "The flight isn’t being saved. Free some space and keep Driftline open: it will catch up.",
@@ -140,7 +141,8 @@ export const flyText = {
     field: "Field",
     fieldLabel: "Start down in time for your field",
     inMinutes: (minutes: number): string => `${minutes} min`,
-    assess: "Assess landing area",
+    assess: "Assess",
+    assessLabel: "Assess landing area",
     descentLabel: (minutes: number): string =>
       minutes === 0 ? "Start down now" : `Start down in ${minutes} min`,
   },
@@ -174,6 +176,15 @@ export const flyText = {
     },
   },
 };
+
+/** `offsetMillis` is how far the phone's clock is ahead. */
+export function describeClockError(offsetMillis: number): { body: string; title: string } {
+  const offset = formatDuration(Math.abs(offsetMillis) / MILLIS_PER_MINUTE);
+  return {
+    title: `The phone’s clock is ${offset} ${offsetMillis > 0 ? "fast" : "slow"}`,
+    body: "Set the date and time to automatic in the phone’s settings.",
+  };
+}
 
 export function describeHazard(hazard: Hazard, format: Formatter): { body: string; title: string } {
   const distance = format.distance(hazard.distanceM).text;

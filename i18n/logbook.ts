@@ -2,6 +2,7 @@ import moment from "moment-timezone";
 import { getLaunchTimeZone } from "@/domain/logbook/flightList";
 import type { FlightSummary } from "@/domain/recording/flightSummary";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import type { DisplayUnits } from "@/domain/units/units";
 import {
   formatAge,
   formatCount,
@@ -40,7 +41,7 @@ export const logbookText = {
     action: "Export logbook as CSV",
     fileName: "Driftline logbook.csv",
     balloonTypes: { hotAir: "Hot air", gas: "Gas" },
-    getHeader: (distanceUnit: string, altitudeUnit: string): string[] => [
+    getHeader: ({ altitude, distance, mass }: DisplayUnits): string[] => [
       "Take-off (local)",
       "Landing (local)",
       "Time zone",
@@ -48,8 +49,9 @@ export const logbookText = {
       "Balloon",
       "Type",
       "Duration (min)",
-      `Distance (${distanceUnit})`,
-      `Highest (${altitudeUnit} MSL)`,
+      `Distance (${distance})`,
+      `Highest (${altitude} MSL)`,
+      `Fuel or ballast used (${mass})`,
       "Launch latitude",
       "Launch longitude",
       "Landing latitude",
@@ -63,7 +65,7 @@ export const logbookText = {
     duration: "Duration",
     distance: "Distance",
     highest: "Highest MSL",
-    imported: "Imported",
+    sources: { recorded: null, imported: "Imported", recovered: "Recovered from its track" },
     missing: {
       title: "This flight isn’t in your logbook",
       body: "It may have been deleted, or it was recorded on another phone.",
@@ -109,7 +111,7 @@ export const logbookText = {
     none: "Nothing was logged during this flight.",
     total: (amount: string): string => `${amount} used`,
     used: (name: string, amount: string): string => `${name}: ${amount} used`,
-    atLaunch: (name: string, amount: string): string => `${name}: started with ${amount}`,
+    atLaunch: (name: string, amount: string): string => `${name}: ${amount} before take-off`,
     left: (amount: string): string => `${amount} left`,
   },
   winds: {
@@ -119,7 +121,7 @@ export const logbookText = {
     lastHours: (duration: string): string => `They cover the last ${duration} of the flight.`,
   },
   showAll: (count: number): string => `Show all ${formatNumber(count)}`,
-  notes: { title: "Notes", add: "Add notes", hint: "Passengers, weather, the landowner’s name" },
+  notes: { title: "Notes", add: "Add notes", hint: "Passengers, weather, landowner" },
   edit: {
     title: "Name and notes",
     action: "Edit name and notes",
@@ -193,7 +195,7 @@ export function getGpxFileName(summary: FlightSummary): string {
   const title = getFlightTitle(summary, getLaunchTimeZone(summary.thumbnail));
   // A file name holds 255 bytes, and a character takes up to four.
   const shortTitle = Array.from(title).slice(0, 50).join("");
-  return `${formatLaunchTime(summary, "YYYY-MM-DD")} ${shortTitle}.gpx`;
+  return `${formatLaunchTime(summary, "YYYY-MM-DD HHmm")} ${shortTitle}.gpx`;
 }
 
 /** Returns "40 s" below a minute, so that a short recording does not read as zero. */

@@ -24,11 +24,17 @@ export const supplyText = {
   belowReserve: (reserveMin: number): string => `Less than your ${reserveMin} min reserve`,
   enduranceUnknown: "Endurance shows after an hour of ballast use",
   reserveNote: (reserveMin: number): string => `Includes your ${reserveMin} min reserve`,
-  inReserve: (reserveMin: number): string => `Into your ${reserveMin} min reserve: land now`,
+  inReserve: {
+    hotAir: "In your reserve, at your burn rate. Read the gauges.",
+    gas: "In your reserve, at your average use",
+  },
+  finalReading: (usedAmount: string | null): string =>
+    usedAmount ? `${usedAmount} used so far. Add what’s left.` : "Add what’s left, for the logbook",
   entry: {
+    titles: { fuel: "Log fuel", ballast: "Log ballast", gas: "Log gas" },
     supply: "Log for",
     mode: "Kind of entry",
-    modes: { used: "Amount used", remaining: "Gauge reads" },
+    modes: { used: "Amount used", remaining: "Amount left" },
     unit: "Unit",
     units: { kg: "kg", lb: "lb", L: "litres", gal: "gal", "%": "%" },
     remainder: (name: string, amount: string): string => `${name}: ${amount} left`,
@@ -36,7 +42,8 @@ export const supplyText = {
       used: (amount: string): string => `Log ${amount} used`,
       remaining: (amount: string): string => `Log ${amount} left`,
     },
-    other: { used: "Other amount", remaining: "Other reading" },
+    other: "Other amount",
+    otherHint: "Other",
     submit: "Log",
     submitLabel: "Log this amount",
     undoLast: "Undo last entry",
@@ -44,7 +51,7 @@ export const supplyText = {
     invalid: "Enter an amount above zero",
     logged: (name: string, used: string, left: string): string =>
       `${name}: ${used} used, ${left} left`,
-    lastEntry: (time: string): string => `Last entry, ${time}`,
+    lastEntry: (age: string): string => `Last entry, ${age} ago`,
   },
 };
 

@@ -14,6 +14,7 @@ export function createSummary(fields = {}) {
     source: "recorded",
     startedAt: START_TIME,
     thumbnail: [LAUNCH],
+    usedKg: null,
     ...fields,
   };
 }

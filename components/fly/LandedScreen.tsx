@@ -19,6 +19,7 @@ import type { FlightSummary } from "@/domain/recording/flightSummary";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { flyText } from "@/i18n/fly";
+import { logbookText } from "@/i18n/logbook";
 import {
   continueRecording,
   discardRecording,
@@ -27,6 +28,7 @@ import {
 } from "@/store/recording/flightActions";
 import { requestConfirmation, showToast } from "@/store/useFeedbackStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
+import { FinalReadingRow } from "./supplies/FinalReadingRow";
 
 const text = flyText.landed;
 
@@ -41,7 +43,7 @@ function SummaryCard({ summary }: { summary: FlightSummary }): ReactNode {
         distanceM={summary.pointCount > 0 ? distanceM : null}
         endedAt={startedAt + durationMillis}
         maxAltitudeM={maxAltitudeM}
-        remarks={[balloonName]}
+        remarks={[balloonName, logbookText.flight.sources[summary.source]]}
         startedAt={startedAt}
         timeZone={getLaunchTimeZone(thumbnail)}
       />
@@ -89,6 +91,7 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
         >
           <PartnerMessage />
           {summary ? <SummaryCard summary={summary} /> : null}
+          {flight.profile ? <FinalReadingRow flight={flight} profile={flight.profile} /> : null}
           <SharingCard />
           <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />
           <TextField

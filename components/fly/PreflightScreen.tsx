@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
+import { ClockNotice } from "@/components/chase/ClockNotice";
 import { PartnerMessage } from "@/components/chase/CrewMessages";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { AppText } from "@/components/ui/AppText";
@@ -13,22 +14,34 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
-import { useFlightSetup } from "@/hooks/useFlightSetup";
+import { type PlanOffer, useFlightSetup } from "@/hooks/useFlightSetup";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useServices } from "@/hooks/useServices";
 import { flyText } from "@/i18n/fly";
-import { formatDuration } from "@/i18n/formatter";
+import { type Formatter, formatDuration, formatTime } from "@/i18n/formatter";
 import { type StartResult, startRecording } from "@/store/recording/flightActions";
 import { useLocationStore } from "@/store/useLocationStore";
 import { BalloonRow, GpsRow } from "./PreflightRows";
 
 const text = flyText.preflight;
 
+function describePlanOffer(offer: PlanOffer, format: Formatter): string {
+  const { distanceM, durationMin, otherLaunchTime, remoteDistanceM } = offer;
+  if (remoteDistanceM !== null) {
+    return text.planElsewhere(format.distance(remoteDistanceM).text);
+  }
+  return otherLaunchTime === null
+    ? text.planSummary(formatDuration(durationMin), format.distance(distanceM).text)
+    : text.planOtherTime(formatTime(otherLaunchTime, "weekdayTime"));
+}
+
 export function PreflightScreen(): ReactNode {
   const services = useServices();
   const format = useFormatter();
   const { planOffer, setIsPlanUsed, setup } = useFlightSetup();
   const hasPermission = useLocationStore((state) => state.permission === "granted");
+  const isShortWindow = useIsShortWindow();
   const [status, setStatus] = useState<StartResult | "idle" | "starting">("idle");
 
   async function handleStart(): Promise<void> {
@@ -57,7 +70,8 @@ export function PreflightScreen(): ReactNode {
     <Screen footer={footer} kind="tab" title={flyText.titles.preflight}>
       <LocationNotice />
       <PartnerMessage />
-      {hasPermission ? (
+      <ClockNotice />
+      {hasPermission && !isShortWindow ? (
         <Column gap="sm" style={styles.introduction}>
           <Illustration />
           <AppText isCentered role="heading" variant="heading">
@@ -75,15 +89,8 @@ export function PreflightScreen(): ReactNode {
           <SwitchRow
             icon="vector-polyline"
             onChange={setIsPlanUsed}
-            subtitle={
-              planOffer.remoteDistanceM === null
-                ? text.planSummary(
-                    formatDuration(planOffer.durationMin),
-                    format.distance(planOffer.distanceM).text
-                  )
-                : text.planElsewhere(format.distance(planOffer.remoteDistanceM).text)
-            }
-            title={text.usePlan}
+            subtitle={describePlanOffer(planOffer, format)}
+            title={text.flyPlan}
             value={setup.plan !== null}
           />
         ) : (

@@ -5,6 +5,7 @@ import { convertToBaseUnit } from "@/domain/units/units";
 import { describeVerdict } from "@/i18n/assessment";
 import { flyText } from "@/i18n/fly";
 import { type Formatter, formatDuration } from "@/i18n/formatter";
+import { IMMEDIATE_DESCENT_MIN } from "@/i18n/minutes";
 
 export interface RowSummary {
   subtitle: string;
@@ -45,7 +46,7 @@ export function summarizePrediction(
       ? `${ahead} · ${describeVerdict(assessment.verdict).toLowerCase()}`
       : ahead,
     title:
-      prediction.descentStartMin < 0.5
+      prediction.descentStartMin < IMMEDIATE_DESCENT_MIN
         ? text.descendNow(duration)
         : text.descendLater(formatDuration(prediction.descentStartMin), duration),
     tone: VERDICT_TONES[assessment?.verdict.groundLevel ?? "unknown"],
@@ -65,7 +66,7 @@ export function summarizeSteering(
     return { subtitle: words.unreachableBody(miss), title: words.unreachable, tone: "warning" };
   }
   const spread = format.distance(steering.missM + steering.radiusM).text;
-  if (steering.descentStartMin < 0.5) {
+  if (steering.descentStartMin < IMMEDIATE_DESCENT_MIN) {
     return { subtitle: words.spread(spread), title: words.startNow, tone: "success" };
   }
   const climbM = steering.altitudeM - request.start.altM;

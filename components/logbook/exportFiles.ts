@@ -13,7 +13,7 @@ export async function shareFlightGpx(
   { flight, summary }: SavedFlight
 ): Promise<void> {
   const points = await readTrack(files, flight);
-  const content = (await runTaskInSlices(createGpxWriteTask(flight, points))) ?? "";
+  const content = await runTaskInSlices(createGpxWriteTask(flight, points));
   await sharing.shareFile({
     content,
     mimeType: "application/gpx+xml",
@@ -26,6 +26,6 @@ export async function shareLogbookCsv(
   summaries: readonly FlightSummary[],
   units: DisplayUnits
 ): Promise<void> {
-  const content = (await runTaskInSlices(createLogbookCsvTask(summaries, units))) ?? "";
+  const content = await runTaskInSlices(createLogbookCsvTask(summaries, units));
   await sharing.shareFile({ content, mimeType: "text/csv", name: logbookText.csv.fileName });
 }

@@ -29,6 +29,9 @@ function createRow(summary: FlightSummary, units: DisplayUnits): Cell[] {
     Math.round(durationMillis / MILLIS_PER_MINUTE),
     Number(convertFromBaseUnit(distanceM, units.distance).toFixed(2)),
     maxAltitudeM === null ? null : Math.round(convertFromBaseUnit(maxAltitudeM, units.altitude)),
+    summary.usedKg === null
+      ? null
+      : Number(convertFromBaseUnit(summary.usedKg, units.mass).toFixed(1)),
     launch?.lat,
     launch?.lon,
     landing?.lat,
@@ -47,7 +50,7 @@ export function* createLogbookCsvTask(
   summaries: readonly FlightSummary[],
   units: DisplayUnits
 ): Task<string> {
-  const lines = [formatRow(logbookText.csv.getHeader(units.distance, units.altitude))];
+  const lines = [formatRow(logbookText.csv.getHeader(units))];
   yield* forEachInSteps(
     summaries,
     (summary) => lines.push(formatRow(createRow(summary, units))),

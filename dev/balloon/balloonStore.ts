@@ -8,6 +8,8 @@ export interface SimulatedBalloonState {
   launchAltitudeM: number;
   /** Null while the balloon is packed away and the simulated phone stands still. */
   position: TimedPosition | null;
+  /** How far the time of the fixes is ahead of the phone's clock. */
+  receiverOffsetMillis: number;
   /** Simulated seconds per real second. */
   speedFactor: number;
   /** Above the ground. Zero lands the balloon. */
@@ -21,6 +23,7 @@ export const useSimulatedBalloonStore = create<SimulatedBalloonState>()(
       hasSignal: true,
       launchAltitudeM: 0,
       position: null,
+      receiverOffsetMillis: 0,
       speedFactor: 1,
       targetHeightM: 0,
     }),

@@ -1,11 +1,17 @@
 import pLimit from "p-limit";
-import { getSimulatedTime, updateSimulator, useSimulatorStore } from "@/dev/simulator";
+import {
+  advanceClock,
+  getSimulatedTime,
+  updateSimulator,
+  useSimulatorStore,
+} from "@/dev/simulator";
 import { emitFixes } from "@/dev/standIns/location";
 import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
 import { reverseDirection } from "@/domain/geo/angles";
 import { expandBounds, getBounds } from "@/domain/geo/bounds";
 import { getDestination } from "@/domain/geo/geodesy";
 import type { LocationFix } from "@/domain/recording/locationFix";
+import { shiftTime } from "@/domain/recording/timeShift";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { isPreciseElevation, type Terrain } from "@/domain/terrain/terrain";
 import { MILLIS_PER_DAY, MILLIS_PER_HOUR } from "@/domain/time/epoch";
@@ -27,7 +33,7 @@ interface Environment {
 
 const runExclusively = pLimit(1);
 /** While the page was closed the balloon flew on, and the phone received nothing. */
-const pageLoadedAt = getSimulatedTime();
+let pageLoadedAt = getSimulatedTime();
 let environment: Environment | null = null;
 
 async function loadEnvironment(services: Services, position: TimedPosition): Promise<Environment> {
@@ -78,7 +84,11 @@ function flyStep(
 /** Flies the balloon up to the simulated time, and delivers the fixes as one batch. */
 export function advanceBalloon(services: Services): Promise<void> {
   return runExclusively(async () => {
-    const { hasSignal, position: start } = useSimulatedBalloonStore.getState();
+    const {
+      hasSignal,
+      position: start,
+      receiverOffsetMillis,
+    } = useSimulatedBalloonStore.getState();
     if (!start) {
       return;
     }
@@ -92,7 +102,11 @@ export function advanceBalloon(services: Services): Promise<void> {
       position = to;
     }
     useSimulatedBalloonStore.setState({ position });
-    await emitFixes(fixes.filter(({ t }) => hasSignal && t >= pageLoadedAt));
+    await emitFixes(
+      fixes
+        .filter(({ t }) => hasSignal && t >= pageLoadedAt)
+        .map((fix) => shiftTime(fix, receiverOffsetMillis))
+    );
   });
 }
 
@@ -105,6 +119,17 @@ export function setTargetHeight(targetHeightM: number): void {
     useSimulatedBalloonStore.setState({ launchAltitudeM: altitudeM, position });
     updateSimulator({ isReportingPosition: false });
   }
+}
+
+/** Changes the phone's clock, and the time of the fixes with it, while no time passes for the balloon. */
+export function shiftPhoneClock(shiftMillis: number): Promise<void> {
+  return runExclusively(() => {
+    advanceClock(shiftMillis);
+    pageLoadedAt += shiftMillis;
+    useSimulatedBalloonStore.setState(({ position }) => ({
+      position: position && shiftTime(position, shiftMillis),
+    }));
+  });
 }
 
 /** Ends the simulation, and puts the simulated phone back at the launch point. */

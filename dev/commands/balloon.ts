@@ -1,5 +1,10 @@
 import { type SimulatedBalloonState, useSimulatedBalloonStore } from "@/dev/balloon/balloonStore";
-import { advanceBalloon, setTargetHeight } from "@/dev/balloon/simulatedBalloon";
+import {
+  advanceBalloon,
+  packBalloon,
+  setTargetHeight,
+  shiftPhoneClock,
+} from "@/dev/balloon/simulatedBalloon";
 import { advanceClock } from "@/dev/simulator";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { ACTIVE_FLIGHT_BACKUP_PATH, ACTIVE_FLIGHT_PATH } from "@/services/flights/paths";
@@ -21,8 +26,16 @@ export function setBalloon(_services: Services, changes: Partial<SimulatedBalloo
   useSimulatedBalloonStore.setState(changes);
 }
 
-/** Truncates the record of the flight in progress and its backup. The next start finds the damage. */
-export async function truncateActiveFlight({ files }: Services): Promise<void> {
-  await files.write(ACTIVE_FLIGHT_PATH, "{");
-  await files.write(ACTIVE_FLIGHT_BACKUP_PATH, "{");
+export function changeClock(_services: Services, shiftMillis: number): Promise<void> {
+  return shiftPhoneClock(shiftMillis);
+}
+
+export function endBalloonSimulation(): Promise<void> {
+  return packBalloon();
+}
+
+/** Replaces the record of the flight in progress and its backup. The next start reads `text`. */
+export async function overwriteActiveFlight({ files }: Services, text: string): Promise<void> {
+  await files.write(ACTIVE_FLIGHT_PATH, text);
+  await files.write(ACTIVE_FLIGHT_BACKUP_PATH, text);
 }

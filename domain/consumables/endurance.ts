@@ -1,6 +1,7 @@
 import type { Flight } from "@/domain/recording/flight";
 import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getSupplies, getTotalRemaining } from "./supplies";
+import { getUsedKg } from "./supplyUsage";
 
 export interface Endurance {
   /** When the fuel or the ballast runs out. */
@@ -9,12 +10,13 @@ export interface Endurance {
   latestLandingAt: EpochMillis;
 }
 
-type FlightUsage = Pick<Flight, "events" | "profile" | "takeoffAt">;
+type FlightUsage = Pick<Flight, "events" | "profile" | "startedAt" | "takeoffAt">;
 
 /** Ballast has no hourly rate in the profile, and a shorter average says nothing about one. */
 const MIN_BALLAST_AVERAGE_MILLIS = MILLIS_PER_HOUR;
 
-function getEndTime({ events, profile, takeoffAt }: FlightUsage, now: EpochMillis) {
+function getEndTime(flight: FlightUsage, now: EpochMillis): EpochMillis | null {
+  const { events, profile, takeoffAt } = flight;
   if (!profile) {
     return null;
   }
@@ -25,10 +27,8 @@ function getEndTime({ events, profile, takeoffAt }: FlightUsage, now: EpochMilli
     return burningSince + hours * MILLIS_PER_HOUR;
   }
   const airborneMillis = now - (takeoffAt ?? now);
-  const usedKg = events
-    .filter((event) => event.kind === "ballast" && event.t >= (takeoffAt ?? now))
-    .reduce((sum, event) => sum + event.amount, 0);
-  if (airborneMillis < MIN_BALLAST_AVERAGE_MILLIS || usedKg === 0) {
+  const usedKg = getUsedKg(flight);
+  if (airborneMillis < MIN_BALLAST_AVERAGE_MILLIS || !usedKg) {
     return null;
   }
   return now + (getTotalRemaining(supplies, "ballast") / usedKg) * airborneMillis;

@@ -42,8 +42,8 @@ function findArrivalTime(points: readonly TrackPoint[], touchdown: TimedPosition
   return points[index].t;
 }
 
-/** Applies the recorder's take-off and landing detection to a finished track. */
-function* detectFlightTimes(points: readonly TrackPoint[]): Task<FlightTimes> {
+/** Applies the recorder's take-off and landing detection to a stored track. */
+export function* detectPhase(points: readonly TrackPoint[]): Task<FlightPhase> {
   const track: TrackPoint[] = [];
   let phase = { kind: "beforeTakeoff" } as FlightPhase;
   let nextCheckAt = points[0].t;
@@ -58,6 +58,11 @@ function* detectFlightTimes(points: readonly TrackPoint[]): Task<FlightTimes> {
     },
     POINTS_PER_STEP
   );
+  return phase;
+}
+
+function* detectFlightTimes(points: readonly TrackPoint[]): Task<FlightTimes> {
+  const phase = yield* detectPhase(points);
   const wholeTrack = { endedAt: getEndpoints(points).last.t, takeoffAt: null };
   if (phase.kind === "beforeTakeoff") {
     return wholeTrack;

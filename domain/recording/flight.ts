@@ -5,6 +5,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { WindLayer } from "@/domain/wind/windLayer";
+import type { FlightPhase } from "./flightPhase";
 import type { TimedPosition } from "./trackPoint";
 
 export const MAX_NAME_LENGTH = 80;
@@ -38,7 +39,8 @@ export interface Flight {
   plan: PlannedFlight | null;
   /** A copy, so that editing or deleting the profile leaves the flight unchanged. */
   profile: BalloonProfile | null;
-  source: "recorded" | "imported";
+  /** A recovered flight was rebuilt from its track after its record was damaged. */
+  source: "recorded" | "imported" | "recovered";
   /** The start of the recording, which can include time on the ground. */
   startedAt: EpochMillis;
   state: "recording" | "landed" | "saved";
@@ -46,6 +48,12 @@ export interface Flight {
   takeoffAt: EpochMillis | null;
   /** Added to every time in the track file: the sum of the clock changes during the flight. */
   timeOffsetMillis: number;
+}
+
+/** A flight that was started and is neither saved nor discarded. */
+export interface ActiveFlight {
+  flight: Flight;
+  phase: FlightPhase;
 }
 
 export function createPlannedFlight(

@@ -1,7 +1,10 @@
 import type { BalloonType } from "@/domain/balloon/balloonProfile";
+import { getUsedKg } from "@/domain/consumables/supplyUsage";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { sampleTrack } from "@/domain/planning/trackSampling";
+import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
+import { runTask, type Task } from "@/domain/tasks/task";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { Flight } from "./flight";
 import type { TimedPosition } from "./trackPoint";
@@ -26,6 +29,8 @@ export interface FlightSummary {
   startedAt: EpochMillis;
   /** At most 24 positions from launch to landing. Empty for a flight without fixes. */
   thumbnail: LatLon[];
+  /** The fuel or ballast used since the take-off. Null when none was logged. */
+  usedKg: number | null;
 }
 
 const THUMBNAIL_POINT_COUNT = 24;
@@ -34,7 +39,7 @@ const THUMBNAIL_DECIMALS = 4;
 const MIN_LEG_MILLIS = 20_000;
 const MIN_LEG_M = 20;
 
-export function getTrackDistanceM(points: readonly TimedPosition[]): number {
+function* measureDistanceM(points: readonly TimedPosition[]): Task<number> {
   const lastPoint = points.at(-1);
   if (!lastPoint) {
     return 0;
@@ -42,9 +47,9 @@ export function getTrackDistanceM(points: readonly TimedPosition[]): number {
   let distanceM = 0;
   let [legStart] = points;
   let nextCheckAt = legStart.t + MIN_LEG_MILLIS;
-  for (const point of points) {
+  yield* forEachInSteps(points, (point) => {
     if (point.t < nextCheckAt) {
-      continue;
+      return;
     }
     nextCheckAt = point.t + MIN_LEG_MILLIS;
     const legM = getDistanceM(legStart, point);
@@ -52,8 +57,12 @@ export function getTrackDistanceM(points: readonly TimedPosition[]): number {
       distanceM += legM;
       legStart = point;
     }
-  }
+  });
   return distanceM + getDistanceM(legStart, lastPoint);
+}
+
+export function getTrackDistanceM(points: readonly TimedPosition[]): number {
+  return runTask(measureDistanceM(points));
 }
 
 function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
@@ -64,7 +73,10 @@ function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
 }
 
 /** Summarizes the part of `points` between the take-off and the touchdown. */
-export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]): FlightSummary {
+export function* createSummaryTask(
+  flight: Flight,
+  points: readonly TimedPosition[]
+): Task<FlightSummary> {
   const startedAt = flight.takeoffAt ?? flight.startedAt;
   const endedAt = flight.endedAt ?? points.at(-1)?.t ?? startedAt;
   const flownPoints = points.slice(
@@ -74,7 +86,7 @@ export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]
   return {
     balloonName: flight.profile?.name ?? null,
     balloonType: flight.profile?.type ?? null,
-    distanceM: Math.round(getTrackDistanceM(flownPoints)),
+    distanceM: Math.round(yield* measureDistanceM(flownPoints)),
     durationMillis: Math.max(0, endedAt - startedAt),
     id: flight.id,
     maxAltitudeM:
@@ -87,5 +99,10 @@ export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]
     source: flight.source,
     startedAt,
     thumbnail: createThumbnail(flownPoints),
+    usedKg: getUsedKg(flight),
   };
+}
+
+export function summarizeFlight(flight: Flight, points: readonly TimedPosition[]): FlightSummary {
+  return runTask(createSummaryTask(flight, points));
 }

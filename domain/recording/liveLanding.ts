@@ -3,6 +3,7 @@ import { createDescentOptionsTask } from "@/domain/assessment/descentOptions";
 import type { IntendedField } from "@/domain/assessment/intendedField";
 import type { LandingLimits } from "@/domain/assessment/landingConditions";
 import type { PilotPlace } from "@/domain/assessment/pilotPlace";
+import type { RankedField } from "@/domain/assessment/rankFields";
 import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
 import { getEndurance } from "@/domain/consumables/endurance";
 import type { LatLon } from "@/domain/geo/position";
@@ -26,6 +27,8 @@ export interface LiveLandingInput {
   launchAltitudeM: number;
   places: readonly PilotPlace[];
   position: TimedPosition;
+  /** The ranking of the previous refresh, which is kept unless another is clearly better. */
+  previousFields: readonly RankedField[];
   target: IntendedField | null;
   windField: WindField;
   zones: ZoneIndex;
@@ -126,14 +129,14 @@ function* createCourseTask(input: LiveLandingInput): Task<Omit<LiveLanding, "ass
 }
 
 export function* createLiveLandingTask(input: LiveLandingInput): Task<LiveLanding> {
-  const { ground, isPremium, places, target, zones } = input;
+  const { ground, isPremium, places, previousFields, target, zones } = input;
   const course = yield* createCourseTask(input);
   if (!isPremium) {
     return { ...course, assessment: null };
   }
   const options = yield* createDescentOptionsTask(course);
   const assessment = yield* createAssessmentTask(
-    { ...course, ground, intendedFieldId: target?.id ?? null, places, zones },
+    { ...course, ground, intendedFieldId: target?.id ?? null, places, previousFields, zones },
     options
   );
   return { ...course, assessment };

@@ -1,5 +1,5 @@
 import { findInsertionIndex, isBeforeStart } from "@/domain/recording/fixFilter";
-import type { Flight } from "@/domain/recording/flight";
+import type { ActiveFlight, Flight } from "@/domain/recording/flight";
 import {
   advancePhase,
   dismissLanding,
@@ -30,12 +30,7 @@ import {
 } from "@/domain/wind/field/trackWinds";
 import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
-import {
-  type ActiveFlight,
-  deleteActiveFlight,
-  readActiveFlight,
-  writeActiveFlight,
-} from "./activeFlightFile";
+import { deleteActiveFlight, readActiveFlight, writeActiveFlight } from "./activeFlightFile";
 import { deleteFlight, saveFlight } from "./savedFlights";
 import { appendTrackPoints, readTrack } from "./trackFile";
 

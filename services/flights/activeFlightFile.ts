@@ -1,27 +1,34 @@
-import type { Flight } from "@/domain/recording/flight";
-import type { FlightPhase } from "@/domain/recording/flightPhase";
+import type { ActiveFlight } from "@/domain/recording/flight";
 import type { FileStore } from "@/services/files";
 import { ACTIVE_FLIGHT_BACKUP_PATH, ACTIVE_FLIGHT_PATH } from "./paths";
-import { readVersionedFile, writeVersionedFile } from "./versionedFile";
+import { findUnsavedTrack, recoverActiveFlight } from "./recoverFlight";
+import { ignoreDamagedFile, readVersionedFile, writeVersionedFile } from "./versionedFile";
 
-/** A flight that was started and is neither saved nor discarded. */
-export interface ActiveFlight {
-  flight: Flight;
-  phase: FlightPhase;
+async function restoreActiveFlight(files: FileStore): Promise<ActiveFlight | null> {
+  const backup = await readVersionedFile<ActiveFlight>(files, ACTIVE_FLIGHT_BACKUP_PATH).catch(
+    ignoreDamagedFile
+  );
+  if (backup) {
+    return backup;
+  }
+  const track = await findUnsavedTrack(files);
+  return track && recoverActiveFlight(track);
 }
 
-/** Reads the backup when the file is damaged, and rejects when that is missing or damaged too. */
+/** A damaged file is replaced by its backup, or else by what the track alone can tell. */
 export async function readActiveFlight(files: FileStore): Promise<ActiveFlight | null> {
   try {
     return await readVersionedFile<ActiveFlight>(files, ACTIVE_FLIGHT_PATH);
   } catch (error) {
-    const backup =
-      error instanceof SyntaxError &&
-      (await readVersionedFile<ActiveFlight>(files, ACTIVE_FLIGHT_BACKUP_PATH));
-    if (backup) {
-      return backup;
+    if (!(error instanceof SyntaxError)) {
+      throw error;
     }
-    throw error;
+    const active = await restoreActiveFlight(files);
+    // After a failed repair the next read restores the flight again.
+    await Promise.allSettled([
+      active ? writeActiveFlight(files, active) : deleteActiveFlight(files),
+    ]);
+    return active;
   }
 }
 

@@ -1,12 +1,19 @@
 /** Each saved flight has its own directory. The index repeats their summaries and can be rebuilt. */
 import pLimit from "p-limit";
 import type { Flight } from "@/domain/recording/flight";
-import { type FlightSummary, summarizeFlight } from "@/domain/recording/flightSummary";
+import { createSummaryTask, type FlightSummary } from "@/domain/recording/flightSummary";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import type { FileStore } from "@/services/files";
+import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { FLIGHTS_DIRECTORY, getFlightDirectory, getFlightPath, INDEX_PATH } from "./paths";
+import {
+  findUnsavedTrack,
+  readStoredTrack,
+  recoverFinishedFlight,
+  type StoredTrack,
+} from "./recoverFlight";
 import { writeTrack } from "./trackFile";
-import { readVersionedFile, writeVersionedFile } from "./versionedFile";
+import { ignoreDamagedFile, readVersionedFile, writeVersionedFile } from "./versionedFile";
 
 export interface SavedFlight {
   flight: Flight;
@@ -18,11 +25,8 @@ const FLIGHT_ID_PATTERN = /^[\w-]+$/;
 // Every change reads and rewrites the index, so changes run one at a time.
 const runExclusively = pLimit(1);
 
-function ignoreDamagedFile(error: unknown): null {
-  if (error instanceof SyntaxError) {
-    return null;
-  }
-  throw error;
+function readIndex(files: FileStore): Promise<FlightSummary[] | null> {
+  return readVersionedFile<FlightSummary[]>(files, INDEX_PATH).catch(ignoreDamagedFile);
 }
 
 function sortNewestFirst(summaries: FlightSummary[]): FlightSummary[] {
@@ -53,31 +57,58 @@ async function writeSavedFlight(files: FileStore, saved: SavedFlight): Promise<S
 
 /** Returns the saved flights, newest first. Reads no track file. */
 export async function listFlightSummaries(files: FileStore): Promise<FlightSummary[]> {
-  const index = await readVersionedFile<FlightSummary[]>(files, INDEX_PATH).catch(
-    ignoreDamagedFile
-  );
-  return index ?? rebuildIndex(files);
+  return (await readIndex(files)) ?? rebuildIndex(files);
 }
 
-/** Returns null when no flight has `flightId`, which can come from a link. */
-export function readSavedFlight(files: FileStore, flightId: string): Promise<SavedFlight | null> {
-  return FLIGHT_ID_PATTERN.test(flightId)
-    ? readVersionedFile<SavedFlight>(files, getFlightPath(flightId))
-    : Promise.resolve(null);
+/** The index still has the name, the notes and the figures, unless it is damaged too. */
+async function recoverSavedFlight(files: FileStore, track: StoredTrack): Promise<SavedFlight> {
+  const flight = await recoverFinishedFlight(track);
+  const summary =
+    (await readIndex(files))?.find(({ id }) => id === flight.id) ??
+    (await runTaskInSlices(createSummaryTask(flight, track.points)));
+  return { flight: { ...flight, name: summary.name, notes: summary.notes }, summary };
+}
+
+/**
+ * Returns null when no flight has `flightId`, which can come from a link.
+ * A flight with a damaged record is rebuilt from its track; without one, the call rejects.
+ */
+export async function readSavedFlight(
+  files: FileStore,
+  flightId: string
+): Promise<SavedFlight | null> {
+  if (!FLIGHT_ID_PATTERN.test(flightId)) {
+    return null;
+  }
+  try {
+    return await readVersionedFile<SavedFlight>(files, getFlightPath(flightId));
+  } catch (error) {
+    const track = error instanceof SyntaxError && (await readStoredTrack(files, flightId));
+    if (!track) {
+      throw error;
+    }
+    return recoverSavedFlight(files, track);
+  }
 }
 
 /** Adds a flight whose track file already holds `points`. Saving it again replaces the entry. */
-export function saveFlight(
+export async function saveFlight(
   files: FileStore,
   flight: Flight,
   points: readonly TrackPoint[]
 ): Promise<SavedFlight> {
+  const summary = await runTaskInSlices(createSummaryTask(flight, points));
   return runExclusively(() =>
-    writeSavedFlight(files, {
-      flight: { ...flight, state: "saved" },
-      summary: summarizeFlight(flight, points),
-    })
+    writeSavedFlight(files, { flight: { ...flight, state: "saved" }, summary })
   );
+}
+
+/** Adds the track of a recording whose record cannot be read. */
+export async function saveUnsavedTrack(files: FileStore): Promise<void> {
+  const track = await findUnsavedTrack(files);
+  if (track) {
+    await saveFlight(files, await recoverFinishedFlight(track), track.points);
+  }
 }
 
 /** Adds a flight that was recorded elsewhere. `points` must be in time order. */

@@ -139,13 +139,13 @@ export async function writeTrack(
   points: readonly TrackPoint[]
 ): Promise<void> {
   const text = await runTaskInSlices(createEncodingTask(points, flight));
-  await files.write(getTrackPath(flight.id), text ?? "");
+  await files.write(getTrackPath(flight.id), text);
 }
 
 /** Returns every stored fix once, in time order. */
 export async function readTrack(files: FileStore, flight: TrackOwner): Promise<TrackPoint[]> {
   const text = (await files.readText(getTrackPath(flight.id))) ?? "";
-  return (await runTaskInSlices(createDecodingTask(text, flight))) ?? [];
+  return runTaskInSlices(createDecodingTask(text, flight));
 }
 
 /** Returns the fixes stored after `cursor`, a byte offset that starts at 0, in stored order. */

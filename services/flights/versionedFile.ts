@@ -11,11 +11,22 @@ export async function readVersionedFile<Content>(
   if (text === null) {
     return null;
   }
-  const { version, content }: { version: number; content: Content } = JSON.parse(text);
-  if (version !== FORMAT_VERSION) {
-    throw new Error(`${path} has format version ${version}; expected ${FORMAT_VERSION}.`);
+  const file: { content?: Content; version?: number } | null = JSON.parse(text);
+  if (typeof file?.version === "number" && file.version !== FORMAT_VERSION) {
+    throw new Error(`${path} has format version ${file.version}; expected ${FORMAT_VERSION}.`);
   }
-  return content;
+  if (!file?.content) {
+    throw new SyntaxError(`${path} has no content.`);
+  }
+  return file.content;
+}
+
+/** A rejection handler for `readVersionedFile` that treats a damaged file as a missing one. */
+export function ignoreDamagedFile(error: unknown): null {
+  if (error instanceof SyntaxError) {
+    return null;
+  }
+  throw error;
 }
 
 export function writeVersionedFile(

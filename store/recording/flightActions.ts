@@ -4,6 +4,7 @@ import { createFlight, type Flight, type PlannedFlight } from "@/domain/recordin
 import { readInstruments } from "@/domain/recording/instruments";
 import { deleteActiveFlight } from "@/services/flights/activeFlightFile";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
+import { saveUnsavedTrack } from "@/services/flights/savedFlights";
 import type { Services } from "@/services/services";
 import { resumeTracking } from "@/store/tracking";
 import { setTrackingReason } from "@/store/trackingReasons";
@@ -114,6 +115,7 @@ export function saveRecording(services: Services, details: FlightDetails): Promi
     if (recorder?.flight.state === "landed") {
       await recorder.updateFlight(details);
       await recorder.save();
+      dismissToast();
       slot.session = null;
       useIntendedFieldStore.getState().clearField();
     }
@@ -132,9 +134,10 @@ export function discardRecording(services: Services): Promise<void> {
   });
 }
 
-/** Gives up a flight whose record cannot be read, which would prevent every new recording. */
+/** Gives up a record that cannot be read, which would prevent every new recording, and keeps its track. */
 export async function abandonUnreadableFlight(services: Services): Promise<void> {
   if (useRecordingStore.getState().loadStatus === "failed") {
+    await saveUnsavedTrack(services.files);
     await deleteActiveFlight(services.files);
     await cancelAlerts(services, "reserve");
     await resumeTracking(services);

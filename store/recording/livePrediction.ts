@@ -79,14 +79,16 @@ async function predictFromPosition(
   if (!(windField && surroundings)) {
     return null;
   }
+  const { descentAt, landing } = useLivePredictionStore.getState();
   const task = createLiveLandingTask({
     ...surroundings,
-    descentAt: useLivePredictionStore.getState().descentAt,
+    descentAt,
     flight,
     isPremium: flight.isPremium || hasPremium(services.clock.getTime()),
     launchAltitudeM: recorder.launchAltitudeM ?? position.altM,
     places: usePilotPlaceStore.getState().places,
     position,
+    previousFields: landing?.assessment?.fields ?? [],
     target: useIntendedFieldStore.getState().field,
     windField,
   });

@@ -41,7 +41,7 @@ export function logSupplyEntry(
     await replaceEvents(services, session, [...events, result.event]);
     const after = getSupplies(profile, session.recorder.flight.events);
     const [critical] = findNewlyCritical(before, after);
-    if (critical) {
+    if (critical && session.recorder.flight.state === "recording") {
       const { fuelUnit } = useSupplyEntryStore.getState();
       const unit = getSupplyUnit(critical, getFormatter().units, fuelUnit);
       await raiseAlert(services, "supply", describeCriticalSupply(critical, after, unit));

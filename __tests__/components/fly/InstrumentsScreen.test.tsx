@@ -54,3 +54,10 @@ test("a tap on the gauge and one on an amount log fuel", async () => {
   fireEvent.press(await screen.findByLabelText("Log 10 kg used"));
   expect(await screen.findByLabelText("Tank 1, 30 kg left")).toBeOnTheScreen();
 });
+
+test("the reserve is announced on the screen once the latest landing time has passed", async () => {
+  const phone = await renderFlight();
+  phone.state.now += 3_600_000;
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByText("Land now to keep your reserve")).toBeOnTheScreen();
+});

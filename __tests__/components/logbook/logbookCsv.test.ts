@@ -33,6 +33,10 @@ test("commas, quotes and line breaks stay inside their cell", () => {
   expect(exportRow({ notes }).Notes).toBe(notes);
 });
 
+test("the fuel used is in the pilot's unit", () => {
+  expect(exportRow({ usedKg: 50 }, "imperial")["Fuel or ballast used (lb)"]).toBe("110.2");
+});
+
 test("an unknown altitude is an empty cell", () => {
   expect(exportRow({ maxAltitudeM: null, thumbnail: [] })["Highest (m MSL)"]).toBe("");
 });

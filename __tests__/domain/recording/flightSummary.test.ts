@@ -19,6 +19,14 @@ test("a flight without fixes has an unknown altitude and no thumbnail", () => {
   expect(summarizeFlight(FLIGHT, [])).toMatchObject({ maxAltitudeM: null, thumbnail: [] });
 });
 
+test("a gauge reading before the take-off is not fuel used", () => {
+  const events = [
+    { amount: 15, kind: "fuel", t: START_TIME + 30_000 },
+    { amount: 4, kind: "fuel", t: START_TIME + 200_000 },
+  ];
+  expect(summarizeFlight({ ...FLIGHT, events }, []).usedKg).toBe(4);
+});
+
 test("an hour of jitter on the ground adds no distance", () => {
   const track = createTrack([{ seconds: 3600 }]).map((point, index) => ({
     ...point,

@@ -1,8 +1,9 @@
 import { getEndurance } from "@/domain/consumables/endurance";
 import { shiftTime } from "@/domain/recording/timeShift";
 import { readTrack } from "@/services/flights/trackFile";
+import { recordFixes } from "@/store/recording/recordFixes";
+import { updateSession } from "@/store/recording/session";
 import { logSupplyEntry } from "@/store/recording/supplyActions";
-import { handleTrackedFixes } from "@/store/tracking";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import {
   createFix,
@@ -20,11 +21,15 @@ const TRACK = createTrack([...LAUNCH_LEGS, { seconds: 60, speedMs: 3 }]).map((po
 }));
 const CHANGE_INDEX = 90;
 
+function recordBatch({ services, state }, fixes) {
+  return updateSession(services, (session) => recordFixes(services, session, fixes, state.now));
+}
+
 /** Delivers each point when it is taken. Both offsets are from the true time. */
 async function deliverEach(phone, points, { phoneMillis = 0, receiverMillis = 0 } = {}) {
   for (const point of points) {
     phone.state.now = point.t + phoneMillis;
-    await handleTrackedFixes(phone.services, [createFix(point, { t: point.t + receiverMillis })]);
+    await recordBatch(phone, [createFix(point, { t: point.t + receiverMillis })]);
   }
 }
 
@@ -91,8 +96,8 @@ test("a batch that spans the change loses no fix", async () => {
   const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) => shiftTime(point, -HOUR_MILLIS));
   phone.state.now = laterPoints.at(-1).t;
   const batch = [...TRACK.slice(CHANGE_INDEX, CHANGE_INDEX + 10), ...laterPoints];
-  await handleTrackedFixes(
-    phone.services,
+  await recordBatch(
+    phone,
     batch.map((point) => createFix(point))
   );
   expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, -HOUR_MILLIS));
@@ -113,11 +118,27 @@ test("a clock that is slow from the start loses no fix, and its error is measure
   expect(getState().flight.clockOffsetMillis).toBe(-HOUR_MILLIS);
 });
 
+test("a clock that is fast from the start records after the receiver's cached fixes", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  await deliverEach(phone, TRACK, { receiverMillis: -HOUR_MILLIS });
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK.slice(3)));
+});
+
+test("a measured clock error survives a kill", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  await deliverEach(phone, TRACK.slice(0, 10), { receiverMillis: -HOUR_MILLIS });
+  phone.killProcess();
+  await deliverEach(phone, [TRACK[10]], { receiverMillis: -HOUR_MILLIS });
+  expect(getState().reading.t).toBe(TRACK[10].t);
+});
+
 test("a backlog that arrives late, fix by fix, is no clock change", async () => {
   const phone = await startFlight();
   phone.state.now = TRACK.at(-1).t;
   for (const point of TRACK.slice(CHANGE_INDEX)) {
-    await handleTrackedFixes(phone.services, [createFix(point)]);
+    await recordBatch(phone, [createFix(point)]);
   }
   expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK));
 });

@@ -1,4 +1,5 @@
 import { getSupplies } from "@/domain/consumables/supplies";
+import { markLanding } from "@/store/recording/flightActions";
 import { logSupplyEntry, undoSupplyEvent } from "@/store/recording/supplyActions";
 import { resumeTracking } from "@/store/tracking";
 import { useRecordingStore } from "@/store/useRecordingStore";
@@ -35,6 +36,13 @@ test("35 kg from a 40 kg tank alerts with sound, haptics and a notification", as
   expect(phone.services.alerts.playAlertSound).toHaveBeenCalledTimes(1);
   expect(phone.services.alerts.playHaptic).toHaveBeenCalledWith("warning");
   expect(phone.getAlertTitles()).toEqual(["Fuel is critically low"]);
+});
+
+test("a reading after the landing raises no alert", async () => {
+  const phone = await startPhone(createHotAirProfile(40));
+  await markLanding(phone.services);
+  await logUse(phone, 37);
+  expect(phone.getAlertTitles()).toEqual([]);
 });
 
 test("a further entry in the red does not alert again", async () => {

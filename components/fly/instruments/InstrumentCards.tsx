@@ -69,12 +69,15 @@ export function InstrumentCards(): ReactNode {
           isWrapping
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
         >
-          <Stat
-            color={color}
-            label={text.altitude}
-            quantity={values.altitude}
-            size={isFullSize ? "instrument" : "figureLarge"}
-          />
+          <View style={styles.altitude}>
+            <Stat
+              color={color}
+              label={text.altitude}
+              quantity={values.altitude}
+              size={isFullSize ? "instrument" : "figureLarge"}
+            />
+            <HeightLine instruments={instruments} />
+          </View>
           <View style={isFullSize ? styles.vertical : styles.compactVertical}>
             <TrendArrow verticalSpeedMs={current?.verticalSpeedMs ?? null} />
             <Stat
@@ -85,7 +88,6 @@ export function InstrumentCards(): ReactNode {
             />
           </View>
         </Row>
-        <HeightLine instruments={instruments} />
       </Card>
       <Row isWrapping style={styles.pair}>
         <Card style={styles.half}>
@@ -110,6 +112,7 @@ export function InstrumentCards(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  altitude: { maxWidth: "100%" },
   altitudeCard: { gap: 0, paddingVertical: Space.md },
   arrowSpace: { height: ARROW_SIZE },
   compactVertical: { alignItems: "center", flexDirection: "row" },

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { ActionPair } from "@/components/fly/ActionPair";
-import { FlightNotices } from "@/components/fly/FlightNotices";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
 import { SupplyCard } from "@/components/fly/supplies/SupplyCard";
 import { SupplyEntrySheet } from "@/components/fly/supplies/SupplyEntrySheet";
 import { Button } from "@/components/ui/Button";
 import { LocationNotice } from "@/components/ui/LocationNotice";
+import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column, Row } from "@/components/ui/Stacks";
 import { findSupplyInUse, getSupplies } from "@/domain/consumables/supplies";
@@ -18,9 +18,10 @@ import { useServices } from "@/hooks/useServices";
 import { flyText } from "@/i18n/fly";
 import { supplyText } from "@/i18n/supplies";
 import { markLanding } from "@/store/recording/flightActions";
-import { dismissToast, requestConfirmation } from "@/store/useFeedbackStore";
+import { requestConfirmation } from "@/store/useFeedbackStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { FieldElevationRow } from "./FieldElevationRow";
+import { FlightNotices } from "./FlightNotices";
 import { InstrumentCards } from "./InstrumentCards";
 import { PredictionRows } from "./PredictionRows";
 import { RecordingBadge } from "./RecordingBadge";
@@ -34,12 +35,6 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const supplies = profile ? getSupplies(profile, events) : [];
   const hasTakenOff = flight.takeoffAt !== null;
   const isAirborne = hasTakenOff && !touchdown;
-
-  function openEntrySheet(supplyId: string): void {
-    // The previous entry's toast would cover the amounts.
-    dismissToast();
-    setOpenSupplyId(supplyId);
-  }
 
   async function handleEnd(): Promise<void> {
     const { reading } = useRecordingStore.getState();
@@ -60,7 +55,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
       secondary={
         profile && {
           label: supplyText.logActions[profile.type],
-          onPress: () => openEntrySheet(findSupplyInUse(supplies, events).id),
+          onPress: () => setOpenSupplyId(findSupplyInUse(supplies, events).id),
         }
       }
     />
@@ -70,11 +65,12 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
       {profile ? (
         <SupplyCard
           flight={flight}
-          onSelect={openEntrySheet}
+          onSelect={setOpenSupplyId}
           profile={profile}
           supplies={supplies}
         />
       ) : null}
+      {flight.source === "recovered" ? <Notice tone="warning" {...flyText.recovered} /> : null}
       {hasTakenOff ? null : <FieldElevationRow offsetM={flight.altitudeOffsetM} />}
       {isAirborne ? <PredictionRows /> : null}
       <SharingCard />
@@ -99,7 +95,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
         title={hasTakenOff ? flyText.titles.airborne : flyText.titles.beforeTakeoff}
       >
         <LocationNotice />
-        <FlightNotices />
+        <FlightNotices flight={flight} />
         {isLandscape ? (
           <Row style={styles.columns}>
             <Column style={styles.fill}>

@@ -1,15 +1,19 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { PartnerMessageChip } from "@/components/chase/CrewMessages";
 import { SharingChip } from "@/components/chase/SharingStatus";
-import { FlightNotices } from "@/components/fly/FlightNotices";
+import { WarningNotice } from "@/components/fly/WarningNotice";
 import { FieldMarkers } from "@/components/landing/FieldMarkers";
 import { IntendedFieldLayer } from "@/components/landing/IntendedFieldLayer";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { BalloonMarker } from "@/components/plan/TrackMarkers";
 import { FloatingChip } from "@/components/ui/FloatingChip";
+import { Row } from "@/components/ui/Stacks";
 import type { Flight } from "@/domain/recording/flight";
 import { useFlightBounds } from "@/hooks/useFlightBounds";
+import { useFlightWarnings } from "@/hooks/useFlightWarnings";
 import { useRecordingLabel } from "@/hooks/useInstruments";
 import { flyText } from "@/i18n/fly";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
@@ -21,14 +25,24 @@ import { FlownTrackLayer, PlannedTrackLayer } from "./FlightTrackLayers";
 /** More markers than this hide the ellipses. The assessment screen lists the rest. */
 const MAX_FIELD_COUNT = 3;
 
-function RecordingChip({ flight }: { flight: Flight }): ReactNode {
+/** The most urgent warning replaces the chips, so that little of the map is covered. */
+function FlightStatus({ flight }: { flight: Flight }): ReactNode {
+  const label = useRecordingLabel(flight);
+  const warning = useFlightWarnings().at(0);
+  if (warning) {
+    return <WarningNotice isBrief warning={warning} />;
+  }
   return (
-    <FloatingChip
-      icon="record"
-      label={useRecordingLabel(flight)}
-      onPress={() => router.navigate("/fly")}
-      tone="error"
-    />
+    <Row gap="sm" isWrapping style={styles.chips}>
+      <FloatingChip
+        icon="record"
+        label={label}
+        onPress={() => router.navigate("/fly")}
+        tone="error"
+      />
+      <SharingChip />
+      <PartnerMessageChip />
+    </Row>
   );
 }
 
@@ -50,13 +64,7 @@ export function FlightMap({
       focusBounds={focusBounds}
       isUserPositionHidden
       sheet={<FlightSheet flight={flight} />}
-      status={
-        <>
-          <RecordingChip flight={flight} />
-          <SharingChip />
-          <FlightNotices />
-        </>
-      }
+      status={<FlightStatus flight={flight} />}
     >
       {flight.plan ? <PlannedTrackLayer track={flight.plan.track} /> : null}
       {landing ? (
@@ -80,3 +88,5 @@ export function FlightMap({
     </MapScaffold>
   );
 }
+
+const styles = StyleSheet.create({ chips: { pointerEvents: "box-none" } });

@@ -1,13 +1,15 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
 import { summarizePrediction, summarizeSteering } from "@/components/fly/predictionSummary";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
-import { Column, Row } from "@/components/ui/Stacks";
-import { Stat } from "@/components/ui/Stat";
+import { Column, Fill, Row } from "@/components/ui/Stacks";
+import { Space } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import type { Flight } from "@/domain/recording/flight";
 import { getPendingTouchdown } from "@/domain/recording/flightPhase";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -17,9 +19,9 @@ import { flyText } from "@/i18n/fly";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { DescentChoice } from "./DescentChoice";
+import { InstrumentStrip } from "./InstrumentStrip";
 
-/** A narrower strip leaves the speed to the Fly tab, so that it stays on one line. */
-const MIN_FULL_STRIP_WIDTH = 330;
+const COMPACT_TEXT_PROPS = { maxFontSizeMultiplier: MAX_FONT_SCALE.large, testID: "compact-text" };
 
 export function openAssessment(fieldId?: string): void {
   router.push({
@@ -28,29 +30,16 @@ export function openAssessment(fieldId?: string): void {
   });
 }
 
-function InstrumentStrip(): ReactNode {
-  const { color, heightReference, values } = useInstruments();
-  const [width, setWidth] = useState(MIN_FULL_STRIP_WIDTH);
-  const text = flyText.instruments;
+function AssessButton({ isLocked }: { isLocked: boolean }): ReactNode {
   return (
-    <Row
-      gap="sm"
-      isSpread
-      isWrapping
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-    >
-      <Stat color={color} isUnitBelow label={text.altitudeShort} quantity={values.altitude} />
-      <Stat
-        color={color}
-        isUnitBelow
-        label={text.heightLabels[heightReference]}
-        quantity={values.height}
-      />
-      <Stat color={color} isUnitBelow label={text.vertical} quantity={values.verticalSpeed} />
-      {width >= MIN_FULL_STRIP_WIDTH ? (
-        <Stat color={color} isUnitBelow label={text.speedShort} quantity={values.groundSpeed} />
-      ) : null}
-    </Row>
+    <Button
+      accessibilityLabel={flyText.prediction.assessLabel}
+      icon={isLocked ? "lock-outline" : undefined}
+      isLarge
+      label={flyText.prediction.assess}
+      onPress={() => (isLocked ? openPaywall("landing") : openAssessment())}
+      style={styles.assess}
+    />
   );
 }
 
@@ -70,19 +59,25 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
   const steering = landing && !isStale ? summarizeSteering(landing, format) : null;
   const header = (
     <Column gap="sm">
-      <Column gap="xs">
-        <AppText role="heading" variant="subheading">
-          {summary.title}
-        </AppText>
-        <AppText
-          color={
-            summary.tone === "warning" || summary.tone === "error" ? summary.tone : "secondaryText"
-          }
-          variant="caption"
-        >
-          {summary.subtitle}
-        </AppText>
-      </Column>
+      <Row gap="sm">
+        <Fill>
+          <AppText {...COMPACT_TEXT_PROPS} role="heading" variant="subheading">
+            {summary.title}
+          </AppText>
+          <AppText
+            {...COMPACT_TEXT_PROPS}
+            color={
+              summary.tone === "warning" || summary.tone === "error"
+                ? summary.tone
+                : "secondaryText"
+            }
+            variant="caption"
+          >
+            {summary.subtitle}
+          </AppText>
+        </Fill>
+        {landing ? <AssessButton isLocked={landing.assessment === null} /> : null}
+      </Row>
       <InstrumentStrip />
       {steering ? (
         <Notice
@@ -94,18 +89,11 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
       ) : null}
     </Column>
   );
-  if (!landing) {
-    return <MapSheet header={header} />;
-  }
   return (
-    <MapSheet header={header}>
-      <DescentChoice landing={landing} />
-      <Button
-        icon={landing.assessment ? undefined : "lock-outline"}
-        isLarge
-        label={flyText.prediction.assess}
-        onPress={() => (landing.assessment ? openAssessment() : openPaywall("landing"))}
-      />
-    </MapSheet>
+    <MapSheet header={header}>{landing ? <DescentChoice landing={landing} /> : null}</MapSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  assess: { paddingHorizontal: Space.md },
+});

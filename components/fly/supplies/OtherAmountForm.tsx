@@ -13,7 +13,6 @@ interface FormValues {
 }
 
 interface OtherAmountFormProps {
-  label: string;
   /** Resolves to the reason when the amount is rejected. */
   onSubmit: (value: number) => Promise<string | undefined>;
   unit: string;
@@ -22,7 +21,7 @@ interface OtherAmountFormProps {
 // The supply itself limits the amount; this maximum only bounds the text.
 const SCHEMA = object({ amount: createNumberSchema({ max: 1_000_000, min: 0 }) });
 
-export function OtherAmountForm({ label, onSubmit, unit }: OtherAmountFormProps): ReactNode {
+export function OtherAmountForm({ onSubmit, unit }: OtherAmountFormProps): ReactNode {
   async function handleSubmit(
     values: FormValues,
     { setFieldError }: FormikHelpers<FormValues>
@@ -42,10 +41,10 @@ export function OtherAmountForm({ label, onSubmit, unit }: OtherAmountFormProps)
           <Fill>
             <NumberField
               isLabelHidden
-              label={label}
+              label={supplyText.entry.other}
               name="amount"
               onSubmitEditing={submitForm}
-              placeholder={label}
+              placeholder={supplyText.entry.otherHint}
               unit={unit}
             />
           </Fill>

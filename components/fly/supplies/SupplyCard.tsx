@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -9,10 +9,11 @@ import type { Supply } from "@/domain/consumables/supplies";
 import type { Flight } from "@/domain/recording/flight";
 import { type EpochMillis, MILLIS_PER_DAY, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFlightTime } from "@/hooks/useInstruments";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
-import { SupplyGauge } from "./SupplyGauge";
+import { GAUGE_SIZES, SupplyGauge } from "./SupplyGauge";
 
 interface SupplyCardProps {
   flight: Flight;
@@ -47,7 +48,7 @@ function describeReserve(
       : supplyText.belowReserve(profile.reserveMin);
   }
   if (latestLandingAt <= now) {
-    return supplyText.inReserve(profile.reserveMin);
+    return supplyText.inReserve[profile.type];
   }
   if (isBeyondAnyFlight(endurance, now)) {
     return supplyText.longEndurance(MAX_ENDURANCE_DAYS);
@@ -65,6 +66,10 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   const { flight, onSelect, profile, supplies } = props;
   const now = useFlightTime();
   const getUnit = useSupplyUnit();
+  const [width, setWidth] = useState(Number.POSITIVE_INFINITY);
+  const isCrowded = supplies.length * (GAUGE_SIZES.regular.diameter + Space.xs) > width + Space.xs;
+  // Small gauges keep five tanks on one line, and the card on the screen of a small phone.
+  const gaugeSize = useIsShortWindow() || isCrowded ? "small" : "regular";
   const endurance = getEndurance(flight, now);
   const isInReserve = endurance !== null && endurance.latestLandingAt <= now;
   const timeLeft = endurance && !isBeyondAnyFlight(endurance, now) && (
@@ -77,13 +82,17 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   );
   return (
     <Card style={styles.card} title={supplyText.cardTitles[profile.type]} trailing={timeLeft}>
-      <View style={styles.gauges}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        style={styles.gauges}
+      >
         {supplies.map((supply) => (
           <SupplyGauge
             amount={formatSupplyAmount(supply.remaining, getUnit(supply), supply)}
             key={supply.id}
             name={getSupplyName(supply, supplies)}
             onPress={() => onSelect(supply.id)}
+            size={gaugeSize}
             supply={supply}
           />
         ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -18,13 +18,15 @@ import {
   convertToSupplyAmount,
   convertTypedAmount,
 } from "@/domain/consumables/supplyUnits";
+import { getAgeMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { commonText } from "@/i18n/common";
-import { formatTime } from "@/i18n/formatter";
+import { formatAge } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
 import { logSupplyEntry, undoSupplyEvent } from "@/store/recording/supplyActions";
-import { showToast } from "@/store/useFeedbackStore";
+import { dismissToast, showToast } from "@/store/useFeedbackStore";
 import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import { FuelUnitControl } from "./FuelUnitControl";
 import { OtherAmountForm } from "./OtherAmountForm";
@@ -51,6 +53,7 @@ export function SupplyEntrySheet({
   supplyId,
 }: SupplyEntrySheetProps): ReactNode {
   const services = useServices();
+  const now = useNow(MILLIS_PER_MINUTE);
   const getUnit = useSupplyUnit();
   const mode = useSupplyEntryStore((state) => state.mode);
   const supplies = getSupplies(profile, events);
@@ -66,6 +69,9 @@ export function SupplyEntrySheet({
     convertFromSupplyAmount(supply.capacity, unit, supply),
     supply.kind
   ).map((value) => convertToSupplyAmount(value, unit, supply));
+
+  // The previous entry's toast would cover the amounts.
+  useEffect(() => dismissToast(), []);
 
   function describeEvent(event: ConsumableEvent): string {
     const source = findSupply(getSupplyId(event));
@@ -93,7 +99,7 @@ export function SupplyEntrySheet({
   }
 
   return (
-    <ModalSheet isVisible onClose={onClose} title={supplyText.logActions[profile.type]}>
+    <ModalSheet isVisible onClose={onClose} title={text.titles[supply.kind]}>
       {supplies.length > 1 ? (
         <ChoiceChips
           label={text.supply}
@@ -129,7 +135,7 @@ export function SupplyEntrySheet({
             />
           );
         })}
-        {supply.remaining > 0 ? (
+        {supply.kind === "fuel" && supply.remaining > 0 ? (
           <Button
             isLarge
             label={supplyText.empty}
@@ -140,7 +146,6 @@ export function SupplyEntrySheet({
         ) : null}
       </Row>
       <OtherAmountForm
-        label={text.other[mode]}
         onSubmit={(value) => logEntry({ mode, value: convertTypedAmount(value, unit, supply) })}
         unit={unit}
       />
@@ -162,7 +167,7 @@ export function SupplyEntrySheet({
               />
             }
             subtitle={describeEvent(lastEvent)}
-            title={text.lastEntry(formatTime(lastEvent.t, "time"))}
+            title={text.lastEntry(formatAge(getAgeMillis(lastEvent.t, now)))}
           />
         </ListGroup>
       ) : null}

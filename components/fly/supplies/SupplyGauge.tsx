@@ -5,12 +5,17 @@ import { useReducedMotion } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { Radius } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import type { Supply } from "@/domain/consumables/supplies";
 import { useColors } from "@/hooks/useColors";
 import type { Quantity } from "@/i18n/formatter";
 import { supplyText } from "@/i18n/supplies";
 
-const SIZE = 84;
+export const GAUGE_SIZES = {
+  regular: { diameter: 84, longVariant: "subheading", strokeWidth: 9, variant: "figure" },
+  small: { diameter: 64, longVariant: "captionStrong", strokeWidth: 7, variant: "heading" },
+} as const;
+
 const SWEEP_DEG = 270;
 const FILL_MILLIS = 400;
 const LEVEL_COLORS = { normal: "success", low: "warning", critical: "error" } as const;
@@ -19,13 +24,15 @@ interface SupplyGaugeProps {
   amount: Quantity;
   name: string;
   onPress: () => void;
+  size: keyof typeof GAUGE_SIZES;
   supply: Supply;
 }
 
-export function SupplyGauge({ amount, name, onPress, supply }: SupplyGaugeProps): ReactNode {
+export function SupplyGauge({ amount, name, onPress, size, supply }: SupplyGaugeProps): ReactNode {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const { capacity, level, remaining } = supply;
+  const { diameter, longVariant, strokeWidth, variant } = GAUGE_SIZES[size];
   const color = LEVEL_COLORS[level];
   const status = remaining === 0 ? supplyText.empty : supplyText.levels[level];
   const caption = status ? `${name} · ${status}` : name;
@@ -33,7 +40,7 @@ export function SupplyGauge({ amount, name, onPress, supply }: SupplyGaugeProps)
     <Touchable
       aria-label={supplyText.gaugeLabel(caption, amount.text)}
       onPress={onPress}
-      style={styles.gauge}
+      style={[styles.gauge, { flexBasis: diameter }]}
     >
       <View aria-hidden>
         <AnimatedCircularProgress
@@ -43,16 +50,16 @@ export function SupplyGauge({ amount, name, onPress, supply }: SupplyGaugeProps)
           fill={capacity > 0 ? (100 * remaining) / capacity : 0}
           lineCap="round"
           rotation={360 - SWEEP_DEG / 2}
-          size={SIZE}
+          size={diameter}
           tintColor={colors[color]}
-          width={9}
+          width={strokeWidth}
         />
         <View style={styles.reading}>
           <AppText
             color={level === "critical" ? color : "text"}
             maxFontSizeMultiplier={1.2}
             testID="compact-text"
-            variant={amount.value.length > 3 ? "subheading" : "figure"}
+            variant={amount.value.length > 3 ? longVariant : variant}
           >
             {amount.value}
           </AppText>
@@ -70,10 +77,12 @@ export function SupplyGauge({ amount, name, onPress, supply }: SupplyGaugeProps)
       <AppText
         color={level === "normal" ? "secondaryText" : color}
         isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE.large}
         style={styles.caption}
+        testID="compact-text"
         variant={level === "normal" ? "caption" : "captionStrong"}
       >
-        {caption}
+        {status && size === "small" ? `${name}\n${status}` : caption}
       </AppText>
     </Touchable>
   );
@@ -81,7 +90,7 @@ export function SupplyGauge({ amount, name, onPress, supply }: SupplyGaugeProps)
 
 const styles = StyleSheet.create({
   caption: { marginTop: -6 },
-  gauge: { alignItems: "center", borderRadius: Radius.icon, flexBasis: SIZE, flexGrow: 1 },
+  gauge: { alignItems: "center", borderRadius: Radius.icon, flexGrow: 1 },
   reading: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
   unit: { marginTop: -4 },
 });

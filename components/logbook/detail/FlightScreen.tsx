@@ -84,7 +84,7 @@ function Notes({ flight: { id, notes } }: { flight: Flight }): ReactNode {
 
 function FlightDetail({ saved }: { saved: SavedFlight }): ReactNode {
   const { flight, summary } = saved;
-  const { events, id, landing, measuredWinds, plan, profile } = flight;
+  const { id, landing, measuredWinds, plan, profile } = flight;
   const { durationMillis, startedAt, thumbnail } = summary;
   const timeZone = getLaunchTimeZone(thumbnail);
   const hasTrack = summary.pointCount > 0;
@@ -114,7 +114,7 @@ function FlightDetail({ saved }: { saved: SavedFlight }): ReactNode {
         distanceM={hasTrack ? summary.distanceM : null}
         endedAt={startedAt + durationMillis}
         maxAltitudeM={summary.maxAltitudeM}
-        remarks={[summary.balloonName, flight.source === "imported" ? text.flight.imported : null]}
+        remarks={[summary.balloonName, text.flight.sources[flight.source]]}
         startedAt={startedAt}
         timeZone={timeZone}
       />
@@ -122,12 +122,7 @@ function FlightDetail({ saved }: { saved: SavedFlight }): ReactNode {
       <Notes flight={flight} />
       {plan && landing ? <PlanComparison landing={landing} plan={plan} summary={summary} /> : null}
       {profile ? (
-        <SupplyEvents
-          events={events}
-          formatClock={formatClock}
-          profile={profile}
-          recordingStartedAt={flight.startedAt}
-        />
+        <SupplyEvents flight={flight} formatClock={formatClock} profile={profile} />
       ) : null}
       {measuredWinds.length > 0 ? (
         <MeasuredWinds

@@ -6,10 +6,11 @@ import { Section } from "@/components/ui/Section";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import type { ConsumableEvent, ConsumableKind } from "@/domain/consumables/consumableEvent";
 import { getSupplies, getSupplyId } from "@/domain/consumables/supplies";
+import { isLaunchEvent } from "@/domain/consumables/supplyUsage";
+import type { Flight } from "@/domain/recording/flight";
 import type { EpochMillis } from "@/domain/time/epoch";
 import { useColors } from "@/hooks/useColors";
-import { useFormatter } from "@/hooks/useFormatter";
-import { useSupplyUnit } from "@/hooks/useSupplyUnit";
+import { useSupplyUnit, useUsedAmountText } from "@/hooks/useSupplyUnit";
 import { logbookText } from "@/i18n/logbook";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
 import { TimedList, type TimedRow } from "./TimedList";
@@ -24,33 +25,17 @@ const ICONS: Record<ConsumableKind, IconName> = {
 const text = logbookText.supplies;
 
 interface SupplyEventsProps {
-  events: readonly ConsumableEvent[];
+  flight: Flight;
   formatClock: (time: EpochMillis) => string;
   profile: BalloonProfile;
-  /** An event at this time records a launch with less than a full load, and is not a use. */
-  recordingStartedAt: EpochMillis;
 }
 
-export function SupplyEvents({
-  events,
-  formatClock,
-  profile,
-  recordingStartedAt,
-}: SupplyEventsProps): ReactNode {
+export function SupplyEvents({ flight, formatClock, profile }: SupplyEventsProps): ReactNode {
   const colors = useColors();
-  const format = useFormatter();
   const getUnit = useSupplyUnit();
+  const usedAmount = useUsedAmountText(flight, profile);
+  const { events } = flight;
   const supplies = getSupplies(profile, events);
-  const usedKg = events
-    .filter(({ kind, t }) => kind !== "gas" && t !== recordingStartedAt)
-    .reduce((sum, { amount }) => sum + amount, 0);
-
-  function formatTotal(): string {
-    const unit = getUnit(supplies[0]);
-    // A percentage is of one tank, so it cannot express a total.
-    return (unit === "%" ? format.mass(usedKg) : formatSupplyAmount(usedKg, unit, supplies[0]))
-      .text;
-  }
 
   function createRow(event: ConsumableEvent, index: number): TimedRow {
     const supply = supplies.find(({ id }) => id === getSupplyId(event)) ?? supplies[0];
@@ -61,7 +46,7 @@ export function SupplyEvents({
       key: index,
       leading: <Icon color={colors.primary} name={ICONS[event.kind]} />,
       time: formatClock(event.t),
-      ...(event.t === recordingStartedAt
+      ...(isLaunchEvent(event, flight)
         ? { title: text.atLaunch(name, left) }
         : { subtitle: text.left(left), title: text.used(name, used) }),
     };
@@ -72,9 +57,9 @@ export function SupplyEvents({
     <Section
       title={supplyText.cardTitles[profile.type]}
       trailing={
-        usedKg > 0 ? (
+        usedAmount ? (
           <AppText color="secondaryText" variant="captionStrong">
-            {text.total(formatTotal())}
+            {text.total(usedAmount)}
           </AppText>
         ) : null
       }
