@@ -24,9 +24,12 @@ export class ServerUnavailableError extends Error {
 /** Returns the error for a failed response. A body without `code` comes from a proxy or a crash. */
 export function createResponseError(status: number, body: unknown): Error {
   const { code, message } = (body ?? {}) as { code?: unknown; message?: unknown };
-  return status < 500 && typeof code === "string" && typeof message === "string"
+  if (typeof code !== "string" || typeof message !== "string") {
+    return new ServerUnavailableError(commonText.serverFailed);
+  }
+  return status < 500
     ? new ApiRefusalError(status, code, message)
-    : new ServerUnavailableError(commonText.serverFailed);
+    : new ServerUnavailableError(message);
 }
 
 /** Returns text for the user, whatever was thrown. */
