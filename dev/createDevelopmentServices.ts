@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { unavailableBilling } from "@/services/billing";
 import type { AppLifecycle, Services } from "@/services/services";
 import type { KeyValueStorage, TokenStore } from "@/services/storage";
 import { leafletMap } from "./map/leafletMap";
@@ -48,7 +49,7 @@ const tokenStore: TokenStore = {
 export function createDevelopmentServices(): Services {
   return {
     alerts: createRecordedAlerts(),
-    billing: fakeBilling,
+    billing: useSimulatorStore.getState().hasBilling ? fakeBilling : unavailableBilling,
     clipboard: recordedClipboard,
     clock: { getTime: getSimulatedTime },
     createId: () => crypto.randomUUID(),

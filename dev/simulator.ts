@@ -10,6 +10,8 @@ export type BillingOutcome = "success" | "cancel" | "failure";
 export interface SimulatorState {
   billingOutcome: BillingOutcome;
   clockOffsetMillis: number;
+  /** False simulates a build without a store adapter. It is read at start. */
+  hasBilling: boolean;
   /** False simulates an Android build without a Google Maps key. It is read at start. */
   hasMapKey: boolean;
   isCameraAllowed: boolean;
@@ -32,6 +34,7 @@ export const useSimulatorStore = create<SimulatorState>()(
     (): SimulatorState => ({
       billingOutcome: "success",
       clockOffsetMillis: 0,
+      hasBilling: true,
       hasMapKey: true,
       isCameraAllowed: true,
       isDiskFull: false,
@@ -43,7 +46,6 @@ export const useSimulatorStore = create<SimulatorState>()(
       permissionAnswer: "granted",
       // A field south-west of Neubrandenburg, in the demo region.
       position: { altitudeM: 60, lat: 53.515, lon: 13.175 },
-
       subscription: null,
     }),
     { name: "simulator", partialize: ({ isForeground: _isForeground, ...state }) => state }

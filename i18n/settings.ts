@@ -59,6 +59,7 @@ export const aboutText = {
   credits: [
     { subject: "Detailed maps and ground data", source: "© OpenStreetMap contributors, ODbL" },
     { subject: "World map", source: "Natural Earth, public domain" },
+    { subject: "Town names", source: "GeoNames, CC BY 4.0" },
     { subject: "Detailed elevation", source: "The grid that your server names, such as NASA SRTM" },
     {
       subject: "World elevation",

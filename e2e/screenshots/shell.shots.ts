@@ -1,5 +1,6 @@
 import { captureScreen } from "../support/capture";
 import { expect, test } from "../support/fixtures";
+import { Phone } from "../support/phone";
 
 test("onboarding", async ({ phone }) => {
   await phone.start({ isFreshInstall: true });
@@ -36,4 +37,39 @@ test("unknown link", async ({ phone }) => {
   await phone.start({ route: "/no-such-screen" });
   await expect(phone.getText("This link leads nowhere")).toBeVisible();
   await captureScreen(phone, "not-found");
+});
+
+test("paywall without a store", async ({ phone, secondPhone }) => {
+  await phone.start({ route: "/paywall", simulator: { hasBilling: false } });
+  await expect(phone.getText(/isn’t on sale/)).toBeVisible();
+  await captureScreen(phone, "paywall-not-on-sale");
+  await secondPhone.start({ route: "/paywall", simulator: { isOffline: true } });
+  await expect(secondPhone.getText("Can’t reach the store")).toBeVisible();
+  await captureScreen(secondPhone, "paywall-offline");
+});
+
+test("storage faults", async ({ phone }) => {
+  await phone.start({ route: "/settings" });
+  await phone.setSimulator({ isDiskFull: true });
+  await phone.choose("Imperial");
+  await expect(phone.getText(/aren’t saved yet/)).toBeVisible();
+  await captureScreen(phone, "storage-full");
+  await phone.setSimulator({ isDiskFull: false });
+  await phone.page.evaluate(() => localStorage.setItem("store/homeGroup", '{"state":{"gro'));
+  await phone.restart();
+  await expect(phone.getText(/was damaged/)).toBeVisible();
+  await captureScreen(phone, "storage-damaged");
+});
+
+// React logs the error that the boundary catches, so this page does not use the `phone` fixture.
+test("unreadable storage", async ({ page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error("I/O error");
+    };
+  });
+  const phone = new Phone(page);
+  await phone.start();
+  await expect(phone.getText("This screen stopped working")).toBeVisible();
+  await captureScreen(phone, "crash");
 });

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
+import { unavailableBilling } from "@/services/billing";
 import type { Services } from "@/services/services";
 import { createDeviceAlerts } from "./alerts";
-import { unavailableBilling } from "./billing";
 import { deviceClipboard, deviceLinks, devicePickers, deviceSharing } from "./exchange";
 import { deviceFiles } from "./files";
 import { deviceLifecycle } from "./lifecycle";
