@@ -19,9 +19,8 @@ import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useServices } from "@/hooks/useServices";
 import { commonText } from "@/i18n/common";
 import { onboardingText } from "@/i18n/settings";
-import { applyDefaultHeights } from "@/store/planDefaults";
 import { requestLocationPermission } from "@/store/useLocationStore";
-import { getFormatter, updatePreferences } from "@/store/usePreferencesStore";
+import { updatePreferences } from "@/store/usePreferencesStore";
 
 const STEPS: { content?: ReactNode; icon?: IconName; name: "mode" | "units" | "location" }[] = [
   { name: "mode", content: <ModeChoice /> },
@@ -30,7 +29,6 @@ const STEPS: { content?: ReactNode; icon?: IconName; name: "mode" | "units" | "l
 ];
 
 function finishOnboarding(): void {
-  applyDefaultHeights(getFormatter().units.altitude);
   updatePreferences({ hasCompletedOnboarding: true });
   router.dismissAll();
   router.replace("/");
