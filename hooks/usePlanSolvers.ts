@@ -9,22 +9,14 @@ import {
   createReachableAreaTask,
   type ReachableArea,
 } from "@/domain/solvers/reachableArea";
-import type { SolverSettings } from "@/domain/solvers/solverRequest";
 import { createSolverRequest } from "@/domain/solvers/solverRequest";
 import type { GroundData } from "@/domain/terrain/groundData";
-import { usePlanToolsStore } from "@/store/usePlanToolsStore";
-import { useFormatter } from "./useFormatter";
 import { useGroundData } from "./useGroundData";
+import { useSolverSettings } from "./usePlanToolSettings";
 import { type TaskResult, useTaskResult } from "./useTaskResult";
 
 /** A solved track curves, so the ground is loaded this far beside the straight line. */
 const ROUTE_MARGIN_M = 3000;
-
-function useSolverSettings(): SolverSettings {
-  const limits = usePlanToolsStore((state) => state.limits);
-  const altitudeUnit = useFormatter().units.altitude;
-  return useMemo(() => ({ ...limits, altitudeUnit }), [altitudeUnit, limits]);
-}
 
 function useRouteGround(launch: LatLon, target: LatLon | null): GroundData | null {
   const ends = target ? [launch, target] : [];

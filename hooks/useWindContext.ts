@@ -3,6 +3,7 @@ import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { type ElevationSource, type FlightPlan, resolveLaunch } from "@/domain/planning/flightPlan";
 import type { LaunchPoint } from "@/domain/planning/launchSite";
+import { getMaxPlannedAltitudeM } from "@/domain/planning/loadSheet";
 import type { InstrumentReading } from "@/domain/recording/instruments";
 import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getTimeZone } from "@/domain/time/timeZone";
@@ -29,6 +30,8 @@ export interface WindContext {
   endAt: EpochMillis;
   /** The planned height, or the current one in flight. */
   heightAglM: number;
+  /** The highest planned height, or `heightAglM` without a plan and in flight. */
+  maxHeightAglM: number;
   /** Null unless a flight is recording. */
   flightReading: InstrumentReading | null;
 }
@@ -75,12 +78,14 @@ export function useWindContext(isMeasurement: boolean): WindContext | "loading" 
   }
   const { elevationM, elevationSource, lat, lon, name } = resolveLaunch(place, ground);
   const altitudeM = flightReading?.altM ?? plan?.altitudeSteps[0]?.altitudeM;
+  const heightAglM =
+    altitudeM === undefined ? DEFAULT_HEIGHT_AGL_M : Math.max(0, altitudeM - elevationM);
   return {
     ...getFlightSpan(flightReading ? null : plan, now),
     elevationSource,
     flightReading,
-    heightAglM:
-      altitudeM === undefined ? DEFAULT_HEIGHT_AGL_M : Math.max(0, altitudeM - elevationM),
+    heightAglM,
+    maxHeightAglM: plan && !flightReading ? getMaxPlannedAltitudeM(plan) - elevationM : heightAglM,
     placeName: name ?? windsText.launchPoint,
     site: { groundM: elevationM, lat, lon },
     timeZone: getTimeZone(place),

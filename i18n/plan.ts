@@ -164,8 +164,8 @@ export const launchText = {
 export const launchTimeText = {
   title: "Launch time",
   shortcuts: "Quick choices",
-  sunrise: (time: string): string => `${time} · sunrise`,
-  evening: (time: string): string => `${time} · evening`,
+  sunrise: (weekday: string, time: string): string => `${weekday} sunrise ${time}`,
+  evening: (weekday: string, time: string): string => `${weekday} evening ${time}`,
   time: "Time at the launch site",
   invalidTime: "Enter a time, such as 06:45",
   skippedTime: "The clocks skip this time on that day",

@@ -109,7 +109,7 @@ function describeBallast(check: BallastCheck, format: Formatter): CheckDescripti
   const margin = `${format.mass(Math.abs(ballastKg - requiredKg)).text} ${status === "fail" ? "short" : "spare"}`;
   return {
     title: `Needs ${format.mass(requiredKg).value} of ${format.mass(ballastKg).text} ballast`,
-    detail: `${margin} after the climb, ${formatCount(nightCount, "night")} and the landing`,
+    detail: `${margin} after the climb, ${formatCount(nightCount, "sunset")} and the landing`,
   };
 }
 

@@ -128,7 +128,10 @@ export function listBallastFigures(check: BallastCheck, format: Formatter): Figu
   return [
     { label: "Pressure height", value: `${format.altitude(check.pressureHeightM).text} MSL` },
     { label: "Climb above it", value: format.mass(check.climbKg).text },
-    { label: formatCount(check.nightCount, "night"), value: format.mass(check.nightsKg).text },
+    {
+      label: `Cooling at ${formatCount(check.nightCount, "sunset")}`,
+      value: format.mass(check.nightsKg).text,
+    },
     { label: "Kept for the landing", value: format.mass(check.landingKg).text },
     { isTotal: true, label: "Ballast needed", value: format.mass(check.requiredKg).text },
     { label: "Ballast on board", value: format.mass(check.ballastKg).text },

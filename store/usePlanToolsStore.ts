@@ -1,50 +1,42 @@
-import { DEFAULT_HEIGHTS_M } from "@/domain/planning/defaultHeights";
-import { type HeightStep, suggestProfile } from "@/domain/solvers/comparison";
+import type { HeightStep } from "@/domain/solvers/comparison";
 import type { HeightLimits } from "@/domain/solvers/solverRequest";
-import type { AltitudeUnit } from "@/domain/units/units";
 import { createPersistedStore } from "./persistence";
 
+/** A null value has not been edited, and follows the balloon type and the altitude unit. */
 interface PlanToolsState {
   /** The altitude profiles that are compared with the plan's own. */
-  alternatives: HeightStep[][];
-  limits: HeightLimits;
-}
-
-export function createPlanToolDefaults(unit: AltitudeUnit): PlanToolsState {
-  const { solverMax, solverMin } = DEFAULT_HEIGHTS_M[unit];
-  const lowProfile = suggestProfile([], unit);
-  return {
-    alternatives: [lowProfile, suggestProfile([lowProfile], unit)],
-    limits: { maxHeightM: solverMax, minHeightM: solverMin },
-  };
+  alternatives: HeightStep[][] | null;
+  limits: HeightLimits | null;
 }
 
 export const usePlanToolsStore = createPersistedStore<PlanToolsState>(
   { name: "planTools", version: 1 },
-  () => createPlanToolDefaults("m")
+  () => ({ alternatives: null, limits: null })
 );
-
-/** Replaces the alternative at `index`, or appends one at the index after the last. */
-export function setAlternative(index: number, steps: HeightStep[]): void {
-  usePlanToolsStore.setState(({ alternatives }) => ({
-    alternatives: [...alternatives.slice(0, index), steps, ...alternatives.slice(index + 1)],
-  }));
-}
 
 export function setAlternatives(alternatives: HeightStep[][]): void {
   usePlanToolsStore.setState({ alternatives });
 }
 
-/** Moves the other limit along when `minHeightM` passes it. */
-export function setMinHeight(minHeightM: number): void {
-  usePlanToolsStore.setState(({ limits }) => ({
-    limits: { maxHeightM: Math.max(limits.maxHeightM, minHeightM), minHeightM },
-  }));
+/** Replaces the profile at `index` of the shown `alternatives`. */
+export function setAlternative(
+  alternatives: readonly HeightStep[][],
+  index: number,
+  steps: HeightStep[]
+): void {
+  setAlternatives(alternatives.map((other, otherIndex) => (otherIndex === index ? steps : other)));
 }
 
-/** Moves the other limit along when `maxHeightM` passes it. */
-export function setMaxHeight(maxHeightM: number): void {
-  usePlanToolsStore.setState(({ limits }) => ({
+/** Moves the other of the shown `limits` along when `minHeightM` passes it. */
+export function setMinHeight(limits: HeightLimits, minHeightM: number): void {
+  usePlanToolsStore.setState({
+    limits: { maxHeightM: Math.max(limits.maxHeightM, minHeightM), minHeightM },
+  });
+}
+
+/** Moves the other of the shown `limits` along when `maxHeightM` passes it. */
+export function setMaxHeight(limits: HeightLimits, maxHeightM: number): void {
+  usePlanToolsStore.setState({
     limits: { maxHeightM, minHeightM: Math.min(limits.minHeightM, maxHeightM) },
-  }));
+  });
 }

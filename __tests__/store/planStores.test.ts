@@ -10,6 +10,7 @@ import { rerunPlan } from "@/store/planRecords";
 import { useBalloonStore } from "@/store/useBalloonStore";
 import { useLaunchSiteStore } from "@/store/useLaunchSiteStore";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
+import { updatePreferences } from "@/store/usePreferencesStore";
 import { useWindObservationStore } from "@/store/useWindObservationStore";
 
 async function startServices() {
@@ -32,6 +33,24 @@ describe("plan stores", () => {
       { ...PLAN_LAUNCH, id: "site-1", name: "West meadow" },
     ]);
     expect(usePlanDraftStore.getState().draft).toEqual(createDraft());
+  });
+
+  it("start the first plan of a pilot who flies in feet at 1,000 ft", async () => {
+    await startServices();
+    updatePreferences({ altitudeUnit: "ft" });
+
+    usePlanDraftStore.getState().setLaunch(PLAN_LAUNCH);
+
+    expect(usePlanDraftStore.getState().draft.altitudeSteps[0].altitudeM).toBeCloseTo(304.8);
+  });
+
+  it("keep the altitudes when the launch point moves", async () => {
+    await startServices();
+    usePlanDraftStore.setState({ draft: createDraft() });
+
+    usePlanDraftStore.getState().setLaunch({ lat: 50, lon: 11 });
+
+    expect(usePlanDraftStore.getState().draft.altitudeSteps).toEqual(createDraft().altitudeSteps);
   });
 
   it("drop a part load when another balloon is chosen", async () => {

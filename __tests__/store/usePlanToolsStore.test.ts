@@ -12,11 +12,11 @@ it("opens version 1 whole", () => {
 });
 
 it("raises the upper limit with the lower one", () => {
-  setMinHeight(2000);
+  setMinHeight(sample.state.limits, 2000);
   expect(usePlanToolsStore.getState().limits).toEqual({ maxHeightM: 2000, minHeightM: 2000 });
 });
 
 it("lowers the lower limit with the upper one", () => {
-  setMaxHeight(100);
+  setMaxHeight(sample.state.limits, 100);
   expect(usePlanToolsStore.getState().limits).toEqual({ maxHeightM: 100, minHeightM: 100 });
 });

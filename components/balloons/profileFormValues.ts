@@ -51,7 +51,7 @@ export function formatFuelInput(massKg: number | null, unit: TankUnit): string {
   );
 }
 
-/** Returns `PROFILE_DEFAULTS` with its speeds as round figures in `units`. The wind limit is rounded down. */
+/** Returns `PROFILE_DEFAULTS` with its speeds as round figures in `units`.  */
 function getRoundedDefaults({ speed, verticalSpeed }: DisplayUnits) {
   const rateIncrementMs = convertToBaseUnit(RATE_INCREMENTS[verticalSpeed], verticalSpeed);
   const roundRate = (rateMs: number): number =>
@@ -61,10 +61,10 @@ function getRoundedDefaults({ speed, verticalSpeed }: DisplayUnits) {
     climbRateMs: roundRate(climbRateMs),
     descentRateMs: roundRate(descentRateMs),
     reserveMin,
-    surfaceWindLimitMs: convertToBaseUnit(
-      Math.floor(convertFromBaseUnit(surfaceWindLimitMs, speed)),
-      speed
-    ),
+    surfaceWindLimitMs:
+      speed === "m/s"
+        ? surfaceWindLimitMs
+        : convertToBaseUnit(Math.round(convertFromBaseUnit(surfaceWindLimitMs, speed)), speed),
   };
 }
 

@@ -8,7 +8,7 @@ import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
-import { TouchTarget } from "@/constants/Layout";
+import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { usePremium } from "@/hooks/usePremium";
 import { useServices } from "@/hooks/useServices";
@@ -106,5 +106,11 @@ export function PlanSheet({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   day: { flexShrink: 1 },
-  title: { justifyContent: "center", minHeight: TouchTarget.standard },
+  title: {
+    borderRadius: Radius.button,
+    justifyContent: "center",
+    marginHorizontal: -Space.sm,
+    minHeight: TouchTarget.standard,
+    paddingHorizontal: Space.sm,
+  },
 });

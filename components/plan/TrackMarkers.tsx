@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { MapMarker } from "@/components/map/MapMarker";
 import { MarkerDisc } from "@/components/map/MarkerDisc";
 import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
 import { Radius, Space } from "@/constants/Layout";
 import type { LatLon } from "@/domain/geo/position";
 import { MARK_LABEL_SIZE, type TimeMark } from "@/domain/planning/timeMarks";
@@ -63,7 +64,9 @@ export function LandingMarker({ position }: { position: LatLon }): ReactNode {
           styles.landing,
           { backgroundColor: colors.primary, borderColor: colors.background },
         ]}
-      />
+      >
+        <Icon color={colors.onAccent} name="flag" size={14} />
+      </View>
     </MapMarker>
   );
 }
@@ -101,6 +104,13 @@ const styles = StyleSheet.create({
     justifyContent: "center",
   },
   labelText: { fontSize: 12 },
-  landing: { borderRadius: Radius.pill, borderWidth: 3, height: 18, width: 18 },
+  landing: {
+    alignItems: "center",
+    borderRadius: Radius.pill,
+    borderWidth: 2,
+    height: 26,
+    justifyContent: "center",
+    width: 26,
+  },
   mark: { alignItems: "center", justifyContent: "center" },
 });

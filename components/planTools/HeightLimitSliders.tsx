@@ -7,8 +7,9 @@ import type { BalloonType } from "@/domain/balloon/balloonProfile";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { type AltitudeUnit, convertFromBaseUnit, convertToBaseUnit } from "@/domain/units/units";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useSolverSettings } from "@/hooks/usePlanToolSettings";
 import { planToolsText } from "@/i18n/planTools";
-import { setMaxHeight, setMinHeight, usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { setMaxHeight, setMinHeight } from "@/store/usePlanToolsStore";
 
 const SLIDER_STEPS: Record<AltitudeUnit, number> = { ft: 100, m: 50 };
 const MAX_HEIGHT_M: Record<BalloonType, number> = { gas: 6000, hotAir: 3000 };
@@ -46,7 +47,7 @@ function HeightSlider({ heightM, label, maxHeightM, onChange }: HeightSliderProp
 
 /** The lowest and highest cruise that the solvers may use. */
 export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
-  const limits = usePlanToolsStore((state) => state.limits);
+  const limits = useSolverSettings();
   const maxHeightM = Math.max(limits.maxHeightM, MAX_HEIGHT_M[plan.profile?.type ?? "hotAir"]);
   const { highest, lowest } = planToolsText.limits;
   return (
@@ -55,13 +56,13 @@ export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
         heightM={limits.minHeightM}
         label={lowest}
         maxHeightM={maxHeightM}
-        onChange={setMinHeight}
+        onChange={(heightM) => setMinHeight(limits, heightM)}
       />
       <HeightSlider
         heightM={limits.maxHeightM}
         label={highest}
         maxHeightM={maxHeightM}
-        onChange={setMaxHeight}
+        onChange={(heightM) => setMaxHeight(limits, heightM)}
       />
     </Row>
   );

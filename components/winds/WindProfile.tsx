@@ -47,7 +47,7 @@ export function WindProfile({
   context: WindContext;
   inputs: WindInputs;
 }): ReactNode {
-  const { heightAglM, site, startAt, timeZone } = context;
+  const { heightAglM, maxHeightAglM, site, startAt, timeZone } = context;
   const format = useFormatter();
   // A lapse does not take the winds from a flight in progress.
   const isPremiumFlight = useRecordingStore(
@@ -56,7 +56,7 @@ export function WindProfile({
   const isPremium = usePremium().isPremium || isPremiumFlight;
   const [selectedHour, setSelectedHour] = useState<EpochMillis | null>(null);
   const [includesHighLevels, setIncludesHighLevels] = useState(
-    heightAglM > Math.max(...getTableHeightsM(format.units.altitude, false))
+    maxHeightAglM > Math.max(...getTableHeightsM(format.units.altitude, false))
   );
   const field = createWindField(inputs);
   if (!field) {

@@ -2,7 +2,7 @@ import { getDistanceM } from "@/domain/geo/geodesy";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import { type EpochMillis, MILLIS_PER_HOUR } from "@/domain/time/epoch";
 import type { WindSourceChoice } from "@/domain/wind/windRequest";
-import { DEFAULT_HEIGHTS_M } from "./defaultHeights";
+import { DEFAULT_CRUISE_HEIGHT_M } from "./defaultHeights";
 import type { LaunchPoint } from "./launchSite";
 
 /** In a plan, `agl` is the height above the launch point. */
@@ -65,7 +65,7 @@ export interface PlanDraft {
 
 export const EMPTY_PLAN_DRAFT: PlanDraft = {
   altitudeReference: "agl",
-  altitudeSteps: [{ altitudeM: DEFAULT_HEIGHTS_M.m.cruise, fromMin: 0 }],
+  altitudeSteps: [{ altitudeM: DEFAULT_CRUISE_HEIGHT_M.m, fromMin: 0 }],
   confirmedItems: null,
   durationMin: 60,
   launch: null,

@@ -1,7 +1,7 @@
 import { MAX_ALTITUDE_M } from "@/domain/balloon/atmosphere";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import type { AltitudeUnit } from "@/domain/units/units";
-import { DEFAULT_HEIGHTS_M } from "./defaultHeights";
+import { NEW_STEP_CLIMB_M } from "./defaultHeights";
 
 export const MAX_STEP_COUNT = 24;
 
@@ -48,10 +48,7 @@ export function addStep(
   }
   const index = lengthsMin.lastIndexOf(longestMin);
   const newStep = {
-    altitudeM: Math.min(
-      MAX_ALTITUDE_M,
-      steps[index].altitudeM + DEFAULT_HEIGHTS_M[unit].newStepClimb
-    ),
+    altitudeM: Math.min(MAX_ALTITUDE_M, steps[index].altitudeM + NEW_STEP_CLIMB_M[unit]),
     fromMin: steps[index].fromMin + Math.floor(longestMin / 2),
   };
   return [...steps.slice(0, index + 1), newStep, ...steps.slice(index + 1)];

@@ -1,7 +1,5 @@
-import { DEFAULT_HEIGHTS_M } from "@/domain/planning/defaultHeights";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
-import type { AltitudeUnit } from "@/domain/units/units";
 
 /** With the plan itself, that makes four profiles. */
 export const MAX_ALTERNATIVE_COUNT = 3;
@@ -30,16 +28,15 @@ export function applyHeightSteps(plan: FlightPlan, steps: readonly HeightStep[])
   return { ...plan, altitudeSteps };
 }
 
-/** Returns a level profile at a height that none of `profiles` holds throughout. */
+/** Returns a level profile at the first of `heightsM` that none of `profiles` holds throughout. */
 export function suggestProfile(
   profiles: readonly HeightStep[][],
-  unit: AltitudeUnit
+  heightsM: readonly number[]
 ): HeightStep[] {
-  const { alternatives } = DEFAULT_HEIGHTS_M[unit];
-  const heightM = alternatives.find((candidateM) =>
+  const heightM = heightsM.find((candidateM) =>
     profiles.every(
       (steps) => steps.length > 1 || Math.round(steps[0].heightM) !== Math.round(candidateM)
     )
   );
-  return [{ fromMin: 0, heightM: heightM ?? alternatives[0] }];
+  return [{ fromMin: 0, heightM: heightM ?? heightsM[0] }];
 }

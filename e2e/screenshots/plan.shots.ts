@@ -143,9 +143,12 @@ test("gas plan and zones", async ({ phone }) => {
     { altitudeM: 2800, fromMin: 1200 },
   ];
   await phone.run("updatePlanDraft", { altitudeSteps, durationMin: 2880 });
-  await expect(phone.getText(/2 nights/)).toBeVisible();
+  await expect(phone.getText(/2 sunsets/)).toBeVisible();
   await scrollTo(phone, "Altitude steps", "center");
   await captureScreen(phone, "plan-gas");
+  await phone.tap("Exact values");
+  await captureScreen(phone, "plan-gas-steps");
+  await phone.tap("Done");
   await phone.tap(/ballast/);
   await captureScreen(phone, "plan-check-ballast");
   await phone.tap("Close");

@@ -22,6 +22,10 @@ test("wind forecast", async ({ phone }) => {
   await phone.setSimulator({ isOffline: true });
   await expect(phone.getText("You’re offline")).toBeVisible();
   await captureScreen(phone, "winds-free-offline");
+  await phone.run("advanceTime", -3_600_000);
+  await phone.restart("/winds");
+  await expect(phone.getText("The age of these winds is unknown")).toBeVisible();
+  await captureScreen(phone, "winds-clock-changed");
   await phone.run("updatePlanDraft", { launchTime: Date.UTC(2020, 0, 1) });
   await expect(phone.getText("Can’t get the forecast")).toBeVisible();
   await captureScreen(phone, "winds-unreachable");
@@ -47,6 +51,8 @@ test("wind soundings", async ({ phone }) => {
   await phone.getField("Winds").fill("500 250/6\n1000 270/10\n2000 280/14");
   await phone.choose(/^ft$/);
   await captureScreen(phone, "winds-import-units");
+  await phone.choose(/^kt$/);
+  await captureScreen(phone, "winds-import-reference");
   await phone.getField("Winds").fill(SAMPLE_BULLETIN);
   await phone.choose("ALB");
   await phone.getText("914 m MSL").scrollIntoViewIfNeeded();

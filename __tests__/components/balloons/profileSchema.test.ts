@@ -76,7 +76,7 @@ describe("profile form", () => {
   });
 
   it.each([
-    ["mph", "11"],
+    ["mph", "12"],
     ["kt", "10"],
   ])("offers round defaults in feet and %s", (speed, surfaceWindLimit) => {
     const defaults = { tankId: "tank", tankUnit: "lb", type: "hotAir" };

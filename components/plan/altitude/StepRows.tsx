@@ -5,6 +5,8 @@ import { NumberField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { addStep } from "@/domain/planning/stepEditing";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { formatTime } from "@/i18n/formatter";
 import { altitudeText } from "@/i18n/plan";
 import type { AltitudeDisplay } from "./chartScales";
 import { createStepRow, getTimeUnit, type StepFormValues } from "./stepForm";
@@ -23,6 +25,14 @@ export function StepRows({
   const timeUnit = getTimeUnit(plan);
   const rows = values.steps;
   const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin, display.unit);
+  /** A gas pilot plans by day and night, so each start also shows its clock time. */
+  const describeStart = (index: number): string | undefined => {
+    const step = plan.altitudeSteps.at(index);
+    return step && isValid && timeUnit.label === "h"
+      ? formatTime(plan.launchTime + step.fromMin * MILLIS_PER_MINUTE, "weekdayTime", plan.timeZone)
+      : undefined;
+  };
+
   const replaceRows = (): void => {
     setFieldValue(
       "steps",
@@ -46,6 +56,7 @@ export function StepRows({
           weights={FIELD_WEIGHTS}
         >
           <NumberField
+            hint={describeStart(index)}
             label={altitudeText.stepStart(index + 1)}
             name={`steps.${index}.start`}
             readOnly={index === 0}

@@ -44,7 +44,10 @@ function LaunchTimeForm({ plan }: { plan: FlightPlan }): ReactNode {
   }
 
   const shortcuts = suggestLaunchTimes(plan, now).map(({ kind, time }) => ({
-    label: text[kind](formatTime(time, "weekdayTime", timeZone)),
+    label: text[kind](
+      getLocalMoment(time, timeZone).format("ddd"),
+      formatTime(time, "time", timeZone)
+    ),
     value: time,
   }));
   return (

@@ -17,20 +17,23 @@ import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { applyHeightSteps } from "@/domain/solvers/comparison";
 import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useAlternatives } from "@/hooks/usePlanToolSettings";
 import { commonText } from "@/i18n/common";
 import { formatDuration } from "@/i18n/formatter";
 import { compareText } from "@/i18n/planTools";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
-import { setAlternative, usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { setAlternative } from "@/store/usePlanToolsStore";
 import { PROFILE_LETTERS } from "./profileNames";
 
 function AlternativeForm({ index, plan }: { index: number; plan: FlightPlan }): ReactNode {
   const { units } = useFormatter();
+  const alternatives = useAlternatives();
   const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
   const display = createAltitudeDisplay(plan, reference, units.altitude);
 
   function applyForm({ steps }: ParsedStepForm): void {
     setAlternative(
+      alternatives,
       index,
       steps.map(({ altitude, start }) => ({
         fromMin: Math.round(start * getTimeUnit(plan).sizeMin),
@@ -58,7 +61,7 @@ function AlternativeForm({ index, plan }: { index: number; plan: FlightPlan }): 
 
 /** Edits the steps of the compared profile at `index` among the alternatives. */
 export function AlternativeScreen({ index }: { index: number }): ReactNode {
-  const steps = usePlanToolsStore((state) => state.alternatives[index]);
+  const steps = useAlternatives()[index];
   if (!steps) {
     return (
       <Screen kind="modal" title={compareText.title}>

@@ -8,10 +8,11 @@ import { applyHeightSteps, convertToHeightSteps } from "@/domain/solvers/compari
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useAlternatives } from "@/hooks/usePlanToolSettings";
 import { usePlanVariants } from "@/hooks/usePlanVariants";
 import { compareText } from "@/i18n/planTools";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
-import { setAlternative, setAlternatives, usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { setAlternative, setAlternatives } from "@/store/usePlanToolsStore";
 import { applyToPlan } from "../applyToPlan";
 import { LabelMarker } from "../LabelMarker";
 import { PlanToolGate, type PlanToolProps } from "../PlanToolGate";
@@ -25,7 +26,7 @@ import { PROFILE_LETTERS } from "./profileNames";
 function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
   const colors = useColors();
   const { units } = useFormatter();
-  const alternatives = usePlanToolsStore((state) => state.alternatives);
+  const alternatives = useAlternatives();
   const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
   const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
   const [chosenIndex, setChosenIndex] = useState(0);
@@ -41,7 +42,11 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
   /** Swaps the selected profile with the plan's own, so that neither is lost. */
   function flySelectedProfile(): void {
     const swapProfiles = (): void => {
-      setAlternative(selectedIndex - 1, convertToHeightSteps(plan.altitudeSteps, plan));
+      setAlternative(
+        alternatives,
+        selectedIndex - 1,
+        convertToHeightSteps(plan.altitudeSteps, plan)
+      );
       setAltitudeSteps(plans[selectedIndex].altitudeSteps, plan.launch.elevationM);
     };
     applyToPlan(compareText.used(letter), swapProfiles, () => setAlternatives(alternatives));

@@ -10,11 +10,11 @@ import {
   MAX_ALTERNATIVE_COUNT,
   suggestProfile,
 } from "@/domain/solvers/comparison";
-import { useFormatter } from "@/hooks/useFormatter";
+import { useAlternatives, useToolHeights } from "@/hooks/usePlanToolSettings";
 import { commonText } from "@/i18n/common";
 import { compareText } from "@/i18n/planTools";
 import { showToast } from "@/store/useFeedbackStore";
-import { setAlternatives, usePlanToolsStore } from "@/store/usePlanToolsStore";
+import { setAlternatives } from "@/store/usePlanToolsStore";
 import { PROFILE_LETTERS } from "./profileNames";
 
 interface ProfileActionsProps {
@@ -26,8 +26,8 @@ interface ProfileActionsProps {
 
 /** Edits or removes the selected profile, or adds one. */
 export function ProfileActions({ onSelect, plan, selectedIndex }: ProfileActionsProps): ReactNode {
-  const alternatives = usePlanToolsStore((state) => state.alternatives);
-  const { units } = useFormatter();
+  const alternatives = useAlternatives();
+  const suggestedHeightsM = useToolHeights().alternatives;
   const letter = PROFILE_LETTERS[selectedIndex];
 
   function editProfile(): void {
@@ -40,7 +40,10 @@ export function ProfileActions({ onSelect, plan, selectedIndex }: ProfileActions
 
   function addProfile(): void {
     const ownSteps = convertToHeightSteps(plan.altitudeSteps, plan);
-    setAlternatives([...alternatives, suggestProfile([ownSteps, ...alternatives], units.altitude)]);
+    setAlternatives([
+      ...alternatives,
+      suggestProfile([ownSteps, ...alternatives], suggestedHeightsM),
+    ]);
     onSelect(alternatives.length + 1);
   }
 

@@ -71,8 +71,7 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
               <WindArrow directionDeg={layer.directionDeg} isCalm={layer.speedMs < CALM_SPEED_MS} />
               <Fill>
                 <AppText variant="captionStrong">
-                  {windsText.agl(format.altitude(layer.altitudeM).text)}:{" "}
-                  {describeWind(layer, sense, format)}
+                  {`${windsText.agl(format.altitude(layer.altitudeM).text)}: ${describeWind(layer, sense, format)}`}
                 </AppText>
               </Fill>
             </Row>
