@@ -61,7 +61,8 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   };
   const [initialViewport] = useState(() => fitBounds(focusBounds ?? getTimeZoneBounds()));
   const [viewport, setViewport] = useState(initialViewport);
-  const [isReady, setIsReady] = useState(false);
+  // When its screen returns, Android restores the earlier camera and reports ready again.
+  const [readyCount, setReadyCount] = useState(0);
   const [releasedFocusKey, setReleasedFocusKey] = useState<string | null>(null);
 
   const maxZoom = getMaxZoom(regions, getBoundsCenter(viewport.bounds));
@@ -70,8 +71,8 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   // counts too: a move into a detailed region stops at the limit of the place it started from.
   const focusKey = JSON.stringify(focusBounds);
   const targetKey =
-    isReady && focusBounds && focusKey !== releasedFocusKey
-      ? JSON.stringify({ maxZoom, region: convertToRegion(fitBounds(focusBounds).bounds) })
+    readyCount > 0 && focusBounds && focusKey !== releasedFocusKey
+      ? JSON.stringify({ maxZoom, readyCount, region: convertToRegion(fitBounds(focusBounds).bounds) })
       : null;
   useEffect(() => {
     if (targetKey) {
@@ -80,7 +81,7 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   }, [targetKey]);
 
   return {
-    handleReady: () => setIsReady(true),
+    handleReady: () => setReadyCount((count) => count + 1),
     handleRegionChange(region) {
       // A map without a size, such as one behind another screen, reports an empty region.
       if (region.longitudeDelta !== 0 && region.latitudeDelta > 0) {

@@ -50,7 +50,7 @@ export const overlayText = {
     archiveTooLarge: "This KMZ unpacks to more than 20 MB. Save it again without its pictures.",
     archiveWithoutKml: "This archive has no KML file in it. Ask for the zones as KML or KMZ.",
     fileTooLarge: "The file is larger than 5 MB. Ask for one with only the zones in it.",
-    malformedXml: "The file is damaged or cut off, or isn’t KML. Download it again.",
+    malformedXml: "The file is damaged or cut off, empty, or not KML. Download it again.",
     noFeatures:
       "The file has no zones or points with valid coordinates. Lines, pictures and links to online maps can’t be used as zones.",
     notKml: "This isn’t a KML file. It may be a web page or a GPX track.",

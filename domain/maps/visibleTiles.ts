@@ -14,7 +14,7 @@ export interface TileSource {
 export const MAX_MAP_ZOOM = 16;
 
 /** Beyond this zoom, the part of an overview tile that the native map enlarges is under a pixel. */
-export const MAX_OVERVIEW_ZOOM = 13;
+const MAX_OVERVIEW_ZOOM = 13;
 
 /** Android looks three levels up for a missing tile, and may ask one level above the map's zoom. */
 const MAX_OVERZOOM_LEVELS = 2;

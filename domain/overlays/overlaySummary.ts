@@ -3,7 +3,7 @@ import type { OverlayFeature, ZoneClass } from "./overlay";
 /** A polygon's kind is its class. */
 export type FeatureKind = ZoneClass | "point" | "line";
 
-export const FEATURE_KINDS: readonly FeatureKind[] = [
+const FEATURE_KINDS: readonly FeatureKind[] = [
   "noOverflight",
   "noLanding",
   "unrestricted",

@@ -105,6 +105,12 @@ test("the camera keeps the focus in view when a sheet grows", () => {
   expect(animateToRegion).toHaveBeenCalledTimes(1);
 });
 
+test("the focus is applied again when the native map has been restored", () => {
+  renderReadyMap();
+  fireEvent(screen.getByTestId("map"), "mapReady");
+  expect(animateToRegion).toHaveBeenCalledTimes(1);
+});
+
 test("after the user pans, a growing sheet leaves the camera alone", () => {
   renderReadyMap();
   fireEvent(screen.getByTestId("map"), "panDrag");

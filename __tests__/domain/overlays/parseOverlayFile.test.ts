@@ -104,6 +104,13 @@ describe("zone classes", () => {
     expect(features[0].properties).toMatchObject({ zoneClass, isClassAssumed });
   });
 
+  test("an invisible fill leaves the class to the outline", () => {
+    const style = `<Style><PolyStyle><color>0000ffff</color></PolyStyle>
+      <LineStyle><color>ff0000ff</color></LineStyle></Style>`;
+    const { features } = parseContent(createPlacemark("A", style + createPolygon()));
+    expect(features[0].properties.zoneClass).toBe("noOverflight");
+  });
+
   test("a style map refers to its normal style", () => {
     const pair = "<Pair><key>normal</key><styleUrl>#zone</styleUrl></Pair>";
     const placemark = createPlacemark("A", `<styleUrl>#map</styleUrl>${createPolygon()}`);

@@ -11,8 +11,8 @@ interface SharedStyle {
 /** The styles that placemarks can refer to, by id. */
 export type SharedStyles = Map<string, SharedStyle>;
 
-/** KML writes a colour as aabbggrr. */
-const KML_COLOR = /^#?[\da-f]{2}([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
+/** KML writes a colour as aabbggrr. One with an alpha of 00 is invisible. */
+const KML_COLOR = /^#?(?!00)[\da-f]{2}([\da-f]{2})([\da-f]{2})([\da-f]{2})$/i;
 const MIN_CHROMA = 60;
 const RED_HUE_RANGE_DEG = [-25, 20];
 const YELLOW_HUE_RANGE_DEG = [35, 70];
