@@ -130,6 +130,8 @@ export const flyText = {
     descendLater: (start: string, duration: string): string =>
       `Descend in ${start}: land in ${duration}`,
     ahead: (distance: string): string => `${distance} ahead`,
+    ownWinds: "Winds: your own drift only",
+    winds: (status: string): string => `Winds: your drift + ${status.toLowerCase()}`,
     measuring: "Measuring the wind",
     measuringBody: "The landing prediction follows in a moment",
     beforeTakeoff: "Waiting for take-off",

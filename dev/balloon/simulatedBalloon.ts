@@ -33,7 +33,7 @@ interface Environment {
 
 const runExclusively = pLimit(1);
 /** While the page was closed the balloon flew on, and the phone received nothing. */
-let pageLoadedAt = getSimulatedTime();
+let receivingSince = getSimulatedTime();
 let environment: Environment | null = null;
 
 async function loadEnvironment(services: Services, position: TimedPosition): Promise<Environment> {
@@ -93,6 +93,7 @@ export function advanceBalloon(services: Services): Promise<void> {
       return;
     }
     environment ??= await loadEnvironment(services, start);
+    const { hasSignal, receiverOffsetMillis } = useSimulatedBalloonStore.getState();
     const now = getSimulatedTime();
     const fixes: LocationFix[] = [];
     let position = { ...start, t: Math.max(start.t, now - MILLIS_PER_DAY) };
@@ -104,7 +105,7 @@ export function advanceBalloon(services: Services): Promise<void> {
     useSimulatedBalloonStore.setState({ position });
     await emitFixes(
       fixes
-        .filter(({ t }) => hasSignal && t >= pageLoadedAt)
+        .filter(({ t }) => hasSignal && t >= receivingSince)
         .map((fix) => shiftTime(fix, receiverOffsetMillis))
     );
   });
@@ -116,6 +117,7 @@ export function setTargetHeight(targetHeightM: number): void {
   if (!useSimulatedBalloonStore.getState().position) {
     const { altitudeM, lat, lon } = useSimulatorStore.getState().position;
     const position = { altM: altitudeM, lat, lon, t: getSimulatedTime() };
+    receivingSince = position.t;
     useSimulatedBalloonStore.setState({ launchAltitudeM: altitudeM, position });
     updateSimulator({ isReportingPosition: false });
   }
@@ -125,7 +127,7 @@ export function setTargetHeight(targetHeightM: number): void {
 export function shiftPhoneClock(shiftMillis: number): Promise<void> {
   return runExclusively(() => {
     advanceClock(shiftMillis);
-    pageLoadedAt += shiftMillis;
+    receivingSince += shiftMillis;
     useSimulatedBalloonStore.setState(({ position }) => ({
       position: position && shiftTime(position, shiftMillis),
     }));

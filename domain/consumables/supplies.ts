@@ -27,7 +27,7 @@ export type SupplyEntryResult =
 const LOW_FRACTION = 0.2;
 const CRITICAL_FRACTION = 0.1;
 /** About ten minutes of flight, whatever the size of the tanks. */
-export const CRITICAL_TOTAL_FUEL_KG = 5;
+const CRITICAL_TOTAL_FUEL_KG = 5;
 /** Absorbs floating-point error in sums and unit conversions. */
 const TOLERANCE = 1e-6;
 

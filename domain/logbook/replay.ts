@@ -2,7 +2,7 @@ import { normalizeLongitude } from "@/domain/geo/angles";
 import { getBounds } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import { sampleTrack } from "@/domain/planning/trackSampling";
-import { isGap, splitAtGaps } from "@/domain/recording/trackGaps";
+import { isGap, keepLongestGaps, splitAtGaps } from "@/domain/recording/trackGaps";
 import type { TimedPosition, TrackPoint } from "@/domain/recording/trackPoint";
 import {
   findIndexAtTime,
@@ -19,8 +19,6 @@ const PROFILE_BUCKET_COUNT = 200;
 const INTERVAL_SAMPLE_COUNT = 101;
 /** In a sparse track, an interval is a gap only when it is this many times the usual one. */
 const GAP_INTERVAL_RATIO = 4;
-/** Each gap is a native map line, so only the longest are drawn as gaps. */
-const MAX_GAP_COUNT = 50;
 const POINTS_PER_STEP = 5000;
 const SMOOTHING_MILLIS = 15_000;
 
@@ -73,10 +71,7 @@ function* findSegmentStartIndexes(points: readonly TrackPoint[]): Task<number[]>
     },
     POINTS_PER_STEP
   );
-  gapIndexes.sort(
-    (first, second) => getIntervalMillis(points, second) - getIntervalMillis(points, first)
-  );
-  return [0, ...gapIndexes.slice(0, MAX_GAP_COUNT).sort((first, second) => first - second)];
+  return keepLongestGaps(points, [0, ...gapIndexes]);
 }
 
 /** Returns the ends of `segment`, and the lowest and highest point of every `bucketSize` points. */

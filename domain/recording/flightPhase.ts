@@ -86,6 +86,18 @@ export function findTouchdown(
   return { altM, lat, lon, t };
 }
 
+/** Returns the time of a landing that the pilot marks `now`. GPS can have failed shortly before it. */
+export function getMarkedLandingTime(
+  track: readonly TrackPoint[],
+  touchdown: TimedPosition,
+  now: EpochMillis
+): EpochMillis {
+  const isLastFixMoving = touchdown.t === track.at(-1)?.t;
+  return isLastFixMoving && now - touchdown.t <= OUTAGE_MILLIS
+    ? Math.max(now, touchdown.t)
+    : touchdown.t;
+}
+
 function isAwayFrom(origin: TimedPosition, point: TrackPoint, heightM: number, distanceM: number) {
   return Math.abs(point.altM - origin.altM) > heightM || getDistanceM(origin, point) > distanceM;
 }

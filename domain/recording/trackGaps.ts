@@ -3,6 +3,8 @@ import type { TimedPosition } from "./trackPoint";
 
 /** Fixes at least this far apart have a gap between them, in which the path is unknown. */
 const MIN_GAP_MILLIS = 60_000;
+/** Each gap is a native map line, so only the longest are drawn as gaps. */
+const MAX_DRAWN_GAP_COUNT = 50;
 
 export function isGap(previous: { t: EpochMillis }, next: { t: EpochMillis }): boolean {
   return next.t - previous.t >= MIN_GAP_MILLIS;
@@ -17,6 +19,19 @@ function findSegmentStartIndexes(points: readonly TimedPosition[]): number[] {
     }
   }
   return startIndexes;
+}
+
+/** Returns `startIndexes`, whose first is 0, without those that follow the shortest gaps. */
+export function keepLongestGaps(
+  points: readonly TimedPosition[],
+  startIndexes: readonly number[]
+): number[] {
+  const getGapMillis = (index: number): number => points[index].t - points[index - 1].t;
+  const gapIndexes = startIndexes
+    .slice(1)
+    .sort((first, second) => getGapMillis(second) - getGapMillis(first))
+    .slice(0, MAX_DRAWN_GAP_COUNT);
+  return [...startIndexes.slice(0, 1), ...gapIndexes.sort((first, second) => first - second)];
 }
 
 /** Returns `startIndexes` updated for the point that was inserted into `points` at `index`. */

@@ -33,6 +33,7 @@ test("a gas pilot flies two days through lost GPS, a restart and a clock change"
     await phone.restart("/fly");
     await phone.run("setBalloon", { hasSignal: true });
     await flyBalloon(phone, 300, 2);
+    await expect(phone.getText(/No GPS/)).toBeHidden();
     await expect(phone.getButton("Ballast, 500 kg left")).toBeVisible();
     await expect(phone.getText(/^Aloft 36:1\d:/)).toBeVisible();
   });

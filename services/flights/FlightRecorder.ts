@@ -5,6 +5,7 @@ import {
   dismissLanding,
   type FlightPhase,
   findTouchdown,
+  getMarkedLandingTime,
   getPendingTouchdown,
 } from "@/domain/recording/flightPhase";
 import {
@@ -13,7 +14,12 @@ import {
   shiftTime,
   shiftWindTimes,
 } from "@/domain/recording/timeShift";
-import { isGap, splitAtGaps, updateSegmentStartIndexes } from "@/domain/recording/trackGaps";
+import {
+  isGap,
+  keepLongestGaps,
+  splitAtGaps,
+  updateSegmentStartIndexes,
+} from "@/domain/recording/trackGaps";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { findIndexAtTime } from "@/domain/recording/trackWindow";
 import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
@@ -97,7 +103,8 @@ export class FlightRecorder {
 
   /** Returns the track thinned for drawing, with one line for each stretch between gaps. */
   getPath(): TrackPoint[][] {
-    return splitAtGaps(this.track, MAX_PATH_POINT_COUNT, this.segmentStartIndexes);
+    const startIndexes = keepLongestGaps(this.track, this.segmentStartIndexes);
+    return splitAtGaps(this.track, MAX_PATH_POINT_COUNT, startIndexes);
   }
 
   /** Stores `point` unless a stored fix is within `intervalMillis` of it. */
@@ -163,7 +170,7 @@ export class FlightRecorder {
       : null;
     const landing = touchdown ?? this.track.at(-1);
     return this.updateFlight({
-      endedAt: touchdown?.t ?? now,
+      endedAt: touchdown ? getMarkedLandingTime(this.track, touchdown, now) : now,
       landing: landing ? { lat: landing.lat, lon: landing.lon } : null,
       measuredWinds: hasFlown ? getTrackWindLayers(this.trackWinds) : [],
       state: "landed",

@@ -118,7 +118,13 @@ export async function importFlight(
   points: readonly TrackPoint[]
 ): Promise<SavedFlight> {
   await writeTrack(files, flight, points);
-  return saveFlight(files, flight, points);
+  try {
+    return await saveFlight(files, flight, points);
+  } catch (error) {
+    // Files that the index does not list would take space, and could not be deleted.
+    await files.delete(getFlightDirectory(flight.id));
+    throw error;
+  }
 }
 
 export function updateSavedFlight(

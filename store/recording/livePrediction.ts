@@ -71,10 +71,11 @@ async function predictFromPosition(
   position: TimedPosition
 ): Promise<LiveLanding | null> {
   const { flight, trackWinds } = recorder;
-  const { inputs } = await loadWindInputs(services, {
+  const { inputs, status } = await loadWindInputs(services, {
     ...createWindRequest(position),
     excludeObservationId: flight.id,
   });
+  useLivePredictionStore.setState({ windStatus: status });
   const windField = createWindField(inputs ?? { forecast: null, layers: [] }, trackWinds);
   if (!(windField && surroundings)) {
     return null;

@@ -88,6 +88,26 @@ test("a saved flight keeps the winds that it measured", async () => {
   });
 });
 
+test("a landing that is marked ten minutes after GPS failed in the air is at that time", async () => {
+  const recorder = await recordPoints(createMemoryFiles(), createTrack(LAUNCH_LEGS));
+  const now = recorder.track.at(-1).t + 600_000;
+  await recorder.markLanding(now);
+  expect(recorder.flight.endedAt).toBe(now);
+});
+
+test("a landing that is marked a day after the last fix is at that fix", async () => {
+  const recorder = await recordPoints(createMemoryFiles(), createTrack(LAUNCH_LEGS));
+  const { t } = recorder.track.at(-1);
+  await recorder.markLanding(t + 86_400_000);
+  expect(recorder.flight.endedAt).toBe(t);
+});
+
+test("the path of a flight with a hundred gaps has the 50 longest", async () => {
+  const legs = Array.from({ length: 100 }, () => [{ isGap: true, seconds: 80 }, { seconds: 2 }]);
+  const recorder = await recordPoints(createMemoryFiles(), createTrack(legs.flat()));
+  expect(recorder.getPath()).toHaveLength(51);
+});
+
 describe("a process that is killed during a write", () => {
   const TRACK = createTrack([{ seconds: 20 }, { seconds: 40, speedMs: 3, climbMs: 2 }]);
   const [LATER_POINT] = createTrack([]).map((point) => ({ ...point, t: START_TIME + 600_000 }));

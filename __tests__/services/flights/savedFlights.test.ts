@@ -68,6 +68,14 @@ test("deleting a flight removes its entry and its files", async () => {
   expect([...contents.keys()].filter((filePath) => filePath.includes("older"))).toEqual([]);
 });
 
+test("an import that fills the disk leaves no file behind", async () => {
+  const contents = new Map();
+  const files = createMemoryFiles({ contents, isDiskFull: () => contents.size > 0 });
+  const flight = createFlight({ id: "imported", startedAt: START_TIME });
+  await expect(importFlight(files, flight, TRACK)).rejects.toThrow("No space");
+  expect(contents.size).toBe(0);
+});
+
 test.each(["", "..", "newer/../older"])('the id "%s" deletes nothing', async (flightId) => {
   const files = await createLogbook();
   await expect(deleteFlight(files, flightId)).rejects.toThrow("not a valid id");

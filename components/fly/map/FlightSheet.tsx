@@ -16,6 +16,7 @@ import { useFormatter } from "@/hooks/useFormatter";
 import { useInstruments } from "@/hooks/useInstruments";
 import { openPaywall } from "@/hooks/usePremium";
 import { flyText } from "@/i18n/fly";
+import { describeWindStatus } from "@/i18n/winds";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { DescentChoice } from "./DescentChoice";
@@ -40,6 +41,23 @@ function AssessButton({ isLocked }: { isLocked: boolean }): ReactNode {
       onPress={() => (isLocked ? openPaywall("landing") : openAssessment())}
       style={styles.assess}
     />
+  );
+}
+
+function WindSourceLine(): ReactNode {
+  const { now } = useInstruments();
+  const status = useLivePredictionStore((state) => state.windStatus);
+  const hasOtherWinds = status !== null && status.updatedAt !== null;
+  return (
+    <AppText
+      {...COMPACT_TEXT_PROPS}
+      color={status?.warning ? "warning" : "secondaryText"}
+      variant="caption"
+    >
+      {hasOtherWinds
+        ? flyText.prediction.winds(describeWindStatus(status, now))
+        : flyText.prediction.ownWinds}
+    </AppText>
   );
 }
 
@@ -90,7 +108,14 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
     </Column>
   );
   return (
-    <MapSheet header={header}>{landing ? <DescentChoice landing={landing} /> : null}</MapSheet>
+    <MapSheet header={header}>
+      {landing ? (
+        <Column gap="xs">
+          <DescentChoice landing={landing} />
+          <WindSourceLine />
+        </Column>
+      ) : null}
+    </MapSheet>
   );
 }
 
