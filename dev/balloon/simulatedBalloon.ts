@@ -84,11 +84,7 @@ function flyStep(
 /** Flies the balloon up to the simulated time, and delivers the fixes as one batch. */
 export function advanceBalloon(services: Services): Promise<void> {
   return runExclusively(async () => {
-    const {
-      hasSignal,
-      position: start,
-      receiverOffsetMillis,
-    } = useSimulatedBalloonStore.getState();
+    const start = useSimulatedBalloonStore.getState().position;
     if (!start) {
       return;
     }
