@@ -7,6 +7,7 @@ import { type LandCover, POWER_LINE_RADIUS_M } from "@/domain/terrain/groundData
 import { getOutdatedAgeMin, type SurfaceWind } from "@/domain/wind/field/surfaceWind";
 import { CALM_SPEED_MS } from "@/domain/wind/windTable";
 import { type Formatter, formatBearing, formatDuration } from "./formatter";
+import { windsText } from "./winds";
 
 export interface ReasonText {
   detail: string;
@@ -152,7 +153,8 @@ function describeSurfaceWind(
 ): ReasonText {
   const limit = format.speed(limitMs).text;
   const details = [
-    wind.speedMs > limitMs ? `Above your limit of ${limit}` : `Your limit is ${limit}`,
+    windsText.source[wind.source],
+    wind.speedMs > limitMs ? `above your limit of ${limit}` : `your limit is ${limit}`,
     wind.gustMs !== null && `gusts ${format.speed(wind.gustMs).text}`,
     ...describeMeasurementDoubts(wind, limitMs, format),
     wind.isEstimate && `taken from ${format.altitude(wind.dataHeightAglM).text} AGL`,

@@ -17,6 +17,7 @@ export const landingText = {
   title: "Landing area",
   assessing: "Assessing the ground",
   openShare: (share: number): string => `${formatShare(share)} open`,
+  start: { flight: "Your balloon", plan: "Launch point" },
   ellipses: {
     nominal: "If the wind holds",
     calibrated: "If the wind shifts",

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapScaffold } from "@/components/map/MapScaffold";
 import { openNewPlace } from "@/components/places/placeNavigation";
 import type { EllipseKind } from "@/components/plan/EllipseLayer";
+import { BalloonMarker } from "@/components/plan/TrackMarkers";
 import { hasLandingOptions } from "@/domain/assessment/assessLanding";
 import { assessSurfaceWind } from "@/domain/assessment/landingConditions";
 import type { RankedField } from "@/domain/assessment/rankFields";
@@ -96,6 +97,7 @@ export function LandingScreen({
       <MapScaffold
         backLabel={landingText.title}
         focusBounds={camera.bounds}
+        isUserPositionHidden
         onLongPress={openNewPlace}
         sheet={
           selectedField ? (
@@ -125,6 +127,10 @@ export function LandingScreen({
           onSelectField={selectField}
           selectedField={selectedField}
           view={view}
+        />
+        <BalloonMarker
+          label={isInFlight ? landingText.start.flight : landingText.start.plan}
+          position={landing.request.start}
         />
       </MapScaffold>
     </View>

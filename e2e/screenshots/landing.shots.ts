@@ -37,6 +37,15 @@ test("landing states", async ({ phone }) => {
   await addPlan(phone, { launch: { elevationM: 100, lat: 48.5, lon: 1.5, name: null } });
   await expect(phone.getText("Ground not assessed")).toBeVisible();
   await captureScreen(phone, "landing-not-assessed");
+  await phone.setSimulator({ isOffline: true });
+  await addPlan(phone, {
+    launch: { elevationM: 60, lat: 53.45, lon: 13.3, name: null },
+    windSource: "manual",
+  });
+  await phone.run("addSampleWinds", { rows: [[100, 180, 1]] });
+  await expect(phone.getText("This map isn’t on your phone")).toBeVisible();
+  await captureScreen(phone, "landing-offline");
+  await phone.setSimulator({ isOffline: false });
   await phone.run("lapseSubscription");
   await expect(phone.getButton("See Premium")).toBeVisible();
   await captureScreen(phone, "landing-locked");
@@ -47,7 +56,7 @@ test("landing area in strong and stale winds", async ({ phone }) => {
   await addPlan(phone, { durationMin: 20, windSource: "manual" });
   await phone.run("addSampleWinds", { rows: [[100, 270, 8]] });
   await phone.run("advanceTime", 4 * 3_600_000);
-  await phone.tap("Assess landing area");
+  await phone.restart("/landing");
   await expect(phone.getButton(/4 h.* old/)).toBeVisible();
   await captureScreen(phone, "landing-stale-winds");
   await phone.tap(/^Field 1: .*Descend/);
@@ -65,14 +74,16 @@ test("landing area in flight", async ({ phone }) => {
   await captureScreen(phone, "landing-flight");
   await phone.tap(/^Field 1: .*Descend/);
   await captureScreen(phone, "landing-flight-field");
-  await flyBalloon(phone, 400, 20);
-  await expect(phone.getText("No longer among the best fields")).toBeVisible();
-  await captureScreen(phone, "landing-flight-field-dropped");
   await phone.tap("Back to all fields");
   await phone.run("setBalloon", { hasSignal: false });
   await phone.run("advanceTime", 120_000);
   await expect(phone.getText(/^From your position .* ago/)).toBeVisible();
   await captureScreen(phone, "landing-flight-stale");
+  await phone.tap(/^Field 1: .*Descend/);
+  await phone.run("setBalloon", { hasSignal: true });
+  await flyBalloon(phone, 400, 45);
+  await expect(phone.getText("No longer among the best fields")).toBeVisible();
+  await captureScreen(phone, "landing-flight-field-dropped");
 });
 
 test("landing area of a gas plan", async ({ phone }) => {
