@@ -1,4 +1,9 @@
 // Metro resolves an imported asset to a module id.
+declare module "*.png" {
+  const assetModule: number;
+  export default assetModule;
+}
+
 declare module "*.ttf" {
   const assetModule: number;
   export default assetModule;

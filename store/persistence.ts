@@ -8,7 +8,9 @@ import {
 import type { KeyValueStorage } from "@/services/storage";
 
 const KEY_PREFIX = "store/";
-const BACKUP_KEY_PREFIX = "unreadable/";
+/** Each value is written twice, so that damage to one of the two loses nothing. */
+const MIRROR_KEY_PREFIX = "mirror/";
+const UNREADABLE_KEY_PREFIX = "unreadable/";
 
 interface StorageStatus {
   hasFailedWrite: boolean;
@@ -33,7 +35,9 @@ async function writeChangedValues(): Promise<void> {
   for (const key of [...unwrittenKeys]) {
     unwrittenKeys.delete(key);
     try {
-      await loadedStorage?.setItem(key, JSON.stringify(storedValues.get(key)));
+      const text = JSON.stringify(storedValues.get(key));
+      await loadedStorage?.setItem(key, text);
+      await loadedStorage?.setItem(MIRROR_KEY_PREFIX + key, text);
     } catch {
       unwrittenKeys.add(key);
       hasFailedWrite = true;
@@ -65,12 +69,14 @@ async function readStoredValues(storage: KeyValueStorage): Promise<void> {
   const keys = await storage.getAllKeys();
   for (const key of keys.filter((candidate) => candidate.startsWith(KEY_PREFIX))) {
     const text = (await storage.getItem(key)) ?? "";
-    const value = parseStoredValue(text);
+    const value =
+      parseStoredValue(text) ??
+      parseStoredValue((await storage.getItem(MIRROR_KEY_PREFIX + key)) ?? "");
     if (value) {
       storedValues.set(key, value);
     } else {
-      // The key count makes the name unique, so an earlier backup is never replaced.
-      await storage.setItem(`${BACKUP_KEY_PREFIX}${key}/${keys.length}`, text);
+      // The key count makes the name unique, so an earlier unreadable value is never replaced.
+      await storage.setItem(`${UNREADABLE_KEY_PREFIX}${key}/${keys.length}`, text);
       await storage.removeItem(key);
       useStorageStatusStore.setState({ hasUnreadableData: true });
     }

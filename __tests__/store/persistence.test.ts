@@ -34,7 +34,17 @@ test("a failed read never leads to a write", async () => {
   expect(values.get(KEY)).toBe(STORED_VALUE);
 });
 
-test("a truncated value is kept as a backup and reported", async () => {
+test("a truncated value is read from its mirror", async () => {
+  const values = new Map();
+  await loadPersistedStores(createMemoryStorage(values));
+  useCounterStore.setState({ count: 7 });
+  await flushPersistedStores();
+  values.set(KEY, STORED_VALUE.slice(0, 12));
+  await loadPersistedStores(createMemoryStorage(values));
+  expect(useCounterStore.getState().count).toBe(7);
+});
+
+test("a truncated value without a mirror is kept and reported", async () => {
   const truncatedValue = STORED_VALUE.slice(0, 12);
   const values = new Map([[KEY, truncatedValue]]);
   await loadPersistedStores(createMemoryStorage(values));

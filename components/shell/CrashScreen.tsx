@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
-import { Pressable, StyleSheet, Text, useColorScheme, View } from "react-native";
+import { Image, Pressable, StyleSheet, Text, useColorScheme, View } from "react-native";
+import logo from "@/assets/images/splash.png";
 import { Colors } from "@/constants/Colors";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { Typography } from "@/constants/Typography";
@@ -16,6 +17,7 @@ export function CrashScreen({ error, onRetry }: { error: Error; onRetry: () => v
   }, [error]);
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <Image aria-hidden source={logo} style={styles.logo} />
       <Text role="heading" style={[Typography.heading, styles.text, { color: colors.text }]}>
         {commonText.crash.title}
       </Text>
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     minHeight: TouchTarget.inFlight,
     paddingHorizontal: Space.xxl,
   },
+  logo: { height: 120, width: 120 },
   screen: {
     alignItems: "center",
     flex: 1,
