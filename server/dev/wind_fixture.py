@@ -71,7 +71,7 @@ def _create_profile(hours_from_now: float) -> ForecastProfile:
         for height_m, direction_deg, speed_ms in SAMPLE_PROFILE
     ]
     return ForecastProfile(
-        gust_ms=round(levels[0].speed_ms * GUST_FACTOR, 1),
+        gust_ms=round(levels[0]["speed_ms"] * GUST_FACTOR, 1),
         levels=[],
         surface_elevation_m=None,
         surface_levels=levels,

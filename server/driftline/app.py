@@ -76,6 +76,7 @@ def create_state(
     state.database = database
     state.mail_sender = MailSender(mailer)
     state.rate_limiter = RateLimiter(clock, settings.rate_limit_factor)
+    state.forecast_lock = asyncio.Lock()
     state.upload_lock = asyncio.Lock()
     update_queue = UpdateQueue(database, clock)
     state.hub = Hub(connections, group_feed, update_queue, state.rate_limiter, clock)

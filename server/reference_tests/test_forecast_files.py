@@ -3,27 +3,16 @@ from datetime import datetime
 from itertools import groupby
 
 import pytest
-from fastapi import FastAPI
-from fastapi.testclient import TestClient
 
-from driftline.error_handlers import add_error_handlers
 from driftline.winds.netcdf_source import NetcdfWindSource
-from driftline.winds.router import router
+from tests.support.forecasts import create_forecast_client
 
 FIESTA_FIELD = {"lat": 35.19652, "lon": -106.59717}
 
 
-def create_client(forecast_directory):
-    app = FastAPI()
-    app.state.wind_source = NetcdfWindSource(forecast_directory)
-    add_error_handlers(app)
-    app.include_router(router)
-    return TestClient(app)
-
-
 @pytest.fixture(scope="module")
 def client(reference_directory):
-    return create_client(reference_directory / "wind")
+    return create_forecast_client(NetcdfWindSource(reference_directory / "wind"))
 
 
 def request_forecast(client, time, **position):
@@ -83,7 +72,7 @@ def test_names_the_model_and_its_issue_time(client):
 
 
 def test_refuses_the_projected_grid_and_logs_the_cause(reference_directory, caplog):
-    client = create_client(reference_directory / "wind")
+    client = create_forecast_client(NetcdfWindSource(reference_directory / "wind"))
 
     response = request_forecast(client, "2016-10-31T12:00:00Z", **FIESTA_FIELD)
 

@@ -16,6 +16,7 @@ STANDARD_GRAVITY = 9.80665
 # About 7,200 m. Higher levels would enlarge every response for flights that few balloons make.
 MIN_PRESSURE_HPA = 400
 SURFACE_HEIGHTS_M = (10, 100)
+DIMENSIONS = ("time", "lat", "lon", "level")
 HPA_PER_UNIT = {"Pa": 0.01, "hPa": 1, "millibars": 1, "millibar": 1, "mbar": 1, "mb": 1}
 
 # Variable names as ecCodes, cfgrib and THREDDS write them, and the field that each one holds.
@@ -52,31 +53,35 @@ class Field:
     """A variable that stays on disk until `read`, with dimensions named by their role."""
 
     name: str
-    variable: xr.DataArray
+    variable: xr.Variable
     # Epoch seconds.
     times: FloatArray
+    # The indices and pressures of the served levels. A single-level field has one, at 0 hPa.
+    level_indices: IndexArray
+    pressures_hpa: FloatArray
     # Converts the stored values to m or m/s.
     scale: float
 
-    def read(self, selection: Selection, time_indices: IndexArray) -> xr.DataArray:
-        """Return the values by time, latitude, longitude and, if the field has it, pressure."""
+    def read(self, selection: Selection, time_indices: IndexArray) -> FloatArray:
+        """Return the values by time, latitude, longitude and level."""
         # A block that crosses the grid's seam is read in two parts, not as the whole globe.
         lon_steps = np.diff(selection.lon_indices)
         seams = np.flatnonzero(np.abs(lon_steps) > self.variable.sizes["lon"] / 2) + 1
         parts = [
-            self._read_block({"time": time_indices, "lat": selection.lat_indices, "lon": indices})
-            for indices in np.split(selection.lon_indices, seams)
+            self._read_block(time_indices, selection.lat_indices, lon_indices, self.level_indices)
+            for lon_indices in np.split(selection.lon_indices, seams)
         ]
-        block = xr.concat(parts, "lon").transpose("time", "lat", "lon", ...)
-        return block.astype(np.float64).assign_coords(time=self.times[time_indices]) * self.scale
+        return np.concatenate(parts, axis=DIMENSIONS.index("lon")) * self.scale
 
-    def _read_block(self, indices: dict[str, IndexArray]) -> xr.DataArray:
+    def _read_block(self, *axis_indices: IndexArray) -> FloatArray:
         # netCDF reads one slice much faster than a list of indices.
-        slices = {name: slice(values.min(), values.max() + 1) for name, values in indices.items()}
-        block = self.variable.isel(slices, missing_dims="ignore").load()
-        if "time" not in block.dims:
-            block = block.expand_dims("time")
-        return block.isel({name: values - values.min() for name, values in indices.items()})
+        slices = {
+            dimension: slice(indices.min(), indices.max() + 1)
+            for dimension, indices in zip(DIMENSIONS, axis_indices, strict=True)
+        }
+        block = self.variable.isel(slices, missing_dims="ignore").load().set_dims(DIMENSIONS)
+        offsets = np.ix_(*(indices - indices.min() for indices in axis_indices))
+        return block.to_numpy()[offsets].astype(np.float64)
 
 
 @dataclass(frozen=True)
@@ -96,6 +101,8 @@ class ModelFile:
 def read_model_file(path: Path) -> ModelFile:
     """Read the header and axes of `path`. Raise ValueError if the layout is not supported."""
     with closing(NetCDF4DataStore.open(path)) as store:  # type: ignore[no-untyped-call]
+        if store.format.startswith("NETCDF3"):
+            _check_classic_file_length(path)
         dataset = xr.open_dataset(store, cache=False, decode_timedelta=False)
         lat = _get_grid_axis(dataset, "latitude", "lat")
         lon = _get_grid_axis(dataset, "longitude", "lon")
@@ -116,6 +123,17 @@ def read_model_file(path: Path) -> ModelFile:
             lons=lon.to_numpy().astype(np.float64).round(COORDINATE_DECIMALS),
             fields=fields,
         )
+
+
+def _check_classic_file_length(path: Path) -> None:
+    """The netCDF library reads the missing end of a classic file as zeros, which is calm air."""
+    # Imported here, because it is slow to load and most files are NetCDF-4.
+    from scipy.io import netcdf_file
+
+    try:
+        netcdf_file(path, mmap=True).close()
+    except ValueError as error:
+        raise ValueError("the file is truncated") from error
 
 
 def _get_grid_axis(dataset: xr.Dataset, *names: str) -> xr.DataArray:
@@ -151,21 +169,25 @@ def _find_variables(dataset: xr.Dataset) -> Iterator[tuple[str, xr.DataArray]]:
 def _create_field(name: str, variable: xr.DataArray, grid_dimensions: dict[Hashable, str]) -> Field:
     time = _get_valid_time(variable)
     dimensions = grid_dimensions | dict.fromkeys(time.dims, "time")
-    normalized = variable.drop_vars(list(variable.coords))
+    level_indices, pressures_hpa = np.array([0]), np.array([0.0])
     pressure_dimension = _find_pressure_dimension(variable)
     if pressure_dimension is not None:
+        dimensions[pressure_dimension] = "level"
         axis = variable[pressure_dimension]
         pressures_hpa = (axis.to_numpy() * HPA_PER_UNIT[axis.attrs["units"]]).round()
         level_indices = np.flatnonzero(pressures_hpa >= MIN_PRESSURE_HPA)
-        normalized = normalized.rename({pressure_dimension: "pressure"})
-        normalized = normalized.assign_coords(pressure=pressures_hpa).isel(pressure=level_indices)
-    other_dimensions = [d for d in normalized.dims if d not in (*dimensions, "pressure")]
-    if any(normalized.sizes[dimension] > 1 for dimension in other_dimensions):
+        if level_indices.size == 0:
+            raise ValueError(f"{variable.name} has no level of {MIN_PRESSURE_HPA} hPa or more")
+    other_dimensions = [dimension for dimension in variable.dims if dimension not in dimensions]
+    if any(variable.sizes[dimension] > 1 for dimension in other_dimensions):
         raise ValueError(f"{variable.name} has the unsupported dimensions {other_dimensions}")
+    normalized = variable.drop_vars(list(variable.coords)).squeeze(other_dimensions)
     return Field(
         name=name,
-        variable=normalized.squeeze(other_dimensions).rename(dimensions),
+        variable=normalized.rename(dimensions).variable,
         times=_convert_to_epoch_seconds(time),
+        level_indices=level_indices,
+        pressures_hpa=pressures_hpa[level_indices],
         scale=1 / STANDARD_GRAVITY if variable.name == "z" else 1,
     )
 

@@ -1,12 +1,12 @@
 """Joins the files of one model run, and turns their fields into a `Forecast`."""
 
+import math
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import reduce
 
 import numpy as np
-import xarray as xr
 
 from driftline.winds.model_file import SURFACE_HEIGHTS_M, Field, ModelFile
 from driftline.winds.schemas import Forecast
@@ -41,11 +41,15 @@ def group_model_runs(files: Iterable[ModelFile]) -> list[ModelRun]:
 def read_forecast(run: ModelRun, selection: Selection) -> Forecast | None:
     """Return the selected winds, or None if a selected node has only missing values."""
     try:
-        levels = xr.align(*(_read_field(run, name, selection) for name in REQUIRED_FIELDS))
+        pressures_hpa = _list_pressures(run)
+        # Reversed, so that the altitudes ascend.
         u, v, altitudes = (
-            values.sortby("pressure", ascending=False).to_numpy() for values in levels
+            _read_field(run, name, selection, pressures_hpa)[..., ::-1] for name in REQUIRED_FIELDS
         )
-        optional = {name: _read_field(run, name, selection).to_numpy() for name in OPTIONAL_FIELDS}
+        optional = {
+            name: _read_field(run, name, selection, np.array([0.0]))[..., 0]
+            for name in OPTIONAL_FIELDS
+        }
         surface_elevations = _read_surface_elevations(run, selection)
     finally:
         for file in run.files:
@@ -101,18 +105,28 @@ def _get_complete_times(files: list[ModelFile]) -> FloatArray:
     return reduce(np.intersect1d, times_by_field)
 
 
-def _read_field(run: ModelRun, name: str, selection: Selection) -> xr.DataArray:
-    """Return the field at every selected time, with NaN where no file has it."""
-    blocks = []
+def _list_pressures(run: ModelRun) -> FloatArray:
+    fields = [field for name in REQUIRED_FIELDS for field in _get_fields(run.files, name)]
+    return np.unique(np.concatenate([field.pressures_hpa for field in fields]))
+
+
+def _read_field(
+    run: ModelRun, name: str, selection: Selection, pressures_hpa: FloatArray
+) -> FloatArray:
+    """Return the field by time, latitude, longitude and pressure, with NaN where no file has it."""
+    shape = (selection.times.size, selection.lats.size, selection.lons.size, pressures_hpa.size)
+    values = np.full(shape, np.nan)
     for field in _get_fields(run.files, name):
         time_indices = np.flatnonzero(np.isin(field.times, selection.times))
         if time_indices.size > 0:
-            blocks.append(field.read(selection, time_indices))
-    if not blocks:
-        shape = (selection.times.size, selection.lats.size, selection.lons.size)
-        return xr.DataArray(np.full(shape, np.nan))
-    joined = xr.concat(blocks, "time", join="outer").drop_duplicates("time", keep="last")
-    return joined.reindex(time=selection.times)
+            destination = np.ix_(
+                np.searchsorted(selection.times, field.times[time_indices]),
+                np.arange(selection.lats.size),
+                np.arange(selection.lons.size),
+                np.searchsorted(pressures_hpa, field.pressures_hpa),
+            )
+            values[destination] = field.read(selection, time_indices)
+    return values
 
 
 def _read_surface_elevations(run: ModelRun, selection: Selection) -> FloatArray:
@@ -120,8 +134,7 @@ def _read_surface_elevations(run: ModelRun, selection: Selection) -> FloatArray:
     fields = _get_fields(run.files, "surface_elevation")
     if not fields:
         return np.full((selection.lats.size, selection.lons.size), np.nan)
-    elevations: FloatArray = fields[-1].read(selection, np.array([0])).to_numpy()[0]
-    return elevations
+    return fields[-1].read(selection, np.array([0]))[0, ..., 0]
 
 
 def _create_level_lists(
@@ -130,14 +143,16 @@ def _create_level_lists(
     """Return one list of levels for each time and node, without the levels that have a NaN."""
     directions = np.degrees(np.arctan2(-u, -v)).round(1) % 360
     columns = np.stack([heights.round(1), directions.round(1), np.hypot(u, v).round(2)], axis=-1)
+    columns[~np.isfinite(columns).all(axis=-1)] = np.nan
     return [
         [
             {height_key: height, "direction_deg": direction, "speed_ms": speed}
-            for height, direction, speed in column[np.isfinite(column).all(axis=1)].tolist()
+            for height, direction, speed in column
+            if not math.isnan(height)
         ]
-        for column in columns.reshape(-1, *columns.shape[-2:])
+        for column in columns.reshape(-1, *columns.shape[-2:]).tolist()
     ]
 
 
 def _create_nullable_list(values: FloatArray) -> list[float | None]:
-    return [round(float(value), 1) if np.isfinite(value) else None for value in values.ravel()]
+    return [round(value, 1) if math.isfinite(value) else None for value in values.ravel().tolist()]

@@ -34,8 +34,8 @@ class NetcdfWindSource:
             for run, selection in self._rank_runs(query):
                 try:
                     forecast = read_forecast(run, selection)
-                except Exception:
-                    logger.exception("Skipping the model run of %s", run.newest_file.path)
+                except Exception as error:
+                    logger.warning("Skipping the model run of %s: %r", run.newest_file.path, error)
                     continue
                 if forecast is not None:
                     return forecast
@@ -50,6 +50,12 @@ class NetcdfWindSource:
             for version in versions
         }
         self._runs = group_model_runs(file for file in self._files.values() if file is not None)
+        for run in self._runs:
+            if run.times.size == 0:
+                logger.warning(
+                    "Skipping the model run of %s: no time has u, v and height on pressure levels",
+                    run.newest_file.path,
+                )
 
     def _rank_runs(self, query: ForecastQuery) -> list[tuple[ModelRun, Selection]]:
         """Return the runs that cover the launch: those that last the flight first, newest first."""

@@ -1,17 +1,23 @@
 """The forecast response. It has the shape of the app's `WindForecast`, without `fetchedAt`."""
 
+from typing import Annotated
+
 from pydantic import Field
+from typing_extensions import TypedDict
 
 from driftline.schema import Schema
 
 
-class Wind(Schema):
-    direction_deg: float = Field(description="The true direction that the wind blows from.")
+# Not models: a forecast has up to 30,000 levels, and dictionaries are much faster to build.
+class Wind(TypedDict):
+    direction_deg: Annotated[
+        float, Field(description="The true direction that the wind blows from.")
+    ]
     speed_ms: float
 
 
 class ForecastLevel(Wind):
-    altitude_m: float = Field(description="Above mean sea level.")
+    altitude_m: Annotated[float, Field(description="Above mean sea level.")]
 
 
 class SurfaceLevel(Wind):

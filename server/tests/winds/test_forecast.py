@@ -4,14 +4,11 @@ from datetime import UTC, datetime, timedelta
 import numpy as np
 import pytest
 import xarray as xr
-from fastapi import FastAPI
-from fastapi.testclient import TestClient
 
 from dev.wind_fixture import create_development_wind_source
-from driftline.error_handlers import add_error_handlers
 from driftline.winds.netcdf_source import NetcdfWindSource
-from driftline.winds.router import router
 from driftline.winds.selection import MAX_PROFILE_COUNT
+from tests.support.forecasts import create_forecast_client
 
 START = datetime(2026, 6, 1, tzinfo=UTC)
 GLOBAL_LONS = np.arange(0, 360, 1.0)
@@ -39,22 +36,14 @@ def create_model(u=5.0, issue_hour=None, **axes):
     return model
 
 
-def create_client(wind_source):
-    app = FastAPI()
-    app.state.wind_source = wind_source
-    add_error_handlers(app)
-    app.include_router(router)
-    return TestClient(app)
-
-
 @pytest.fixture
 def client(tmp_path):
-    return create_client(NetcdfWindSource(tmp_path))
+    return create_forecast_client(NetcdfWindSource(tmp_path))
 
 
 @pytest.fixture
 def development_client(tmp_path):
-    return create_client(create_development_wind_source(tmp_path, lambda: START))
+    return create_forecast_client(create_development_wind_source(tmp_path, lambda: START))
 
 
 def request_forecast(client, hour=1, duration_hours=1, **parameters):
@@ -131,7 +120,7 @@ def test_has_no_forecast_where_the_values_are_missing(client, tmp_path):
 
 
 def test_has_no_forecast_without_the_directory(tmp_path):
-    client = create_client(NetcdfWindSource(tmp_path / "missing"))
+    client = create_forecast_client(NetcdfWindSource(tmp_path / "missing"))
 
     assert request_forecast(client).status_code == 404
 
@@ -159,6 +148,37 @@ def test_logs_an_unreadable_file_once_and_serves_the_others(client, tmp_path, ca
     assert [request_forecast(client).status_code for _ in range(2)] == [200, 200]
     [message] = caplog.messages
     assert "truncated.nc" in message
+
+
+@pytest.mark.parametrize("file_format", ["NETCDF3_CLASSIC", "NETCDF3_64BIT", "NETCDF4"])
+@pytest.mark.parametrize("missing_byte_count", [8, 1000])
+def test_serves_the_previous_run_in_place_of_a_truncated_one(
+    client, tmp_path, file_format, missing_byte_count
+):
+    create_model(u=5, issue_hour=-6).to_netcdf(tmp_path / "gfs_18.nc", format=file_format)
+    path = tmp_path / "gfs_00.nc"
+    create_model(u=7, issue_hour=0).to_netcdf(path, format=file_format)
+    path.write_bytes(path.read_bytes()[:-missing_byte_count])
+
+    assert get_node_speeds(request_forecast(client))[0] == 5
+
+
+def test_logs_a_run_that_lacks_a_required_field(client, tmp_path, caplog):
+    create_model().drop_vars("gh").to_netcdf(tmp_path / "gfs.nc")
+
+    request_forecast(client)
+
+    [message] = caplog.messages
+    assert "gfs.nc: no time has u, v and height" in message
+
+
+def test_serves_only_the_levels_that_have_every_required_field(client, tmp_path):
+    create_model()[["u", "v"]].to_netcdf(tmp_path / "gfs_wind.nc")
+    create_model()[["gh"]].isel(level=[2, 0]).to_netcdf(tmp_path / "gfs_height.nc")
+
+    levels = get_first_profile(request_forecast(client))["levels"]
+
+    assert [level["altitudeM"] for level in levels] == [100, 1500]
 
 
 def test_prefers_the_newest_run(client, tmp_path):
