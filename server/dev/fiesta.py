@@ -5,11 +5,15 @@ from dataclasses import dataclass
 from datetime import timedelta
 from pathlib import Path
 
+from sqlmodel import Session
+
 from dev.app import create_development_settings
-from driftline.auth.tokens import sign_in
+from dev.logins import PREMIUM_DURATION_MILLIS
+from driftline.auth.models import AccessToken
+from driftline.auth.tokens import TOKEN_LIFETIME_MILLIS, encode_token
 from driftline.chase.models import ChaseLink
-from driftline.clock import HOUR_MILLIS, get_utc_now
-from driftline.database import create_sqlite_engine, open_transaction
+from driftline.clock import HOUR_MILLIS, convert_to_millis, get_utc_now
+from driftline.database import create_sqlite_engine
 from driftline.field_types import TrackPoint
 from driftline.flights.models import Flight, FlightShare
 from driftline.groups.models import Group, Membership
@@ -18,10 +22,11 @@ from driftline.maintenance import migrate_database
 from driftline.media.formats import simplify_track
 from driftline.media.models import Media
 from driftline.realtime.models import LiveRole, LiveShare
-from driftline.settings import Settings
-from driftline.transaction import Transaction
+from driftline.table import Table
+from driftline.users.models import User
 
 GROUP_ID = "fiesta"
+INVITE_CODE = "FIESTA"
 LAUNCH_LAT = 35.19652
 LAUNCH_LON = -106.59717
 LAUNCH_ELEVATION_M = 1547
@@ -53,36 +58,45 @@ def create_sample_track(started_at: int, point_count: int = 1800) -> list[TrackP
 
 
 def seed_fiesta(data_directory: Path, crew_count: int) -> list[Crew]:
-    """Create linked crews who share live with one group. Each pilot has shared one flight."""
+    """Create linked crews who share live with one group. Each pilot has shared one flight.
+
+    The users' ids are `pilot0`, `driver0`, `pilot1` and so on, and `pilot0` owns the group.
+    """
     settings = create_development_settings(data_directory, port=0)
     migrate_database(settings.database_url)
-    engine = create_sqlite_engine(settings.database_url)
-    with open_transaction(engine, get_utc_now) as transaction:
-        add_event(transaction)
-        outline = simplify_track(create_sample_track(transaction.now))
-        crews = []
-        for index in range(crew_count):
-            pilot_id, pilot_token = add_member(transaction, settings, "pilot", index)
-            driver_id, driver_token = add_member(transaction, settings, "driver", index)
-            link = ChaseLink(
+    now = convert_to_millis(get_utc_now())
+    outline = simplify_track(create_sample_track(now))
+    rows: list[Table] = [create_event()]
+    crews = []
+    for index in range(crew_count):
+        pilot_id, driver_id = f"pilot{index}", f"driver{index}"
+        rows += create_member_rows(pilot_id, "pilot", now)
+        rows += create_member_rows(driver_id, "driver", now)
+        rows += create_flight_rows(pilot_id, outline, now)
+        rows.append(
+            ChaseLink(
                 id=pilot_id,
                 pilot_id=pilot_id,
                 driver_id=driver_id,
                 state="active",
-                requested_at=transaction.now,
+                requested_at=now,
             )
-            transaction.session.add(link)
-            add_shared_flight(transaction, pilot_id, outline)
-            crews.append(Crew(pilot_token, driver_token))
-        transaction.session.commit()
+        )
+        crews.append(Crew(*(encode_token(settings, each) for each in (pilot_id, driver_id))))
+    engine = create_sqlite_engine(settings.database_url)
+    with Session(engine) as session:
+        # Without relationships, the session does not order its inserts by their foreign keys.
+        session.connection().exec_driver_sql("PRAGMA defer_foreign_keys=ON")
+        session.add_all(rows)
+        session.commit()
     engine.dispose()
     return crews
 
 
-def add_event(transaction: Transaction) -> None:
+def create_event() -> Group:
     start_date = get_utc_now().date()
     end_date = start_date + timedelta(days=9)
-    group = Group(
+    return Group(
         id=GROUP_ID,
         name="Fiesta",
         type="event",
@@ -90,43 +104,49 @@ def add_event(transaction: Transaction) -> None:
         end_date=end_date,
         time_zone="UTC",
         expires_at=compute_expiry(end_date, "UTC"),
-        invite_code="FIESTA",
+        invite_code=INVITE_CODE,
         image_id=None,
     )
-    transaction.session.add(group)
 
 
-def add_member(
-    transaction: Transaction, settings: Settings, role: LiveRole, index: int
-) -> tuple[str, str]:
-    """Return the new member's id and token. The first pilot owns the group."""
-    result = sign_in(transaction, settings, f"{role}{index}@example.com")
-    user_id, now = result.account.id, transaction.now
-    membership = Membership(group_id=GROUP_ID, user_id=user_id, state="active", created_at=now)
-    if (role, index) == ("pilot", 0):
-        membership.role = "owner"
-    share = LiveShare(user_id=user_id, group_id=GROUP_ID, role=role, shared_at=now)
-    transaction.session.add_all([membership, share])
-    return user_id, result.token
+def create_member_rows(user_id: str, role: LiveRole, now: int) -> list[Table]:
+    """The member's token has the same id as the member."""
+    return [
+        User(
+            id=user_id,
+            email=f"{user_id}@example.com",
+            display_name=user_id,
+            folded_name=user_id,
+            mode="driver" if role == "driver" else "hotAir",
+            premium=role == "pilot",
+            premium_until=now + PREMIUM_DURATION_MILLIS if role == "pilot" else None,
+            registered_at=now,
+        ),
+        AccessToken(id=user_id, user_id=user_id, expires_at=now + TOKEN_LIFETIME_MILLIS),
+        Membership(
+            group_id=GROUP_ID,
+            user_id=user_id,
+            role="owner" if user_id == "pilot0" else "member",
+            state="active",
+            created_at=now,
+        ),
+        LiveShare(user_id=user_id, group_id=GROUP_ID, role=role, shared_at=now),
+    ]
 
 
-def add_shared_flight(
-    transaction: Transaction, user_id: str, outline: list[dict[str, float]]
-) -> None:
-    now = transaction.now
-    track = Media(
-        id=user_id, user_id=user_id, kind="track", size_bytes=0, used_at=now, outline=outline
-    )
-    flight = Flight(
-        user_id=user_id,
-        id="flight",
-        name="Mass ascension",
-        started_at=now - HOUR_MILLIS,
-        ended_at=now,
-        distance_m=10_000,
-        track_id=track.id,
-    )
-    share = FlightShare(user_id=user_id, flight_id=flight.id, group_id=GROUP_ID, shared_at=now)
-    for row in (track, flight, share):
-        transaction.session.add(row)
-        transaction.session.flush()
+def create_flight_rows(user_id: str, outline: list[dict[str, float]], now: int) -> list[Table]:
+    return [
+        Media(
+            id=user_id, user_id=user_id, kind="track", size_bytes=0, used_at=now, outline=outline
+        ),
+        Flight(
+            user_id=user_id,
+            id="flight",
+            name="Mass ascension",
+            started_at=now - HOUR_MILLIS,
+            ended_at=now,
+            distance_m=10_000,
+            track_id=user_id,
+        ),
+        FlightShare(user_id=user_id, flight_id="flight", group_id=GROUP_ID, shared_at=now),
+    ]

@@ -11,11 +11,12 @@ import typer
 from websockets.sync.client import ClientConnection, connect
 
 from dev.fiesta import create_sample_track
-from dev.live_messages import encode_position, encode_track_point
+from dev.live_messages import create_position_message, create_track_message
 from dev.server_process import HOST
 from driftline.clock import convert_to_millis, get_utc_now
 from driftline.field_types import TrackPoint
 from driftline.media.formats import TrackFile
+from driftline.realtime.messages import Message
 from driftline.realtime.models import LiveRole
 from driftline.table import generate_id
 
@@ -76,8 +77,8 @@ def establish_link(socket: ClientConnection, script: Account, user_id: str, role
         state = receive_event(socket, "chase_state")
 
 
-def send_message(socket: ClientConnection, message: str) -> None:
-    socket.send(message)
+def send_message(socket: ClientConnection, message: Message) -> None:
+    socket.send(message.model_dump_json())
     if refusal := receive_event(socket, "ack")["refusal"]:
         raise SystemExit(refusal["message"])
 
@@ -90,14 +91,14 @@ def send_track(
         time.sleep(max(0, recorded.t - previous.t) / 1000 / speed)
         point = recorded.model_copy(update={"t": convert_to_millis(get_utc_now())})
         if role == "driver":
-            send_message(socket, encode_position(point, "driving", None, group_id))
+            send_message(socket, create_position_message(point, "driving", None, group_id))
         else:
             has_landed = recorded is points[-1]
-            position = encode_position(
+            position = create_position_message(
                 point, "landed" if has_landed else "flying", flight_id, group_id
             )
             send_message(socket, position)
-            send_message(socket, encode_track_point(point, flight_id))
+            send_message(socket, create_track_message([point], flight_id))
 
 
 def replay_positions(

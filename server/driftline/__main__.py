@@ -27,11 +27,12 @@ from driftline.settings import Settings, find_production_problems
 from driftline.subscriptions.service import grant_premium
 from driftline.subscriptions.verifier import NoStoreReceiptVerifier
 from driftline.users.service import get_or_create_user
+from driftline.winds.model_run import describe_run
 from driftline.winds.netcdf_source import NetcdfWindSource
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
-cli = typer.Typer(no_args_is_help=True)
+cli = typer.Typer(no_args_is_help=True, add_completion=False)
 cli.add_typer(map_commands)
 
 
@@ -116,6 +117,17 @@ def grant_premium_to_address(
     print(f"The grant for {address} ends on {end_time:%Y-%m-%d at %H:%M} UTC.")
     if user.registered_at is None:
         print("This address has not signed in yet.")
+
+
+@cli.command("list-forecasts")
+def list_forecasts() -> None:
+    """Show what each model run in FORECAST_DIRECTORY covers, and why a file is skipped."""
+    with exit_on_error():
+        directory = Settings().forecast_directory
+    runs = NetcdfWindSource(directory).list_runs()
+    if not runs:
+        raise SystemExit(f"There is no usable .nc or .nc4 file in {directory.resolve()}.")
+    print("\n".join(describe_run(run) for run in runs))
 
 
 @cli.command("export-openapi")

@@ -26,7 +26,7 @@ def run_http_server(app: FastAPI, host: str, port: int) -> None:
     """Serve in one process: sockets and rate limits live in its memory."""
     logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     tune_interpreter()
-    print(f"Driftline server listening on http://{host}:{port}", flush=True)
+    print(f"Starting the Driftline server on http://{host}:{port}", flush=True)
     uvicorn.run(
         app,
         host=host,

@@ -29,9 +29,8 @@ def sign_in(transaction: Transaction, settings: Settings, email: str) -> SignInR
         user.registered_at = transaction.now
     token = AccessToken(user_id=user.id, expires_at=transaction.now + TOKEN_LIFETIME_MILLIS)
     transaction.session.add(token)
-    claims = {"sub": user.id, "jti": token.id}
     return SignInResult(
-        token=jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM),
+        token=encode_token(settings, token.id),
         account=describe_account(user, transaction.now),
         is_new_account=is_new_account,
     )
@@ -42,6 +41,10 @@ def sign_out(transaction: Transaction, token: AccessToken) -> None:
     revoke_token(transaction, token.id)
     stop_live_shares(transaction, col(LiveShare.user_id) == token.user_id)
     end_own_link(transaction, token.user_id)
+
+
+def encode_token(settings: Settings, token_id: str) -> str:
+    return jwt.encode({"jti": token_id}, settings.secret_key.get_secret_value(), ALGORITHM)
 
 
 def decode_token_id(settings: Settings, encoded_token: str) -> str:

@@ -1,5 +1,7 @@
 """Reads a user's chase state."""
 
+from collections.abc import Collection
+
 from sqlalchemy.orm import aliased
 from sqlmodel import String, bindparam, col, func, select
 
@@ -45,8 +47,8 @@ SELECT_NEWEST_MESSAGES = (
 )
 
 
-def publish_chase_states(transaction: Transaction, link: ChaseLink) -> None:
-    for user_id in (link.pilot_id, link.driver_id):
+def publish_chase_states(transaction: Transaction, user_ids: Collection[str]) -> None:
+    for user_id in user_ids:
         transaction.publish_event([user_id], get_chase_state(transaction, user_id))
 
 

@@ -16,8 +16,8 @@ from driftline.schema import Schema, describe_validation_errors
 
 MEGABYTE = 1024 * 1024
 MAX_UPLOAD_BYTES = 32 * MEGABYTE
-# Four days at one point every 2 s is 172,800 points.
-MAX_TRACK_POINT_COUNT = 200_000
+# The app thins a track to 10,000 points. Validating one holds the GIL, which delays every socket.
+MAX_TRACK_POINT_COUNT = 50_000
 MAX_IMAGE_PIXEL_COUNT = 64_000_000
 IMAGE_SIZE_PX = (1280, 1280)
 MAX_OUTLINE_POINT_COUNT = 80

@@ -1,5 +1,6 @@
 """Stores and reads the tracks of flights in progress."""
 
+import sqlalchemy
 from sqlmodel import col, func, insert, select
 
 from driftline.errors import ConflictError, NotFoundError
@@ -15,6 +16,13 @@ from driftline.users.models import User
 
 MAX_POINTS_PER_USER = 200_000
 PAGE_SIZE = 2000
+PAGE_COLUMNS = (
+    col(LiveTrackPoint.sequence),
+    col(LiveTrackPoint.lat),
+    col(LiveTrackPoint.lon),
+    col(LiveTrackPoint.alt_m),
+    col(LiveTrackPoint.t),
+)
 
 INSERT_NEW_POINTS = (
     insert(LiveTrackPoint)
@@ -83,15 +91,21 @@ def load_live_track(
 ) -> LiveTrackPage:
     if not can_view_track(transaction, viewer, pilot_id, flight_id):
         raise NotFoundError("track_not_found", "This flight is not shared live with you.")
-    rows = transaction.session.exec(
-        select(LiveTrackPoint)
-        .where(LiveTrackPoint.user_id == pilot_id, LiveTrackPoint.flight_id == flight_id)
-        .where(LiveTrackPoint.sequence > cursor)
-        .order_by(col(LiveTrackPoint.sequence))
-        .limit(PAGE_SIZE)
-    ).all()
+    rows = (
+        transaction.session.connection()
+        .execute(
+            sqlalchemy.select(*PAGE_COLUMNS)
+            .filter_by(user_id=pilot_id, flight_id=flight_id)
+            .where(col(LiveTrackPoint.sequence) > cursor)
+            .order_by(col(LiveTrackPoint.sequence))
+            .limit(PAGE_SIZE)
+        )
+        .all()
+    )
     return LiveTrackPage(
-        points=[TimedPosition(lat=row.lat, lon=row.lon, alt_m=row.alt_m, t=row.t) for row in rows],
+        points=[
+            TimedPosition(lat=lat, lon=lon, alt_m=alt_m, t=t) for _, lat, lon, alt_m, t in rows
+        ],
         cursor=rows[-1].sequence if rows else cursor,
         has_more=len(rows) == PAGE_SIZE,
     )

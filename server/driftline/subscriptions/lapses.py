@@ -2,8 +2,8 @@
 
 from sqlmodel import col, select, update
 
-from driftline.chase.models import ChaseLink, EndReason
-from driftline.chase.service import close_link
+from driftline.chase.models import ChaseLink
+from driftline.chase.service import end_own_link
 from driftline.clock import DAY_MILLIS
 from driftline.realtime.models import LiveShare
 from driftline.realtime.sharing import stop_live_shares
@@ -29,9 +29,8 @@ def stop_lapsed_sharing(transaction: Transaction) -> None:
     stop_live_shares(
         transaction, col(LiveShare.role) == "pilot", col(LiveShare.user_id).in_(lapsed_user_ids)
     )
-    open_links = select(ChaseLink).where(
+    lapsed_pilot_ids = select(ChaseLink.pilot_id).where(
         ChaseLink.state != "ended", col(ChaseLink.pilot_id).in_(lapsed_user_ids)
     )
-    for link in transaction.session.exec(open_links).all():
-        reason: EndReason = "ended" if link.state == "active" else "cancelled"
-        close_link(transaction, link, reason, link.pilot_id)
+    for pilot_id in transaction.session.exec(lapsed_pilot_ids).all():
+        end_own_link(transaction, pilot_id)

@@ -79,9 +79,10 @@ class Field:
             dimension: slice(indices.min(), indices.max() + 1)
             for dimension, indices in zip(DIMENSIONS, axis_indices, strict=True)
         }
-        block = self.variable.isel(slices, missing_dims="ignore").load().set_dims(DIMENSIONS)
+        block = self.variable.isel(slices, missing_dims="ignore").load()
+        ordered = block.set_dims(DIMENSIONS)  # type: ignore[no-untyped-call]
         offsets = np.ix_(*(indices - indices.min() for indices in axis_indices))
-        return block.to_numpy()[offsets].astype(np.float64)
+        return np.asarray(ordered)[offsets].astype(np.float64)
 
 
 @dataclass(frozen=True)

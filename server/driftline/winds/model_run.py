@@ -4,6 +4,7 @@ import math
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import reduce
 
 import numpy as np
@@ -36,6 +37,19 @@ def group_model_runs(files: Iterable[ModelFile]) -> list[ModelRun]:
         key = (file.model_name, file.issued_at, file.lats.tobytes(), file.lons.tobytes())
         groups[key].append(file)
     return [ModelRun(group, _get_complete_times(group)) for group in groups.values()]
+
+
+def describe_run(run: ModelRun) -> str:
+    file = run.newest_file
+    start, end = (datetime.fromtimestamp(time, UTC) for time in run.times[[0, -1]])
+    names = {field.name for each in run.files for field in each.fields}
+    missing_names = [name for name in (*OPTIONAL_FIELDS, "surface_elevation") if name not in names]
+    return (
+        f"{file.path.name}: {start:%Y-%m-%d %H:%M} to {end:%Y-%m-%d %H:%M} UTC, "
+        f"latitude {file.lats.min():g} to {file.lats.max():g}, "
+        f"longitude {file.lons.min():g} to {file.lons.max():g}"
+        + (f", without {', '.join(missing_names)}" if missing_names else "")
+    )
 
 
 def read_forecast(run: ModelRun, selection: Selection) -> Forecast | None:

@@ -41,6 +41,11 @@ class NetcdfWindSource:
                     return forecast
         return None
 
+    def list_runs(self) -> list[ModelRun]:
+        with NETCDF_LOCK:
+            self._scan_directory()
+            return self._runs
+
     def _scan_directory(self) -> None:
         versions = _list_file_versions(self._directory)
         if versions == self._files.keys():
@@ -49,9 +54,11 @@ class NetcdfWindSource:
             version: self._files[version] if version in self._files else _read_or_skip(version[0])
             for version in versions
         }
-        self._runs = group_model_runs(file for file in self._files.values() if file is not None)
-        for run in self._runs:
-            if run.times.size == 0:
+        self._runs = []
+        for run in group_model_runs(file for file in self._files.values() if file is not None):
+            if run.times.size > 0:
+                self._runs.append(run)
+            else:
                 logger.warning(
                     "Skipping the model run of %s: no time has u, v and height on pressure levels",
                     run.newest_file.path,

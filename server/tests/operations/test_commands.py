@@ -8,6 +8,7 @@ from typer.testing import CliRunner
 
 from driftline.__main__ import cli, create_production_app
 from driftline.settings import Settings
+from tests.support.forecasts import create_model
 from tests.support.server import start_server
 
 
@@ -117,6 +118,23 @@ def test_backup_does_not_overwrite_file(server, tmp_path):
     result = run_command(server.database_path, "backup", tmp_path / "earlier")
 
     assert (result.exit_code, (tmp_path / "earlier").read_text()) == (1, "earlier backup")
+
+
+def test_forecast_list_describes_run(tmp_path):
+    create_model().to_netcdf(tmp_path / "gfs.nc")
+
+    result = run_command(tmp_path / "unused", "list-forecasts", FORECAST_DIRECTORY=str(tmp_path))
+
+    assert result.output == (
+        "gfs.nc: 2026-06-01 00:00 to 2026-06-01 03:00 UTC, latitude 34 to 36, "
+        "longitude -108 to -105, without gust, u10, v10, u100, v100, surface_elevation\n"
+    )
+
+
+def test_forecast_list_fails_without_usable_file(tmp_path):
+    result = run_command(tmp_path / "unused", "list-forecasts", FORECAST_DIRECTORY=str(tmp_path))
+
+    assert result.exit_code == 1
 
 
 def test_production_app_has_no_test_login(empty_database_path):

@@ -91,7 +91,7 @@ def test_log_holds_no_token_position_or_invite_code(tmp_path, port, client):
         client.get("/join/INVITECODE")
 
     assert (tmp_path / LOG_FILE_NAME).read_text().splitlines() == [
-        f"Driftline server listening on http://{HOST}:{port}"
+        f"Starting the Driftline server on http://{HOST}:{port}"
     ]
 
 

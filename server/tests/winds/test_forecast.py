@@ -1,5 +1,5 @@
 import os
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import numpy as np
 import pytest
@@ -8,32 +8,15 @@ import xarray as xr
 from dev.wind_fixture import create_development_wind_source
 from driftline.winds.netcdf_source import NetcdfWindSource
 from driftline.winds.selection import MAX_PROFILE_COUNT
-from tests.support.forecasts import create_forecast_client
+from tests.support.forecasts import (
+    ALTITUDES_M,
+    START,
+    create_forecast_client,
+    create_grid,
+    create_model,
+)
 
-START = datetime(2026, 6, 1, tzinfo=UTC)
 GLOBAL_LONS = np.arange(0, 360, 1.0)
-ALTITUDES_M = [100, 750, 1500]
-
-
-def get_time(hour):
-    return np.datetime64(START.replace(tzinfo=None), "ns") + np.timedelta64(hour, "h")
-
-
-def create_grid(hours=range(4), lats=(36, 35, 34), lons=(-108, -107, -106, -105)):
-    coordinates = {"time": [get_time(hour) for hour in hours], "latitude": list(lats)}
-    coordinates["longitude"] = list(lons)
-    return xr.DataArray(0.0, coordinates, list(coordinates))
-
-
-def create_model(u=5.0, issue_hour=None, **axes):
-    pressures = xr.Variable("level", [1000, 925, 850], {"units": "hPa"})
-    altitudes = xr.DataArray(ALTITUDES_M, {"level": pressures})
-    zeros = create_grid(**axes) + 0 * altitudes
-    model = xr.Dataset({"u": zeros + u, "v": zeros, "gh": zeros + altitudes})
-    if issue_hour is not None:
-        attributes = {"standard_name": "forecast_reference_time"}
-        model.coords["reftime"] = xr.Variable((), get_time(issue_hour), attributes)
-    return model
 
 
 @pytest.fixture
