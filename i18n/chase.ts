@@ -19,11 +19,6 @@ export const chaseText = {
     body: (groupName: string): string =>
       `Once an admin of ${groupName} lets you in, your pilot can pick you as their driver.`,
   },
-  clock: {
-    title: (duration: string, isSlow: boolean): string =>
-      `This phone’s clock is ${duration} ${isSlow ? "slow" : "fast"}`,
-    body: "Live positions and their ages are corrected. Set the date and time to automatic.",
-  },
   phaseChanges: {
     flying: {
       title: (pilotName: string): string => `${pilotName} is in the air`,
@@ -71,6 +66,7 @@ export const chaseText = {
   },
   messaging: {
     send: (message: string): string => `Send: ${message}`,
+    quoted: (message: string, age: string): string => `“${message}” · ${age}`,
     received: (name: string, message: string): string => `${name}: ${message}`,
     sent: (message: string, age: string): string => `You sent “${message}” ${age} ago`,
     unsent: (message: string): string => `“${message}” is waiting for a connection`,
@@ -91,8 +87,8 @@ export const chaseText = {
     altitude: (altitude: string): string => `${altitude} MSL`,
     trendArrows: { climbing: " ↑", descending: " ↓", level: "" },
     bases: {
-      descendNow: "No landing time set: assumes they start down now.",
-      intendedField: "No landing time set: assumes they steer for their field.",
+      descendNow: "This assumes they start down now.",
+      intendedField: "This assumes they steer for their field.",
       pilotTime: "By the pilot’s own landing time.",
     },
     noPrediction: "The pilot’s phone has no landing prediction yet.",

@@ -54,23 +54,27 @@ function usePartnerMessage(): {
     : null;
 }
 
-export function PartnerMessage(): ReactNode {
+/** `isNameHidden` makes it one line, for use under the partner's name. */
+export function PartnerMessage({ isNameHidden = false }: { isNameHidden?: boolean }): ReactNode {
   const message = usePartnerMessage();
   return message ? (
     <Notice
-      body={message.age}
+      body={isNameHidden ? undefined : message.age}
       icon={message.isUrgent ? undefined : "message-text-outline"}
-      title={text.received(message.name, message.label)}
+      title={
+        isNameHidden
+          ? text.quoted(message.label, message.age)
+          : text.received(message.name, message.label)
+      }
       tone={message.isUrgent ? "error" : "primary"}
     />
   ) : null;
 }
 
-/** The one-line form of `PartnerMessage`, for use over a map. */
 export function PartnerMessageChip(): ReactNode {
   const message = usePartnerMessage();
   return message ? (
-    <FloatingChip icon="message-text-outline" label={`“${message.label}” · ${message.age}`} />
+    <FloatingChip icon="message-text-outline" label={text.quoted(message.label, message.age)} />
   ) : null;
 }
 
@@ -85,7 +89,7 @@ function DeliveryStatus(): ReactNode {
       </AppText>
     );
   }
-  return sent ? (
+  return sent && getAgeMillis(sent.t, now) <= MAX_SHOWN_AGE_MILLIS ? (
     <AppText color="secondaryText" variant="caption">
       {text.sent(chaseText.messages[sent.kind], formatAge(getAgeMillis(sent.t, now)))}
     </AppText>

@@ -97,7 +97,7 @@ export function DriverSheet({ link, view: { destination, phase } }: DriverSheetP
         </AppText>
         <SignalBadge time={balloon?.t} />
       </Row>
-      <PartnerMessage />
+      <PartnerMessage isNameHidden />
       {phase === "flying" ? <LandingMoveNotice /> : null}
       <DriverFigures />
     </>

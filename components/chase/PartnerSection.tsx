@@ -80,7 +80,7 @@ function ActiveCard({ linkId, name }: PartnerProps): ReactNode {
             </Row>
           </Fill>
         </Row>
-        <PartnerMessage />
+        <PartnerMessage isNameHidden />
         <MessageButtons linkId={linkId} />
       </Card>
       <EndChaseButton
