@@ -28,11 +28,19 @@ describe("plan stores", () => {
 
     await loadPersistedStores(createMemoryStorage(new Map(entries)));
 
-    expect(useBalloonStore.getState().profiles).toEqual([PLAN_PROFILE]);
+    expect(useBalloonStore.getState().profiles).toEqual([
+      PLAN_PROFILE,
+      expect.objectContaining({ ballastKg: 650, gasM3: 1000, gasType: "helium", type: "gas" }),
+    ]);
     expect(useLaunchSiteStore.getState().sites).toEqual([
       { ...PLAN_LAUNCH, id: "site-1", name: "West meadow" },
     ]);
-    expect(usePlanDraftStore.getState().draft).toEqual(createDraft());
+    expect(usePlanDraftStore.getState()).toMatchObject({
+      draft: createDraft({
+        confirmedItems: { launchTime: PLAN_TIME, value: ["airspace", "rain"] },
+      }),
+      savedPlanId: "plan-1",
+    });
   });
 
   it("start the first plan of a pilot who flies in feet at 1,000 ft", async () => {

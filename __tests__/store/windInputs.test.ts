@@ -77,6 +77,20 @@ describe("the forecast cache", () => {
     expect((await fetchWindInputs(services, request)).status.updatedAt).toBe(WIND_TIME);
   });
 
+  it.each([200, 502])(
+    "keeps the stored forecast when a web page answers with status %d",
+    async (status) => {
+      const { fetch, services, state } = createPhone();
+      await fetchWindInputs(services, request);
+      state.now += MILLIS_PER_HOUR;
+      fetch.mockResolvedValue(new Response("<html>Sign in to the Wi-Fi</html>", { status }));
+
+      expect((await fetchWindInputs(services, request)).inputs.forecast).toEqual(
+        createWestWindForecast()
+      );
+    }
+  );
+
   it("reports that the server has no forecast", async () => {
     const { fetch, services } = createPhone();
     fetch.mockResolvedValue(
@@ -124,6 +138,7 @@ describe("the forecast cache", () => {
       forecast: createWestWindForecast(),
       layers: createObservation().layers,
     });
+    expect(useWindObservationStore.getState().observations[0].groundM).toBe(60);
     expect(useWindPreferencesStore.getState().directionSense).toBe("to");
   });
 });

@@ -1,10 +1,14 @@
 import type { ReactNode } from "react";
+import { PixelRatio, Platform } from "react-native";
 import { convertToLatLng } from "@/components/map/coordinates";
 import { splitAtAntimeridian } from "@/domain/geo/antimeridian";
 import type { LatLon } from "@/domain/geo/position";
 import { useMapComponents } from "@/hooks/useMapComponents";
 
-const DASH_PATTERN = [8, 6];
+/** Android takes the pattern in pixels, and iOS in points. */
+const DASH_PATTERN = [8, 6].map((points) =>
+  Platform.OS === "android" ? PixelRatio.getPixelSizeForLayoutSize(points) : points
+);
 
 interface TrackLineProps {
   color: string;
