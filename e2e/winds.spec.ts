@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { flyBalloon, startRecording } from "./support/flight";
 import type { Phone } from "./support/phone";
-import { addBalloon, addPlan } from "./support/plan";
+import { addBalloon, addPlan, enterLaunchPoint } from "./support/plan";
 import {
   enterUniformSounding,
   fillPibalReading,
@@ -166,4 +166,25 @@ test("in flight, a reading is filled in from the instruments and joins the track
 
   await expect(phone.getButton(/Flight track.*In use/)).toBeVisible();
   await expect(phone.getButton(/In-flight reading.*In use/)).toBeVisible();
+});
+
+test("winds typed above the ground move back when an elevation correction is cleared", async ({
+  phone,
+}) => {
+  await phone.start({ isPremium: true, route: "/plan" });
+  await enterLaunchPoint(phone, "53.515, 13.175", "200");
+  await phone.tap(/^Winds:/);
+  await phone.tap("Type winds");
+  await fillSoundingRow(phone, 1, [10, 180, 5]);
+  await fillSoundingRow(phone, 2, [300, 270, 5]);
+  await phone.tap("Save sounding");
+
+  await phone.tap(/^Launch point/);
+  await phone.getField(/^Elevation/).fill("");
+  await phone.tap("Launch from here");
+
+  await phone.openRoute("/winds");
+  await expect(phone.getText(/^300 m AGL$/).locator("../..")).toContainText(
+    /3[4-6]\d m MSL.*From 270°/
+  );
 });

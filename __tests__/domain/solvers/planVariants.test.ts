@@ -62,5 +62,5 @@ it("flies a compared profile above the launch point, without steps after the lan
 
 it("suggests a height that is not compared yet", () => {
   const profiles = [150, 900].map((heightM) => [{ fromMin: 0, heightM }]);
-  expect(suggestProfile(profiles, "m")).toEqual([{ fromMin: 0, heightM: 450 }]);
+  expect(suggestProfile(profiles, [150, 900, 450, 1500])).toEqual([{ fromMin: 0, heightM: 450 }]);
 });
