@@ -34,12 +34,14 @@ export function useVectorOverview(
     if (!isShown) {
       return;
     }
-    const controller = new AbortController();
-    loadVectorOverview(files, JSON.parse(tilesJson), controller.signal).then(
-      (loadedOverview) => loadedOverview && setOverview(loadedOverview),
+    let isCurrent = true;
+    loadVectorOverview(files, JSON.parse(tilesJson)).then(
+      (loadedOverview) => isCurrent && setOverview(loadedOverview),
       () => setOverview(null)
     );
-    return () => controller.abort();
+    return () => {
+      isCurrent = false;
+    };
   }, [files, isShown, tilesJson]);
 
   const areaLayers = BUNDLE_LAYERS.filter((layer) => layer !== WORLD_LAYER);

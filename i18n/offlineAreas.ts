@@ -17,10 +17,11 @@ export const offlineText = {
     title: "Your offline areas can’t be read",
     body: "Nothing has been deleted. The stored map still shows.",
   },
+  reset: "Reset offline maps",
   confirmReset: {
-    title: "Start again?",
+    title: "Reset the offline maps?",
     body: "This deletes the downloaded maps. You’ll need a connection to download your areas again.",
-    confirmLabel: "Start again",
+    confirmLabel: "Reset",
     isDestructive: true,
   },
   alsoStored: "Also on this phone",

@@ -20,6 +20,7 @@ import {
   MAX_THUMBNAIL_ZOOM,
   type TileImage,
 } from "@/services/maps/thumbnailTiles";
+import { OverviewBackdrop } from "./OverviewBackdrop";
 
 const PADDING_FRACTION = 0.16;
 
@@ -37,7 +38,7 @@ function TileImages({ viewport }: { viewport: Viewport }): ReactNode {
   const services = useServices();
   const theme = useColorScheme();
   const viewportKey = JSON.stringify(viewport);
-  const [images, setImages] = useState<TileImage[]>([]);
+  const [images, setImages] = useState<TileImage[] | null>(null);
 
   useEffect(() => {
     const controller = new AbortController();
@@ -47,11 +48,14 @@ function TileImages({ viewport }: { viewport: Viewport }): ReactNode {
       .then((loadedImages) => controller.signal.aborted || setImages(loadedImages));
     return () => {
       controller.abort();
-      setImages([]);
+      setImages(null);
     };
   }, [services, theme, viewportKey]);
 
-  return images.map(({ key, tile, uri }) => (
+  if (images?.length === 0) {
+    return <OverviewBackdrop viewport={viewport} />;
+  }
+  return images?.map(({ key, tile, uri }) => (
     <Image
       fadeDuration={0}
       key={key}

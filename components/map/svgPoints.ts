@@ -14,7 +14,7 @@ export function samplePositions(positions: readonly LatLon[]): readonly LatLon[]
 
 /** Returns the `points` attribute of an SVG polyline or polygon. */
 export function getSvgPoints(viewport: Viewport, positions: readonly LatLon[]): string {
-  return samplePositions(positions)
+  return positions
     .map((position) => getScreenPoint(viewport, position))
     .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
     .join(" ");

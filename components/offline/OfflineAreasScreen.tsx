@@ -77,11 +77,7 @@ export function OfflineAreasScreen(): ReactNode {
             action={{ label: commonText.retry, onPress: measureStorage }}
             icon="alert-outline"
           >
-            <Button
-              label={offlineText.confirmReset.confirmLabel}
-              onPress={confirmReset}
-              variant="text"
-            />
+            <Button label={offlineText.reset} onPress={confirmReset} variant="text" />
           </EmptyState>
         )}
       </Screen>

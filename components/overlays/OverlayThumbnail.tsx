@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Circle, Polygon } from "react-native-svg";
-import { getSvgPoints } from "@/components/map/svgPoints";
+import { getSvgPoints, samplePositions } from "@/components/map/svgPoints";
 import { TileBackdrop } from "@/components/map/TileBackdrop";
 import { Radius } from "@/constants/Layout";
 import { getScreenPoint, type Viewport } from "@/domain/maps/viewport";
@@ -29,7 +29,7 @@ export function OverlayThumbnail({ overlay }: { overlay: Overlay }): ReactNode {
             fill={color}
             fillOpacity={0.35}
             key={featureIndex}
-            points={getSvgPoints(viewport, positions)}
+            points={getSvgPoints(viewport, samplePositions(positions))}
             stroke={color}
           />
         );

@@ -6,6 +6,7 @@ import {
   createPadding,
   getPaddedBounds,
   getWorldSizePoints,
+  type Padding,
   type Viewport,
 } from "@/domain/maps/viewport";
 import { getFeatureBounds } from "./featureBounds";
@@ -24,6 +25,8 @@ const MAX_SHAPE_COUNT = 400;
 const MAX_POINT_COUNT = 60;
 const MAX_LABEL_COUNT = 12;
 const MIN_LABELLED_WIDTH_POINTS = 96;
+/** Keeps a label clear of the edges, and of the scale bar and warnings at the bottom. */
+const LABEL_PADDING: Padding = { bottom: 72, left: 48, right: 48, top: 12 };
 const VIEWPORT_MARGIN_POINTS = 160;
 const MAX_UNSIMPLIFIED_VERTEX_COUNT = 100;
 
@@ -70,10 +73,12 @@ export function selectVisibleFeatures(features: readonly LocatedFeature[], viewp
     .filter(({ feature }) => feature.geometry.type !== "Point")
     .sort((a, b) => getWidthDeg(b) - getWidthDeg(a));
   const minLabelledWidthDeg = (360 * MIN_LABELLED_WIDTH_POINTS) / getWorldSizePoints(viewport.zoom);
+  const labelBounds = getPaddedBounds(viewport, LABEL_PADDING);
   return {
     isTruncated: shapes.length > MAX_SHAPE_COUNT || points.length > MAX_POINT_COUNT,
     labelled: shapes
       .filter((shape) => shape.feature.properties.name && getWidthDeg(shape) >= minLabelledWidthDeg)
+      .filter((shape) => containsPosition(labelBounds, getBoundsCenter(shape.bounds)))
       .slice(0, MAX_LABEL_COUNT)
       .filter((shape) => featureContains(shape, getBoundsCenter(shape.bounds))),
     points: points.slice(0, MAX_POINT_COUNT),

@@ -1,9 +1,10 @@
 import { toBase64 } from "@exodus/bytes/base64.js";
 import { countTiles, getAncestorTile, getTileKey, listTiles, type Tile } from "@/domain/geo/tiles";
 import { boundsTouchTile, type TileLayer } from "@/domain/maps/mapRegion";
+import { MIN_VECTOR_OVERVIEW_ZOOM } from "@/domain/maps/overview/vectorTile";
 import type { Viewport } from "@/domain/maps/viewport";
 import type { FileStore } from "@/services/files";
-import { BUNDLE_LAYERS, bundleExtractor } from "./bundle";
+import { BUNDLE_LAYERS, bundleExtractor, WORLD_LAYER } from "./bundle";
 import { getImageType } from "./mapServer";
 import type { MapServices } from "./regionCatalog";
 import { cacheTiles } from "./tileCache";
@@ -45,10 +46,12 @@ async function readBundleImages(
   const zoom = getTileZoom(viewport);
   const images: TileImage[] = [];
   for (const { bounds, id, maxZoom, minZoom } of BUNDLE_LAYERS) {
+    const isSharp =
+      id === WORLD_LAYER.id
+        ? viewport.zoom < MIN_VECTOR_OVERVIEW_ZOOM
+        : zoom <= maxZoom + MAX_OVERZOOM_LEVELS;
     const tiles =
-      zoom >= minZoom && zoom <= maxZoom + MAX_OVERZOOM_LEVELS
-        ? listTiles(viewport.bounds, Math.min(zoom, maxZoom))
-        : [];
+      zoom >= minZoom && isSharp ? listTiles(viewport.bounds, Math.min(zoom, maxZoom)) : [];
     for (const tile of tiles.filter((candidate) => boundsTouchTile(bounds, candidate))) {
       const bytes = await bundleExtractor.readEntry(files, `${id}/${theme}/${getTileKey(tile)}`);
       if (bytes) {

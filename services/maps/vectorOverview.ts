@@ -8,12 +8,14 @@ import type { Task } from "@/domain/tasks/task";
 import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import { cacheByFileStore } from "./cacheByFileStore";
+import { forEachInSlices } from "./forEachInSlices";
 
 /** Holds tiles of one colour, which are the ground that the overview's shapes are drawn on. */
 export const LAND_DIRECTORY = "maps/land";
 
 /** The archive holds one inner archive for each tile of this zoom, which keeps every directory short. */
 const GROUP_ZOOM = 4;
+const MAX_DECODED_TILE_COUNT = 24;
 
 const loadArchive = cacheByFileStore((files) => files.readAsset(archiveAsset));
 
@@ -21,31 +23,43 @@ function readEntry(archive: Uint8Array, entryName: string): Uint8Array | undefin
   return unzipSync(archive, { filter: ({ name }) => name === entryName })[entryName];
 }
 
-function* readVectorTiles(archive: Uint8Array, tiles: readonly Tile[]): Task<VectorOverview> {
-  const overview: VectorOverview = { places: [], shapes: [] };
-  for (const tile of tiles) {
-    const group = readEntry(archive, getTileKey(getAncestorTile(tile, GROUP_ZOOM)));
-    yield;
-    // The archive has no entry for a tile without features.
-    const bytes = group && readEntry(group, getTileKey(tile));
-    yield;
-    if (bytes) {
-      const encodedTile = JSON.parse(new TextDecoder().decode(bytes));
-      const { places, shapes } = yield* decodeVectorTile(encodedTile, getTileKey(tile));
-      overview.places.push(...places);
-      overview.shapes.push(...shapes);
-    }
+function* readVectorTile(archive: Uint8Array, tile: Tile): Task<VectorOverview> {
+  const group = readEntry(archive, getTileKey(getAncestorTile(tile, GROUP_ZOOM)));
+  // The archive has no entry for a tile without features.
+  const bytes = group && readEntry(group, getTileKey(tile));
+  if (!bytes) {
+    return { places: [], shapes: [] };
   }
-  return overview;
+  yield;
+  return yield* decodeVectorTile(JSON.parse(new TextDecoder().decode(bytes)), getTileKey(tile));
 }
 
-/** Returns the features of `tiles`, or null once `signal` is aborted. */
+/** By tile key, oldest first. A list of thumbnails asks for the same few tiles in every row. */
+const decodedTiles = new Map<string, Promise<VectorOverview | null>>();
+
+function loadVectorTile(archive: Uint8Array, tile: Tile): Promise<VectorOverview | null> {
+  const key = getTileKey(tile);
+  const decodedTile = decodedTiles.get(key) ?? runTaskInSlices(readVectorTile(archive, tile));
+  decodedTiles.set(key, decodedTile);
+  if (decodedTiles.size > MAX_DECODED_TILE_COUNT) {
+    const [oldestKey] = decodedTiles.keys();
+    decodedTiles.delete(oldestKey);
+  }
+  return decodedTile;
+}
+
 export async function loadVectorOverview(
   files: FileStore,
-  tiles: readonly Tile[],
-  signal?: AbortSignal
-): Promise<VectorOverview | null> {
-  return runTaskInSlices(readVectorTiles(await loadArchive(files), tiles), signal);
+  tiles: readonly Tile[]
+): Promise<VectorOverview> {
+  const archive = await loadArchive(files);
+  const overview: VectorOverview = { places: [], shapes: [] };
+  await forEachInSlices(tiles, async (tile) => {
+    const decodedTile = await loadVectorTile(archive, tile);
+    overview.places.push(...(decodedTile?.places ?? []));
+    overview.shapes.push(...(decodedTile?.shapes ?? []));
+  });
+  return overview;
 }
 
 /** Resolves to whether any of `tiles` was missing from the disk. */

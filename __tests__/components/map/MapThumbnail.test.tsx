@@ -1,8 +1,10 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { readFile } from "node:fs/promises";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Image, View } from "react-native";
-import { Circle, Polygon } from "react-native-svg";
+import { Circle, Polygon, Polyline, Text } from "react-native-svg";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { createMemoryServices } from "@/dev/createMemoryServices";
+import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import { ServicesContext } from "@/hooks/useServices";
 import { loadThumbnailImages } from "@/services/maps/thumbnailTiles";
 
@@ -17,8 +19,9 @@ const END = { lat: 53.5, lon: 13.2 };
 const IMAGE = { key: "tile", tile: { x: 549, y: 331, z: 10 }, uri: "data:image/png;base64," };
 
 async function renderThumbnail(props) {
+  const files = createMemoryFiles({ readAsset: () => readFile("assets/map/vectors.zip") });
   render(
-    <ServicesContext value={createMemoryServices()}>
+    <ServicesContext value={createMemoryServices({ files })}>
       <MapThumbnail kind="flown" style={SIZE} track={[START, END]} {...props} />
     </ServicesContext>
   );
@@ -44,7 +47,19 @@ test("the map's tiles are drawn", async () => {
 test("the track is drawn when the tiles cannot be read", async () => {
   loadThumbnailImages.mockRejectedValue(new Error("The tile cannot be read."));
   await renderThumbnail();
-  expect(getEndXs()).toHaveLength(2);
+  expect(screen.UNSAFE_queryAllByType(Polyline)).toHaveLength(2);
+});
+
+test("without tiles, the overview's towns are drawn", async () => {
+  loadThumbnailImages.mockResolvedValue([]);
+  await renderThumbnail({
+    track: [
+      { lat: 47.6, lon: 9.1 },
+      { lat: 47.7, lon: 9.3 },
+    ],
+  });
+  const getNames = () => screen.UNSAFE_getAllByType(Text).map(({ props }) => props.children);
+  await waitFor(() => expect(getNames()).toContain("Konstanz"), { timeout: 30_000 });
 });
 
 test("the landing ellipse lies within the picture", async () => {

@@ -34,6 +34,11 @@ test("a polygon far from the viewport is not drawn", () => {
   });
 });
 
+test("a zone whose centre is at the edge of the map has no label", () => {
+  const features = locateRings([createRing(5000, 10.91), createRing(5000)]);
+  expect(selectVisibleFeatures(features, VIEWPORT).labelled).toMatchObject([{ featureIndex: 1 }]);
+});
+
 test("more polygons than the map can draw are reported", () => {
   const features = locateRings(Array.from({ length: 401 }, () => createRing(500)));
   expect(selectVisibleFeatures(features, VIEWPORT).isTruncated).toBe(true);
