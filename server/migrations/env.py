@@ -5,7 +5,7 @@ from typing import Literal
 from alembic import context
 from sqlmodel import AutoString, SQLModel
 
-import driftline.jobs  # noqa: F401 (imports every table)
+import driftline.app  # noqa: F401 (imports every table)
 from driftline.database import create_sqlite_engine
 from driftline.settings import Settings
 

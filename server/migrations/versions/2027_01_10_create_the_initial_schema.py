@@ -3,7 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0001"
+revision = "4be1c07a92d3"
 down_revision = None
 
 
@@ -38,6 +38,7 @@ def upgrade() -> None:
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
         sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("folded_name", sa.String(), nullable=False),
         sa.Column("mode", sa.String(), nullable=False),
         sa.Column("units", sa.String(), nullable=False),
         sa.Column("theme", sa.String(), nullable=False),
@@ -165,7 +166,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.String(), nullable=False),
         sa.Column("kind", sa.String(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("created_at", sa.Integer(), nullable=False),
+        sa.Column("used_at", sa.Integer(), nullable=False),
         sa.Column("outline", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["user.id"], name=op.f("fk_media_user_id"), ondelete="CASCADE"
@@ -312,4 +313,30 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_membership_user_id"), ["user_id"], unique=False)
         batch_op.create_index(
             "uq_membership_owner", ["group_id"], unique=True, sqlite_where=sa.text("role = 'owner'")
+        )
+
+    op.create_table(
+        "invitation_mail",
+        sa.Column("group_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("inviter_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id", "user_id"],
+            ["membership.group_id", "membership.user_id"],
+            name=op.f("fk_invitation_mail_group_id_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["user.id"],
+            name=op.f("fk_invitation_mail_inviter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_invitation_mail")),
+    )
+    with op.batch_alter_table("invitation_mail", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_invitation_mail_inviter_id"), ["inviter_id"], unique=False
         )

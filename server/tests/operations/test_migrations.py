@@ -5,10 +5,13 @@ import re
 import sqlite3
 import sys
 from contextlib import closing
+from io import BytesIO
 from pathlib import Path
 
+import jwt
 import pytest
 from alembic import command
+from PIL import Image
 from sqlmodel import Session, SQLModel, select
 
 from driftline.maintenance import create_alembic_config, migrate_database
@@ -65,3 +68,29 @@ def test_chase_of_fixture_opens(server):
     assert state["partnerPlan"]["durationMin"] == 10
     assert state["partnerPrediction"]["intendedField"]["areaM2"] == 40_000
     assert state["messages"][0]["kind"] == "landingSoon"
+
+
+def test_group_image_of_fixture_opens(server):
+    driver = server.sign_in("driver")
+
+    response = driver.get(f"/media/{driver.get_json('/groups/team')['imageId']}")
+
+    assert Image.open(BytesIO(response.content)).size == (64, 48)
+
+
+def test_invitation_mail_of_fixture_is_sent(server):
+    server.clock.advance(minutes=1)
+
+    server.run_jobs()
+
+    assert [mail.recipient for mail in server.mailer.mails] == ["invited@example.com"]
+
+
+def test_token_of_first_release_is_accepted(server):
+    [(token_id,), _] = server.execute_sql("SELECT id FROM access_token")
+    secret = server.state.settings.secret_key.get_secret_value()
+    token = jwt.encode({"jti": token_id}, secret, "HS256")
+
+    response = server.client.get("/users/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert response.status_code == 200
