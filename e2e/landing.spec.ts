@@ -68,7 +68,7 @@ test("in flight, a prediction without a newer fix is marked as out of date", asy
   await phone.run("setBalloon", { hasSignal: false });
   await phone.run("advanceTime", 120_000);
 
-  await expect(phone.getText(/^From your position .* ago/)).toBeVisible();
+  await expect(phone.getText(/^Out of date · no fix for/)).toBeVisible();
 });
 
 test("a free pilot is offered Premium instead of the assessment", async ({ phone }) => {

@@ -7,7 +7,6 @@ import { type LandCover, POWER_LINE_RADIUS_M } from "@/domain/terrain/groundData
 import { getOutdatedAgeMin, type SurfaceWind } from "@/domain/wind/field/surfaceWind";
 import { CALM_SPEED_MS } from "@/domain/wind/windTable";
 import { type Formatter, formatBearing, formatDuration } from "./formatter";
-import { windsText } from "./winds";
 
 export interface ReasonText {
   detail: string;
@@ -24,6 +23,13 @@ const VERDICT_TITLES: Record<VerdictKind, string> = {
   mostlyBuiltUp: "Mostly built-up",
   prohibitedZone: "In a prohibited zone",
   notAssessed: "Ground not assessed",
+};
+
+const WIND_SOURCE_LABELS: Record<SurfaceWind["source"], string> = {
+  forecast: "from the forecast",
+  manual: "from your sounding",
+  measured: "from your readings",
+  track: "from this flight",
 };
 
 export const coverLabels: Record<LandCover | "notAssessed", string> = {
@@ -153,11 +159,11 @@ function describeSurfaceWind(
 ): ReasonText {
   const limit = format.speed(limitMs).text;
   const details = [
-    windsText.source[wind.source],
-    wind.speedMs > limitMs ? `above your limit of ${limit}` : `your limit is ${limit}`,
+    wind.speedMs > limitMs ? `Above your limit of ${limit}` : `Your limit is ${limit}`,
     wind.gustMs !== null && `gusts ${format.speed(wind.gustMs).text}`,
     ...describeMeasurementDoubts(wind, limitMs, format),
     wind.isEstimate && `taken from ${format.altitude(wind.dataHeightAglM).text} AGL`,
+    wind.isOutsideForecast ? "beyond the end of the forecast" : WIND_SOURCE_LABELS[wind.source],
   ];
   return {
     title:

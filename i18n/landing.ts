@@ -58,10 +58,7 @@ export const landingText = {
     body: "The prediction starts once you’re recording and airborne.",
     action: "Open Fly",
   },
-  stale: {
-    title: (age: string): string => `From your position ${age} ago`,
-    body: "There’s no newer fix, so these times are out of date.",
-  },
+  stale: (age: string): string => `Out of date · no fix for ${age}`,
   locked: {
     title: "See what’s on the ground",
     body: "Premium shows your landing area, how much of it is open land, the power lines in it, and the best fields with access for your crew.",

@@ -44,6 +44,7 @@ interface FieldSheetProps {
   landingWind: SurfaceWindCondition;
   onClose: () => void;
   ranked: RankedField;
+  warning: ReactNode;
 }
 
 function FieldFigures({ isInFlight, landingWind, ranked }: FieldSheetProps): ReactNode {
@@ -68,13 +69,14 @@ function FieldFigures({ isInFlight, landingWind, ranked }: FieldSheetProps): Rea
 }
 
 function FieldHeader(props: FieldSheetProps): ReactNode {
-  const { isInFlight, isRanked, onClose, ranked } = props;
+  const { isInFlight, isRanked, onClose, ranked, warning } = props;
   const { field, level, rank } = ranked;
   const format = useFormatter();
   const isIntended = useIntendedFieldStore((state) => state.field?.id === field.id);
   const intendedStatus = useFieldDelivery() ?? landingText.intended.status;
   return (
     <Column gap="sm">
+      {warning}
       <Row>
         {isRanked ? <RankTile level={level} rank={rank} /> : null}
         <Fill>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Badge } from "@/components/ui/Badge";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { getAgeMillis } from "@/domain/time/epoch";
 import { useNow } from "@/hooks/useNow";
@@ -40,11 +40,11 @@ export function FlightLandingScreen({ initialFieldId }: { initialFieldId?: strin
       initialFieldId={initialFieldId}
       isInFlight
       landing={{ ...landing, assessment }}
-      status={
+      warning={
         ageMillis > STALE_AGE_MILLIS ? (
-          <Notice
-            body={landingText.stale.body}
-            title={landingText.stale.title(formatAge(ageMillis))}
+          <Badge
+            icon="crosshairs-question"
+            label={landingText.stale(formatAge(ageMillis))}
             tone="warning"
           />
         ) : null

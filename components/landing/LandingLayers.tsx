@@ -12,6 +12,7 @@ import { useGroundColors } from "@/hooks/useGroundColors";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { FieldMarkers } from "./FieldMarkers";
+import { FieldOutline } from "./FieldOutline";
 import { AccessMarker, IntendedFieldLayer } from "./IntendedFieldLayer";
 import { getAreaBounds } from "./landingBounds";
 import type { LandingView } from "./OverviewSheet";
@@ -77,6 +78,7 @@ export function LandingLayers({
   view,
 }: LandingLayersProps): ReactNode {
   const { assessment, prediction } = landing;
+  const { secondaryText } = useColors();
   const intendedField = useIntendedFieldStore((state) => state.field);
   // At the scale of the other views, the markers would overlap and hide the subject.
   const fields = view === "fields" || selectedField ? assessment.fields : [];
@@ -102,6 +104,9 @@ export function LandingLayers({
         onSelect={onSelectField}
         selectedId={selectedField?.field.id ?? intendedField?.id}
       />
+      {selectedField && !fields.includes(selectedField) ? (
+        <FieldOutline color={secondaryText} isEmphasized outline={selectedField.outline} />
+      ) : null}
       {selectedField ? <ApproachLayer ranked={selectedField} /> : null}
       {intendedField && !isIntendedDrawn ? <IntendedFieldLayer field={intendedField} /> : null}
     </>

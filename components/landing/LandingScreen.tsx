@@ -50,15 +50,15 @@ interface LandingScreenProps {
   initialFieldId?: string;
   isInFlight: boolean;
   landing: AssessedLanding;
-  /** Shown over the map. */
-  status: ReactNode;
+  /** A badge that says why every figure may be out of date. Over the map it would hide the fields. */
+  warning: ReactNode;
 }
 
 export function LandingScreen({
   initialFieldId,
   isInFlight,
   landing,
-  status,
+  warning,
 }: LandingScreenProps): ReactNode {
   const { assessment, prediction } = landing;
   const [chosenView, setChosenView] = useState<LandingView>("fields");
@@ -107,6 +107,7 @@ export function LandingScreen({
               landingWind={assessSurfaceWind(prediction.landingWind, landing.limits)}
               onClose={() => setSelectedField(undefined)}
               ranked={selectedField}
+              warning={warning}
             />
           ) : (
             <OverviewSheet
@@ -116,10 +117,10 @@ export function LandingScreen({
               onSelectField={selectField}
               onViewChange={setChosenView}
               view={view}
+              warning={warning}
             />
           )
         }
-        status={status}
       >
         <LandingLayers
           framedEllipse={getFramedEllipse(landing, view)}

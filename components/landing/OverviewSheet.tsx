@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { MapSheet } from "@/components/ui/MapSheet";
 import { Notice } from "@/components/ui/Notice";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Column } from "@/components/ui/Stacks";
 import { hasLandingOptions, isLandingAreaTooWide } from "@/domain/assessment/assessLanding";
 import { getEllipseRadiusM } from "@/domain/landing/ellipse";
 import { useFormatter } from "@/hooks/useFormatter";
@@ -30,6 +31,7 @@ interface OverviewSheetProps {
   onSelectField: (fieldId: string) => void;
   onViewChange: (view: LandingView) => void;
   view: LandingView;
+  warning: ReactNode;
 }
 
 function NoOptionsNotice({ landing: { prediction } }: { landing: AssessedLanding }): ReactNode {
@@ -69,7 +71,7 @@ function ViewContent(props: OverviewSheetProps): ReactNode {
 
 /** The verdict, above the fields, the timeline or the reasons. */
 export function OverviewSheet(props: OverviewSheetProps): ReactNode {
-  const { isCompact, isInFlight, landing, onViewChange, view } = props;
+  const { isCompact, isInFlight, landing, onViewChange, view, warning } = props;
   const { assessment, prediction } = landing;
   const { intended } = landingText;
   const intendedId = useIntendedFieldStore((state) => state.field?.id);
@@ -87,11 +89,14 @@ export function OverviewSheet(props: OverviewSheetProps): ReactNode {
         ) : null
       }
       header={
-        <VerdictSummary
-          assessment={assessment}
-          basis={isInFlight ? landingText.basis(prediction.descentStartMin) : null}
-          hasShares={!isCompact}
-        />
+        <Column gap="sm">
+          {warning}
+          <VerdictSummary
+            assessment={assessment}
+            basis={isInFlight ? landingText.basis(prediction.descentStartMin) : null}
+            hasShares={!isCompact}
+          />
+        </Column>
       }
     >
       {intendedId && !intendedField ? (

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { MissingWindNotice } from "@/components/plan/MissingWindNotice";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
-import { WindStatusChip } from "@/components/winds/WindStatusChip";
+import { WindStatusBadge } from "@/components/winds/WindStatusChip";
 import type { LandingSubject } from "@/domain/assessment/landingSubject";
 import { useLandingAssessment } from "@/hooks/useLandingAssessment";
 import { usePlanResult } from "@/hooks/usePlanResult";
@@ -32,7 +32,7 @@ function AssessedPlanScreen({ subject }: { subject: LandingSubject }): ReactNode
     <LandingScreen
       isInFlight={false}
       landing={landing}
-      status={windStatus.warning ? <WindStatusChip floating status={windStatus} /> : null}
+      warning={windStatus.warning ? <WindStatusBadge status={windStatus} /> : null}
     />
   ) : (
     <Screen title={landingText.title}>

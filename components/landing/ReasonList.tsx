@@ -9,10 +9,14 @@ import { getReasonKey, ReasonRow } from "./ReasonRow";
 
 export function ReasonList({ reasons }: { reasons: readonly Reason[] }): ReactNode {
   const format = useFormatter();
+  // The verdict says so already when no landing is on the map.
+  const listedReasons = reasons.filter(
+    (reason) => !(reason.kind === "outsideMap" && reason.share === 1)
+  );
   return (
     <>
       <ListGroup>
-        {reasons.map((reason) => (
+        {listedReasons.map((reason) => (
           <ReasonRow
             key={getReasonKey(reason)}
             reason={reason}

@@ -55,7 +55,8 @@ export type LandingCondition = { level: Level } & (
 
 export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): SurfaceWindCondition {
   const limitMs = limits.surfaceWindLimitMs ?? PROFILE_DEFAULTS.surfaceWindLimitMs;
-  let level: Level = wind.isEstimate || getOutdatedAgeMin(wind) !== null ? "unknown" : "good";
+  const isDoubtful = wind.isEstimate || wind.isOutsideForecast || getOutdatedAgeMin(wind) !== null;
+  let level: Level = isDoubtful ? "unknown" : "good";
   if (wind.speedMs > limitMs) {
     level = "poor";
   } else if (wind.speedMs > limitMs * WIND_CAUTION_FRACTION || getForecastPeakMs(wind) > limitMs) {

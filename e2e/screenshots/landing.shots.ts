@@ -57,7 +57,7 @@ test("landing area in strong and stale winds", async ({ phone }) => {
   await phone.run("addSampleWinds", { rows: [[100, 270, 8]] });
   await phone.run("advanceTime", 4 * 3_600_000);
   await phone.restart("/landing");
-  await expect(phone.getButton(/4 h.* old/)).toBeVisible();
+  await expect(phone.getText(/4 h.* old/)).toBeVisible();
   await captureScreen(phone, "landing-stale-winds");
   await phone.tap(/^Field 1: .*Descend/);
   await captureScreen(phone, "landing-field-strong-wind");
@@ -77,7 +77,7 @@ test("landing area in flight", async ({ phone }) => {
   await phone.tap("Back to all fields");
   await phone.run("setBalloon", { hasSignal: false });
   await phone.run("advanceTime", 120_000);
-  await expect(phone.getText(/^From your position .* ago/)).toBeVisible();
+  await expect(phone.getText(/^Out of date · no fix for/)).toBeVisible();
   await captureScreen(phone, "landing-flight-stale");
   await phone.tap(/^Field 1: .*Descend/);
   await phone.run("setBalloon", { hasSignal: true });

@@ -30,3 +30,10 @@ test("a light measurement does not hide a forecast above the limit", () => {
     wind: { speedMs: 1 },
   });
 });
+
+test("a light wind after the forecast's last hour is not good", () => {
+  const forecast = createForecast(() => createProfile([[110, 270, 1]]));
+  const position = { ...START, groundM: 100, t: forecast.times.at(-1) + 3 * 3_600_000 };
+  const wind = getSurfaceWind(createField([], forecast), position);
+  expect(assessSurfaceWind(wind, { surfaceWindLimitMs: 5 }).level).toBe("unknown");
+});
