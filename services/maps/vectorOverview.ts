@@ -35,9 +35,9 @@ function* readVectorTile(archive: Uint8Array, tile: Tile): Task<VectorOverview> 
 }
 
 /** By tile key, oldest first. A list of thumbnails asks for the same few tiles in every row. */
-const decodedTiles = new Map<string, Promise<VectorOverview | null>>();
+const decodedTiles = new Map<string, Promise<VectorOverview>>();
 
-function loadVectorTile(archive: Uint8Array, tile: Tile): Promise<VectorOverview | null> {
+function loadVectorTile(archive: Uint8Array, tile: Tile): Promise<VectorOverview> {
   const key = getTileKey(tile);
   const decodedTile = decodedTiles.get(key) ?? runTaskInSlices(readVectorTile(archive, tile));
   decodedTiles.set(key, decodedTile);
@@ -55,9 +55,9 @@ export async function loadVectorOverview(
   const archive = await loadArchive(files);
   const overview: VectorOverview = { places: [], shapes: [] };
   await forEachInSlices(tiles, async (tile) => {
-    const decodedTile = await loadVectorTile(archive, tile);
-    overview.places.push(...(decodedTile?.places ?? []));
-    overview.shapes.push(...(decodedTile?.shapes ?? []));
+    const { places, shapes } = await loadVectorTile(archive, tile);
+    overview.places.push(...places);
+    overview.shapes.push(...shapes);
   });
   return overview;
 }

@@ -3,7 +3,7 @@ import type { Task } from "@/domain/tasks/task";
 import { OverlayFileError } from "../overlayFileError";
 
 const MAX_EXPANDED_BYTES = 20 * 1024 * 1024;
-const CHUNK_BYTES = 4096;
+const CHUNK_BYTES = 1024;
 const KML_ENTRY_NAME = /^(?!__MACOSX\/).*\.kml$/i;
 
 function createDamageError(cause?: unknown): OverlayFileError {
