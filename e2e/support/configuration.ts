@@ -54,7 +54,7 @@ export const baseConfiguration = {
       url: `${SERVER_URL}/health`,
     },
     {
-      command: `expo export --platform web --output-dir build && sirv build --single --quiet --port ${APP_PORT}`,
+      command: `expo export --platform web --source-maps --output-dir build && sirv build --single --quiet --port ${APP_PORT}`,
       cwd: path.join(REPOSITORY_ROOT, "dev"),
       env: {
         EXPO_NO_TELEMETRY: "1",
