@@ -8,6 +8,7 @@ import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
+import { DeferredMount } from "./DeferredMount";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stacks";
 
@@ -41,42 +42,47 @@ export function ModalSheet({ children, isVisible, onClose, title }: ModalSheetPr
 
   return (
     <Portal>
-      <Modal
-        contentContainerStyle={styles.surface}
-        onDismiss={handleDismiss}
-        overlayAccessibilityLabel={commonText.dismiss}
-        style={styles.modal}
-        visible
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-          <View
-            aria-label={title}
-            role="dialog"
-            style={[
-              styles.sheet,
-              {
-                backgroundColor: colors.background,
-                borderColor: colors.outline,
-                marginTop: insets.top + Space.xl,
-              },
-            ]}
-          >
-            <Row style={styles.header}>
-              <AppText role="heading" style={styles.title} variant="heading">
-                {title}
-              </AppText>
-              <IconButton icon="close" label={commonText.close} onPress={onClose} />
-            </Row>
-            <ScrollView
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Space.lg }]}
-              keyboardShouldPersistTaps="handled"
-              tabIndex={0}
+      <DeferredMount>
+        <Modal
+          contentContainerStyle={styles.surface}
+          onDismiss={handleDismiss}
+          overlayAccessibilityLabel={commonText.dismiss}
+          style={styles.modal}
+          visible
+        >
+          <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+            <View
+              aria-label={title}
+              role="dialog"
+              style={[
+                styles.sheet,
+                {
+                  backgroundColor: colors.background,
+                  borderColor: colors.outline,
+                  marginTop: insets.top + Space.xl,
+                },
+              ]}
             >
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-      </Modal>
+              <Row style={styles.header}>
+                <AppText role="heading" style={styles.title} variant="heading">
+                  {title}
+                </AppText>
+                <IconButton icon="close" label={commonText.close} onPress={onClose} />
+              </Row>
+              <ScrollView
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + Space.lg },
+                ]}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </KeyboardAvoidingView>
+        </Modal>
+      </DeferredMount>
     </Portal>
   );
 }

@@ -8,6 +8,7 @@ import { useColors } from "@/hooks/useColors";
 import { useFooterDivider } from "@/hooks/useFooterDivider";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
+import { DeferredMount } from "./DeferredMount";
 import { IconButton } from "./IconButton";
 
 interface ScreenProps {
@@ -86,10 +87,12 @@ export function Screen({
             tabIndex={0}
             {...scrollProps}
           >
-            {children}
+            <DeferredMount>{children}</DeferredMount>
           </ScrollView>
         ) : (
-          <View style={[styles.fill, column]}>{children}</View>
+          <View style={[styles.fill, column]}>
+            <DeferredMount>{children}</DeferredMount>
+          </View>
         )}
         {footer ? (
           <View style={footerStyle}>
