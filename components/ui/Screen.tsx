@@ -69,7 +69,7 @@ export function Screen({
             maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             numberOfLines={2}
             role="heading"
-            style={styles.fill}
+            style={styles.title}
             testID="compact-text"
             variant={kind === "tab" ? "title" : "heading"}
           >
@@ -117,4 +117,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: Space.sm,
   },
   tabHeader: { paddingLeft: Space.lg },
+  title: { flex: 1, minWidth: 0 },
 });
