@@ -90,7 +90,7 @@ export const landingText = {
     landingWind: "Landing wind",
     dropped: {
       title: "No longer among the best fields",
-      body: "Others fit your landing better now.",
+      body: "It’s out of reach, or others fit better now.",
     },
     access: "Crew access point",
     share: "Share coordinates",

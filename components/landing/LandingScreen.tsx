@@ -64,10 +64,10 @@ export function LandingScreen({
   const [chosenView, setChosenView] = useState<LandingView>("fields");
   const view = hasLandingOptions(assessment, prediction) ? chosenView : "reasons";
   const findField = (id?: string) => assessment.fields.find(({ field }) => field.id === id);
-  // A field's sheet stays open when a newer ranking drops it, so that no button changes under a thumb.
   const [selectedField, setSelectedField] = useState(findField(initialFieldId));
   const rankedSelection = findField(selectedField?.field.id);
-  if (rankedSelection && rankedSelection !== selectedField) {
+  // In flight a dropped field's sheet stays open, so that no button changes under the pilot's thumb.
+  if (rankedSelection !== selectedField && (rankedSelection || !isInFlight)) {
     setSelectedField(rankedSelection);
   }
   const selectField = (id: string) => setSelectedField(findField(id));
