@@ -49,7 +49,8 @@ def claim_due_mail(transaction: Transaction, settings: Settings) -> tuple[str, s
     stored = transaction.session.exec(
         select(InvitationMail)
         .where(InvitationMail.due_at <= transaction.now)
-        .order_by(col(InvitationMail.due_at))
+        # Newest first, so that addresses that are always refused do not delay a new mail.
+        .order_by(col(InvitationMail.created_at).desc())
     ).first()
     if stored is None:
         return None

@@ -38,6 +38,14 @@ def test_mail_is_sent_once_after_outage(server, undelivered_invitation):
     assert [mail.recipient for mail in server.mailer.mails] == ["new@example.com"]
 
 
+def test_new_mail_is_sent_before_retries(server, pilot, group_id, undelivered_invitation):
+    server.clock.advance(minutes=2)
+
+    pilot.post(f"/groups/{group_id}/invitations", {"email": "later@example.com"})
+
+    assert server.mailer.mails[0].recipient == "later@example.com"
+
+
 def test_retry_has_current_invite_code(server, pilot, group_id, undelivered_invitation):
     pilot.post(f"/groups/{group_id}/regenerate-code")
 

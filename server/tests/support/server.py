@@ -12,7 +12,6 @@ from dev import logins
 from dev.app import create_development_settings
 from dev.stand_ins import FakeReceiptVerifier
 from driftline.app import create_app, create_state
-from driftline.clock import convert_to_millis
 from driftline.jobs import run_jobs
 from driftline.winds.netcdf_source import NetcdfWindSource
 from tests.support.bodies import START_TIME
@@ -30,10 +29,6 @@ class FakeClock:
 
     def advance(self, **duration):
         self.time += timedelta(**duration)
-
-    @property
-    def millis(self):
-        return convert_to_millis(self.time)
 
 
 class RecordingMailer:
