@@ -143,6 +143,7 @@ export const chaseText = {
       return `Sharing with ${names.filter(Boolean).join(" and ")}`;
     },
     shortStatus: { paused: "Not sharing", sharing: "Sharing" },
+    pilotAudience: "your pilot",
     noAudience: "Nobody sees your position",
     audienceInFlight: (groupCount: number): string =>
       `${formatCount(groupCount, "group")} will see your next flight`,

@@ -92,7 +92,7 @@ export function DriverSheet({ link, view: { destination, phase } }: DriverSheetP
   const header = (
     <>
       <Row gap="xs" isSpread isWrapping>
-        <AppText numberOfLines={1} role="heading" style={styles.shrink} variant="heading">
+        <AppText numberOfLines={1} role="heading" style={styles.name} variant="heading">
           {pilotName}
         </AppText>
         <SignalBadge time={balloon?.t} />
@@ -140,4 +140,4 @@ export function DriverSheet({ link, view: { destination, phase } }: DriverSheetP
   );
 }
 
-const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({ name: { flex: 1, minWidth: "33%" } });

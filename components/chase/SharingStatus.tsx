@@ -31,7 +31,8 @@ function useSharingStatus(): SharingStatus | null {
   const isServerReachable = useReachabilityStore((state) => state.isServerReachable);
   const hasLocation = useLocationStore((state) => state.permission === "granted");
   const isOnFlight = useRecordingStore((state) => state.flight !== null);
-  const partnerName = link?.state === "active" ? (partner?.displayName ?? null) : null;
+  const activePartner = link?.state === "active" ? partner : null;
+  const partnerName = activePartner && (isDriver ? text.pilotAudience : activePartner.displayName);
   const groupCount = isDriver || isOnFlight ? sharedGroupIds.length : 0;
   if (partnerName || groupCount > 0) {
     if (!hasLocation) {

@@ -29,7 +29,8 @@ export function* createThinningTask<Track extends { outline: LatLon[] }>(
 
 /** Returns two corners that stand for all of `outlines`, so that a live update does not scan them again. */
 export function getOutlineCorners(outlines: readonly LatLon[][]): LatLon[] {
-  const pointCount = getPointsPerTrack(outlines.length);
+  // Among thousands of tracks, the launches and landings give the extent.
+  const pointCount = Math.max(2, Math.floor(MAX_DRAWN_POINT_COUNT / outlines.length));
   const points = outlines.flatMap((outline) => sampleTrack(outline, pointCount));
   if (points.length === 0) {
     return [];

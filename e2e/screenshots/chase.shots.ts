@@ -65,6 +65,17 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await captureScreen(pilot, "crew-ask-again");
 });
 
+test("new driver", async ({ phone }) => {
+  await phone.start({
+    preferences: { mode: "driver" },
+    route: "/chase",
+    simulator: { permission: "denied" },
+  });
+  await signIn(phone, "Test Driver");
+  await expect(phone.getText("Join your pilot’s group")).toBeVisible();
+  await captureScreen(phone, "chase-no-group-no-location");
+});
+
 test("fiesta", async ({ phone }) => {
   await phone.start({ isPremium: true });
   const pilot = await signIn(phone, "Test Pilot");
