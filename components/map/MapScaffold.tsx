@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DeferredMount } from "@/components/ui/DeferredMount";
 import { FloatingChip } from "@/components/ui/FloatingChip";
 import { IconButton } from "@/components/ui/IconButton";
 import { LocationNotice } from "@/components/ui/LocationNotice";
@@ -74,22 +75,24 @@ export function MapScaffold({
       onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
       style={styles.screen}
     >
-      <MapCanvas
-        bottomInset={sheetHeight}
-        focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
-        focusPadding={{
-          bottom: Space.xxl + Space.lg,
-          left: Space.xxl,
-          right: CONTROL_MARGIN,
-          top: insets.top + Math.max(CONTROL_MARGIN + Space.sm, statusMargin),
-        }}
-        onViewportChange={saveLastBounds}
-        ref={canvasRef}
-        {...canvasProps}
-      >
-        {isUserPositionHidden ? null : <UserPositionLayer />}
-        {children}
-      </MapCanvas>
+      <DeferredMount>
+        <MapCanvas
+          bottomInset={sheetHeight}
+          focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
+          focusPadding={{
+            bottom: Space.xxl + Space.lg,
+            left: Space.xxl,
+            right: CONTROL_MARGIN,
+            top: insets.top + Math.max(CONTROL_MARGIN + Space.sm, statusMargin),
+          }}
+          onViewportChange={saveLastBounds}
+          ref={canvasRef}
+          {...canvasProps}
+        >
+          {isUserPositionHidden ? null : <UserPositionLayer />}
+          {children}
+        </MapCanvas>
+      </DeferredMount>
       <View
         style={[
           styles.controls,
@@ -137,7 +140,7 @@ export function MapScaffold({
         onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
         style={styles.sheet}
       >
-        {sheet}
+        <DeferredMount>{sheet}</DeferredMount>
       </View>
       {isLayersSheetOpen ? (
         <LayersSheet
