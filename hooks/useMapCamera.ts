@@ -17,7 +17,6 @@ import { convertFromRegion, convertToRegion } from "@/services/maps/nativeRegion
 import { useMapRegions } from "./useMapRegions";
 
 const MINUTES_PER_LONGITUDE_DEG = 4;
-const MAX_FIT_ZOOM = 15;
 const ANIMATION_MILLIS = 400;
 
 interface CameraOptions {
@@ -56,8 +55,9 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<MapHandle>(null);
   const fitBounds = (bounds: Bounds): Viewport => {
-    const zoomLimit = getMaxZoom(regions, getBoundsCenter(bounds));
-    return fitViewport(bounds, { maxZoom: Math.min(MAX_FIT_ZOOM, zoomLimit), padding, size });
+    // At the zoom limit the tiles are enlarged fourfold, so only the user zooms that far.
+    const maxFitZoom = getMaxZoom(regions, getBoundsCenter(bounds)) - 1;
+    return fitViewport(bounds, { maxZoom: maxFitZoom, padding, size });
   };
   const [initialViewport] = useState(() => fitBounds(focusBounds ?? getTimeZoneBounds()));
   const [viewport, setViewport] = useState(initialViewport);
@@ -72,7 +72,11 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   const focusKey = JSON.stringify(focusBounds);
   const targetKey =
     readyCount > 0 && focusBounds && focusKey !== releasedFocusKey
-      ? JSON.stringify({ maxZoom, readyCount, region: convertToRegion(fitBounds(focusBounds).bounds) })
+      ? JSON.stringify({
+          maxZoom,
+          readyCount,
+          region: convertToRegion(fitBounds(focusBounds).bounds),
+        })
       : null;
   useEffect(() => {
     if (targetKey) {
