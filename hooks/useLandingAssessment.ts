@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import type { LandingAssessment } from "@/domain/assessment/assessLanding";
 import type { LandingSubject } from "@/domain/assessment/landingSubject";
 import { loadLandingAssessment } from "@/services/ground/loadLandingAssessment";
@@ -29,7 +29,7 @@ export function useLandingAssessment(subject: LandingSubject): AssessedLanding |
       const input = { ...subject, intendedFieldId, places, zones };
       const assessment = await loadLandingAssessment(services, input, controller.signal);
       if (assessment) {
-        setResult({ ...subject, assessment });
+        startTransition(() => setResult({ ...subject, assessment }));
       }
     };
     assessSubject();
