@@ -110,7 +110,7 @@ test("a failed check leads to its fix", async ({ phone }) => {
 test("a saved site is offered for the next plan", async ({ phone }) => {
   await phone.start({ route: "/plan" });
   await phone.tap("Choose launch point");
-  await phone.getField("Coordinates").fill("53° 30,9' N 13° 10,5' E");
+  await phone.getField("Coordinates").fill("53° 32,1' N 13° 10,5' E");
   await phone.getField(/^Elevation/).fill("61");
   await phone.getField(/^Site name/).fill("Mill field");
   await phone.tap("Launch from here");
@@ -120,7 +120,7 @@ test("a saved site is offered for the next plan", async ({ phone }) => {
   await phone.tap(/^Launch point/);
   await phone.tap(/^Mill field/);
 
-  await expect(phone.getText("61 m MSL · 53.51500, 13.17500")).toBeVisible();
+  await expect(phone.getText("61 m MSL · 53.53500, 13.17500")).toBeVisible();
 });
 
 test("pasted winds become a saved plan and its briefing", async ({ phone }) => {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 import { listPlanChecks } from "@/domain/planning/checks/planChecks";
 import { resolvePlan } from "@/domain/planning/flightPlan";
 import {
@@ -84,11 +84,13 @@ export function usePlanComputation(): PlanResult {
       (result) => {
         if (result) {
           const footprint = createFootprint(result.prediction);
-          setLatest((previous) => ({
-            footprint: updateFootprint(previous?.footprint ?? null, footprint),
-            job,
-            outcome: result,
-          }));
+          startTransition(() =>
+            setLatest((previous) => ({
+              footprint: updateFootprint(previous?.footprint ?? null, footprint),
+              job,
+              outcome: result,
+            }))
+          );
         }
       }
     );

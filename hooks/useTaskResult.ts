@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import type { Task } from "@/domain/tasks/task";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 
@@ -19,7 +19,7 @@ export function useTaskResult<Result>(createTask: (() => Task<Result>) | null): 
     const controller = new AbortController();
     runTaskInSlices(createTask(), controller.signal).then((result) => {
       if (result !== null && !controller.signal.aborted) {
-        setLatest({ createTask, result });
+        startTransition(() => setLatest({ createTask, result }));
       }
     });
     return () => controller.abort();

@@ -65,7 +65,7 @@ export function LandingMarker({ position }: { position: LatLon }): ReactNode {
           { backgroundColor: colors.primary, borderColor: colors.background },
         ]}
       >
-        <Icon color={colors.onAccent} name="flag" size={14} />
+        <Icon color={colors.onAccent} name="arrow-down-bold" size={14} />
       </View>
     </MapMarker>
   );

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, IconTile } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -39,17 +39,19 @@ function CheckIcon({ check: { kind, status } }: { check: PlanCheck }): ReactNode
 }
 
 export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
-  const { bounds, checks } = usePlanResult();
+  // The rows render in the background, so that they do not slow a drag or a keystroke.
+  const { launch, timeZone } = useDeferredValue(plan);
+  const { bounds, checks } = useDeferredValue(usePlanResult());
   const context = {
     format: useFormatter(),
     now: useNow(MILLIS_PER_MINUTE),
-    timeZone: plan.timeZone,
+    timeZone,
   };
   const [openKind, setOpenKind] = useState<PlanCheck["kind"] | null>(null);
   const openCheck = checks.find(({ kind }) => kind === openKind);
 
   function showCheck(check: PlanCheck): void {
-    const href = getCheckHref(check, bounds, plan.launch.name);
+    const href = getCheckHref(check, bounds, launch.name);
     if (href) {
       router.push(href);
     } else {
