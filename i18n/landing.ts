@@ -124,7 +124,7 @@ export const landingText = {
     window: (range: string, isInFlight: boolean): string =>
       `Land ${isInFlight ? "in" : "at"} ${range}`,
     windowOpen: "Open land",
-    windowUnmapped: "Partly unmapped",
+    windowUnmapped: "Has unmapped ground",
     noWindow: {
       title: "No clear stretch on this track",
       body: "None is mapped within your daylight and reserve. Another altitude gives another track.",

@@ -7,6 +7,7 @@ import { LandingMarker } from "@/components/plan/TrackMarkers";
 import { addOpacity } from "@/constants/Colors";
 import type { RankedField } from "@/domain/assessment/rankFields";
 import { getBearingDeg, getDestination } from "@/domain/geo/geodesy";
+import { CALM_SPEED_MS } from "@/domain/wind/windTable";
 import { useColors } from "@/hooks/useColors";
 import { useGroundColors } from "@/hooks/useGroundColors";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
@@ -20,8 +21,8 @@ import type { LandingView } from "./OverviewSheet";
 const ARROW_BARB_M = 35;
 const ARROW_BARB_ANGLE_DEG = 28;
 
-/** An arrow through the field along the surface wind, and the crew's access point. */
-function ApproachLayer({ ranked }: { ranked: RankedField }): ReactNode {
+/** An arrow through the field along the surface wind. */
+function ApproachArrow({ ranked }: { ranked: RankedField }): ReactNode {
   const { text } = useColors();
   const [entry, exit] = ranked.approach.clearLine;
   const getBarb = (angleDeg: number) =>
@@ -34,7 +35,6 @@ function ApproachLayer({ ranked }: { ranked: RankedField }): ReactNode {
         points={[getBarb(-ARROW_BARB_ANGLE_DEG), exit, getBarb(ARROW_BARB_ANGLE_DEG)]}
         width={2}
       />
-      {ranked.field.access ? <AccessMarker position={ranked.field.access} /> : null}
     </>
   );
 }
@@ -82,6 +82,8 @@ export function LandingLayers({
   const intendedField = useIntendedFieldStore((state) => state.field);
   // At the scale of the other views, the markers would overlap and hide the subject.
   const fields = view === "fields" || selectedField ? assessment.fields : [];
+  const isCalm = prediction.landingWind.speedMs < CALM_SPEED_MS;
+  const access = selectedField?.field.access;
   const isIntendedDrawn = fields.some(({ field }) => field.id === intendedField?.id);
   return (
     <>
@@ -107,7 +109,8 @@ export function LandingLayers({
       {selectedField && !fields.includes(selectedField) ? (
         <FieldOutline color={secondaryText} isEmphasized outline={selectedField.outline} />
       ) : null}
-      {selectedField ? <ApproachLayer ranked={selectedField} /> : null}
+      {selectedField && !isCalm ? <ApproachArrow ranked={selectedField} /> : null}
+      {access ? <AccessMarker position={access} /> : null}
       {intendedField && !isIntendedDrawn ? <IntendedFieldLayer field={intendedField} /> : null}
     </>
   );

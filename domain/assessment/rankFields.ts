@@ -26,6 +26,8 @@ const MIN_SEPARATION_M = 200;
 const SEPARATION_FRACTION = 0.2;
 /** Keeps one cluster of good fields from filling the shortlist. */
 const MAX_SHORTLISTED_NEIGHBOUR_COUNT = 3;
+/** Another descent than the predicted one is advised only if it lands this much nearer. */
+const MIN_DESCENT_GAIN_M = 1;
 
 const REACH_POINTS = 50;
 const SIZE_POINTS = 15;
@@ -94,13 +96,20 @@ function getPreviousRankPoints({ previousFields = [] }: RankingInput): Map<strin
   );
 }
 
+/** In calm air every descent ends at the same point, and the predicted one is then the advice. */
+function chooseDescent(field: LatLon, { prediction, touchdowns }: RankingContext): DescentAdvice {
+  const nearest = findDescentToTarget(touchdowns, field);
+  const predicted = findDescentToTarget(selectTouchdowns(touchdowns, prediction, 1), field);
+  return predicted.missM - nearest.missM < MIN_DESCENT_GAIN_M ? predicted : nearest;
+}
+
 /** Returns null for a field that overlaps a zone or a place to avoid. */
 function scoreField(
   field: CandidateField,
   baseScore: number,
   context: RankingContext
 ): ScoredField | null {
-  const { ground, prediction, timeLimits, touchdowns, zones } = context;
+  const { ground, prediction, timeLimits, zones } = context;
   if (findZonesAt(zones, field).length > 0) {
     return null;
   }
@@ -111,7 +120,7 @@ function scoreField(
   }
   const { directionDeg, speedMs } = prediction.landingWind;
   const approach = measureApproach(field, outline, reverseDirection(directionDeg), ground);
-  const descent = findDescentToTarget(touchdowns, field);
+  const descent = chooseDescent(field, context);
   const reasons = listFieldReasons({
     approach,
     field,

@@ -72,6 +72,11 @@ test("calm air still gives the field below", () => {
   expect(rankFields({}, { speedMs: 0 })[0].field.kind).toBe("meadow");
 });
 
+test("in calm air a field is reached by the planned descent", () => {
+  const [{ descent }] = rankFields({}, { durationMin: 30, speedMs: 0 });
+  expect(Math.abs(descent.landingMin - 30)).toBeLessThanOrEqual(1);
+});
+
 test.each([
   ["covers it", getSampleBox(400, 400, 950, 900)],
   ["cuts a corner", getSampleBox(850, 750, 950, 900)],
