@@ -5,7 +5,8 @@ import {
   type SupplyCapacity,
   type SupplyUnit,
 } from "@/domain/consumables/supplyUnits";
-import { formatNumber, type Quantity } from "./formatter";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { formatAge, formatNumber, type Quantity } from "./formatter";
 
 export const supplyText = {
   cardTitles: { hotAir: "Fuel", gas: "Ballast and gas" },
@@ -51,7 +52,8 @@ export const supplyText = {
     invalid: "Enter an amount above zero",
     logged: (name: string, used: string, left: string): string =>
       `${name}: ${used} used, ${left} left`,
-    lastEntry: (age: string): string => `Last entry, ${age} ago`,
+    lastEntry: (ageMillis: number): string =>
+      `Last entry, ${ageMillis < MILLIS_PER_MINUTE ? "just now" : `${formatAge(ageMillis)} ago`}`,
   },
 };
 

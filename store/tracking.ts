@@ -8,6 +8,7 @@ import { refreshLivePredictionIfDue } from "./recording/livePrediction";
 import { recordFixes } from "./recording/recordFixes";
 import { updateSession, updateSlot } from "./recording/session";
 import { setTrackingReason } from "./trackingReasons";
+import { useRecordingStore } from "./useRecordingStore";
 
 /** Handles one batch from the location task. It needs no React tree, and calls can overlap. */
 export async function handleTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
@@ -16,6 +17,11 @@ export async function handleTrackedFixes(services: Services, fixes: LocationFix[
   await Promise.allSettled([loadPersistedStores(services.storage)]);
   try {
     await updateSession(services, (session) => recordFixes(services, session, fixes, receivedAt));
+  } catch (error) {
+    // The Fly tab reports a flight that cannot be read, and the next batch tries again.
+    if (useRecordingStore.getState().loadStatus !== "failed") {
+      throw error;
+    }
   } finally {
     // These run outside the recorder's queue, so that a slow network never delays a write to disk.
     await Promise.all([

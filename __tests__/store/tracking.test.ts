@@ -178,6 +178,13 @@ describe("after a kill", () => {
     ]);
   });
 
+  test("a flight that cannot be read does not fail the location task", async () => {
+    const phone = await startPhone();
+    await phone.services.files.write(ACTIVE_FLIGHT_PATH, '{"version":2}');
+    phone.killProcess();
+    await expect(phone.deliverPoints(createTrack([]))).resolves.toBeUndefined();
+  });
+
   test("the background task alone resumes the flight, with the gap as a gap", async () => {
     const phone = await startPhone();
     const track = createTrack([...LAUNCH_LEGS, { seconds: 300, speedMs: 3 }]);

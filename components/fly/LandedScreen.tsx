@@ -93,14 +93,6 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
           {summary ? <SummaryCard summary={summary} /> : null}
           {flight.profile ? <FinalReadingRow flight={flight} profile={flight.profile} /> : null}
           <SharingCard />
-          <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />
-          <TextField
-            label={text.notes}
-            maxLength={MAX_NOTES_LENGTH}
-            multiline
-            name="notes"
-            style={styles.notes}
-          />
           <Row isWrapping>
             <Button
               label={text.continue}
@@ -115,6 +107,14 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
               variant="danger"
             />
           </Row>
+          <TextField label={text.name} maxLength={MAX_NAME_LENGTH} name="name" />
+          <TextField
+            label={text.notes}
+            maxLength={MAX_NOTES_LENGTH}
+            multiline
+            name="notes"
+            style={styles.notes}
+          />
         </Screen>
       )}
     </Formik>

@@ -14,6 +14,7 @@ import type { Flight } from "@/domain/recording/flight";
 import { getPendingTouchdown } from "@/domain/recording/flightPhase";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useInstruments } from "@/hooks/useInstruments";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { openPaywall } from "@/hooks/usePremium";
 import { flyText } from "@/i18n/fly";
 import { describeWindStatus } from "@/i18n/winds";
@@ -64,6 +65,7 @@ function WindSourceLine(): ReactNode {
 export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
   const format = useFormatter();
   const { isStale } = useInstruments();
+  const isShortWindow = useIsShortWindow();
   const touchdown = useRecordingStore((state) => getPendingTouchdown(state.phase));
   const landing = useLivePredictionStore((state) => state.landing);
   if (touchdown) {
@@ -99,7 +101,7 @@ export function FlightSheet({ flight }: { flight: Flight }): ReactNode {
       <InstrumentStrip />
       {steering ? (
         <Notice
-          body={steering.subtitle}
+          body={isShortWindow ? undefined : steering.subtitle}
           icon="flag-variant"
           title={steering.title}
           tone={steering.tone}

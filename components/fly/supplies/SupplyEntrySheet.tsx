@@ -23,7 +23,6 @@ import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { commonText } from "@/i18n/common";
-import { formatAge } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
 import { logSupplyEntry, undoSupplyEvent } from "@/store/recording/supplyActions";
 import { dismissToast, showToast } from "@/store/useFeedbackStore";
@@ -167,7 +166,7 @@ export function SupplyEntrySheet({
               />
             }
             subtitle={describeEvent(lastEvent)}
-            title={text.lastEntry(formatAge(getAgeMillis(lastEvent.t, now)))}
+            title={text.lastEntry(getAgeMillis(lastEvent.t, now))}
           />
         </ListGroup>
       ) : null}

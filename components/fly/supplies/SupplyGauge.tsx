@@ -13,7 +13,7 @@ import { supplyText } from "@/i18n/supplies";
 
 export const GAUGE_SIZES = {
   regular: { diameter: 84, longVariant: "subheading", strokeWidth: 9, variant: "figure" },
-  small: { diameter: 64, longVariant: "captionStrong", strokeWidth: 7, variant: "heading" },
+  small: { diameter: 60, longVariant: "captionStrong", strokeWidth: 7, variant: "heading" },
 } as const;
 
 const SWEEP_DEG = 270;
