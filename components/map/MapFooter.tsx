@@ -14,6 +14,7 @@ import { getScaleBar } from "@/domain/maps/scaleBar";
 import { getMetersPerPoint, type Viewport } from "@/domain/maps/viewport";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useMapRegions } from "@/hooks/useMapRegions";
 import { formatCompassPoint, formatNumber, formatQuantity } from "@/i18n/formatter";
 import { mapText } from "@/i18n/map";
@@ -32,7 +33,7 @@ interface Note {
 interface MapFooterProps {
   bottom: number;
   isLoading: boolean;
-  /** Tells where the map is when it shows no town. */
+  /** Tells where the map is when it shows no town. A short window has no room for it. */
   nearestTown: OverviewPlace | null;
   viewport: Viewport;
   /** What the map is not showing. */
@@ -49,6 +50,7 @@ export function MapFooter({
 }: MapFooterProps): ReactNode {
   const colors = useColors();
   const { units } = useFormatter();
+  const isShortWindow = useIsShortWindow();
   const regions = useMapRegions();
   const scale = getScaleBar(getMetersPerPoint(viewport), MAX_SCALE_WIDTH_POINTS, units);
   const distance = `${formatNumber(scale.value)} ${scale.unit}`;
@@ -58,7 +60,7 @@ export function MapFooter({
   const notes = warnings.map(
     (text): Note => ({ color: colors.warning, icon: "alert-outline", text })
   );
-  if (nearestTown) {
+  if (nearestTown && !isShortWindow) {
     const center = getBoundsCenter(viewport.bounds);
     notes.unshift({
       color: colors.secondaryText,

@@ -16,7 +16,8 @@ import { MapMarker } from "./MapMarker";
 
 const MIN_RING_RADIUS_POINTS = 6;
 const MIN_LABEL_SPACING_POINTS = 26;
-const LABEL_BEARING_DEG = 315;
+/** Nearly north, so that the outer ring's label fits a portrait screen. */
+const LABEL_BEARING_DEG = 340;
 
 interface RingLayerProps {
   center: LatLon;

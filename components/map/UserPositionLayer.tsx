@@ -44,6 +44,7 @@ export function UserPositionLayer(): ReactNode {
         label={isStale ? mapText.staleUserPosition(formatAge(ageMillis)) : mapText.userPosition}
         position={fix}
         testID="user-position"
+        zIndex={1}
       >
         <View style={[styles.halo, { backgroundColor: addOpacity(color, 0.22) }]}>
           <View style={[styles.dot, { backgroundColor: color, borderColor: colors.background }]} />
