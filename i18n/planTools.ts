@@ -104,6 +104,7 @@ export const targetText = {
     emptyBody: "The shaded area is what the winds can reach from your launch point.",
     reached: "Within reach",
     miss: (distance: string): string => `Lands ${distance} from the target if the wind holds`,
+    hit: "Lands on the target if the wind holds",
     unreachable: "Out of reach",
     closest: (distance: string): string => `The closest landing is ${distance} from the target`,
     goTo: (altitude: string): string => `Go to ${altitude}`,

@@ -24,6 +24,7 @@ import { VariantChecks } from "../VariantChecks";
 import { getVariantStatus } from "../variantStatus";
 import { type TargetChoice, TargetControls } from "./TargetControls";
 
+const ON_TARGET_DISTANCE_M = 25;
 const text = targetText.steps;
 
 function StepList({ plan, solution }: { plan: FlightPlan; solution: TargetSolution }): ReactNode {
@@ -98,7 +99,11 @@ export function StepsSheet({
     heading = (
       <SheetHeading
         badge={badge}
-        subtitle={text.miss(format.distance(solution.missM).text)}
+        subtitle={
+          solution.missM < ON_TARGET_DISTANCE_M
+            ? text.hit
+            : text.miss(format.distance(solution.missM).text)
+        }
         title={text.reached}
       />
     );
