@@ -63,7 +63,7 @@ export const windowText = {
   used: (time: string): string => `Launch moved to ${time}`,
   needsForecast: {
     title: "The launch window needs a forecast",
-    body: "It compares the hours of the forecast. Typed winds stay the same all day, so they can’t stand in for it.",
+    body: "The launch window compares forecast hours. Typed winds don’t change with time, so it can’t use them.",
     action: "Use the forecast",
   },
   noForecast: {
