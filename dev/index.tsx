@@ -8,12 +8,14 @@ import { createDevelopmentServices } from "./createDevelopmentServices";
 import { ControlPanel } from "./panel/ControlPanel";
 import { runCommand } from "./runCommand";
 import { loadBrowserFiles } from "./standIns/browserFiles";
+import { startSimulatedFontScale } from "./standIns/fontScale";
 import { startSimulatedReceiver } from "./standIns/location";
 
 // react-native-svg's web build sets this attribute for every gauge.
 LogBox.ignoreLogs([/transform-origin/]);
 
 const services = createDevelopmentServices();
+startSimulatedFontScale();
 
 const startup = loadBrowserFiles().then(() => {
   startSimulatedReceiver((fixes) => handleTrackedFixes(services, fixes));

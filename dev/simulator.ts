@@ -10,6 +10,8 @@ export type BillingOutcome = "success" | "cancel" | "failure";
 export interface SimulatorState {
   billingOutcome: BillingOutcome;
   clockOffsetMillis: number;
+  /** The system text size that layouts see. The screenshots enlarge the text itself. */
+  fontScale: number;
   /** False simulates a build without a store adapter. It is read at start. */
   hasBilling: boolean;
   /** False simulates an Android build without a Google Maps key. It is read at start. */
@@ -34,6 +36,7 @@ export const useSimulatorStore = create<SimulatorState>()(
     (): SimulatorState => ({
       billingOutcome: "success",
       clockOffsetMillis: 0,
+      fontScale: 1,
       hasBilling: true,
       hasMapKey: true,
       isCameraAllowed: true,

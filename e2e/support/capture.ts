@@ -76,6 +76,7 @@ export async function captureScreen(phone: Phone, name: string) {
   )) {
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize(variant.size === PHONE_SIZE ? originalSize : variant.size);
+    await phone.setSimulator({ fontScale: variant.hasLargeText ? MAX_FONT_SCALE.body : 1 });
     await page.waitForTimeout(SETTLE_MILLIS);
     await expect(page.getByTestId("map-loading").filter({ visible: true })).toHaveCount(0);
     await expect(page.locator(".leaflet-tile:not(.leaflet-tile-loaded)")).toHaveCount(0);
@@ -91,4 +92,5 @@ export async function captureScreen(phone: Phone, name: string) {
   }
   await page.emulateMedia({ colorScheme: "light" });
   await page.setViewportSize(originalSize);
+  await phone.setSimulator({ fontScale: 1 });
 }
