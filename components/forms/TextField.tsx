@@ -1,5 +1,5 @@
 import { useField } from "formik";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
@@ -24,8 +24,7 @@ export function TextField({ name, ...boxProps }: TextFieldProps): ReactNode {
 /** The iOS decimal pad has no minus key. */
 const SIGNED_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
-/** Holds the typed text. Validate it with `createNumberSchema`, whose `cast` gives the number. */
-export function NumberField({
+function NumberInput({
   isSigned = false,
   ...fieldProps
 }: TextFieldProps & { isSigned?: boolean }): ReactNode {
@@ -40,3 +39,9 @@ export function NumberField({
     />
   );
 }
+
+/**
+ * Holds the typed text. Validate it with `createNumberSchema`, whose `cast` gives the number.
+ * React Compiler does not memoize the items of a list, and each keystroke renders a form's rows.
+ */
+export const NumberField = memo(NumberInput);
