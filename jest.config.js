@@ -62,4 +62,6 @@ module.exports = {
     },
   ],
   testTimeout: 60_000,
+  // A worker grows past 1 GB in the screen tests, and then misses Jest's 500 ms deadline to exit.
+  workerIdleMemoryLimit: "400MB",
 };
