@@ -5,7 +5,7 @@
  */
 import { getDistanceM } from "@/domain/geo/geodesy";
 import { type EpochMillis, MILLIS_PER_SECOND } from "@/domain/time/epoch";
-import { FOREGROUND_INTERVAL_MILLIS, MAX_CLOCK_SKEW_MILLIS } from "./fixFilter";
+import { FOREGROUND_INTERVAL_MILLIS, isAccurateFix, MAX_CLOCK_SKEW_MILLIS } from "./fixFilter";
 import type { LocationFix } from "./locationFix";
 import { isGap } from "./trackGaps";
 import type { TrackPoint } from "./trackPoint";
@@ -18,6 +18,7 @@ export interface ClockLag {
 }
 
 export interface ClockContext {
+  isAirborne: boolean;
   /** The newest stored fix. */
   lastPoint: TrackPoint | undefined;
   /** The phone's time when the fixes arrived. */
@@ -65,7 +66,7 @@ export function isMisdated(fixes: readonly LocationFix[], { lastPoint, now }: Cl
 /** Returns the part of the gap before `fix` that a drifting balloon cannot have spent, or 0. */
 function measureForwardJumpMillis(lastPoint: TrackPoint, fix: LocationFix): number {
   const speedMs = Math.min(lastPoint.speedMs ?? 0, fix.speedMs ?? 0);
-  if (!isGap(lastPoint, fix) || speedMs < MIN_DRIFT_SPEED_MS) {
+  if (!(isGap(lastPoint, fix) && isAccurateFix(fix)) || speedMs < MIN_DRIFT_SPEED_MS) {
     return 0;
   }
   const driftMillis = Math.round((getDistanceM(lastPoint, fix) / speedMs) * MILLIS_PER_SECOND);
@@ -76,13 +77,14 @@ function measureForwardJumpMillis(lastPoint: TrackPoint, fix: LocationFix): numb
 
 /** Returns the change of a clock that also dates `fixes`, or 0. */
 function measureJumpMillis(fixes: readonly LocationFix[], context: ClockContext): number {
-  const { lastPoint, now, startedAt } = context;
+  const { isAirborne, lastPoint, now, startedAt } = context;
   const { first, last } = getEndpoints(fixes);
   const latestTime = lastPoint?.t ?? startedAt;
   if (now < latestTime && last.t < latestTime) {
     return first.t - FOREGROUND_INTERVAL_MILLIS - latestTime;
   }
-  return lastPoint ? measureForwardJumpMillis(lastPoint, first) : 0;
+  // On the ground, a pilot can be back at the same position after a real gap.
+  return isAirborne && lastPoint ? measureForwardJumpMillis(lastPoint, first) : 0;
 }
 
 /** Compares the non-empty `fixes`, which are in time order, with the phone's clock and the track. */

@@ -32,17 +32,20 @@ function getMslAltitudeM(fix: LocationFix, getGeoidHeightM: GeoidModel): number 
   return fix.altitudeM - getGeoidHeightM(fix.lat, fix.lon);
 }
 
+export function isAccurateFix(fix: LocationFix): fix is LocationFix & { accuracyM: number } {
+  return fix.accuracyM !== null && fix.accuracyM > 0 && fix.accuracyM <= MAX_ACCURACY_M;
+}
+
 /** Returns null for a fix that has no altitude, or an accuracy that is unknown or worse than 50 m. */
 export function createTrackPoint(
   fix: LocationFix,
   getGeoidHeightM: GeoidModel,
   altitudeOffsetM: number
 ): TrackPoint | null {
-  const { accuracyM, headingDeg, lat, lon, speedMs, t } = fix;
-  const isAccurate = accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
-  if (!(isAccurate && Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+  if (!(isAccurateFix(fix) && Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180)) {
     return null;
   }
+  const { accuracyM, headingDeg, lat, lon, speedMs, t } = fix;
   const altitudeM = getMslAltitudeM(fix, getGeoidHeightM);
   if (altitudeM === null || !Number.isFinite(altitudeM)) {
     return null;

@@ -11,6 +11,7 @@ import { flyText } from "@/i18n/fly";
 import { getGeoidHeightM } from "@/services/flights/geoidModel";
 import type { Services } from "@/services/services";
 import { useRecordingStore } from "@/store/useRecordingStore";
+import { applyClockChange } from "./applyClockChange";
 import {
   cancelAlerts,
   checkHazards,
@@ -18,7 +19,6 @@ import {
   raiseAlert,
   scheduleReserveAlert,
 } from "./flightAlerts";
-import { followClock } from "./followClock";
 import type { RecordingSession } from "./session";
 
 async function announcePhase(services: Services, session: RecordingSession, previous: FlightPhase) {
@@ -57,7 +57,7 @@ export async function recordFixes(
     return;
   }
   for (const run of splitAtTimeReversals(fixes)) {
-    await storeFixes(services, session, await followClock(services, session, run, receivedAt));
+    await storeFixes(services, session, await applyClockChange(services, session, run, receivedAt));
   }
   if (recorder.hasUnsavedData && !hasUnsavedData) {
     await raiseAlert(services, "storage", flyText.storageFull);

@@ -23,7 +23,7 @@ async function shiftSession(services: Services, session: RecordingSession, shift
  * Moves the flight after a change of the phone's clock, and returns `receivedFixes` on the flight's
  * timeline. They must be in time order, and `now` is when they arrived.
  */
-export async function followClock(
+export async function applyClockChange(
   services: Services,
   session: RecordingSession,
   receivedFixes: readonly LocationFix[],
@@ -32,7 +32,8 @@ export async function followClock(
   const { recorder, unconfirmedLag } = session;
   const { clockOffsetMillis, startedAt } = recorder.flight;
   const fixes = receivedFixes.map((fix) => shiftTime(fix, clockOffsetMillis));
-  const context = { lastPoint: recorder.track.at(-1), now, startedAt, unconfirmedLag };
+  const { isAirborne, track } = recorder;
+  const context = { isAirborne, lastPoint: track.at(-1), now, startedAt, unconfirmedLag };
   const change = detectClockChange(fixes, context);
   session.unconfirmedLag = change.unconfirmedLag;
   if (change.flightShiftMillis !== 0) {

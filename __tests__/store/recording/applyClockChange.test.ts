@@ -1,4 +1,5 @@
 import { getEndurance } from "@/domain/consumables/endurance";
+import { getDestination } from "@/domain/geo/geodesy";
 import { shiftTime } from "@/domain/recording/timeShift";
 import { readTrack } from "@/services/flights/trackFile";
 import { recordFixes } from "@/store/recording/recordFixes";
@@ -9,6 +10,7 @@ import {
   createFix,
   createHotAirProfile,
   createTrack,
+  DESCENT_LEG,
   LAUNCH_LEGS,
 } from "../../support/flightTracks";
 import { createRecordingPhone } from "../../support/recordingPhone";
@@ -149,4 +151,24 @@ test("a gap in which the balloon drifted on is no clock change", async () => {
   const points = [...TRACK.slice(0, 60), ...TRACK.slice(100)];
   await deliverEach(phone, points);
   expect(await readStoredTimes(phone)).toEqual(getTimes(points));
+});
+
+test("an inaccurate fix near the last stored one is no clock change", async () => {
+  const phone = await startFlight();
+  const { takeoffAt } = getState().flight;
+  const inaccuratePoint = { ...shiftTime(TRACK[CHANGE_INDEX + 2], 120_000), accuracyM: 200 };
+  await deliverEach(phone, [inaccuratePoint]);
+  expect(getState().flight.takeoffAt).toBe(takeoffAt);
+});
+
+test("a gap while the pilot walks around the landed balloon is no clock change", async () => {
+  const phone = await createRecordingPhone();
+  await phone.start();
+  const track = createTrack([...LAUNCH_LEGS, DESCENT_LEG, { seconds: 120 }]);
+  const beforeGap = { ...shiftTime(track.at(-1), 2000), speedMs: 1.3 };
+  const afterGap = { ...shiftTime(beforeGap, 1_200_000), ...getDestination(beforeGap, 0, 10) };
+  await deliverEach(phone, [...track, beforeGap]);
+  const { takeoffAt } = getState().flight;
+  await deliverEach(phone, [afterGap]);
+  expect(getState().flight.takeoffAt).toBe(takeoffAt);
 });
