@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { setDescentTime } from "@/store/recording/livePrediction";
 import { resumeTracking } from "@/store/tracking";
-import { clearExpiredIntendedField, useIntendedFieldStore } from "@/store/useIntendedFieldStore";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { useServices } from "./useServices";
 
@@ -11,14 +11,10 @@ export function useRecordingStartup(): void {
   const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
 
   useEffect(() => {
-    function resumeFlight(): void {
-      clearExpiredIntendedField(services.clock.getTime());
-      resumeTracking(services);
-    }
-    resumeFlight();
+    resumeTracking(services);
     return services.lifecycle.subscribe((isForeground) => {
       if (isForeground) {
-        resumeFlight();
+        resumeTracking(services);
       }
     });
   }, [services]);

@@ -8,6 +8,7 @@ import { refreshLivePredictionIfDue } from "./recording/livePrediction";
 import { recordFixes } from "./recording/recordFixes";
 import { updateSession, updateSlot } from "./recording/session";
 import { setTrackingReason } from "./trackingReasons";
+import { clearExpiredIntendedField } from "./useIntendedFieldStore";
 import { useRecordingStore } from "./useRecordingStore";
 
 /** Handles one batch from the location task. It needs no React tree, and calls can overlap. */
@@ -43,6 +44,8 @@ export async function resumeTracking(services: Services): Promise<void> {
       );
       if (session) {
         await scheduleReserveAlert(services, session);
+      } else {
+        clearExpiredIntendedField(services.clock.getTime());
       }
     }),
   ]);

@@ -11,6 +11,7 @@ import {
 } from "@/store/recording/flightActions";
 import { handleTrackedFixes, resumeTracking } from "@/store/tracking";
 import { setTrackingReason } from "@/store/trackingReasons";
+import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import {
   createFix,
@@ -144,6 +145,24 @@ describe("fixes", () => {
     await setFieldElevation(phone.services, 365);
     await phone.deliverPoints(track.slice(10));
     expect(getState().reading.altM).toBeCloseTo(365, 0);
+  });
+});
+
+describe("an intended field that was chosen two days ago", () => {
+  const field = { chosenAt: START_TIME - 48 * 3_600_000, id: "field", lat: 50, lon: 11.5 };
+
+  test("is cleared when the app opens without a flight", async () => {
+    const phone = await createRecordingPhone();
+    useIntendedFieldStore.setState({ field });
+    await resumeTracking(phone.services);
+    expect(useIntendedFieldStore.getState().field).toBeNull();
+  });
+
+  test("is kept when the app opens during a flight", async () => {
+    const phone = await startPhone();
+    useIntendedFieldStore.setState({ field });
+    await resumeTracking(phone.services);
+    expect(useIntendedFieldStore.getState().field).toBe(field);
   });
 });
 
