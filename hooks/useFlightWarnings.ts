@@ -13,6 +13,8 @@ type SignalKind = "noFixYet" | "signalLost" | "signalPoor" | "trackingFailed";
 
 export interface FlightWarning {
   body: string;
+  /** Distinguishes warnings of one `kind`. */
+  hazardId?: string;
   kind: Hazard["kind"] | SignalKind | "reserve" | "storage";
   title: string;
 }
@@ -53,6 +55,7 @@ export function useFlightWarnings(): FlightWarning[] {
   const hasUnsavedData = useRecordingStore((state) => state.hasUnsavedData);
   const warnings: (FlightWarning | null)[] = [
     ...(isStale ? [] : hazards).map((hazard) => ({
+      hazardId: hazard.id,
       kind: hazard.kind,
       ...describeHazard(hazard, format),
     })),

@@ -74,7 +74,11 @@ export function PartnerMessage({ isNameHidden = false }: { isNameHidden?: boolea
 export function PartnerMessageChip(): ReactNode {
   const message = usePartnerMessage();
   return message ? (
-    <FloatingChip icon="message-text-outline" label={text.quoted(message.label, message.age)} />
+    <FloatingChip
+      icon={message.isUrgent ? "alert-octagon-outline" : "message-text-outline"}
+      label={text.quoted(message.label, message.age)}
+      tone={message.isUrgent ? "error" : "primary"}
+    />
   ) : null;
 }
 

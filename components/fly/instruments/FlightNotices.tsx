@@ -20,7 +20,7 @@ export function FlightNotices({ flight }: { flight: Flight }): ReactNode {
   return (
     <>
       {warnings.map((warning) => (
-        <WarningNotice key={`${warning.kind} ${warning.body}`} warning={warning} />
+        <WarningNotice key={warning.hazardId ?? warning.kind} warning={warning} />
       ))}
       <GpsClockNotice flight={flight} />
       <PartnerMessage />

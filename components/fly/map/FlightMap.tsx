@@ -25,12 +25,17 @@ import { FlownTrackLayer, PlannedTrackLayer } from "./FlightTrackLayers";
 /** More markers than this hide the ellipses. The assessment screen lists the rest. */
 const MAX_FIELD_COUNT = 3;
 
-/** The most urgent warning replaces the chips, so that little of the map is covered. */
+/** The most urgent warning replaces the status chips, so that little of the map is covered. */
 function FlightStatus({ flight }: { flight: Flight }): ReactNode {
   const label = useRecordingLabel(flight);
   const warning = useFlightWarnings().at(0);
   if (warning) {
-    return <WarningNotice isBrief warning={warning} />;
+    return (
+      <>
+        <WarningNotice isBrief warning={warning} />
+        <PartnerMessageChip />
+      </>
+    );
   }
   return (
     <Row gap="sm" isWrapping style={styles.chips}>
