@@ -20,11 +20,15 @@ export function openPaywall(feature?: PremiumFeature, onUnlock?: () => void): vo
   router.push({ pathname: "/paywall", params: feature ? { feature } : {} });
 }
 
+export function clearLockedAction(): void {
+  lockedAction = undefined;
+}
+
 /** Closes the Paywall once Premium is active, and resumes the action that opened it. */
-export function leavePaywallUnlocked(): void {
+export function closePaywallAndResume(): void {
   goBack();
   lockedAction?.();
-  lockedAction = undefined;
+  clearLockedAction();
 }
 
 export function usePremium(): Premium {

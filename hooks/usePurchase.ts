@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 import { paywallText } from "@/i18n/paywall";
 import type { BillingPlan, Entitlement } from "@/services/billing";
 import { savePurchase } from "@/store/useEntitlementStore";
 import { showToast } from "@/store/useFeedbackStore";
-import { leavePaywallUnlocked } from "./usePremium";
+import { closePaywallAndResume } from "./usePremium";
 import { useServices } from "./useServices";
 
 interface Purchase {
@@ -21,6 +22,7 @@ interface Purchase {
 /** Drives the Paywall, and closes it when premium becomes active. */
 export function usePurchase(): Purchase {
   const { alerts, billing, clock } = useServices();
+  const navigation = useNavigation();
   const plans = useQuery({
     gcTime: 0,
     queryFn: billing.getPlans,
@@ -32,7 +34,10 @@ export function usePurchase(): Purchase {
     savePurchase(entitlement);
     alerts.playHaptic("success");
     showToast(paywallText.purchased);
-    leavePaywallUnlocked();
+    // The store can answer after the user has closed the Paywall.
+    if (navigation.isFocused()) {
+      closePaywallAndResume();
+    }
   }
 
   const purchase = useMutation({

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { LoadingState } from "@/components/ui/EmptyState";
@@ -8,7 +8,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
-import { leavePaywallUnlocked, usePremium } from "@/hooks/usePremium";
+import { clearLockedAction, closePaywallAndResume, usePremium } from "@/hooks/usePremium";
 import { usePurchase } from "@/hooks/usePurchase";
 import { commonText } from "@/i18n/common";
 import { formatTime } from "@/i18n/formatter";
@@ -21,7 +21,7 @@ import { PlanChoice } from "./PlanChoice";
 function SubscribedScreen({ endDate }: { endDate: string }): ReactNode {
   return (
     <Screen
-      footer={<Button label={commonText.done} onPress={leavePaywallUnlocked} />}
+      footer={<Button label={commonText.done} onPress={closePaywallAndResume} />}
       kind="modal"
       title={paywallText.title}
     >
@@ -124,6 +124,7 @@ export function PaywallScreen({ requestedFeature }: { requestedFeature?: string 
   const { isPremium } = usePremium();
   const premiumUntil = useEntitlementStore(getPremiumUntil);
   const endDate = premiumUntil ? formatTime(premiumUntil, "date") : null;
+  useEffect(() => clearLockedAction, []);
   return isPremium && endDate ? (
     <SubscribedScreen endDate={endDate} />
   ) : (
