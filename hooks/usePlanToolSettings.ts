@@ -1,6 +1,5 @@
 import { useMemo } from "react";
-import type { DefaultHeights } from "@/domain/planning/defaultHeights";
-import { TOOL_HEIGHTS_M } from "@/domain/planning/defaultHeights";
+import { type DefaultHeights, TOOL_HEIGHTS_M } from "@/domain/planning/defaultHeights";
 import type { HeightStep } from "@/domain/solvers/comparison";
 import type { SolverSettings } from "@/domain/solvers/solverRequest";
 import { usePlanToolsStore } from "@/store/usePlanToolsStore";

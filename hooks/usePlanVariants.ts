@@ -2,10 +2,10 @@ import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { expandBounds, getBounds } from "@/domain/geo/bounds";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { PlanInputs } from "@/domain/planning/planOutcome";
-import type { VariantInputs } from "@/domain/solvers/planVariants";
 import {
   createPreviewsTask,
   createSummaryTask,
+  type VariantInputs,
   type VariantPreview,
   type VariantSummary,
 } from "@/domain/solvers/planVariants";

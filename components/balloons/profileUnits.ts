@@ -3,8 +3,7 @@ import type { TankUnit } from "@/domain/balloon/tankUnit";
 import { getFuelUnitSizeKg } from "@/domain/consumables/supplyUnits";
 import { parseDecimal } from "@/domain/units/parseDecimal";
 import { convertToBaseUnit } from "@/domain/units/units";
-import type { ProfileFormValues, VolumeUnit } from "./profileFormValues";
-import { formatFuelInput } from "./profileFormValues";
+import { formatFuelInput, type ProfileFormValues, type VolumeUnit } from "./profileFormValues";
 import { createEnvelopeVolumeSchema } from "./profileSchema";
 
 /** Returns `values` with the same tanks and fuel use in `tankUnit`. Text that is not a number is kept. */

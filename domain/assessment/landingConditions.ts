@@ -55,8 +55,8 @@ export type LandingCondition = { level: Level } & (
 
 export function assessSurfaceWind(wind: SurfaceWind, limits: LandingLimits): SurfaceWindCondition {
   const limitMs = limits.surfaceWindLimitMs ?? PROFILE_DEFAULTS.surfaceWindLimitMs;
-  const isDoubtful = wind.isEstimate || wind.isOutsideForecast || getOutdatedAgeMin(wind) !== null;
-  let level: Level = isDoubtful ? "unknown" : "good";
+  const isUncertain = wind.isEstimate || wind.isOutsideForecast || getOutdatedAgeMin(wind) !== null;
+  let level: Level = isUncertain ? "unknown" : "good";
   if (wind.speedMs > limitMs) {
     level = "poor";
   } else if (wind.speedMs > limitMs * WIND_CAUTION_FRACTION || getForecastPeakMs(wind) > limitMs) {

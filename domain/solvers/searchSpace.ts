@@ -1,8 +1,7 @@
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { FlightConditions } from "@/domain/simulation/flightRequest";
 import type { Task } from "@/domain/tasks/task";
-import type { AltitudeUnit } from "@/domain/units/units";
-import { convertToBaseUnit } from "@/domain/units/units";
+import { type AltitudeUnit, convertToBaseUnit } from "@/domain/units/units";
 import type { AltitudeProfile, DriftModel } from "./profileDrift";
 import { createWindTable } from "./windTable";
 

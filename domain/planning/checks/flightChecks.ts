@@ -11,8 +11,7 @@ import { type BallastCheck, checkBallast, checkFuel, type FuelCheck } from "./co
 import { checkDaylight, type DaylightCheck } from "./daylightCheck";
 import { checkLoad, type LoadCheck } from "./loadCheck";
 import { checkTerrain, type TerrainCheck } from "./terrainCheck";
-import type { ThermalCheck } from "./thermalCheck";
-import { checkThermals } from "./thermalCheck";
+import { checkThermals, type ThermalCheck } from "./thermalCheck";
 import {
   checkSurfaceWind,
   checkWindReversal,
