@@ -5,13 +5,14 @@ from sqlmodel import col, select, update
 from driftline.chase.models import ChaseLink
 from driftline.chase.service import end_own_link
 from driftline.clock import DAY_MILLIS
-from driftline.realtime.models import LiveShare
+from driftline.realtime.models import LivePosition, LiveShare
 from driftline.realtime.sharing import stop_live_shares
 from driftline.transaction import Transaction
 from driftline.users.models import User
 
-# Longer than a gas flight, so that a lapse never interrupts one.
 GRACE_PERIOD_MILLIS = 4 * DAY_MILLIS
+# A flight or a recovery counts as over once its newest position is this old.
+MAX_POSITION_AGE_MILLIS = DAY_MILLIS
 
 
 def lapse_subscriptions(transaction: Transaction) -> None:
@@ -23,9 +24,15 @@ def lapse_subscriptions(transaction: Transaction) -> None:
 
 
 def stop_lapsed_sharing(transaction: Transaction) -> None:
-    """End the live shares and the chase link that a pilot started with premium."""
+    """End the live shares and the chase link of each lapsed pilot who is not on a flight."""
     cutoff = transaction.now - GRACE_PERIOD_MILLIS
-    lapsed_user_ids = select(User.id).where(col(User.premium_until) <= cutoff)
+    in_flight_user_ids = select(LivePosition.user_id).where(
+        col(LivePosition.phase).in_(("flying", "landed")),
+        LivePosition.received_at > transaction.now - MAX_POSITION_AGE_MILLIS,
+    )
+    lapsed_user_ids = select(User.id).where(
+        col(User.premium_until) <= cutoff, col(User.id).not_in(in_flight_user_ids)
+    )
     stop_live_shares(
         transaction, col(LiveShare.role) == "pilot", col(LiveShare.user_id).in_(lapsed_user_ids)
     )

@@ -133,6 +133,23 @@ def test_chase_ends_four_days_after_lapse_of_pilot(server, pilot, link_id):
     assert pilot.get_json("/chase")["link"] is None
 
 
+@pytest.mark.parametrize(
+    ("phase", "silent_hours", "is_linked"),
+    [("flying", 1, True), ("landed", 1, True), ("preparing", 1, False), ("flying", 25, False)],
+)
+def test_grace_period_extends_to_end_of_flight(
+    server, pilot, link_id, phase, silent_hours, is_linked
+):
+    server.sign_in("pilot", premium=False)
+    server.clock.advance(hours=95)
+    pilot.send_messages(bodies.create_position_message(phase=phase))
+    server.clock.advance(hours=silent_hours)
+
+    server.run_jobs()
+
+    assert (pilot.get_json("/chase")["link"] is not None) == is_linked
+
+
 def test_lapse_does_not_affect_driver(server, group_id, driver, link_id):
     driver.share_live(group_id, "driver")
     server.sign_in("driver", premium=False)
