@@ -5,7 +5,7 @@ const SLICE_MILLIS = 12;
 
 /**
  * Runs `task` and returns to the event loop between slices. Resolves to null once `signal` is
- * aborted. Timers do not fire in a background task on Android: use `runTask` there.
+ * aborted. In the background, Android fires timers only while a location event is being handled.
  */
 export function runTaskInSlices<Result>(task: Task<Result>): Promise<Result>;
 export function runTaskInSlices<Result>(
