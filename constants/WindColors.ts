@@ -3,7 +3,7 @@ import type { ColorScheme, Palette } from "./Colors";
 /** The speeds at which the fill changes. 3.6 and 7.7 m/s are 7 and 15 kt, common surface limits. */
 const SPEED_THRESHOLDS_MS = [2, 3.6, 5.5, 7.7, 11];
 
-export const WindSpeedFills: Record<ColorScheme, string[]> = {
+const WindSpeedFills: Record<ColorScheme, string[]> = {
   light: ["#dcedf7", "#cdeee8", "#c9efc9", "#e6efb4", "#f8dcae", "#f7c2bb"],
   dark: ["#1c3448", "#17423f", "#1f482b", "#43481b", "#5a3d19", "#622b2b"],
 };

@@ -1,7 +1,12 @@
 import { useEffect, useState } from "react";
 import type { ColorScheme } from "@/constants/Colors";
 import type { Viewport } from "@/domain/maps/viewport";
-import { type DetailStatus, loadBundledTiles, loadDetailTiles } from "@/store/mapTiles";
+import {
+  type DetailStatus,
+  extractBundle,
+  loadBundledTiles,
+  loadDetailTiles,
+} from "@/store/mapTiles";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
 import { updateRegions, useMapDataStore } from "@/store/useMapDataStore";
 import { useColorScheme } from "./useColors";
@@ -26,13 +31,21 @@ export function useMapTiles(viewport: Viewport): { isLoading: boolean; status: T
   const theme = useColorScheme();
   const isConnected = useConnectivityStore((state) => state.isConnected);
   const [detail, setDetail] = useState<DetailResult | null>(null);
+  const [bundledViewport, setBundledViewport] = useState<Viewport | null>(null);
   const [isStorageFull, setIsStorageFull] = useState(false);
 
   useEffect(() => {
-    loadBundledTiles(services.files, viewport, theme).then(
-      () => setIsStorageFull(false),
-      () => setIsStorageFull(true)
-    );
+    let isCurrent = true;
+    loadBundledTiles(services.files, viewport, theme)
+      .finally(() => isCurrent && setBundledViewport(viewport))
+      .then(() => extractBundle(services.files))
+      .then(
+        () => setIsStorageFull(false),
+        () => setIsStorageFull(true)
+      );
+    return () => {
+      isCurrent = false;
+    };
   }, [services, theme, viewport]);
 
   useEffect(() => {
@@ -60,7 +73,8 @@ export function useMapTiles(viewport: Viewport): { isLoading: boolean; status: T
   }, [isConnected, services, theme, viewport]);
 
   return {
-    isLoading: detail?.viewport !== viewport || detail.theme !== theme,
+    isLoading:
+      bundledViewport !== viewport || detail?.viewport !== viewport || detail.theme !== theme,
     status: isStorageFull ? "storageFull" : (detail?.status ?? "stored"),
   };
 }

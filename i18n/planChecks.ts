@@ -12,7 +12,6 @@ import type { MissingLoadFigure } from "@/domain/planning/loadSheet";
 import type { BriefingItem } from "@/domain/planning/planDraft";
 import type { SunTimes } from "@/domain/planning/sun";
 import type { EpochMillis } from "@/domain/time/epoch";
-import type { WindStatus } from "@/domain/wind/windStatus";
 import { describeMeasurementDoubts, describeReason, describeVerdict } from "./assessment";
 import { type Formatter, formatCount, formatDuration, formatTime } from "./formatter";
 import { describeWindStatus, windsText } from "./winds";
@@ -295,19 +294,4 @@ export function describeCheck(
     default:
       return describeBriefing(check.openItems);
   }
-}
-
-/** Names the winds by their time rather than their age, for text that is kept or printed. */
-export function describeRecordedWinds(
-  { measuredAt, source, updatedAt }: WindStatus,
-  timeZone: string
-): string {
-  const name = windsText.source[source];
-  if (updatedAt === null) {
-    return name;
-  }
-  const base = `${name} of ${formatTime(updatedAt, "dateTime", timeZone)}`;
-  return measuredAt === null || source === "measured"
-    ? base
-    : `${base}, with winds measured at ${formatTime(measuredAt, "time", timeZone)}`;
 }

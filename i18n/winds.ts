@@ -4,7 +4,7 @@ import { applyDirectionSense, type DirectionSense } from "@/domain/wind/conventi
 import type { Wind } from "@/domain/wind/windLayer";
 import type { WindStatus } from "@/domain/wind/windStatus";
 import { CALM_SPEED_MS, type WindSite } from "@/domain/wind/windTable";
-import { type Formatter, formatAge, formatBearing, formatCount } from "./formatter";
+import { type Formatter, formatAge, formatBearing, formatCount, formatTime } from "./formatter";
 
 export const windsText = {
   title: "Winds",
@@ -182,4 +182,19 @@ export function describeWindPlace(
   }
   const qualifier = elevationSource === "estimate" ? "about " : "";
   return `${placeName}, ${qualifier}${windsText.msl(format.altitude(site.groundM).text)}`;
+}
+
+/** Names the winds by their time rather than their age, for text that is kept or printed. */
+export function describeRecordedWinds(
+  { measuredAt, source, updatedAt }: WindStatus,
+  timeZone: string
+): string {
+  const name = windsText.source[source];
+  if (updatedAt === null) {
+    return name;
+  }
+  const base = `${name} of ${formatTime(updatedAt, "dateTime", timeZone)}`;
+  return measuredAt === null || source === "measured"
+    ? base
+    : `${base}, with winds measured at ${formatTime(measuredAt, "time", timeZone)}`;
 }

@@ -20,13 +20,14 @@ import { incrementRevision } from "./useMapDataStore";
  */
 export type DetailStatus = "stored" | "unavailable" | "missing";
 
-const extractBundle = cacheByFileStore(async (files) => {
+/** Extracts every bundled tile, once. Rejects when the disk is full. */
+export const extractBundle = cacheByFileStore(async (files) => {
   if (await bundleExtractor.extractAll(files)) {
     incrementRevision("bundleRevision");
   }
 });
 
-/** Extracts the bundled tiles of `viewport`, and then all others. Rejects when the disk is full. */
+/** Extracts the bundled tiles of `viewport`. Rejects when the disk is full. */
 export async function loadBundledTiles(
   files: FileStore,
   viewport: Viewport,
@@ -44,7 +45,6 @@ export async function loadBundledTiles(
   if (await bundleExtractor.extractEntries(files, names)) {
     incrementRevision("bundleRevision");
   }
-  await extractBundle(files);
 }
 
 /** Fetches the detailed tiles of `viewport` that are not on the phone, and has the maps draw them. */

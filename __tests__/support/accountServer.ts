@@ -13,7 +13,7 @@ export const ACCOUNT = {
   units: "metric",
 };
 
-export const GROUP = {
+const GROUP = {
   endDate: "2026-07-10",
   expiresAt: Date.UTC(2026, 6, 11),
   flightCount: 1,

@@ -1,8 +1,9 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
-import { Dialog, Portal, Snackbar } from "react-native-paper";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Dialog, Portal, Snackbar, type SnackbarProps } from "react-native-paper";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
 import { flushPersistedStores, useStorageStatusStore } from "@/store/persistence";
@@ -54,23 +55,37 @@ function ConfirmationDialog(): ReactNode {
   );
 }
 
+function Toast(
+  props: Pick<SnackbarProps, "action" | "children" | "duration" | "onDismiss">
+): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const bottom = TOAST_BOTTOM_OFFSET * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE.large);
+  return (
+    <Snackbar
+      maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+      style={styles.toast}
+      testID="compact-text"
+      visible
+      wrapperStyle={[styles.toastArea, { bottom }]}
+      {...props}
+    />
+  );
+}
+
 function ToastMessage(): ReactNode {
   const toast = useFeedbackStore((state) => state.toast);
   if (!toast) {
     return null;
   }
   return (
-    <Snackbar
+    <Toast
       action={toast.action}
       duration={toast.action ? 8000 : 4000}
       key={toast.id}
       onDismiss={dismissToast}
-      style={styles.toast}
-      visible
-      wrapperStyle={styles.toastArea}
     >
       {toast.message}
-    </Snackbar>
+    </Toast>
   );
 }
 
@@ -80,7 +95,7 @@ function StorageWarning(): ReactNode {
     return null;
   }
   return (
-    <Snackbar
+    <Toast
       action={{ label: hasFailedWrite ? commonText.retry : commonText.dismiss }}
       duration={Number.POSITIVE_INFINITY}
       onDismiss={
@@ -88,12 +103,9 @@ function StorageWarning(): ReactNode {
           ? flushPersistedStores
           : () => useStorageStatusStore.setState({ hasUnreadableData: false })
       }
-      style={styles.toast}
-      visible
-      wrapperStyle={styles.toastArea}
     >
       {hasFailedWrite ? commonText.storage.writeFailed : commonText.storage.unreadable}
-    </Snackbar>
+    </Toast>
   );
 }
 
@@ -128,5 +140,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   firstButton: { marginTop: Space.md },
   toast: { borderRadius: Radius.button },
-  toastArea: { alignSelf: "center", bottom: TOAST_BOTTOM_OFFSET, maxWidth: MAX_CONTENT_WIDTH },
+  toastArea: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH },
 });

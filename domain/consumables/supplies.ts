@@ -31,7 +31,7 @@ const CRITICAL_TOTAL_FUEL_KG = 5;
 /** Absorbs floating-point error in sums and unit conversions. */
 const TOLERANCE = 1e-6;
 
-export function getSupplyLevel(remaining: number, capacity: number): SupplyLevel {
+function getSupplyLevel(remaining: number, capacity: number): SupplyLevel {
   if (remaining <= capacity * CRITICAL_FRACTION + TOLERANCE) {
     return "critical";
   }

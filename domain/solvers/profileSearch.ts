@@ -19,7 +19,7 @@ function scoreProfile(space: SearchSpace, aim: Offset, profile: AltitudeProfile)
 }
 
 /** Returns `profiles` with their estimated distance from `aim`, nearest first. */
-export function* rankProfiles(
+function* rankProfiles(
   space: SearchSpace,
   aim: Offset,
   profiles: readonly AltitudeProfile[]

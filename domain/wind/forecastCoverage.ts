@@ -6,7 +6,7 @@ import { type EpochMillis, MILLIS_PER_HOUR, MILLIS_PER_MINUTE } from "@/domain/t
 import type { WindForecast } from "./forecast";
 import type { WindRequest } from "./windRequest";
 
-export const FORECAST_REFRESH_MILLIS = 30 * MILLIS_PER_MINUTE;
+const FORECAST_REFRESH_MILLIS = 30 * MILLIS_PER_MINUTE;
 const LOCAL_RADIUS_KM = 50;
 const WIDE_RADIUS_KM = 900;
 const MAX_LOCAL_FLIGHT_MILLIS = 4 * MILLIS_PER_HOUR;

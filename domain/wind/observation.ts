@@ -8,7 +8,7 @@ import { STALE_WIND_AGE_MILLIS } from "./windStatus";
 /** Low-level winds follow the terrain, so a measurement describes only its surroundings. */
 export const MEASUREMENT_RANGE_M = 30_000;
 /** A sounding is entered for a flying area, and the pilot chooses it as the plan's source. */
-export const SOUNDING_RANGE_M = 150_000;
+const SOUNDING_RANGE_M = 150_000;
 /** Covers the rounding of coordinates that the pilot edits together with the elevation. */
 const SAME_SITE_DISTANCE_M = 50;
 const MAX_LAYER_COUNT = 100;

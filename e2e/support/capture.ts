@@ -52,6 +52,12 @@ function restoreText() {
   }
 }
 
+async function waitForTiles(page) {
+  await page.waitForTimeout(SETTLE_MILLIS);
+  await expect(page.getByTestId("map-loading").filter({ visible: true })).toHaveCount(0);
+  await expect(page.locator(".leaflet-tile:not(.leaflet-tile-loaded)")).toHaveCount(0);
+}
+
 async function auditAccessibility(phone: Phone, name: string) {
   const { violations } = await new AxeBuilder({ page: phone.page })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
@@ -77,13 +83,12 @@ export async function captureScreen(phone: Phone, name: string) {
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.setViewportSize(variant.size === PHONE_SIZE ? originalSize : variant.size);
     await phone.setSimulator({ fontScale: variant.hasLargeText ? MAX_FONT_SCALE.body : 1 });
-    await page.waitForTimeout(SETTLE_MILLIS);
-    await expect(page.getByTestId("map-loading").filter({ visible: true })).toHaveCount(0);
-    await expect(page.locator(".leaflet-tile:not(.leaflet-tile-loaded)")).toHaveCount(0);
+    await waitForTiles(page);
     if (variant.hasLargeText) {
       await page.evaluate(enlargeText, { largeFontSize: LARGE_FONT_SIZE, scales: MAX_FONT_SCALE });
     }
-    await page.waitForTimeout(SETTLE_MILLIS);
+    // The first wait can end before a map has mounted or moved to its subject.
+    await waitForTiles(page);
     await page.screenshot({ path: `screenshots/${name}.${variant.name}.png` });
     await page.evaluate(restoreText);
     if (variant.isAudited) {

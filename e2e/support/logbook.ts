@@ -11,7 +11,7 @@ export function createGpxFile(name: string, extraPoints = "") {
   return { buffer: Buffer.from(text), mimeType: "application/gpx+xml", name: "flight.gpx" };
 }
 
-export function getReplayChart(phone: Phone) {
+function getReplayChart(phone: Phone) {
   return phone.page.getByRole("img", { name: /^Altitude over time/ }).last();
 }
 

@@ -25,7 +25,7 @@ function getMedian(values: number[]): number {
   return (values[Math.floor(middle)] + values[Math.ceil(middle)]) / 2;
 }
 
-export function getScore(results: readonly CaseResult[]): Score {
+function getScore(results: readonly CaseResult[]): Score {
   const getMean = (key: keyof CaseResult) =>
     results.reduce((sum, result) => sum + Number(result[key]), 0) / results.length;
   return {

@@ -16,7 +16,7 @@ import {
   describeTimeZone,
   loadText,
 } from "@/i18n/plan";
-import { CHECK_STATUS_TEXT, describeRecordedWinds } from "@/i18n/planChecks";
+import { CHECK_STATUS_TEXT } from "@/i18n/planChecks";
 import {
   describeLiftBasis,
   describeSurfaceWindFigure,
@@ -27,7 +27,7 @@ import {
   listMassFigures,
   listSunFigures,
 } from "@/i18n/planFigures";
-import { describeWind } from "@/i18n/winds";
+import { describeRecordedWinds, describeWind } from "@/i18n/winds";
 import { html, type Markup } from "./markup";
 import { drawRouteSketch } from "./routeSketch";
 
