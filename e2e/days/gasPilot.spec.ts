@@ -49,7 +49,9 @@ test("a gas pilot flies two days through lost GPS, a restart and a clock change"
   await flyBalloon(phone, 0, 5);
   await phone.tap(/^(Mark|Confirm) landing$/);
   await phone.tap("Save flight");
-  await expect(phone.page.getByRole("group", { name: /^Duration: 36:[23]\d h/ }).last()).toBeVisible();
+  await expect(
+    phone.page.getByRole("group", { name: /^Duration: 36:[23]\d h/ }).last()
+  ).toBeVisible();
   await expect(phone.page.getByTestId("track-gap").filter({ visible: true })).toHaveCount(1);
   await expect(phone.getText(/^150 kg used$/)).toBeVisible();
   await expect(phone.getText("Gas: 20 m³ used")).toBeVisible();
