@@ -33,15 +33,16 @@ function ConfirmationDialog(): ReactNode {
       visible
     >
       <View aria-label={confirmation.title} role="alertdialog" style={styles.dialogBody}>
-        <ScrollView contentContainerStyle={styles.dialogContent}>
+        <ScrollView contentContainerStyle={styles.dialogContent} tabIndex={0}>
           <AppText role="heading" variant="heading">
             {confirmation.title}
           </AppText>
           <AppText color="secondaryText">{confirmation.body}</AppText>
+        </ScrollView>
+        <View style={styles.dialogButtons}>
           <Button
             label={confirmation.confirmLabel}
             onPress={() => answerConfirmation(true)}
-            style={styles.firstButton}
             variant={confirmation.isDestructive ? "danger" : "primary"}
           />
           <Button
@@ -49,7 +50,7 @@ function ConfirmationDialog(): ReactNode {
             onPress={() => answerConfirmation(false)}
             variant="secondary"
           />
-        </ScrollView>
+        </View>
       </View>
     </Dialog>
   );
@@ -136,9 +137,9 @@ const styles = StyleSheet.create({
     width: "88%",
   },
   dialogBody: { flexShrink: 1 },
-  dialogContent: { gap: Space.sm, padding: Space.xl, paddingTop: 0 },
+  dialogButtons: { gap: Space.sm, padding: Space.xl, paddingTop: Space.lg },
+  dialogContent: { gap: Space.sm, paddingHorizontal: Space.xl },
   fill: { flex: 1 },
-  firstButton: { marginTop: Space.md },
   toast: { borderRadius: Radius.button },
   toastArea: { alignSelf: "center", maxWidth: MAX_CONTENT_WIDTH },
 });

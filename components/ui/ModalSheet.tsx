@@ -42,47 +42,42 @@ export function ModalSheet({ children, isVisible, onClose, title }: ModalSheetPr
 
   return (
     <Portal>
-      <DeferredMount>
-        <Modal
-          contentContainerStyle={styles.surface}
-          onDismiss={handleDismiss}
-          overlayAccessibilityLabel={commonText.dismiss}
-          style={styles.modal}
-          visible
-        >
-          <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-            <View
-              aria-label={title}
-              role="dialog"
-              style={[
-                styles.sheet,
-                {
-                  backgroundColor: colors.background,
-                  borderColor: colors.outline,
-                  marginTop: insets.top + Space.xl,
-                },
-              ]}
+      <Modal
+        contentContainerStyle={styles.surface}
+        onDismiss={handleDismiss}
+        overlayAccessibilityLabel={commonText.dismiss}
+        style={styles.modal}
+        visible
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+          <View
+            aria-label={title}
+            role="dialog"
+            style={[
+              styles.sheet,
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.outline,
+                marginTop: insets.top + Space.xl,
+              },
+            ]}
+          >
+            <Row style={styles.header}>
+              <AppText role="heading" style={styles.title} variant="heading">
+                {title}
+              </AppText>
+              <IconButton icon="close" label={commonText.close} onPress={onClose} />
+            </Row>
+            <ScrollView
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + Space.lg }]}
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
             >
-              <Row style={styles.header}>
-                <AppText role="heading" style={styles.title} variant="heading">
-                  {title}
-                </AppText>
-                <IconButton icon="close" label={commonText.close} onPress={onClose} />
-              </Row>
-              <ScrollView
-                contentContainerStyle={[
-                  styles.content,
-                  { paddingBottom: insets.bottom + Space.lg },
-                ]}
-                keyboardShouldPersistTaps="handled"
-                tabIndex={0}
-              >
-                {children}
-              </ScrollView>
-            </View>
-          </KeyboardAvoidingView>
-        </Modal>
-      </DeferredMount>
+              <DeferredMount>{children}</DeferredMount>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
     </Portal>
   );
 }

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     marginLeft: -Space.sm,
     marginTop: -Space.xs,
     minHeight: TouchTarget.standard,
-    paddingHorizontal: Space.sm,
+    padding: Space.sm,
   },
   notice: { borderRadius: Radius.button, flexDirection: "row", gap: Space.md, padding: Space.md },
 });
