@@ -64,7 +64,9 @@ test("storage faults", async ({ phone }) => {
 // React logs the error that the boundary catches, so this page does not use the `phone` fixture.
 test("unreadable storage", async ({ page }) => {
   await page.addInitScript(() => {
+    const { key } = Storage.prototype;
     Storage.prototype.key = () => {
+      Storage.prototype.key = key;
       throw new Error("I/O error");
     };
   });
