@@ -10,7 +10,6 @@ import { useWindObservationStore } from "@/store/useWindObservationStore";
 import type { LoadedWinds } from "@/store/windInputs";
 import { useForecast } from "./useForecast";
 import { useNow } from "./useNow";
-import { useServices } from "./useServices";
 
 export interface WindInputsResult extends LoadedWinds {
   isFetching: boolean;
@@ -20,8 +19,7 @@ export interface WindInputsResult extends LoadedWinds {
 
 /** Returns the winds for `request`. `inputs` keeps its identity until the winds change. */
 export function useWindInputs(request: WindRequest | null): WindInputsResult {
-  const { clock } = useServices();
-  const tickTime = useNow(MILLIS_PER_MINUTE);
+  const now = useNow(MILLIS_PER_MINUTE);
   const isOffline = useConnectivityStore((state) => !state.isConnected);
   const source = request?.source ?? "forecast";
   const { forecast, isFetching, problem, refresh } = useForecast(
@@ -37,11 +35,10 @@ export function useWindInputs(request: WindRequest | null): WindInputsResult {
     [forecast, observations]
   );
   const forecastProblem = request ? problem : null;
-  const status = useMemo(() => {
-    // Winds that arrive between two ticks must not count as dated in the future.
-    const now = Math.max(tickTime, clock.getTime());
-    return getWindStatus({ forecast, observations }, { forecastProblem, isOffline, now, source });
-  }, [clock, forecast, observations, forecastProblem, isOffline, source, tickTime]);
+  const status = useMemo(
+    () => getWindStatus({ forecast, observations }, { forecastProblem, isOffline, now, source }),
+    [forecast, observations, forecastProblem, isOffline, now, source]
+  );
   return {
     inputs,
     isFetching,

@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     padding: Space.xs,
+    rowGap: Space.sm,
   },
 });
