@@ -38,8 +38,9 @@ function usePartnerMessage(): {
 } | null {
   const { partner } = useCrew();
   const message = useLatestMessage(true);
+  const hasPartnerLanded = useChaseStore((state) => state.partnerPosition?.phase === "landed");
   const now = useServerNow();
-  if (!(message && partner)) {
+  if (!(message && partner) || (hasPartnerLanded && message.kind === "landingSoon")) {
     return null;
   }
   const ageMillis = getAgeMillis(message.t, now);

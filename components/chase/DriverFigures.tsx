@@ -80,7 +80,7 @@ export function DriverFigures(): ReactNode {
   const balloon = chase.partnerPosition;
   return (
     <>
-      <Row isSpread isWrapping>
+      <Row gap="sm" isSpread isWrapping>
         <Stat
           label={text.distance}
           quantity={fix && balloon && format.distance(getDistanceM(fix, balloon))}

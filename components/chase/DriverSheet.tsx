@@ -7,6 +7,7 @@ import { MapSheet } from "@/components/ui/MapSheet";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Fill, Row } from "@/components/ui/Stacks";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import type { Destination } from "@/domain/chase/destination";
 import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
@@ -92,7 +93,14 @@ export function DriverSheet({ link, view: { destination, phase } }: DriverSheetP
   const header = (
     <>
       <Row gap="xs" isSpread isWrapping>
-        <AppText numberOfLines={1} role="heading" style={styles.name} variant="heading">
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+          numberOfLines={1}
+          role="heading"
+          style={styles.name}
+          testID="compact-text"
+          variant="heading"
+        >
           {pilotName}
         </AppText>
         <SignalBadge time={balloon?.t} />

@@ -2,10 +2,12 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FloatingChip } from "@/components/ui/FloatingChip";
 import type { IconName } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import type { Tone } from "@/constants/Colors";
 import { useCrew } from "@/hooks/chase/useCrew";
+import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { chaseText } from "@/i18n/chase";
 import { useReachabilityStore } from "@/store/chase/useReachabilityStore";
 import { useConnectivityStore } from "@/store/useConnectivityStore";
@@ -58,10 +60,14 @@ function useSharingStatus(): SharingStatus | null {
 export function SharingChip(): ReactNode {
   const status = useSharingStatus();
   const isRecording = useRecordingStore((state) => state.flight?.state === "recording");
+  const isShortWindow = useIsShortWindow();
   if (!status) {
     return null;
   }
   const { icon, label, tone } = status;
+  if (isRecording && isShortWindow && tone === "success") {
+    return <IconButton color="success" icon={icon} isFloating label={label} onPress={openCrew} />;
+  }
   const shortLabel = text.shortStatus[tone === "success" ? "sharing" : "paused"];
   return (
     <FloatingChip

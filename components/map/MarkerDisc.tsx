@@ -29,7 +29,11 @@ export function MarkerDisc({
       ]}
     >
       {typeof content === "number" ? (
-        <AppText allowFontScaling={false} color="onAccent" variant="bodyStrong">
+        <AppText
+          allowFontScaling={false}
+          color="onAccent"
+          variant={content < 100 ? "bodyStrong" : "captionStrong"}
+        >
           {content}
         </AppText>
       ) : (

@@ -25,6 +25,7 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await expect(driver.getText(/assumes they start down now/)).toBeVisible();
   await captureScreen(driver, "chase-live");
   await driver.tap(/^More/);
+  await expect(driver.getButton(/^Copy coordinates/)).toBeVisible();
   // A small screen has the message buttons in the menu, and any other screen behind it.
   await driver.getButton("Send: On my way").dispatchEvent("click");
   await captureScreen(driver, "chase-menu");
@@ -41,12 +42,14 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await expect(driver.getText(/Need help/)).toBeVisible();
   await captureScreen(driver, "chase-need-help");
   await pilot.tap("Send: Landing soon");
+  await expect(driver.getText(/“Landing soon”/)).toBeVisible();
   await pilot.tap("Back");
   await pilot.openTab("Fly");
   await flyBalloon(pilot, 200, 6);
   await landBalloon(pilot);
   await pilot.tap("Confirm landing");
   await expect(driver.getText(/^On the ground at/)).toBeVisible();
+  await expect(driver.getText(/“Landing soon”/)).toBeHidden();
   await captureScreen(driver, "chase-landed");
   await driver.setSimulator({ isOffline: true });
   await driver.run("advanceTime", 8 * 60_000);
