@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { Space } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 import { type Instruments, useInstruments } from "@/hooks/useInstruments";
 import { flyText } from "@/i18n/fly";
@@ -60,6 +61,8 @@ export function InstrumentCards(): ReactNode {
   const isFullSize =
     width >= MIN_FULL_SIZE_WIDTH &&
     (values.altitude?.value.length ?? 0) <= MAX_FULL_SIZE_CHARACTER_COUNT;
+  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE.large;
+  const verticalStyle = isFullSize ? styles.vertical : styles.compactVertical;
   return (
     <>
       <Card style={styles.altitudeCard}>
@@ -78,11 +81,11 @@ export function InstrumentCards(): ReactNode {
             />
             <HeightLine instruments={instruments} />
           </View>
-          <View style={isFullSize ? styles.vertical : styles.compactVertical}>
+          <View style={isStacked ? styles.stackedVertical : verticalStyle}>
             <TrendArrow verticalSpeedMs={current?.verticalSpeedMs ?? null} />
             <Stat
               color={color}
-              isUnitBelow={!isFullSize}
+              isUnitBelow={!(isFullSize || isStacked)}
               label={text.vertical}
               quantity={values.verticalSpeed}
             />
@@ -112,17 +115,24 @@ export function InstrumentCards(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  altitude: { maxWidth: "100%" },
+  altitude: { gap: Space.xs, maxWidth: "100%" },
   altitudeCard: { gap: 0, paddingVertical: Space.md },
   arrowSpace: { height: ARROW_SIZE },
   compactVertical: { alignItems: "center", flexDirection: "row" },
   half: {
     flexBasis: 0,
     flexGrow: 1,
+    justifyContent: "flex-end",
     minWidth: 136,
     paddingRight: Space.sm,
     paddingVertical: Space.md,
   },
   pair: { alignItems: "stretch" },
+  stackedVertical: {
+    alignItems: "center",
+    flexDirection: "row-reverse",
+    justifyContent: "space-between",
+    width: "100%",
+  },
   vertical: { alignItems: "flex-start" },
 });

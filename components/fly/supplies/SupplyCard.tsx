@@ -13,7 +13,7 @@ import { useIsShortWindow } from "@/hooks/useIsShortWindow";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
-import { GAUGE_SIZES, SupplyGauge } from "./SupplyGauge";
+import { SupplyGauge, useGaugeDiameter } from "./SupplyGauge";
 
 interface SupplyCardProps {
   flight: Flight;
@@ -67,7 +67,8 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   const now = useFlightTime();
   const getUnit = useSupplyUnit();
   const [width, setWidth] = useState(Number.POSITIVE_INFINITY);
-  const isCrowded = supplies.length * (GAUGE_SIZES.regular.diameter + Space.xs) > width + Space.xs;
+  const regularDiameter = useGaugeDiameter("regular");
+  const isCrowded = supplies.length * (regularDiameter + Space.xs) > width + Space.xs;
   // Small gauges keep five tanks on one line, and the card on the screen of a small phone.
   const gaugeSize = useIsShortWindow() || isCrowded ? "small" : "regular";
   const endurance = getEndurance(flight, now);

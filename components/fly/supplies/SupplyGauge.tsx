@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AnimatedCircularProgress } from "react-native-circular-progress";
 import { useReducedMotion } from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
@@ -11,7 +11,7 @@ import { useColors } from "@/hooks/useColors";
 import type { Quantity } from "@/i18n/formatter";
 import { supplyText } from "@/i18n/supplies";
 
-export const GAUGE_SIZES = {
+const GAUGE_SIZES = {
   regular: { diameter: 84, longVariant: "subheading", strokeWidth: 9, variant: "figure" },
   small: { diameter: 60, longVariant: "captionStrong", strokeWidth: 7, variant: "heading" },
 } as const;
@@ -20,11 +20,19 @@ const SWEEP_DEG = 270;
 const FILL_MILLIS = 400;
 const LEVEL_COLORS = { normal: "success", low: "warning", critical: "error" } as const;
 
+type GaugeSize = keyof typeof GAUGE_SIZES;
+
+/** Returns the ring's diameter, which scales with the text inside it. */
+export function useGaugeDiameter(size: GaugeSize): number {
+  const { fontScale } = useWindowDimensions();
+  return Math.round(GAUGE_SIZES[size].diameter * Math.min(fontScale, MAX_FONT_SCALE.large));
+}
+
 interface SupplyGaugeProps {
   amount: Quantity;
   name: string;
   onPress: () => void;
-  size: keyof typeof GAUGE_SIZES;
+  size: GaugeSize;
   supply: Supply;
 }
 
@@ -32,7 +40,8 @@ export function SupplyGauge({ amount, name, onPress, size, supply }: SupplyGauge
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const { capacity, level, remaining } = supply;
-  const { diameter, longVariant, strokeWidth, variant } = GAUGE_SIZES[size];
+  const diameter = useGaugeDiameter(size);
+  const { longVariant, strokeWidth, variant } = GAUGE_SIZES[size];
   const color = LEVEL_COLORS[level];
   const status = remaining === 0 ? supplyText.empty : supplyText.levels[level];
   const caption = status ? `${name} · ${status}` : name;
@@ -57,7 +66,7 @@ export function SupplyGauge({ amount, name, onPress, size, supply }: SupplyGauge
         <View style={styles.reading}>
           <AppText
             color={level === "critical" ? color : "text"}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             testID="compact-text"
             variant={amount.value.length > 3 ? longVariant : variant}
           >
@@ -65,7 +74,7 @@ export function SupplyGauge({ amount, name, onPress, size, supply }: SupplyGauge
           </AppText>
           <AppText
             color="secondaryText"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
             style={styles.unit}
             testID="compact-text"
             variant="caption"

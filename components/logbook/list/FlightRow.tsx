@@ -28,7 +28,7 @@ export function FlightRow({ summary }: { summary: FlightSummary }): ReactNode {
           <AppText numberOfLines={2} variant="bodyStrong">
             {getFlightTitle(summary, timeZone)}
           </AppText>
-          <AppText color="secondaryText" numberOfLines={2} variant="caption">
+          <AppText color="secondaryText" numberOfLines={3} variant="caption">
             {balloonName ? `${date} · ${balloonName}` : date}
           </AppText>
           <AppText variant="captionStrong">
