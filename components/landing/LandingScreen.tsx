@@ -71,8 +71,8 @@ export function LandingScreen({
     setSelectedField(rankedSelection);
   }
   const selectField = (id: string) => setSelectedField(findField(id));
-  const [isCompact, setIsCompact] = useState(false);
-  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(Number.POSITIVE_INFINITY);
+  const isCompact = height / useWindowDimensions().fontScale < MIN_REGULAR_HEIGHT;
 
   // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
   const cameraKey = selectedField?.field.id ?? view;
@@ -89,9 +89,7 @@ export function LandingScreen({
 
   return (
     <View
-      onLayout={({ nativeEvent }) =>
-        setIsCompact(nativeEvent.layout.height / fontScale < MIN_REGULAR_HEIGHT)
-      }
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
       style={styles.screen}
     >
       <MapScaffold
