@@ -20,6 +20,7 @@ test("readme pictures", async ({ phone }) => {
     simulator: { position: { ...position, altitudeM: 55 } },
   });
   await phone.run("advanceTime", launchTime - 3 * 60_000 - Date.now());
+  await phone.restart();
   await addPlan(phone, {
     altitudeSteps: [
       { altitudeM: 200, fromMin: 0 },
