@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -10,13 +10,18 @@ import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { formatCoordinates } from "@/domain/geo/coordinates";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
+import type { WindStatus } from "@/domain/wind/windStatus";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { describeElevation, planText } from "@/i18n/plan";
+import { windsText } from "@/i18n/winds";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { WindSourceSheet } from "./WindSourceSheet";
+
+/** Multiplied by the font scale, so that large text puts each tile on its own row. */
+const MIN_TILE_WIDTH = 120;
 
 interface SettingTileProps {
   icon: IconName;
@@ -27,8 +32,13 @@ interface SettingTileProps {
 
 function SettingTile({ icon, label, onPress, value }: SettingTileProps): ReactNode {
   const colors = useColors();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Touchable aria-label={`${label}: ${value}`} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={onPress}
+      style={[styles.tile, { minWidth }]}
+    >
       <Icon color={colors.primary} name={icon} size={20} />
       <Fill>
         <AppText color="secondaryText" variant="label">
@@ -40,6 +50,13 @@ function SettingTile({ icon, label, onPress, value }: SettingTileProps): ReactNo
   );
 }
 
+function describeWindSource(sourceName: string, { measuredAt, source }: WindStatus): string {
+  if (source === "measured") {
+    return windsText.source.measured;
+  }
+  return measuredAt === null ? sourceName : planText.windSource.withMeasurement(sourceName);
+}
+
 /** Where, when, how long, in which balloon and with which winds. */
 export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
   const format = useFormatter();
@@ -49,7 +66,6 @@ export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
   const [isChoosingWinds, setIsChoosingWinds] = useState(false);
   const { durationMin, launch, launchTime, profile, timeZone } = plan;
   const labels = planText.setup;
-  const sourceName = planText.windSource[windSource];
   return (
     <>
       <ListGroup>
@@ -82,11 +98,7 @@ export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
             icon="weather-windy"
             label={labels.winds}
             onPress={() => setIsChoosingWinds(true)}
-            value={
-              windStatus.measuredAt === null
-                ? sourceName
-                : planText.windSource.withMeasurement(sourceName)
-            }
+            value={describeWindSource(planText.windSource[windSource], windStatus)}
           />
         </View>
       </ListGroup>
@@ -101,6 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: Radius.icon,
     flexBasis: "50%",
     flexDirection: "row",
+    flexGrow: 1,
     gap: Space.sm,
     minHeight: TouchTarget.standard,
     paddingHorizontal: Space.sm,

@@ -59,7 +59,7 @@ export function PlanSheet({ children }: { children: ReactNode }): ReactNode {
       onPress={() => router.navigate("/plan")}
       style={styles.title}
     >
-      <Row gap="sm" isSpread>
+      <Row gap="sm" isSpread isWrapping>
         <AppText style={styles.day} variant="heading">
           {describeLaunchDay(plan)}
         </AppText>

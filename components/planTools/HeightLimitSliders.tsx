@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Slider } from "@/components/ui/Slider";
 import { Row } from "@/components/ui/Stacks";
@@ -13,6 +13,7 @@ import { setMaxHeight, setMinHeight } from "@/store/usePlanToolsStore";
 
 const SLIDER_STEPS: Record<AltitudeUnit, number> = { ft: 100, m: 50 };
 const MAX_HEIGHT_M: Record<BalloonType, number> = { gas: 6000, hotAir: 3000 };
+const MIN_SLIDER_WIDTH = 120;
 
 interface HeightSliderProps {
   heightM: number;
@@ -23,11 +24,12 @@ interface HeightSliderProps {
 
 function HeightSlider({ heightM, label, maxHeightM, onChange }: HeightSliderProps): ReactNode {
   const format = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const unit = format.units.altitude;
   const step = SLIDER_STEPS[unit];
   const valueText = planToolsText.limits.height(format.altitude(heightM).text);
   return (
-    <View style={styles.slider}>
+    <View style={{ flexBasis: MIN_SLIDER_WIDTH * fontScale, flexGrow: 1 }}>
       <AppText color="secondaryText" variant="label">
         {label}
       </AppText>
@@ -67,5 +69,3 @@ export function HeightLimitSliders({ plan }: { plan: FlightPlan }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ slider: { flexBasis: 120, flexGrow: 1 } });

@@ -154,7 +154,7 @@ const styles = StyleSheet.create({
   headingRow: { minHeight: 0, paddingVertical: 0 },
   lands: { flex: 4.2 },
   letter: { alignItems: "flex-start", width: 34 },
-  profile: { flex: 5.4 },
+  profile: { flex: 5.4, marginRight: Space.sm },
   row: {
     alignItems: "center",
     borderColor: "transparent",
