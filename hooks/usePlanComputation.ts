@@ -80,21 +80,25 @@ export function usePlanComputation(): PlanResult {
       return;
     }
     const controller = new AbortController();
-    runTaskInSlices(createPlanOutcomeTask(job.plan, job.inputs), controller.signal).then(
-      (result) => {
-        if (result) {
-          const footprint = createFootprint(result.prediction);
-          startTransition(() =>
-            setLatest((previous) => ({
-              footprint: updateFootprint(previous?.footprint ?? null, footprint),
-              job,
-              outcome: result,
-            }))
-          );
-        }
+    // A draft change flushes this effect synchronously, so the first slice gets a task of its own.
+    const timer = setTimeout(async () => {
+      const task = createPlanOutcomeTask(job.plan, job.inputs);
+      const result = await runTaskInSlices(task, controller.signal);
+      if (result) {
+        const footprint = createFootprint(result.prediction);
+        startTransition(() =>
+          setLatest((previous) => ({
+            footprint: updateFootprint(previous?.footprint ?? null, footprint),
+            job,
+            outcome: result,
+          }))
+        );
       }
-    );
-    return () => controller.abort();
+    }, 0);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [job]);
 
   const outcome = job && computation ? computation.outcome : null;

@@ -35,7 +35,9 @@ export function LiveForm<Values extends FormikValues, Parsed>({
   useEffect(() => {
     if (values !== reportedValues.current) {
       reportedValues.current = values;
-      reportValues(values);
+      // The keystroke renders before the work that `onChange` causes. The timer is not cleared on
+      // unmount, so that closing the form keeps the last value.
+      setTimeout(() => reportValues(values), 0);
     }
   }, [values]);
   // An invalid value is not applied, so its error shows at once rather than on blur.

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useDeferredValue, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
 import { StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
@@ -24,7 +24,8 @@ import { PlanSetupCard } from "./PlanSetupCard";
 import { PlanTools } from "./PlanTools";
 
 export function PlanScreen(): ReactNode {
-  const { checks, outcome, plan } = usePlanResult();
+  // The cards render in the background, so that they do not slow a drag or a keystroke.
+  const { bounds, checks, outcome, plan, windStatus } = useDeferredValue(usePlanResult());
   const [isDragging, setIsDragging] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const checkListY = useRef(0);
@@ -69,19 +70,19 @@ export function PlanScreen(): ReactNode {
       title={planText.title}
     >
       <LockedPlanNotice />
-      <PlanSetupCard plan={plan} />
+      <PlanSetupCard plan={plan} windStatus={windStatus} />
       {outcome ? (
         <LandingCard plan={plan} prediction={outcome.prediction} />
       ) : (
         <MissingWindNotice />
       )}
-      <AltitudeCard onDraggingChange={setIsDragging} plan={plan} />
+      <AltitudeCard onDraggingChange={setIsDragging} outcome={outcome} plan={plan} />
       <View
         onLayout={({ nativeEvent }) => {
           checkListY.current = nativeEvent.layout.y;
         }}
       >
-        <CheckList plan={plan} />
+        <CheckList bounds={bounds} checks={checks} plan={plan} />
       </View>
       {outcome ? <PlanActions outcome={outcome} plan={plan} /> : null}
       <SharingCard />

@@ -13,7 +13,6 @@ import type { FlightPlan } from "@/domain/planning/flightPlan";
 import type { WindStatus } from "@/domain/wind/windStatus";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
-import { usePlanResult } from "@/hooks/usePlanResult";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { describeElevation, planText } from "@/i18n/plan";
 import { windsText } from "@/i18n/winds";
@@ -57,12 +56,16 @@ function describeWindSource(sourceName: string, { measuredAt, source }: WindStat
   return measuredAt === null ? sourceName : planText.windSource.withMeasurement(sourceName);
 }
 
+interface PlanSetupCardProps {
+  plan: FlightPlan;
+  windStatus: WindStatus;
+}
+
 /** Where, when, how long, in which balloon and with which winds. */
-export function PlanSetupCard({ plan }: { plan: FlightPlan }): ReactNode {
+export function PlanSetupCard({ plan, windStatus }: PlanSetupCardProps): ReactNode {
   const format = useFormatter();
   const isLaunchNow = usePlanDraftStore((state) => state.draft.launchTime === null);
   const windSource = usePlanDraftStore((state) => state.draft.windSource);
-  const { windStatus } = usePlanResult();
   const [isChoosingWinds, setIsChoosingWinds] = useState(false);
   const { durationMin, launch, launchTime, profile, timeZone } = plan;
   const labels = planText.setup;

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
+import type { PlanOutcome } from "@/domain/planning/planOutcome";
 import { addStep } from "@/domain/planning/stepEditing";
 import { useFormatter } from "@/hooks/useFormatter";
 import { usePlanResult } from "@/hooks/usePlanResult";
@@ -17,18 +18,38 @@ import { TimeScrubber } from "../TimeScrubber";
 import { AltitudeChart } from "./AltitudeChart";
 import { createAltitudeDisplay } from "./chartScales";
 
+/** Reads the current plan, because a step added to the deferred one would undo the last edit. */
+function AddStepButton(): ReactNode {
+  const { units } = useFormatter();
+  const { plan } = usePlanResult();
+  const { isPremium, requirePremium } = usePremium();
+  const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
+  const extendedSteps = plan && addStep(plan.altitudeSteps, plan.durationMin, units.altitude);
+  return extendedSteps ? (
+    <Button
+      icon={isPremium ? "plus" : "lock-outline"}
+      label={altitudeText.addStep}
+      onPress={() =>
+        requirePremium("altitudeSteps", () =>
+          setAltitudeSteps(extendedSteps, plan.launch.elevationM)
+        )
+      }
+      style={styles.action}
+      variant="tonal"
+    />
+  ) : null;
+}
+
 interface AltitudeCardProps {
   onDraggingChange: (isDragging: boolean) => void;
+  outcome: PlanOutcome | null;
   plan: FlightPlan;
 }
 
-export function AltitudeCard({ onDraggingChange, plan }: AltitudeCardProps): ReactNode {
+export function AltitudeCard({ onDraggingChange, outcome, plan }: AltitudeCardProps): ReactNode {
   const { units } = useFormatter();
-  const { outcome } = usePlanResult();
   const { isPremium, requirePremium } = usePremium();
   const reference = usePlanDraftStore((state) => state.draft.altitudeReference);
-  const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
-  const extendedSteps = addStep(plan.altitudeSteps, plan.durationMin, units.altitude);
   return (
     <Card
       title={isPremium ? altitudeText.stepsTitle : altitudeText.singleTitle}
@@ -55,6 +76,7 @@ export function AltitudeCard({ onDraggingChange, plan }: AltitudeCardProps): Rea
         <AltitudeChart
           display={createAltitudeDisplay(plan, reference, units.altitude)}
           onDraggingChange={onDraggingChange}
+          outcome={outcome}
           plan={plan}
         />
         {outcome ? (
@@ -66,19 +88,7 @@ export function AltitudeCard({ onDraggingChange, plan }: AltitudeCardProps): Rea
         ) : null}
       </View>
       <Row gap="sm" isWrapping>
-        {extendedSteps ? (
-          <Button
-            icon={isPremium ? "plus" : "lock-outline"}
-            label={altitudeText.addStep}
-            onPress={() =>
-              requirePremium("altitudeSteps", () =>
-                setAltitudeSteps(extendedSteps, plan.launch.elevationM)
-              )
-            }
-            style={styles.action}
-            variant="tonal"
-          />
-        ) : null}
+        <AddStepButton />
         <Button
           label={altitudeText.editValues}
           onPress={() => router.push("/plan/steps")}

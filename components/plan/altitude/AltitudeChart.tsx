@@ -1,16 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
-import { getStepEndMin, moveStep } from "@/domain/planning/stepEditing";
+import type { PlanOutcome } from "@/domain/planning/planOutcome";
+import { getStepEndMin } from "@/domain/planning/stepEditing";
 import { getElapsedMin, sampleTrack } from "@/domain/planning/trackSampling";
-import type { AltitudeStep } from "@/domain/simulation/altitudeStep";
 import type { SimulatedPoint } from "@/domain/simulation/driftStep";
-import { usePlanResult } from "@/hooks/usePlanResult";
 import { usePremium } from "@/hooks/usePremium";
 import { useServices } from "@/hooks/useServices";
-import { formatDuration, formatNumber } from "@/i18n/formatter";
-import { altitudeText } from "@/i18n/plan";
-import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import {
   type AltitudeDisplay,
   CHART_HEIGHT,
@@ -21,7 +17,7 @@ import {
 } from "./chartScales";
 import { ProfilePlot } from "./ProfilePlot";
 import { ScrubberOverlay } from "./ScrubberOverlay";
-import { type ChartPoint, StepHandle } from "./StepHandle";
+import { StepHandles } from "./StepHandles";
 
 const MAX_PLOT_POINT_COUNT = 181;
 
@@ -47,38 +43,26 @@ function listStepProfile({ altitudeSteps, durationMin, launch }: FlightPlan): Pr
 interface AltitudeChartProps {
   display: AltitudeDisplay;
   onDraggingChange: (isDragging: boolean) => void;
+  outcome: PlanOutcome | null;
   plan: FlightPlan;
 }
 
 /** The altitude over the terrain, with a handle at the middle of each step. */
-export function AltitudeChart({ display, onDraggingChange, plan }: AltitudeChartProps): ReactNode {
+export function AltitudeChart({
+  display,
+  onDraggingChange,
+  outcome,
+  plan,
+}: AltitudeChartProps): ReactNode {
   const { alerts } = useServices();
-  const { outcome } = usePlanResult();
   const { isPremium } = usePremium();
-  const setAltitudeSteps = usePlanDraftStore((state) => state.setAltitudeSteps);
   const [width, setWidth] = useState(0);
   // The altitude range is held during a drag, so that the handle stays under the finger.
   const [drag, setDrag] = useState<{ altitudeRange: [number, number]; index: number } | null>(null);
-  const { altitudeSteps: steps, durationMin, launch } = plan;
+  const { altitudeSteps: steps, durationMin } = plan;
   const profile = outcome ? listTrackProfile(outcome.prediction.track) : listStepProfile(plan);
   const altitudeRange = drag?.altitudeRange ?? getAltitudeRange(plan, profile);
   const scales = createChartScales(durationMin, altitudeRange, width);
-
-  function changeStep(index: number, target: AltitudeStep): void {
-    const minAltitudeM = Math.min(launch.elevationM, ...profile.map((point) => point.groundM));
-    const movedSteps = moveStep(steps, index, target, { durationMin, minAltitudeM });
-    const { altitudeM, fromMin } = movedSteps[index];
-    if (altitudeM !== steps[index].altitudeM || fromMin !== steps[index].fromMin) {
-      setAltitudeSteps(movedSteps, launch.elevationM);
-    }
-  }
-
-  function dragStep(index: number, center: ChartPoint): void {
-    changeStep(index, {
-      altitudeM: display.roundAltitude(Math.min(altitudeRange[1], scales.y.invert(center.y))),
-      fromMin: Math.round(2 * scales.x.invert(center.x) - getStepEndMin(steps, index, durationMin)),
-    });
-  }
 
   function setDraggedIndex(index: number | null): void {
     alerts.playHaptic("selection");
@@ -86,29 +70,6 @@ export function AltitudeChart({ display, onDraggingChange, plan }: AltitudeChart
     onDraggingChange(index !== null);
   }
 
-  const handles = steps.map(({ altitudeM, fromMin }, index) => (
-    <StepHandle
-      center={{
-        x: scales.x((fromMin + getStepEndMin(steps, index, durationMin)) / 2),
-        y: scales.y(altitudeM),
-      }}
-      isDragged={drag?.index === index}
-      // biome-ignore lint/suspicious/noArrayIndexKey: a drag changes every value of a step, but not its index.
-      key={index}
-      label={isPremium ? altitudeText.stepAltitude(index + 1) : altitudeText.altitude}
-      onAdjust={(direction) =>
-        changeStep(index, {
-          altitudeM: display.roundAltitude(altitudeM + direction * display.incrementM),
-          fromMin,
-        })
-      }
-      onDrag={(center) => dragStep(index, center)}
-      onDragEnd={() => setDraggedIndex(null)}
-      onDragStart={() => setDraggedIndex(index)}
-      value={Math.round(display.toFigure(altitudeM))}
-      valueText={`${formatNumber(display.toFigure(altitudeM))} ${display.label}${index > 0 ? `, ${formatDuration(fromMin)}` : ""}`}
-    />
-  ));
   return (
     <View
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
@@ -126,7 +87,13 @@ export function AltitudeChart({ display, onDraggingChange, plan }: AltitudeChart
               windField={outcome.request.windField}
             />
           ) : null}
-          {handles}
+          <StepHandles
+            display={display}
+            draggedIndex={drag?.index ?? null}
+            onDraggedIndexChange={setDraggedIndex}
+            profile={profile}
+            scales={scales}
+          />
         </>
       ) : null}
     </View>

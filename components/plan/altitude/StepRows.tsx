@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { NumberField } from "@/components/forms/TextField";
 import { Button } from "@/components/ui/Button";
@@ -9,9 +9,54 @@ import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { formatTime } from "@/i18n/formatter";
 import { altitudeText } from "@/i18n/plan";
 import type { AltitudeDisplay } from "./chartScales";
-import { createStepRow, getTimeUnit, type StepFormValues } from "./stepForm";
+import { createStepRow, getTimeUnit, type StepFormValues, type StepRow } from "./stepForm";
 
 const FIELD_WEIGHTS = [3, 4];
+
+interface StepInputsProps {
+  altitudeDatum: string;
+  altitudeUnit: string;
+  index: number;
+  onRemove?: (index: number) => void;
+  startHint?: string;
+  startUnit: string;
+}
+
+function StepInputs({
+  altitudeDatum,
+  altitudeUnit,
+  index,
+  onRemove,
+  startHint,
+  startUnit,
+}: StepInputsProps): ReactNode {
+  return (
+    <FieldRow
+      removal={
+        onRemove && { label: altitudeText.removeStep(index + 1), onPress: () => onRemove(index) }
+      }
+      weights={FIELD_WEIGHTS}
+    >
+      <NumberField
+        hint={startHint}
+        label={altitudeText.stepStart(index + 1)}
+        name={`steps.${index}.start`}
+        readOnly={index === 0}
+        unit={startUnit}
+      />
+      <NumberField
+        aria-label={`${altitudeText.stepAltitude(index + 1)} ${altitudeDatum}, ${altitudeUnit}`}
+        isSigned
+        label={`${altitudeText.altitude} ${altitudeDatum}`}
+        name={`steps.${index}.altitude`}
+        unit={altitudeUnit}
+      />
+    </FieldRow>
+  );
+}
+
+/** React Compiler does not memoize the items of a list, and each keystroke renders the list. */
+const StepFields = memo(StepInputs);
 
 /** The `steps` of the enclosing form. `plan` holds its last valid values. */
 export function StepRows({
@@ -39,37 +84,24 @@ export function StepRows({
       extendedSteps?.map((step, index) => createStepRow(step, index, display, timeUnit))
     );
   };
-  const removeRow = (rowId: number): void => {
-    const [first, ...others] = rows.filter((row) => row.rowId !== rowId);
-    setFieldValue("steps", [{ ...first, start: "0" }, ...others]);
+  const removeRow = (removedIndex: number): void => {
+    setFieldValue("steps", (currentRows: StepRow[]) => {
+      const [first, ...others] = currentRows.filter((_, index) => index !== removedIndex);
+      return [{ ...first, start: "0" }, ...others];
+    });
   };
   return (
     <>
       {rows.map(({ rowId }, index) => (
-        <FieldRow
+        <StepFields
+          altitudeDatum={display.datum}
+          altitudeUnit={display.unit}
+          index={index}
           key={rowId}
-          removal={
-            rows.length > 1
-              ? { label: altitudeText.removeStep(index + 1), onPress: () => removeRow(rowId) }
-              : undefined
-          }
-          weights={FIELD_WEIGHTS}
-        >
-          <NumberField
-            hint={describeStart(index)}
-            label={altitudeText.stepStart(index + 1)}
-            name={`steps.${index}.start`}
-            readOnly={index === 0}
-            unit={timeUnit.label}
-          />
-          <NumberField
-            aria-label={`${altitudeText.stepAltitude(index + 1)} ${display.datum}, ${display.unit}`}
-            isSigned
-            label={`${altitudeText.altitude} ${display.datum}`}
-            name={`steps.${index}.altitude`}
-            unit={display.unit}
-          />
-        </FieldRow>
+          onRemove={rows.length > 1 ? removeRow : undefined}
+          startHint={describeStart(index)}
+          startUnit={timeUnit.label}
+        />
       ))}
       <Button
         icon="plus"

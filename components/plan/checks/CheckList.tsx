@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, IconTile } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -7,13 +7,13 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Section } from "@/components/ui/Section";
 import { getToneColors } from "@/constants/Colors";
 import { Radius } from "@/constants/Layout";
+import type { Bounds } from "@/domain/geo/position";
 import type { PlanCheck } from "@/domain/planning/checks/planChecks";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useNow } from "@/hooks/useNow";
-import { usePlanResult } from "@/hooks/usePlanResult";
 import { planText } from "@/i18n/plan";
 import { CHECK_STATUS_TEXT, describeCheck } from "@/i18n/planChecks";
 import { CheckDetails } from "./CheckDetails";
@@ -38,10 +38,14 @@ function CheckIcon({ check: { kind, status } }: { check: PlanCheck }): ReactNode
   );
 }
 
-export function CheckList({ plan }: { plan: FlightPlan }): ReactNode {
-  // The rows render in the background, so that they do not slow a drag or a keystroke.
-  const { launch, timeZone } = useDeferredValue(plan);
-  const { bounds, checks } = useDeferredValue(usePlanResult());
+interface CheckListProps {
+  bounds: Bounds | null;
+  checks: readonly PlanCheck[];
+  plan: FlightPlan;
+}
+
+export function CheckList({ bounds, checks, plan }: CheckListProps): ReactNode {
+  const { launch, timeZone } = plan;
   const context = {
     format: useFormatter(),
     now: useNow(MILLIS_PER_MINUTE),
