@@ -95,6 +95,19 @@ test("dragging a step changes the landing, and the scrubber moves the balloon", 
     .toBeGreaterThan(launch.lon);
 });
 
+test("removing the first step starts the next one at launch", async ({ phone }) => {
+  await phone.start({ isPremium: true, route: "/plan" });
+  await addPlan(phone);
+  await phone.tap(/^Duration:/);
+
+  await phone.tap("Remove step 1");
+
+  await expect(phone.getField(/^Step 1 from/)).toHaveValue("0");
+  await phone.tap("Done");
+  const handle = phone.page.getByRole("slider", { name: "Step 1 altitude" });
+  await expect(handle).toHaveAttribute("aria-valuenow", "500");
+});
+
 test("a failed check leads to its fix", async ({ phone }) => {
   await phone.start({ route: "/plan" });
   await addPlan(phone, { durationMin: 120 });
