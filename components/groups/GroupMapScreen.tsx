@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { SyncNotices } from "@/components/account/SyncNotices";
 import { LiveMembersLayer } from "@/components/chase/LiveMembersLayer";
 import { LiveTrackLayer } from "@/components/chase/LiveTrackLayer";
 import { MapScaffold } from "@/components/map/MapScaffold";
+import { DeferredMount } from "@/components/ui/DeferredMount";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow, SwitchRow } from "@/components/ui/ListRow";
 import { MapSheet } from "@/components/ui/MapSheet";
@@ -134,7 +135,9 @@ function LiveGroupMap({
         />
       ) : null}
       {options.length > 0 || pilotId ? (
-        <PilotFilter onSelect={selectPilot} pilots={options} selectedPilotId={pilotId} />
+        <DeferredMount>
+          <PilotFilter onSelect={selectPilot} pilots={options} selectedPilotId={pilotId} />
+        </DeferredMount>
       ) : null}
     </>
   );
@@ -159,7 +162,9 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
   const colors = useColors();
   const source = useGroupTracks(group.id);
   const [pilotId, setPilotId] = useState<string | null>(null);
-  const allTracks = source.data ?? [];
+  // Only the shared tracks are deferred. Live positions are rendered as they arrive.
+  const loadedTracks = useDeferredValue(source.data);
+  const allTracks = loadedTracks ?? [];
   const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);
   const loadingSummary = source.error ? "" : commonText.loading;
   return (
@@ -170,7 +175,7 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
       pilotId={pilotId}
       pilots={getSharingPilots(allTracks, colors.series)}
       source={source}
-      summary={source.data ? describeTracks(tracks) : loadingSummary}
+      summary={loadedTracks ? describeTracks(tracks) : loadingSummary}
       tracks={tracks}
     />
   );

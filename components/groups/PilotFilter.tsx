@@ -10,6 +10,37 @@ import { groupsText } from "@/i18n/groups";
 import { PilotSearch } from "./PilotSearch";
 
 const MIN_SEARCHABLE_COUNT = 6;
+/** About one chip. FlashList mounts all chips within this distance of the screen in one block. */
+const DRAW_DISTANCE = 120;
+
+interface PilotChipProps {
+  color: string | null;
+  displayName: string;
+  id: string | null;
+  isSelected: boolean;
+  onSelect: (pilotId: string | null) => void;
+}
+
+function PilotChip({ color, displayName, id, isSelected, onSelect }: PilotChipProps): ReactNode {
+  const colors = useColors();
+  const fill = {
+    backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
+    borderColor: isSelected ? colors.primary : colors.outline,
+  };
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      onPress={() => onSelect(id)}
+      role="radio"
+      style={[styles.chip, fill]}
+    >
+      {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
+      <AppText numberOfLines={1} variant="bodyStrong">
+        {displayName}
+      </AppText>
+    </Touchable>
+  );
+}
 
 interface PilotFilterProps {
   onSelect: (pilotId: string | null) => void;
@@ -19,7 +50,6 @@ interface PilotFilterProps {
 
 /** A scrolling row of pilots that is also the legend of the track colours. */
 export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterProps): ReactNode {
-  const colors = useColors();
   const options = [{ color: null, displayName: groupsText.flights.allPilots, id: null }, ...pilots];
   return (
     <Row gap="xs">
@@ -29,29 +59,13 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
       <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
         <FlashList
           data={options}
+          drawDistance={DRAW_DISTANCE}
           extraData={selectedPilotId}
           horizontal
           keyExtractor={({ id }) => id ?? ""}
-          renderItem={({ item: { color, displayName, id } }) => {
-            const isSelected = id === selectedPilotId;
-            const fill = {
-              backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
-              borderColor: isSelected ? colors.primary : colors.outline,
-            };
-            return (
-              <Touchable
-                aria-checked={isSelected}
-                onPress={() => onSelect(id)}
-                role="radio"
-                style={[styles.chip, fill]}
-              >
-                {color ? <View style={[styles.swatch, { backgroundColor: color }]} /> : null}
-                <AppText numberOfLines={1} variant="bodyStrong">
-                  {displayName}
-                </AppText>
-              </Touchable>
-            );
-          }}
+          renderItem={({ item }) => (
+            <PilotChip {...item} isSelected={item.id === selectedPilotId} onSelect={onSelect} />
+          )}
           showsHorizontalScrollIndicator={false}
         />
       </View>

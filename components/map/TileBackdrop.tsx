@@ -1,5 +1,12 @@
-import { type ReactNode, useEffect, useState } from "react";
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
+import {
+  Image,
+  type LayoutChangeEvent,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 import Svg from "react-native-svg";
 import { getBoundsCenter } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
@@ -45,7 +52,11 @@ function TileImages({ viewport }: { viewport: Viewport }): ReactNode {
     // The drawing above the tiles is the content, so it stands alone when they cannot be read.
     loadThumbnailImages(services, JSON.parse(viewportKey), theme, controller.signal)
       .catch(() => [])
-      .then((loadedImages) => controller.signal.aborted || setImages(loadedImages));
+      .then((loadedImages) => {
+        if (!controller.signal.aborted) {
+          startTransition(() => setImages(loadedImages));
+        }
+      });
     return () => {
       controller.abort();
       setImages(null);
@@ -85,12 +96,18 @@ export function TileBackdrop({ bounds, renderShapes, style }: TileBackdropProps)
           size,
         })
       : null;
+
+  // All rows of a list are laid out at once, and a transition draws their pictures in slices.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) {
+      startTransition(() => setSize({ height: layout.height, width: layout.width }));
+    }
+  }
+
   return (
     <View
       aria-hidden
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setSize({ height: layout.height, width: layout.width })
-      }
+      onLayout={handleLayout}
       style={[styles.frame, { backgroundColor: colors.overview }, style]}
     >
       {viewport ? (

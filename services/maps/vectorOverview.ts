@@ -53,6 +53,8 @@ export async function loadVectorOverview(
   tiles: readonly Tile[]
 ): Promise<VectorOverview> {
   const archive = await loadArchive(files);
+  // Inflating a tile must not extend the event-loop turn of the render that asked for it.
+  await new Promise((resolve) => setTimeout(resolve, 0));
   const overview: VectorOverview = { places: [], shapes: [] };
   await forEachInSlices(tiles, async (tile) => {
     const { places, shapes } = await loadVectorTile(archive, tile);

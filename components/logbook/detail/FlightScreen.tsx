@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -36,8 +36,10 @@ function SavedReplay({
   saved: SavedFlight;
   timeZone: string | undefined;
 }): ReactNode {
-  const { data: replay, isError, isPending, refetch } = useSavedReplay(saved);
-  if (isPending) {
+  const { data, isError, refetch } = useSavedReplay(saved);
+  // React renders a query's result in one block, and a deferred value in slices.
+  const replay = useDeferredValue(data);
+  if (replay === undefined && !isError) {
     return (
       <Card style={styles.pendingReplay}>
         <LoadingState label={text.flight.loadingTrack} />
