@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { Spinner } from "@/components/ui/Spinner";
 import { addOpacity } from "@/constants/Colors";
 import { Radius, Space } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
@@ -90,9 +90,7 @@ export function MapFooter({
         ))}
       </View>
       <View accessible aria-label={mapText.scale(distance)} role="img" style={backdrop}>
-        {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.primary} size={12} testID="map-loading" />
-        ) : null}
+        {isLoading ? <Spinner aria-hidden style={styles.spinner} testID="map-loading" /> : null}
         <AppText
           maxFontSizeMultiplier={MAX_FONT_SCALE.large}
           style={styles.text}
@@ -137,5 +135,7 @@ const styles = StyleSheet.create({
   },
   notes: { flexDirection: "row", flexWrap: "wrap", gap: 2, justifyContent: "flex-end" },
   scale: { borderTopWidth: 0, borderWidth: 1.5, height: 6 },
+  // iOS ignores a numeric `size`.
+  spinner: { height: 12, transform: [{ scale: 0.6 }], width: 12 },
   text: { flexShrink: 1, fontSize: 11, lineHeight: 18 },
 });

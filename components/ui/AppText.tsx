@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import type { TextProps } from "react-native";
-import { Text } from "react-native-paper";
+import { Text, type TextProps } from "react-native";
 import type { Palette } from "@/constants/Colors";
 import {
   LARGE_FONT_SIZE,

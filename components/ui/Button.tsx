@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
 import { useServices } from "@/hooks/useServices";
-import { commonText } from "@/i18n/common";
 import { AppText, type ColorName } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 
 const VARIANTS = {
@@ -71,9 +70,7 @@ export function Button({
         style,
       ]}
     >
-      {isBusy ? (
-        <ActivityIndicator aria-label={commonText.loading} color={colors[content]} size={18} />
-      ) : null}
+      {isBusy ? <Spinner color={colors[content]} /> : null}
       {icon && !isBusy ? <Icon color={colors[content]} name={icon} size={20} /> : null}
       <AppText
         color={content}

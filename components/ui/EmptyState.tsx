@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 import { Space } from "@/constants/Layout";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import type { IconName } from "./Icon";
 import { Illustration } from "./Illustration";
+import { Spinner } from "./Spinner";
 import { Column } from "./Stacks";
 
 interface EmptyStateProps {
@@ -42,7 +42,7 @@ export function EmptyState({ action, body, children, icon, title }: EmptyStatePr
 export function LoadingState({ label = commonText.loading }: { label?: string }): ReactNode {
   return (
     <Column style={styles.container}>
-      <ActivityIndicator aria-label={label} />
+      <Spinner aria-label={label} size="large" />
       <AppText color="secondaryText" isCentered>
         {label}
       </AppText>

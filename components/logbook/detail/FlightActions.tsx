@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native-paper";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { Spinner } from "@/components/ui/Spinner";
 import { useFlightShares } from "@/hooks/account/useGroups";
 import { useFileExport } from "@/hooks/logbook/useFileExport";
 import { useServices } from "@/hooks/useServices";
-import { commonText } from "@/i18n/common";
 import { logbookText as text } from "@/i18n/logbook";
 import type { SavedFlight } from "@/services/flights/savedFlights";
 import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionStore";
@@ -32,9 +31,7 @@ export function FlightActions({ saved }: { saved: SavedFlight }): ReactNode {
         onPress={startExport}
         subtitle={text.gpx.describe(pointCount)}
         title={text.gpx.action}
-        trailing={
-          isExporting ? <ActivityIndicator aria-label={commonText.loading} size={18} /> : null
-        }
+        trailing={isExporting ? <Spinner /> : null}
       />
     </ListGroup>
   );
