@@ -7,12 +7,22 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { PlanResultProvider } from "@/components/plan/PlanResultProvider";
+import { DeferredMount } from "@/components/ui/DeferredMount";
 import { FeedbackHost } from "@/components/ui/FeedbackHost";
 import { createNavigationTheme, createPaperTheme } from "@/constants/themes";
 import { useAppReadiness } from "@/hooks/useAppReadiness";
 import { useColorScheme } from "@/hooks/useColors";
 import { queryClient } from "@/store/queryClient";
 import { StartupTasks } from "./StartupTasks";
+
+/** The navigator renders in one block, so a screen's modules and frame follow in slices. */
+function renderScreen({ children, route }: { children: ReactNode; route: { name: string } }) {
+  return (
+    <FeedbackHost>
+      {route.name === "(tabs)" ? children : <DeferredMount>{children}</DeferredMount>}
+    </FeedbackHost>
+  );
+}
 
 export function RootLayout(): ReactNode {
   const isReady = useAppReadiness();
@@ -31,7 +41,7 @@ export function RootLayout(): ReactNode {
           <QueryClientProvider client={queryClient}>
             <PlanResultProvider>
               <Stack
-                screenLayout={({ children }) => <FeedbackHost>{children}</FeedbackHost>}
+                screenLayout={renderScreen}
                 screenOptions={({ route }) => ({
                   animation: isMotionReduced ? "none" : "default",
                   headerShown: false,
