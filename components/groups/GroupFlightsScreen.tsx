@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -7,6 +6,7 @@ import { ServerDataView } from "@/components/account/ServerDataView";
 import { SyncNotices } from "@/components/account/SyncNotices";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Screen } from "@/components/ui/Screen";
 import { Column } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
@@ -39,11 +39,10 @@ export function GroupFlightsScreen({ group }: GroupScreenProps): ReactNode {
       <ServerDataView source={tracks}>
         {(data) =>
           hasFlights ? (
-            <FlashList
+            <RecyclingList
               data={data}
               ItemSeparatorComponent={Divider}
               keyExtractor={({ flight }) => `${flight.pilot.id}/${flight.id}`}
-              maintainVisibleContentPosition={{ disabled: true }}
               renderItem={({ item }) => <SharedFlightRow track={item} />}
             />
           ) : (

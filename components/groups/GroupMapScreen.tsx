@@ -162,7 +162,6 @@ export function GroupMapScreen({ group }: GroupScreenProps): ReactNode {
   const colors = useColors();
   const source = useGroupTracks(group.id);
   const [pilotId, setPilotId] = useState<string | null>(null);
-  // Only the shared tracks are deferred. Live positions are rendered as they arrive.
   const loadedTracks = useDeferredValue(source.data);
   const allTracks = loadedTracks ?? [];
   const tracks = allTracks.filter(({ flight }) => pilotId === null || flight.pilot.id === pilotId);

@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { convertToLatLng } from "@/components/map/coordinates";
 import type { LatLon } from "@/domain/geo/position";
 import { getPointsPerTrack } from "@/domain/groups/trackOutlines";
 import { sampleTrack } from "@/domain/planning/trackSampling";
+import { useBatchedCount } from "@/hooks/useBatchedCount";
 import { useMapComponents } from "@/hooks/useMapComponents";
 import type { ApiSchemas } from "@/services/api/client";
 import type { SharingPilot } from "./sharingPilots";
@@ -37,14 +38,8 @@ interface GroupTracksLayerProps {
 }
 
 export function GroupTracksLayer({ pilots, tracks }: GroupTracksLayerProps): ReactNode {
-  const [mountedCount, setMountedCount] = useState(0);
   const trackCount = tracks.length;
-  useEffect(() => {
-    const timer = setTimeout(() =>
-      setMountedCount(Math.min(trackCount, mountedCount + MOUNT_BATCH_SIZE))
-    );
-    return () => clearTimeout(timer);
-  }, [mountedCount, trackCount]);
+  const mountedCount = useBatchedCount(trackCount, MOUNT_BATCH_SIZE);
   return tracks
     .slice(0, mountedCount)
     .map(({ flight, outline }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
@@ -6,6 +5,7 @@ import { ServerDataView } from "@/components/account/ServerDataView";
 import { SyncNotices } from "@/components/account/SyncNotices";
 import { TextBox } from "@/components/forms/TextBox";
 import { AppText } from "@/components/ui/AppText";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Column } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
 import { filterByName } from "@/domain/groups/filterByName";
@@ -38,7 +38,7 @@ export function MemberList({ renderMember, source }: MemberListProps): ReactNode
       </Column>
       <ServerDataView source={source}>
         {(data) => (
-          <FlashList
+          <RecyclingList
             data={filterByName(data, search)}
             ItemSeparatorComponent={Divider}
             keyboardShouldPersistTaps="handled"
@@ -48,7 +48,6 @@ export function MemberList({ renderMember, source }: MemberListProps): ReactNode
                 {search ? text.noMatch : text.noOtherMember}
               </AppText>
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item }) => renderMember(item)}
             tabIndex={0}
           />

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
@@ -10,8 +10,6 @@ import { groupsText } from "@/i18n/groups";
 import { PilotSearch } from "./PilotSearch";
 
 const MIN_SEARCHABLE_COUNT = 6;
-/** About one chip. FlashList mounts all chips within this distance of the screen in one block. */
-const DRAW_DISTANCE = 120;
 
 interface PilotChipProps {
   color: string | null;
@@ -57,9 +55,8 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
         <PilotSearch onSelect={onSelect} pilots={pilots} />
       ) : null}
       <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
-        <FlashList
+        <RecyclingList
           data={options}
-          drawDistance={DRAW_DISTANCE}
           extraData={selectedPilotId}
           horizontal
           keyExtractor={({ id }) => id ?? ""}

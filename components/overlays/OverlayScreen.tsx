@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -9,6 +8,7 @@ import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Screen } from "@/components/ui/Screen";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
@@ -114,7 +114,7 @@ function OverlayDetail({ overlay }: { overlay: StoredOverlay }): ReactNode {
           )}
         </Row>
       </Column>
-      <FlashList
+      <RecyclingList
         data={locateFeatures([overlay])}
         ItemSeparatorComponent={RowDivider}
         keyExtractor={({ featureIndex }) => String(featureIndex)}

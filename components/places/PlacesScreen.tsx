@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextBox } from "@/components/forms/TextBox";
@@ -7,6 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Screen } from "@/components/ui/Screen";
 import { Space } from "@/constants/Layout";
 import type { PilotPlace } from "@/domain/assessment/pilotPlace";
@@ -69,7 +69,7 @@ export function PlacesScreen(): ReactNode {
           />
         </View>
       ) : null}
-      <FlashList
+      <RecyclingList
         contentContainerStyle={styles.list}
         data={matches}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import { useServices } from "@/hooks/useServices";
 import { useSessionStore } from "@/store/account/useSessionStore";
@@ -12,9 +12,11 @@ const TRACK_REFRESH_MILLIS = 10_000;
 export function useLiveMembers(groupId: string | null): LiveMember[] {
   const isFocused = useIsFocused();
   const accountId = useSessionStore((state) => state.account?.id);
-  const members = useGroupFeedStore((state) =>
+  const latestMembers = useGroupFeedStore((state) =>
     groupId ? state.membersByGroupId[groupId] : undefined
   );
+  // An event has hundreds of members, so an update is rendered in slices.
+  const members = useDeferredValue(latestMembers);
   useEffect(() => (groupId && isFocused ? watchGroup(groupId) : undefined), [groupId, isFocused]);
   return [...(members?.values() ?? [])].filter(({ userId }) => userId !== accountId);
 }

@@ -1,10 +1,11 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { TextBox } from "@/components/forms/TextBox";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Column, Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { Space } from "@/constants/Layout";
@@ -65,7 +66,7 @@ export function FlightList({ summaries }: { summaries: FlightSummary[] }): React
           value={query}
         />
       </Column>
-      <FlashList
+      <RecyclingList
         contentContainerStyle={styles.list}
         data={matches}
         keyboardDismissMode="on-drag"
@@ -80,7 +81,6 @@ export function FlightList({ summaries }: { summaries: FlightSummary[] }): React
           />
         }
         ListHeaderComponent={matches.length > 0 ? <TotalsCard summaries={matches} /> : null}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderFlight}
       />
     </>

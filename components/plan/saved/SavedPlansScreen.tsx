@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
+import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Screen } from "@/components/ui/Screen";
 import { Radius, Space } from "@/constants/Layout";
 import type { SavedPlanSummary } from "@/domain/planning/planRecord";
@@ -123,12 +123,11 @@ export function SavedPlansScreen(): ReactNode {
   }
   return (
     <Screen scroll="none" title={text.title}>
-      <FlashList
+      <RecyclingList
         contentContainerStyle={styles.list}
         data={data.summaries}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={notice}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <SavedPlanRow onOpenMenu={() => setMenuSummary(item)} summary={item} />
         )}
