@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from "react";
+import { type RefObject, startTransition, useEffect, useRef, useState } from "react";
 import type { Region } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import { normalizeLongitude } from "@/domain/geo/angles";
@@ -85,11 +85,11 @@ export function useMapCamera({ focusBounds, padding, size }: CameraOptions): Map
   }, [targetKey]);
 
   return {
-    handleReady: () => setReadyCount((count) => count + 1),
+    handleReady: () => startTransition(() => setReadyCount((count) => count + 1)),
     handleRegionChange(region) {
       // A map without a size, such as one behind another screen, reports an empty region.
       if (region.longitudeDelta !== 0 && region.latitudeDelta > 0) {
-        setViewport(createViewport(convertFromRegion(region), size.width));
+        startTransition(() => setViewport(createViewport(convertFromRegion(region), size.width)));
       }
     },
     initialRegion: convertToRegion(initialViewport.bounds),

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import {
   listVectorTiles,
   MIN_VECTOR_OVERVIEW_ZOOM,
@@ -36,7 +36,7 @@ export function useVectorOverview(
     }
     let isCurrent = true;
     loadVectorOverview(files, JSON.parse(tilesJson)).then(
-      (loadedOverview) => isCurrent && setOverview(loadedOverview),
+      (loadedOverview) => isCurrent && startTransition(() => setOverview(loadedOverview)),
       () => setOverview(null)
     );
     return () => {

@@ -10,6 +10,7 @@ import type { RankedField } from "@/domain/assessment/rankFields";
 import { containsPosition } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import type { AssessedLanding } from "@/hooks/useLandingAssessment";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { landingText } from "@/i18n/landing";
 import { FieldSheet } from "./FieldSheet";
 import { LandingLayers } from "./LandingLayers";
@@ -71,8 +72,9 @@ export function LandingScreen({
     setSelectedField(rankedSelection);
   }
   const selectField = (id: string) => setSelectedField(findField(id));
-  const [height, setHeight] = useState(Number.POSITIVE_INFINITY);
-  const isCompact = height / useWindowDimensions().fontScale < MIN_REGULAR_HEIGHT;
+  const { handleLayout, height } = useLayoutSize();
+  const { fontScale } = useWindowDimensions();
+  const isCompact = height > 0 && height / fontScale < MIN_REGULAR_HEIGHT;
 
   // In flight the camera stays still between predictions, until the landing drifts out of its bounds.
   const cameraKey = selectedField?.field.id ?? view;
@@ -88,10 +90,7 @@ export function LandingScreen({
   }
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
-      style={styles.screen}
-    >
+    <View onLayout={handleLayout} style={styles.screen}>
       <MapScaffold
         backLabel={landingText.title}
         focusBounds={camera.bounds}

@@ -1,13 +1,8 @@
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useState } from "react";
-import {
-  type LayoutChangeEvent,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { MapPressEvent } from "react-native-maps";
 import { ZoneSheet } from "@/components/overlays/ZoneSheet";
+import { DeferredMount } from "@/components/ui/DeferredMount";
 import { Space } from "@/constants/Layout";
 import type { Bounds, LatLon } from "@/domain/geo/position";
 import {
@@ -26,6 +21,7 @@ import {
   selectVisibleFeatures,
 } from "@/domain/overlays/visibleFeatures";
 import { useColorScheme } from "@/hooks/useColors";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useMapCamera } from "@/hooks/useMapCamera";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useMapComponents } from "@/hooks/useMapComponents";
@@ -182,8 +178,10 @@ function MapSurface({
             <RingLayer center={ringCenter} key={id} radiiM={ringRadiiM} viewport={viewport} />
           ) : null
         )}
-        <OverlayLayer features={visibleFeatures} onSelect={setSelection} zoom={viewport.zoom} />
-        <MapScaleContext value={getMetersPerPoint(viewport)}>{children}</MapScaleContext>
+        <DeferredMount>
+          <OverlayLayer features={visibleFeatures} onSelect={setSelection} zoom={viewport.zoom} />
+          <MapScaleContext value={getMetersPerPoint(viewport)}>{children}</MapScaleContext>
+        </DeferredMount>
       </MapView>
       <MapFooter
         bottom={bottomInset}
@@ -202,13 +200,8 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { map } = useServices();
   const { overview } = useMapColors();
   const windowSize = useWindowDimensions();
-  const [size, setSize] = useState<Size>(windowSize);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0 && layout.height > 0) {
-      setSize(layout);
-    }
-  }
+  const { handleLayout, ...layoutSize } = useLayoutSize();
+  const size = layoutSize.height > 0 ? layoutSize : windowSize;
 
   if (!map) {
     return (

@@ -9,6 +9,7 @@ import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Space, TouchTarget } from "@/constants/Layout";
 import type { Viewport } from "@/domain/maps/viewport";
 import { goBack } from "@/hooks/navigation";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useServices } from "@/hooks/useServices";
 import { useStartBounds } from "@/hooks/useStartBounds";
 import { commonText } from "@/i18n/common";
@@ -56,9 +57,9 @@ export function MapScaffold({
   const insets = useSafeAreaInsets();
   const canvasRef = useRef<MapCanvasHandle>(null);
   const startBounds = useStartBounds();
-  const [screenHeight, setScreenHeight] = useState(0);
-  const [statusHeight, setStatusHeight] = useState(0);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const { handleLayout: handleScreenLayout, height: screenHeight } = useLayoutSize();
+  const { handleLayout: handleStatusLayout, height: statusHeight } = useLayoutSize();
+  const { handleLayout: handleSheetLayout, height: sheetHeight } = useLayoutSize();
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   // Once the screen has had a subject, the camera stays where it is when the subject goes.
   const [hasHadFocus, setHasHadFocus] = useState(false);
@@ -71,10 +72,7 @@ export function MapScaffold({
   );
 
   return (
-    <View
-      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height)}
-      style={styles.screen}
-    >
+    <View onLayout={handleScreenLayout} style={styles.screen}>
       <DeferredMount>
         <MapCanvas
           bottomInset={sheetHeight}
@@ -99,10 +97,7 @@ export function MapScaffold({
           { marginLeft: insets.left, marginRight: insets.right, paddingTop: insets.top + Space.md },
         ]}
       >
-        <View
-          onLayout={(event) => setStatusHeight(event.nativeEvent.layout.height)}
-          style={styles.status}
-        >
+        <View onLayout={handleStatusLayout} style={styles.status}>
           {backLabel ? (
             <FloatingChip
               accessibilityLabel={`${commonText.back}, ${backLabel}`}
@@ -136,10 +131,7 @@ export function MapScaffold({
           ) : null}
         </View>
       </View>
-      <View
-        onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
-        style={styles.sheet}
-      >
+      <View onLayout={handleSheetLayout} style={styles.sheet}>
         <DeferredMount>{sheet}</DeferredMount>
       </View>
       {isLayersSheetOpen ? (

@@ -1,12 +1,5 @@
 import { type ReactNode, startTransition, useEffect, useState } from "react";
-import {
-  Image,
-  type LayoutChangeEvent,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import Svg from "react-native-svg";
 import { getBoundsCenter } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
@@ -16,10 +9,10 @@ import {
   fitViewport,
   getScreenPoint,
   getWorldSizePoints,
-  type Size,
   type Viewport,
 } from "@/domain/maps/viewport";
 import { useColorScheme } from "@/hooks/useColors";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useMapColors } from "@/hooks/useMapColors";
 import { useServices } from "@/hooks/useServices";
 import {
@@ -87,22 +80,15 @@ interface TileBackdropProps {
 /** A still, decorative picture of the map around `bounds`. It is cheap enough for a list row. */
 export function TileBackdrop({ bounds, renderShapes, style }: TileBackdropProps): ReactNode {
   const colors = useMapColors();
-  const [size, setSize] = useState<Size | null>(null);
+  const { handleLayout, ...size } = useLayoutSize();
   const viewport =
-    bounds && size
+    bounds && size.width > 0
       ? fitViewport(bounds, {
           maxZoom: MAX_THUMBNAIL_ZOOM,
           padding: createPadding(Math.min(size.width, size.height) * PADDING_FRACTION),
           size,
         })
       : null;
-
-  // All rows of a list are laid out at once, and a transition draws their pictures in slices.
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0) {
-      startTransition(() => setSize({ height: layout.height, width: layout.width }));
-    }
-  }
 
   return (
     <View

@@ -11,6 +11,7 @@ import type { WindField } from "@/domain/wind/field/windField";
 import { isMeasuredWind } from "@/domain/wind/field/windField";
 import { getHeightWinds } from "@/domain/wind/windTable";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { WindContext } from "@/hooks/useWindContext";
 import { formatTime } from "@/i18n/formatter";
 import { windsText } from "@/i18n/winds";
@@ -41,7 +42,7 @@ export function HourTable({
   const { site, timeZone } = context;
   const format = useFormatter();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.large);
-  const [width, setWidth] = useState(0);
+  const { handleLayout, width } = useLayoutSize();
   const [pageStart, setPageStart] = useState(selectedTime);
   const columnCount = Math.max(2, Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)));
   const pageIndex = hours.filter((hour) => hour <= pageStart).length - 1;
@@ -106,7 +107,7 @@ export function HourTable({
         <Row
           aria-label={windsText.table.title}
           gap="xs"
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onLayout={handleLayout}
           role="radiogroup"
           style={styles.hours}
         >

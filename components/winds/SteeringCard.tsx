@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, G, Line, Path, Rect, Text } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
@@ -10,6 +10,7 @@ import { convertFromBaseUnit } from "@/domain/units/units";
 import { getSteeringRangeDeg, type HeightWind } from "@/domain/wind/windTable";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { describeWind, windsText } from "@/i18n/winds";
 import {
   type ChartLabel,
@@ -124,7 +125,7 @@ export function SteeringCard({
   winds: readonly HeightWind[];
 }): ReactNode {
   const format = useFormatter();
-  const [width, setWidth] = useState(0);
+  const { handleLayout, width } = useLayoutSize();
   const stride = Math.ceil(winds.length / MAX_RAY_COUNT);
   const shownWinds = winds.filter((_, index) => index % stride === 0 || index === winds.length - 1);
   const topHeightM = Math.max(...winds.map((wind) => wind.heightAglM));
@@ -148,7 +149,7 @@ export function SteeringCard({
       <View
         accessible
         aria-label={windsText.steering.describe(rays.join(". "))}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={handleLayout}
         role="img"
         style={{ height: CHART_HEIGHT }}
       >

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -10,6 +10,7 @@ import type { Flight } from "@/domain/recording/flight";
 import { type EpochMillis, MILLIS_PER_DAY, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { useFlightTime } from "@/hooks/useInstruments";
 import { useIsShortWindow } from "@/hooks/useIsShortWindow";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useSupplyUnit } from "@/hooks/useSupplyUnit";
 import { formatDuration, formatTime } from "@/i18n/formatter";
 import { formatSupplyAmount, getSupplyName, supplyText } from "@/i18n/supplies";
@@ -66,9 +67,9 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   const { flight, onSelect, profile, supplies } = props;
   const now = useFlightTime();
   const getUnit = useSupplyUnit();
-  const [width, setWidth] = useState(Number.POSITIVE_INFINITY);
+  const { handleLayout, width } = useLayoutSize();
   const regularDiameter = useGaugeDiameter("regular");
-  const isCrowded = supplies.length * (regularDiameter + Space.xs) > width + Space.xs;
+  const isCrowded = width > 0 && supplies.length * (regularDiameter + Space.xs) > width + Space.xs;
   // Small gauges keep five tanks on one line, and the card on the screen of a small phone.
   const gaugeSize = useIsShortWindow() || isCrowded ? "small" : "regular";
   const endurance = getEndurance(flight, now);
@@ -83,10 +84,7 @@ export function SupplyCard(props: SupplyCardProps): ReactNode {
   );
   return (
     <Card style={styles.card} title={supplyText.cardTitles[profile.type]} trailing={timeLeft}>
-      <View
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        style={styles.gauges}
-      >
+      <View onLayout={handleLayout} style={styles.gauges}>
         {supplies.map((supply) => (
           <SupplyGauge
             amount={formatSupplyAmount(supply.remaining, getUnit(supply), supply)}

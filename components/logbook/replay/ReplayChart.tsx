@@ -1,9 +1,10 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
 import { Radius } from "@/constants/Layout";
 import type { ReplayFrame } from "@/domain/logbook/replay";
 import { useColors } from "@/hooks/useColors";
 import { useFormatter } from "@/hooks/useFormatter";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { logbookText } from "@/i18n/logbook";
 import {
   createPlotScales,
@@ -31,7 +32,7 @@ export function ReplayChart({
 }: ReplayChartProps): ReactNode {
   const colors = useColors();
   const format = useFormatter();
-  const [width, setWidth] = useState(0);
+  const { handleLayout, width } = useLayoutSize();
   const scales = useMemo(
     () => createPlotScales(replay, plannedTrack, width),
     [plannedTrack, replay, width]
@@ -50,7 +51,7 @@ export function ReplayChart({
         format.altitude(lowestM).text,
         format.altitude(highestM).text
       )}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={handleLayout}
       onResponderMove={seekToTouch}
       onResponderRelease={seekToTouch}
       onStartShouldSetResponder={() => true}

@@ -5,6 +5,7 @@ import type { PlanOutcome } from "@/domain/planning/planOutcome";
 import { getStepEndMin } from "@/domain/planning/stepEditing";
 import { getElapsedMin, sampleTrack } from "@/domain/planning/trackSampling";
 import type { SimulatedPoint } from "@/domain/simulation/driftStep";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { usePremium } from "@/hooks/usePremium";
 import { useServices } from "@/hooks/useServices";
 import {
@@ -56,7 +57,7 @@ export function AltitudeChart({
 }: AltitudeChartProps): ReactNode {
   const { alerts } = useServices();
   const { isPremium } = usePremium();
-  const [width, setWidth] = useState(0);
+  const { handleLayout, width } = useLayoutSize();
   // The altitude range is held during a drag, so that the handle stays under the finger.
   const [drag, setDrag] = useState<{ altitudeRange: [number, number]; index: number } | null>(null);
   const { altitudeSteps: steps, durationMin } = plan;
@@ -71,11 +72,7 @@ export function AltitudeChart({
   }
 
   return (
-    <View
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={styles.chart}
-      testID="altitude-chart"
-    >
+    <View onLayout={handleLayout} style={styles.chart} testID="altitude-chart">
       {width > 0 ? (
         <>
           <ProfilePlot display={display} profile={profile} scales={scales} width={width} />

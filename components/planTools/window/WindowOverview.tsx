@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import Svg, { Line, Rect, Text } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
@@ -7,6 +7,7 @@ import { TouchTarget } from "@/constants/Layout";
 import { FontFamily } from "@/constants/Typography";
 import { getLocalMoment } from "@/domain/time/timeZone";
 import { useColors } from "@/hooks/useColors";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import type { PlanVariant } from "@/hooks/usePlanVariants";
 import { windowText } from "@/i18n/planTools";
 import { getVariantStatus } from "../variantStatus";
@@ -55,7 +56,7 @@ export function WindowOverview({
   variants,
 }: WindowOverviewProps): ReactNode {
   const colors = useColors();
-  const [width, setWidth] = useState(0);
+  const { handleLayout, width } = useLayoutSize();
   const slotWidth = width / variants.length;
 
   function selectTouchedSlot({ nativeEvent }: GestureResponderEvent): void {
@@ -92,7 +93,7 @@ export function WindowOverview({
       </AppText>
       <View
         aria-hidden
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={handleLayout}
         onResponderGrant={selectTouchedSlot}
         onResponderMove={selectTouchedSlot}
         onStartShouldSetResponder={() => true}
