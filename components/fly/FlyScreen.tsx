@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { Button } from "@/components/ui/Button";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
@@ -34,8 +34,9 @@ function UnreadableFlight(): ReactNode {
 }
 
 export function FlyScreen(): ReactNode {
-  const flight = useRecordingStore((state) => state.flight);
-  const loadStatus = useRecordingStore((state) => state.loadStatus);
+  // A change of the flight renders the whole screen, so it is rendered in slices.
+  const flight = useDeferredValue(useRecordingStore((state) => state.flight));
+  const loadStatus = useDeferredValue(useRecordingStore((state) => state.loadStatus));
   if (loadStatus !== "loaded") {
     return (
       <Screen kind="tab" title={flyText.titles.preflight}>

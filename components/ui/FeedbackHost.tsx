@@ -1,5 +1,5 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Dialog, Portal, Snackbar, type SnackbarProps } from "react-native-paper";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
@@ -74,7 +74,8 @@ function Toast(
 }
 
 function ToastMessage(): ReactNode {
-  const toast = useFeedbackStore((state) => state.toast);
+  // The action that a toast reports is rendered first.
+  const toast = useDeferredValue(useFeedbackStore((state) => state.toast));
   if (!toast) {
     return null;
   }

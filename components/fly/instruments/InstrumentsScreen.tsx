@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { ActionPair } from "@/components/fly/ActionPair";
@@ -26,9 +26,7 @@ import { InstrumentCards } from "./InstrumentCards";
 import { PredictionRows } from "./PredictionRows";
 import { RecordingBadge } from "./RecordingBadge";
 
-export function InstrumentsScreen(props: { flight: Flight }): ReactNode {
-  // A fuel entry first closes its sheet, and then updates the gauges in slices.
-  const flight = useDeferredValue(props.flight);
+export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const services = useServices();
   const [isLandscape, setIsLandscape] = useState(false);
   const touchdown = useRecordingStore((state) => getPendingTouchdown(state.phase));
