@@ -185,6 +185,6 @@ test("winds typed above the ground move back when an elevation correction is cle
 
   await phone.openRoute("/winds");
   await expect(phone.getText(/^300 m AGL$/).locator("../..")).toContainText(
-    /3[4-6]\d m MSL.*From 270°/
+    /3[4-6]\d\sm MSL.*From 270°/
   );
 });

@@ -8,6 +8,7 @@ import {
   Typography,
 } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
+import { bindUnitsToNumbers } from "@/i18n/unitSpacing";
 
 export type ColorName = Exclude<keyof Palette, "series">;
 
@@ -19,6 +20,7 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({
+  children,
   color = "text",
   isCentered = false,
   style,
@@ -27,6 +29,8 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const colors = useColors();
   const typography = Typography[variant];
+  // Selectable text can be copied, so it keeps its plain spaces.
+  const shouldBindUnits = typeof children === "string" && !textProps.selectable;
   return (
     <Text
       maxFontSizeMultiplier={
@@ -34,6 +38,8 @@ export function AppText({
       }
       style={[typography, { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...textProps}
-    />
+    >
+      {shouldBindUnits ? bindUnitsToNumbers(children) : children}
+    </Text>
   );
 }

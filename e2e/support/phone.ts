@@ -86,7 +86,10 @@ export class Phone {
 
   /** Screens behind the current one stay mounted, so every locator keeps to what is visible. */
   getText(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true }).first();
+    // Playwright normalises no-break spaces for a string, but not for a regular expression.
+    const matcher =
+      typeof text === "string" ? text : new RegExp(text.source.replaceAll(" ", "\\s"), text.flags);
+    return this.page.getByText(matcher).filter({ visible: true }).first();
   }
 
   getButton(name: string | RegExp) {
