@@ -1,15 +1,18 @@
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useDeferredValue, useEffect } from "react";
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Dialog, Portal, Snackbar, type SnackbarProps } from "react-native-paper";
+import { Dialog, Snackbar, type SnackbarProps } from "react-native-paper";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { useColors } from "@/hooks/useColors";
 import { commonText } from "@/i18n/common";
+import { bindUnitsToNumbers } from "@/i18n/unitSpacing";
 import { flushPersistedStores, useStorageStatusStore } from "@/store/persistence";
 import { answerConfirmation, dismissToast, useFeedbackStore } from "@/store/useFeedbackStore";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { ModalBackground } from "./ModalBackground";
+import { SheetHost } from "./SheetHost";
 
 /** Keeps toasts clear of the tab bar and of a screen's primary action. */
 const TOAST_BOTTOM_OFFSET = 136;
@@ -86,7 +89,7 @@ function ToastMessage(): ReactNode {
       key={toast.id}
       onDismiss={dismissToast}
     >
-      {toast.message}
+      {bindUnitsToNumbers(toast.message)}
     </Toast>
   );
 }
@@ -114,9 +117,12 @@ function StorageWarning(): ReactNode {
 /** Each screen has its own host, because a host at the root would lie under a native modal screen. */
 export function FeedbackHost({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
+  const isDialogOpen = useFeedbackStore((state) => isFocused && state.confirmation !== null);
   return (
     <View style={styles.fill}>
-      <Portal.Host>{children}</Portal.Host>
+      <ModalBackground isCovered={isDialogOpen}>
+        <SheetHost>{children}</SheetHost>
+      </ModalBackground>
       {isFocused ? (
         <>
           <StorageWarning />

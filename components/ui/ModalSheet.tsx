@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, Radius, Space } from "@/constants/Layout";
 import { goBack } from "@/hooks/navigation";
 import { useColors } from "@/hooks/useColors";
+import { useSheetRegistration } from "@/hooks/useSheetRegistration";
 import { commonText } from "@/i18n/common";
 import { AppText } from "./AppText";
 import { DeferredMount } from "./DeferredMount";
@@ -27,6 +28,7 @@ export function ModalSheet({ children, isVisible, onClose, title }: ModalSheetPr
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
+  useSheetRegistration(isVisible);
   if (!isVisible) {
     return null;
   }
