@@ -7,8 +7,10 @@ export const FontFamily = {
 } as const;
 
 const numerals: TextStyle = { fontFamily: FontFamily.extraBold, fontVariant: ["tabular-nums"] };
+const capitals: TextStyle = { fontFamily: FontFamily.semiBold, textTransform: "uppercase" };
 
 export const Typography = {
+  tabletInstrument: { ...numerals, fontSize: 120, lineHeight: 128, letterSpacing: -4 },
   instrument: { ...numerals, fontSize: 60, lineHeight: 66, letterSpacing: -2 },
   figureLarge: { ...numerals, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
   figure: { ...numerals, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
@@ -19,13 +21,8 @@ export const Typography = {
   body: { fontFamily: FontFamily.regular, fontSize: 15, lineHeight: 21 },
   captionStrong: { fontFamily: FontFamily.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FontFamily.regular, fontSize: 13, lineHeight: 18 },
-  label: {
-    fontFamily: FontFamily.semiBold,
-    fontSize: 11,
-    lineHeight: 16,
-    letterSpacing: 0.7,
-    textTransform: "uppercase",
-  },
+  labelLarge: { ...capitals, fontSize: 14, lineHeight: 20, letterSpacing: 0.9 },
+  label: { ...capitals, fontSize: 11, lineHeight: 16, letterSpacing: 0.7 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof Typography;

@@ -6,17 +6,20 @@ import { AppText, type ColorName } from "./AppText";
 
 interface StatProps {
   color?: ColorName;
+  /** Enlarges the label and the unit, for a screen that is read at arm's length. */
+  hasLargeCaptions?: boolean;
   /** Puts the unit under the numeral, so that a row of changing figures stays on one line. */
   isUnitBelow?: boolean;
   label: string;
   /** Null is shown as a dash and announced as unknown. */
   quantity: { unit?: string; value: string } | null;
-  size?: "figure" | "figureLarge" | "instrument";
+  size?: "figure" | "figureLarge" | "instrument" | "tabletInstrument";
 }
 
 /** A heavy numeral under a small label. */
 export function Stat({
   color = "text",
+  hasLargeCaptions,
   isUnitBelow,
   label,
   quantity,
@@ -27,7 +30,7 @@ export function Stat({
     : commonText.unknown;
   return (
     <View accessible aria-label={`${label}: ${spokenValue}`} role="group">
-      <AppText color="secondaryText" variant="label">
+      <AppText color="secondaryText" variant={hasLargeCaptions ? "labelLarge" : "label"}>
         {label}
       </AppText>
       <View style={isUnitBelow ? null : styles.figure}>
@@ -35,7 +38,7 @@ export function Stat({
           {quantity?.value ?? "–"}
         </AppText>
         {quantity?.unit ? (
-          <AppText color="secondaryText" variant="captionStrong">
+          <AppText color="secondaryText" variant={hasLargeCaptions ? "heading" : "captionStrong"}>
             {quantity.unit}
           </AppText>
         ) : null}

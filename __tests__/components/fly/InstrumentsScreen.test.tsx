@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 import { FlyScreen } from "@/components/fly/FlyScreen";
+import { Screen } from "@/components/ui/Screen";
 import { useRecordingStartup } from "@/hooks/useRecordingStartup";
 import { ServicesContext } from "@/hooks/useServices";
 import { createHotAirProfile, createTrack, LAUNCH_LEGS } from "../../support/flightTracks";
@@ -34,6 +35,13 @@ test("the instruments announce their values with units", async () => {
   expect(screen.getByLabelText("Vertical: +2.0 m/s")).toBeOnTheScreen();
   expect(screen.getByLabelText("Ground speed: 11 km/h")).toBeOnTheScreen();
   expect(screen.getByLabelText("Heading: 090°")).toBeOnTheScreen();
+});
+
+test("a tablet gives the height its own instrument", async () => {
+  await renderFlight();
+  const layout = { height: 1120, width: 820 };
+  fireEvent(screen.UNSAFE_getByType(Screen), "layout", { nativeEvent: { layout } });
+  expect(screen.getByLabelText("above launch: 196 m")).toBeOnTheScreen();
 });
 
 test("the screen stays awake while recording", async () => {

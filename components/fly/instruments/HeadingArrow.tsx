@@ -5,7 +5,13 @@ import { getTurnDeg } from "@/domain/geo/angles";
 import { useColors } from "@/hooks/useColors";
 
 /** Turns to `headingDeg` the short way round, and at once when the user prefers reduced motion. */
-export function HeadingArrow({ headingDeg }: { headingDeg: number }): ReactNode {
+export function HeadingArrow({
+  headingDeg,
+  size = 22,
+}: {
+  headingDeg: number;
+  size?: number;
+}): ReactNode {
   const colors = useColors();
   const rotationDeg = useSharedValue(headingDeg);
   const style = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotationDeg.get()}deg` }] }));
@@ -16,7 +22,7 @@ export function HeadingArrow({ headingDeg }: { headingDeg: number }): ReactNode 
 
   return (
     <Animated.View style={style}>
-      <Icon color={colors.primary} name="navigation" size={22} />
+      <Icon color={colors.primary} name="navigation" size={size} />
     </Animated.View>
   );
 }

@@ -2,23 +2,19 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
 import { Space } from "@/constants/Layout";
 import { MAX_FONT_SCALE } from "@/constants/Typography";
-import { useColors } from "@/hooks/useColors";
 import { type Instruments, useInstruments } from "@/hooks/useInstruments";
 import { flyText } from "@/i18n/fly";
 import { HeadingArrow } from "./HeadingArrow";
+import { TrendArrow } from "./TrendArrow";
 
 const text = flyText.instruments;
-const ARROW_SIZE = 24;
 /** The largest numerals fit beside the vertical speed only within these limits. */
 const MIN_FULL_SIZE_WIDTH = 290;
 const MAX_FULL_SIZE_CHARACTER_COUNT = 5;
-const LEVEL_FLIGHT_MS = 0.2;
-const FAST_DESCENT_MS = -3;
 
 function HeightLine({
   instruments: { color, heightReference, values },
@@ -35,21 +31,6 @@ function HeightLine({
       </AppText>
       {` ${text.heightSuffixes[heightReference]}`}
     </AppText>
-  );
-}
-
-function TrendArrow({ verticalSpeedMs }: { verticalSpeedMs: number | null }): ReactNode {
-  const colors = useColors();
-  if (verticalSpeedMs === null || Math.abs(verticalSpeedMs) < LEVEL_FLIGHT_MS) {
-    return <View style={styles.arrowSpace} />;
-  }
-  const color = verticalSpeedMs < FAST_DESCENT_MS ? colors.warning : colors.primary;
-  return (
-    <Icon
-      color={color}
-      name={verticalSpeedMs > 0 ? "arrow-up-bold" : "arrow-down-bold"}
-      size={ARROW_SIZE}
-    />
   );
 }
 
@@ -117,7 +98,6 @@ export function InstrumentCards(): ReactNode {
 const styles = StyleSheet.create({
   altitude: { gap: Space.xs, maxWidth: "100%" },
   altitudeCard: { gap: 0, paddingVertical: Space.md },
-  arrowSpace: { height: ARROW_SIZE },
   compactVertical: { alignItems: "center", flexDirection: "row" },
   half: {
     flexBasis: 0,

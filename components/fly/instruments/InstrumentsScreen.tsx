@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { ActionPair } from "@/components/fly/ActionPair";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
@@ -10,6 +10,7 @@ import { LocationNotice } from "@/components/ui/LocationNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { Column, Row } from "@/components/ui/Stacks";
+import { MAX_CONTENT_WIDTH } from "@/constants/Layout";
 import { findSupplyInUse, getSupplies } from "@/domain/consumables/supplies";
 import type { Flight } from "@/domain/recording/flight";
 import { getPendingTouchdown } from "@/domain/recording/flightPhase";
@@ -25,10 +26,12 @@ import { FlightNotices } from "./FlightNotices";
 import { InstrumentCards } from "./InstrumentCards";
 import { PredictionRows } from "./PredictionRows";
 import { RecordingBadge } from "./RecordingBadge";
+import { TabletInstrumentCards } from "./TabletInstrumentCards";
 
 export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const services = useServices();
   const [isLandscape, setIsLandscape] = useState(false);
+  const [isTablet, setIsTablet] = useState(false);
   const touchdown = useRecordingStore((state) => getPendingTouchdown(state.phase));
   const [openSupplyId, setOpenSupplyId] = useState<string | null>(null);
   const { events, profile } = flight;
@@ -44,6 +47,14 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
     }
   }
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) {
+      setIsLandscape(layout.width > layout.height);
+      setIsTablet(Math.min(layout.width, layout.height) >= MAX_CONTENT_WIDTH);
+    }
+  }
+
+  const cards = isTablet ? <TabletInstrumentCards /> : <InstrumentCards />;
   const actions = touchdown ? (
     <LandingPrompt touchdown={touchdown} />
   ) : (
@@ -81,12 +92,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   );
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setIsLandscape(layout.width > layout.height)
-      }
-      style={styles.fill}
-    >
+    <View onLayout={handleLayout} style={styles.fill}>
       <Screen
         actions={<RecordingBadge flight={flight} />}
         footer={isLandscape ? null : actions}
@@ -97,10 +103,8 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
         <LocationNotice />
         <FlightNotices flight={flight} />
         {isLandscape ? (
-          <Row style={styles.columns}>
-            <Column style={styles.fill}>
-              <InstrumentCards />
-            </Column>
+          <Row style={isTablet ? styles.tabletColumns : styles.columns}>
+            <Column style={styles.fill}>{cards}</Column>
             <Column style={styles.fill}>
               {actions}
               {details}
@@ -108,7 +112,7 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
           </Row>
         ) : (
           <>
-            <InstrumentCards />
+            {cards}
             {details}
           </>
         )}
@@ -129,4 +133,5 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
 const styles = StyleSheet.create({
   columns: { alignItems: "flex-start" },
   fill: { flex: 1 },
+  tabletColumns: { alignItems: "stretch", flexGrow: 1 },
 });
