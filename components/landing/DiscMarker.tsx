@@ -5,6 +5,8 @@ import { MarkerDisc } from "@/components/map/MarkerDisc";
 import type { IconName } from "@/components/ui/Icon";
 import type { LatLon } from "@/domain/geo/position";
 
+export const DISC_MARKER_SIZE_POINTS = 32;
+
 interface DiscMarkerProps {
   color: string;
   /** An icon, or a field's rank. */
@@ -20,7 +22,7 @@ export function DiscMarker({ color, content, ...markerProps }: DiscMarkerProps):
   return (
     <MapMarker appearanceKey={`${color}-${content}`} {...markerProps}>
       <View style={markerProps.onPress ? styles.touchArea : null}>
-        <MarkerDisc color={color} content={content} size={32} />
+        <MarkerDisc color={color} content={content} size={DISC_MARKER_SIZE_POINTS} />
       </View>
     </MapMarker>
   );

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
 import type { IntendedField } from "@/domain/assessment/intendedField";
+import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import { useColors } from "@/hooks/useColors";
+import { useMapScale } from "@/hooks/useMapScale";
 import { landingText } from "@/i18n/landing";
-import { DiscMarker } from "./DiscMarker";
+import { DISC_MARKER_SIZE_POINTS, DiscMarker } from "./DiscMarker";
 import { FieldOutline } from "./FieldOutline";
 
 export function AccessMarker({ position }: { position: LatLon }): ReactNode {
@@ -23,13 +25,17 @@ interface IntendedFieldLayerProps {
   field: Pick<IntendedField, "lat" | "lon" | "outline"> & { access: LatLon | null };
 }
 
-/** The intended field with a flag, and the crew's access point. */
+/** The intended field with a flag, and the crew's access point where the zoom leaves room. */
 export function IntendedFieldLayer({ field }: IntendedFieldLayerProps): ReactNode {
   const { success } = useColors();
+  const spacingM = DISC_MARKER_SIZE_POINTS * useMapScale();
+  const { access } = field;
   return (
     <>
       <FieldOutline color={success} isEmphasized outline={field.outline} testID="intended-field" />
-      {field.access ? <AccessMarker position={field.access} /> : null}
+      {access && getDistanceM(field, access) >= spacingM ? (
+        <AccessMarker position={access} />
+      ) : null}
       <DiscMarker
         color={success}
         content="flag"

@@ -83,8 +83,9 @@ export function LandingLayers({
   // At the scale of the other views, the markers would overlap and hide the subject.
   const fields = view === "fields" || selectedField ? assessment.fields : [];
   const isCalm = prediction.landingWind.speedMs < CALM_SPEED_MS;
-  const access = selectedField?.field.access;
+  const access = selectedField?.field.access ?? null;
   const isIntendedDrawn = fields.some(({ field }) => field.id === intendedField?.id);
+  const flaggedField = isIntendedDrawn ? null : intendedField;
   return (
     <>
       <PlaceLayer bounds={getAreaBounds(prediction, assessment.fields)} />
@@ -104,6 +105,7 @@ export function LandingLayers({
       <FieldMarkers
         fields={fields}
         onSelect={onSelectField}
+        reservedPositions={[access, flaggedField].filter((position) => position !== null)}
         selectedId={selectedField?.field.id ?? intendedField?.id}
       />
       {selectedField && !fields.includes(selectedField) ? (
@@ -111,7 +113,7 @@ export function LandingLayers({
       ) : null}
       {selectedField && !isCalm ? <ApproachArrow ranked={selectedField} /> : null}
       {access ? <AccessMarker position={access} /> : null}
-      {intendedField && !isIntendedDrawn ? <IntendedFieldLayer field={intendedField} /> : null}
+      {flaggedField ? <IntendedFieldLayer field={flaggedField} /> : null}
     </>
   );
 }

@@ -6,6 +6,8 @@ import { Radius, Space } from "@/constants/Layout";
 import type { LatLon } from "@/domain/geo/position";
 import { useColors } from "@/hooks/useColors";
 
+export const MIN_LABEL_SIZE_POINTS = 30;
+
 interface LabelProps {
   color: string;
   text: string;
@@ -50,8 +52,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     justifyContent: "center",
     maxWidth: 160,
-    minHeight: 30,
-    minWidth: 30,
+    minHeight: MIN_LABEL_SIZE_POINTS,
+    minWidth: MIN_LABEL_SIZE_POINTS,
     paddingHorizontal: Space.sm,
   },
 });

@@ -14,12 +14,12 @@ import { compareText } from "@/i18n/planTools";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 import { setAlternative, setAlternatives } from "@/store/usePlanToolsStore";
 import { applyToPlan } from "../applyToPlan";
-import { LabelMarker } from "../LabelMarker";
 import { PlanToolGate, type PlanToolProps } from "../PlanToolGate";
 import { ToolMap } from "../ToolMap";
 import { ToolSheet } from "../ToolSheet";
 import { VariantChecks } from "../VariantChecks";
 import { ProfileActions } from "./ProfileActions";
+import { ProfileMarkers } from "./ProfileMarkers";
 import { ProfileTable } from "./ProfileTable";
 import { PROFILE_LETTERS } from "./profileNames";
 
@@ -94,7 +94,7 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
           width={2}
         />
       ) : null}
-      {variants.map(({ landing, track }, index) => (
+      {variants.map(({ track }, index) => (
         <Fragment key={PROFILE_LETTERS[index]}>
           <TrackLine
             color={colors.background}
@@ -107,15 +107,13 @@ function Comparison({ inputs, plan }: PlanToolProps): ReactNode {
             testID="compared-track"
             width={index === selectedIndex ? 5 : 3}
           />
-          <LabelMarker
-            color={colors.series[index]}
-            label={compareText.name(PROFILE_LETTERS[index])}
-            onPress={() => setChosenIndex(index)}
-            position={landing}
-            text={PROFILE_LETTERS[index]}
-          />
         </Fragment>
       ))}
+      <ProfileMarkers
+        landings={variants.map(({ landing }) => landing)}
+        onSelect={setChosenIndex}
+        selectedIndex={selectedIndex}
+      />
     </ToolMap>
   );
 }

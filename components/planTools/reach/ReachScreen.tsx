@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { selectSpacedPositions } from "@/components/map/markerSpacing";
 import { TrackLine } from "@/components/plan/TrackLine";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Stacks";
 import { Stat } from "@/components/ui/Stat";
-import { getDistanceM } from "@/domain/geo/geodesy";
 import type { LatLon } from "@/domain/geo/position";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { type LevelLanding, measureReach } from "@/domain/solvers/reachableArea";
@@ -24,21 +24,7 @@ import { ToolMap } from "../ToolMap";
 import { ToolSheet } from "../ToolSheet";
 
 /** In screen points: the width of the longest label. */
-const MIN_LABEL_SPACING = 72;
-
-/** Returns the highest and the lowest landing, and those between that have room for a label. */
-function selectLabeledLandings(
-  landings: readonly LevelLanding[],
-  spacingM: number
-): LevelLanding[] {
-  const labeled: LevelLanding[] = [];
-  for (const landing of [...landings.slice(-1), ...landings]) {
-    if (labeled.every((other) => getDistanceM(other, landing) > spacingM)) {
-      labeled.push(landing);
-    }
-  }
-  return labeled;
-}
+const MIN_LABEL_SPACING = 80;
 
 function openTarget({ lat, lon }: LatLon): void {
   router.push({ params: { lat, lon }, pathname: "/plan/target" });
@@ -53,7 +39,12 @@ function HeightLabels({
 }): ReactNode {
   const colors = useColors();
   const format = useFormatter();
-  return selectLabeledLandings(landings, MIN_LABEL_SPACING * useMapScale()).map((landing) => {
+  // The highest and the lowest landing take priority over those between.
+  const labeledLandings = selectSpacedPositions(
+    [...landings.slice(-1), ...landings],
+    MIN_LABEL_SPACING * useMapScale()
+  );
+  return labeledLandings.map((landing) => {
     const height = format.altitude(landing.altitudeM - plan.launch.elevationM).text;
     return (
       <LabelMarker

@@ -1,9 +1,12 @@
 import { type ReactNode, useState } from "react";
+import { selectSpacedPositions } from "@/components/map/markerSpacing";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { TrackLine } from "@/components/plan/TrackLine";
 import type { LatLon } from "@/domain/geo/position";
+import type { LaunchSite } from "@/domain/planning/launchSite";
 import { isInsideOutline } from "@/domain/solvers/reachableArea";
 import { useColors } from "@/hooks/useColors";
+import { useMapScale } from "@/hooks/useMapScale";
 import { useLaunchArea, useReachableArea, useTargetSolution } from "@/hooks/usePlanSolvers";
 import { planText } from "@/i18n/plan";
 import { targetText } from "@/i18n/planTools";
@@ -18,6 +21,30 @@ import { LaunchAreaSheet } from "./LaunchAreaSheet";
 import { StepsSheet } from "./StepsSheet";
 import type { TargetChoice, TargetMode } from "./TargetControls";
 import { TargetMarker } from "./TargetMarker";
+
+/** The width of a typical site name. */
+const SITE_LABEL_SPACING_POINTS = 110;
+
+/** The sheet lists every site, so the map names only those that have room. */
+function SiteLabels({
+  onSelect,
+  sites,
+}: {
+  onSelect: (site: LaunchSite) => void;
+  sites: readonly LaunchSite[];
+}): ReactNode {
+  const colors = useColors();
+  return selectSpacedPositions(sites, SITE_LABEL_SPACING_POINTS * useMapScale()).map((site) => (
+    <LabelMarker
+      color={colors.success}
+      key={site.id}
+      label={site.name}
+      onPress={() => onSelect(site)}
+      position={site}
+      text={site.name}
+    />
+  ));
+}
 
 function TargetTool({ choice, inputs, plan }: PlanToolProps & { choice: TargetChoice }): ReactNode {
   const colors = useColors();
@@ -86,16 +113,7 @@ function TargetTool({ choice, inputs, plan }: PlanToolProps & { choice: TargetCh
           width={2}
         />
       ) : null}
-      {labeledSites?.map((site) => (
-        <LabelMarker
-          color={colors.success}
-          key={site.id}
-          label={site.name}
-          onPress={() => launchFrom(site)}
-          position={site}
-          text={site.name}
-        />
-      ))}
+      {labeledSites ? <SiteLabels onSelect={launchFrom} sites={labeledSites} /> : null}
       {target ? <TargetMarker position={target} /> : null}
     </ToolMap>
   );
