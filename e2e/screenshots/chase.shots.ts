@@ -36,6 +36,10 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await driver.tap(/^Back/);
   await pilot.openTab("Map");
   await captureScreen(pilot, "flight-map-with-driver");
+  await pilot.run("setBalloon", { accuracyM: 80 });
+  await flyBalloon(pilot, 600, 1);
+  await captureScreen(pilot, "flight-map-warning-while-sharing");
+  await pilot.run("setBalloon", { accuracyM: 5 });
   await pilot.openRoute("/crew");
   await captureScreen(pilot, "crew-active");
   await pilot.tap("Send: Need help");

@@ -8,7 +8,7 @@ import { createLinkedPhone, DRIVER, LINK } from "../../support/linkedPhone";
 
 jest.useFakeTimers();
 
-test("a warning does not hide the driver's call for help", async () => {
+async function renderMapWithWarning() {
   const { phone } = await createLinkedPhone();
   await phone.start();
   const message = { id: "message", kind: "needHelp", linkId: LINK.id, senderId: DRIVER.id };
@@ -22,7 +22,16 @@ test("a warning does not hide the driver's call for help", async () => {
     </ServicesContext>
   );
   await act(() => jest.advanceTimersByTimeAsync(500));
+}
 
+test("a warning does not hide the driver's call for help", async () => {
+  await renderMapWithWarning();
   expect(screen.getByText("Waiting for GPS")).toBeOnTheScreen();
   expect(screen.getByText(/Need help/)).toBeOnTheScreen();
+});
+
+test("a warning does not hide that the position is shared", async () => {
+  await renderMapWithWarning();
+  expect(screen.getByText("Waiting for GPS")).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Sharing/)).toBeOnTheScreen();
 });

@@ -25,29 +25,26 @@ import { FlownTrackLayer, PlannedTrackLayer } from "./FlightTrackLayers";
 /** More markers than this hide the ellipses. The assessment screen lists the rest. */
 const MAX_FIELD_COUNT = 3;
 
-/** The most urgent warning replaces the status chips, so that little of the map is covered. */
+/** The most urgent warning replaces the recording chip, so that little of the map is covered. */
 function FlightStatus({ flight }: { flight: Flight }): ReactNode {
   const label = useRecordingLabel(flight);
   const warning = useFlightWarnings().at(0);
-  if (warning) {
-    return (
-      <>
-        <WarningNotice isBrief warning={warning} />
-        <PartnerMessageChip />
-      </>
-    );
-  }
   return (
-    <Row gap="sm" isWrapping style={styles.chips}>
-      <FloatingChip
-        icon="record"
-        label={label}
-        onPress={() => router.navigate("/fly")}
-        tone="error"
-      />
-      <SharingChip />
-      <PartnerMessageChip />
-    </Row>
+    <>
+      {warning ? <WarningNotice isBrief warning={warning} /> : null}
+      <Row gap="sm" isWrapping style={styles.chips}>
+        {warning ? null : (
+          <FloatingChip
+            icon="record"
+            label={label}
+            onPress={() => router.navigate("/fly")}
+            tone="error"
+          />
+        )}
+        <SharingChip />
+        <PartnerMessageChip />
+      </Row>
+    </>
   );
 }
 
@@ -84,6 +81,7 @@ export function FlightMap({
         <FieldMarkers
           fields={landing.assessment.fields.slice(0, MAX_FIELD_COUNT)}
           onSelect={openAssessment}
+          reservedPositions={field ? [field] : []}
         />
       ) : null}
       {reading ? (
