@@ -5,12 +5,13 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Stacks";
 import { addOpacity } from "@/constants/Colors";
-import { Space } from "@/constants/Layout";
+import { Radius, Space } from "@/constants/Layout";
 import type { MapPalette } from "@/constants/MapColors";
 import { useColors } from "@/hooks/useColors";
 import { useMapColors } from "@/hooks/useMapColors";
 import { mapText } from "@/i18n/map";
 
+type LandCoverKey = keyof typeof mapText.landCover;
 type LegendKey = keyof typeof mapText.legend;
 
 const SWATCH_WIDTH = 34;
@@ -62,35 +63,50 @@ function renderSymbol(key: LegendKey, colors: MapPalette): ReactNode {
       return <Path d={LINE} stroke={color} strokeWidth={2} />;
     case "contour":
       return <Path d="M1 16C11 2 21 20 33 6" fill="none" stroke={color} strokeWidth={1.2} />;
-    case "noOverflight":
-    case "noLanding":
-      return <Rect {...area} fill={addOpacity(color, 0.2)} stroke={color} strokeWidth={1.5} />;
     default:
-      return <Rect {...area} fill={color} />;
+      return <Rect {...area} fill={addOpacity(color, 0.2)} stroke={color} strokeWidth={1.5} />;
   }
+}
+
+/** Large adjoining patches, because the dark theme's land colours look alike as small swatches. */
+function LandCoverPatches(): ReactNode {
+  const { outline } = useColors();
+  const colors = useMapColors();
+  return (
+    <View style={[styles.patches, { borderColor: outline }]}>
+      {(Object.keys(mapText.landCover) as LandCoverKey[]).map((key) => (
+        <View key={key} style={[styles.patch, { backgroundColor: colors[key] }]}>
+          <AppText variant="caption">{mapText.landCover[key]}</AppText>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 export function MapLegend(): ReactNode {
   const { outline } = useColors();
   const colors = useMapColors();
   return (
-    <Card style={styles.legend}>
-      {(Object.keys(mapText.legend) as LegendKey[]).map((key) => (
-        <Row gap="sm" key={key} style={styles.item}>
-          <View
-            aria-hidden
-            style={[styles.swatch, { backgroundColor: colors.untagged, borderColor: outline }]}
-          >
-            <Svg height={SWATCH_HEIGHT} width={SWATCH_WIDTH}>
-              {renderSymbol(key, colors)}
-            </Svg>
-          </View>
-          <AppText style={styles.label} variant="caption">
-            {mapText.legend[key]}
-          </AppText>
-        </Row>
-      ))}
-    </Card>
+    <>
+      <Card style={styles.legend}>
+        {(Object.keys(mapText.legend) as LegendKey[]).map((key) => (
+          <Row gap="sm" key={key} style={styles.item}>
+            <View
+              aria-hidden
+              style={[styles.swatch, { backgroundColor: colors.untagged, borderColor: outline }]}
+            >
+              <Svg height={SWATCH_HEIGHT} width={SWATCH_WIDTH}>
+                {renderSymbol(key, colors)}
+              </Svg>
+            </View>
+            <AppText style={styles.label} variant="caption">
+              {mapText.legend[key]}
+            </AppText>
+          </Row>
+        ))}
+      </Card>
+      <LandCoverPatches />
+    </>
   );
 }
 
@@ -98,5 +114,20 @@ const styles = StyleSheet.create({
   item: { width: "50%" },
   label: { flexShrink: 1 },
   legend: { columnGap: 0, flexDirection: "row", flexWrap: "wrap", rowGap: Space.sm },
+  patch: {
+    flexBasis: "50%",
+    flexGrow: 1,
+    justifyContent: "center",
+    minHeight: 52,
+    paddingHorizontal: Space.lg,
+    paddingVertical: Space.sm,
+  },
+  patches: {
+    borderRadius: Radius.card,
+    borderWidth: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    overflow: "hidden",
+  },
   swatch: { borderRadius: 7, borderWidth: 1 },
 });
