@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
@@ -20,6 +20,9 @@ import { deleteSavedPlans } from "@/services/plans/savedPlans";
 import { requestConfirmation } from "@/store/useFeedbackStore";
 import { SavedPlanMenu } from "./SavedPlanMenu";
 
+/** At the standard text size. In a narrower window the map moves above the text. */
+const MIN_SIDE_BY_SIDE_WIDTH = 330;
+
 function SavedPlanRow({
   onOpenMenu,
   summary,
@@ -29,9 +32,20 @@ function SavedPlanRow({
 }): ReactNode {
   const format = useFormatter();
   const { ellipse, id, name, thumbnail } = summary;
+  const { fontScale, width } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  const map = (
+    <MapThumbnail
+      ellipse={ellipse}
+      kind="planned"
+      style={isStacked ? styles.banner : styles.thumbnail}
+      track={thumbnail}
+    />
+  );
   return (
     <View style={styles.item}>
       <ListGroup>
+        {isStacked ? map : null}
         <ListRow
           actions={
             <IconButton
@@ -41,14 +55,7 @@ function SavedPlanRow({
               onPress={onOpenMenu}
             />
           }
-          leading={
-            <MapThumbnail
-              ellipse={ellipse}
-              kind="planned"
-              style={styles.thumbnail}
-              track={thumbnail}
-            />
-          }
+          leading={isStacked ? null : map}
           onPress={() => router.push({ params: { id }, pathname: "/plan/saved/[id]" })}
           subtitle={describeSavedPlan(summary, format)}
           title={name}
@@ -140,6 +147,7 @@ export function SavedPlansScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  banner: { height: 120 },
   item: { paddingBottom: Space.md },
   list: { paddingHorizontal: Space.lg, paddingVertical: Space.sm },
   thumbnail: { borderRadius: Radius.icon, height: 76, width: 76 },

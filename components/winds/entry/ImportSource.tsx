@@ -1,6 +1,6 @@
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { TextBox } from "@/components/forms/TextBox";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
@@ -8,6 +8,7 @@ import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Stacks";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { MAX_SOUNDING_LENGTH } from "@/domain/wind/parseSounding";
 import { useServices } from "@/hooks/useServices";
 import { formatByteCount } from "@/i18n/formatter";
@@ -15,6 +16,8 @@ import { windEntryText } from "@/i18n/windEntry";
 
 /** A text input becomes slow with more, so a longer text is shown as an attachment. */
 const MAX_EDITABLE_LENGTH = 20_000;
+/** Fits the four lines of the example at the standard text size. */
+const INPUT_HEIGHT = 120;
 const text = windEntryText.import;
 
 interface ImportSourceProps {
@@ -27,6 +30,7 @@ interface ImportSourceProps {
 export function ImportSource({ onChange, value }: ImportSourceProps): ReactNode {
   const { clipboard, pickers } = useServices();
   const [failure, setFailure] = useState<string | null>(null);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.body);
 
   async function readClipboard(): Promise<string | null> {
     const content = await clipboard.getText();
@@ -95,7 +99,7 @@ export function ImportSource({ onChange, value }: ImportSourceProps): ReactNode 
             onChange(content, content === "");
           }}
           placeholder={text.example}
-          style={styles.input}
+          style={{ height: INPUT_HEIGHT * fontScale }}
           value={value}
         />
       )}
@@ -103,4 +107,4 @@ export function ImportSource({ onChange, value }: ImportSourceProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 }, input: { maxHeight: 160 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

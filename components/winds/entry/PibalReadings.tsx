@@ -1,12 +1,13 @@
 import { useFormikContext } from "formik";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { NumberField } from "@/components/forms/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { Column, Fill, Row } from "@/components/ui/Stacks";
 import { Space, TouchTarget } from "@/constants/Layout";
+import { MAX_FONT_SCALE } from "@/constants/Typography";
 import { MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import { getPibalLayers } from "@/domain/wind/pibal";
 import { CALM_SPEED_MS } from "@/domain/wind/windTable";
@@ -24,12 +25,16 @@ import {
 
 const text = windEntryText.pibal;
 const FIELD_NAMES = ["azimuth", "elevation"] as const;
+/** Fits "20:00" at the standard text size. */
+const TIME_COLUMN_WIDTH = 48;
 
 /** A row for each reading, with the wind that it gives as soon as it is complete. */
 export function PibalReadings({ declinationDeg }: { declinationDeg: number }): ReactNode {
   const { setFieldValue, values } = useFormikContext<PibalValues>();
   const format = useFormatter();
   const sense = useWindPreferencesStore((state) => state.directionSense);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.large);
+  const timeColumn = { width: TIME_COLUMN_WIDTH * fontScale };
   const ascent = convertPibalValues(values, declinationDeg);
   const layers = ascent ? getPibalLayers({ ...ascent, groundM: 0, releasedAt: 0 }) : [];
   const rows = values.readings.map((_, index) => {
@@ -40,10 +45,15 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
   return (
     <ListGroup>
       <Row aria-hidden gap="sm" style={styles.reading}>
-        <View style={styles.timeColumn} />
+        <View style={timeColumn} />
         {FIELD_NAMES.map((name) => (
           <Fill key={name}>
-            <AppText color="secondaryText" variant="captionStrong">
+            <AppText
+              color="secondaryText"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+              testID="compact-text"
+              variant="captionStrong"
+            >
               {text[name]}
             </AppText>
           </Fill>
@@ -52,8 +62,14 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
       {rows.map(({ index, layer, time }) => (
         <Column gap="sm" key={time} style={styles.reading}>
           <Row gap="sm" style={styles.fields}>
-            <Row style={[styles.timeColumn, styles.time]}>
-              <AppText variant="bodyStrong">{time}</AppText>
+            <Row style={[timeColumn, styles.time]}>
+              <AppText
+                maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+                testID="compact-text"
+                variant="bodyStrong"
+              >
+                {time}
+              </AppText>
             </Row>
             {FIELD_NAMES.map((name) => (
               <Fill key={name}>
@@ -93,5 +109,4 @@ const styles = StyleSheet.create({
   fields: { alignItems: "flex-start" },
   reading: { padding: Space.md },
   time: { minHeight: TouchTarget.standard },
-  timeColumn: { minWidth: 44 },
 });
