@@ -8,35 +8,43 @@ import type { LatLon } from "@/domain/geo/position";
  * across the antimeridian is an ordinary one, and `y` is the latitude.
  */
 export interface PolygonIndex {
-  edges: Edge[];
+  /** Runs of consecutive vertices, each with one box in `tree`. */
+  chains: Vertex[][];
   originLon: number;
   tree: Flatbush;
 }
 
-type Edge = [x1: number, y1: number, x2: number, y2: number];
+interface Vertex {
+  x: number;
+  y: number;
+}
+
+/** Sorting the boxes takes most of the build, so the edges of a larger polygon share them. */
+const TARGET_CHAIN_COUNT = 500;
 
 const indexesByGeometry = new WeakMap<Polygon, PolygonIndex>();
 
 function createPolygonIndex({ coordinates: rings }: Polygon): PolygonIndex {
   const [[[originLon]]] = rings;
-  const edges = rings.flatMap((ring) =>
-    ring
-      .slice(1)
-      .map(
-        ([lon, lat], index): Edge => [
-          normalizeLongitude(ring[index][0] - originLon),
-          ring[index][1],
-          normalizeLongitude(lon - originLon),
-          lat,
-        ]
-      )
-  );
-  const tree = new Flatbush(edges.length);
-  for (const [x1, y1, x2, y2] of edges) {
-    tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
+  const chains: Vertex[][] = [];
+  for (const ring of rings) {
+    const vertices = ring.map((position) => ({
+      x: normalizeLongitude(position[0] - originLon),
+      y: position[1],
+    }));
+    const edgeCount = Math.ceil(ring.length / TARGET_CHAIN_COUNT);
+    for (let start = 0; start < ring.length - 1; start += edgeCount) {
+      chains.push(vertices.slice(start, start + edgeCount + 1));
+    }
+  }
+  const tree = new Flatbush(chains.length);
+  for (const chain of chains) {
+    const xs = chain.map(({ x }) => x);
+    const ys = chain.map(({ y }) => y);
+    tree.add(Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys));
   }
   tree.finish();
-  return { edges, originLon, tree };
+  return { chains, originLon, tree };
 }
 
 /** Built on first use for each geometry, which an edit of the zone's rule keeps. */
@@ -49,11 +57,18 @@ export function getPolygonIndex(geometry: Polygon): PolygonIndex {
 /** Applies the even-odd rule to a ray that runs east, so a position in a hole is outside. */
 export function polygonContains(polygon: PolygonIndex, { lat, lon }: LatLon): boolean {
   const x = normalizeLongitude(lon - polygon.originLon);
-  const crossedEdges = polygon.tree.search(x, lat, 180, lat, (edgeIndex) => {
-    const [x1, y1, x2, y2] = polygon.edges[edgeIndex];
-    return y1 > lat !== y2 > lat && x < x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1);
-  });
-  return crossedEdges.length % 2 === 1;
+  let isInside = false;
+  for (const chainIndex of polygon.tree.search(x, lat, 180, lat)) {
+    const chain = polygon.chains[chainIndex];
+    for (let index = 1; index < chain.length; index += 1) {
+      const { x: x1, y: y1 } = chain[index - 1];
+      const { x: x2, y: y2 } = chain[index];
+      if (y1 > lat !== y2 > lat && x < x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1)) {
+        isInside = !isInside;
+      }
+    }
+  }
+  return isInside;
 }
 
 /** Returns the fractions of the way from `from` to `to` at which the segment meets an edge, ascending. */
@@ -61,20 +76,24 @@ export function findEdgeCrossings(polygon: PolygonIndex, from: LatLon, to: LatLo
   const x = normalizeLongitude(from.lon - polygon.originLon);
   const dx = normalizeLongitude(to.lon - from.lon);
   const dy = to.lat - from.lat;
-  const edgeIndexes = polygon.tree.search(
+  const chainIndexes = polygon.tree.search(
     Math.min(x, x + dx),
     Math.min(from.lat, to.lat),
     Math.max(x, x + dx),
     Math.max(from.lat, to.lat)
   );
   const fractions: number[] = [];
-  for (const edgeIndex of edgeIndexes) {
-    const [x1, y1, x2, y2] = polygon.edges[edgeIndex];
-    const determinant = dx * (y2 - y1) - dy * (x2 - x1);
-    const segmentFraction = ((x1 - x) * (y2 - y1) - (y1 - from.lat) * (x2 - x1)) / determinant;
-    const edgeFraction = ((x1 - x) * dy - (y1 - from.lat) * dx) / determinant;
-    if (segmentFraction > 0 && segmentFraction < 1 && edgeFraction >= 0 && edgeFraction <= 1) {
-      fractions.push(segmentFraction);
+  for (const chainIndex of chainIndexes) {
+    const chain = polygon.chains[chainIndex];
+    for (let index = 1; index < chain.length; index += 1) {
+      const { x: x1, y: y1 } = chain[index - 1];
+      const { x: x2, y: y2 } = chain[index];
+      const determinant = dx * (y2 - y1) - dy * (x2 - x1);
+      const segmentFraction = ((x1 - x) * (y2 - y1) - (y1 - from.lat) * (x2 - x1)) / determinant;
+      const edgeFraction = ((x1 - x) * dy - (y1 - from.lat) * dx) / determinant;
+      if (segmentFraction > 0 && segmentFraction < 1 && edgeFraction >= 0 && edgeFraction <= 1) {
+        fractions.push(segmentFraction);
+      }
     }
   }
   return fractions.sort((a, b) => a - b);
