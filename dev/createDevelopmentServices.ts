@@ -3,7 +3,7 @@ import { unavailableBilling } from "@/services/billing";
 import type { AppLifecycle, Services } from "@/services/services";
 import type { KeyValueStorage, TokenStore } from "@/services/storage";
 import { leafletMap } from "./map/leafletMap";
-import { getSimulatedTime, useSimulatorStore } from "./simulator";
+import { getSimulatedMonotonicMillis, getSimulatedTime, useSimulatorStore } from "./simulator";
 import { createRecordedAlerts } from "./standIns/alerts";
 import { fakeBilling } from "./standIns/billing";
 import { browserFiles } from "./standIns/browserFiles";
@@ -51,7 +51,7 @@ export function createDevelopmentServices(): Services {
     alerts: createRecordedAlerts(),
     billing: useSimulatorStore.getState().hasBilling ? fakeBilling : unavailableBilling,
     clipboard: recordedClipboard,
-    clock: { getTime: getSimulatedTime },
+    clock: { getMonotonicMillis: getSimulatedMonotonicMillis, getTime: getSimulatedTime },
     createId: () => crypto.randomUUID(),
     files: browserFiles,
     lifecycle,

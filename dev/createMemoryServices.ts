@@ -53,7 +53,7 @@ export function createMemoryServices(overrides: Partial<Services> = {}): Service
       restore: rejectOffline,
     },
     clipboard: { getText: () => Promise.resolve(""), setText: ignoreCall },
-    clock: { getTime: () => Date.UTC(2026, 5, 14, 5) },
+    clock: { getMonotonicMillis: () => 0, getTime: () => Date.UTC(2026, 5, 14, 5) },
     createId: () => randomUUID(),
     // Jest and the benchmark bundler turn an imported asset into its path.
     files: createMemoryFiles({

@@ -63,6 +63,19 @@ export function getSimulatedTime(): EpochMillis {
   return Date.now() + useSimulatorStore.getState().clockOffsetMillis;
 }
 
+/** The part of `clockOffsetMillis` that was set in this page, and did not pass as time. */
+let clockChangeMillis = 0;
+
+export function getSimulatedMonotonicMillis(): number {
+  return getSimulatedTime() - clockChangeMillis;
+}
+
+/** Sets the clock by `shiftMillis` while no time passes. */
+export function shiftClock(shiftMillis: number): void {
+  clockChangeMillis += shiftMillis;
+  advanceClock(shiftMillis);
+}
+
 export function advanceClock(durationMillis: number): void {
   useSimulatorStore.setState((state) => ({
     clockOffsetMillis: state.clockOffsetMillis + durationMillis,

@@ -11,6 +11,8 @@ import type { KeyValueStorage, TokenStore } from "./storage";
 import type { Unsubscribe } from "./subscription";
 
 export interface Clock {
+  /** Counts from an arbitrary origin, also while the phone sleeps. Setting the clock does not affect it. */
+  getMonotonicMillis: () => number;
   getTime: () => EpochMillis;
 }
 

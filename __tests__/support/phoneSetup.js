@@ -12,6 +12,16 @@ jest.mock("react-native-keychain", () => ({
   setGenericPassword: jest.fn(() => Promise.resolve(true)),
 }));
 
+jest.mock("expo", () => {
+  const expo = jest.requireActual("expo");
+  const monotonicClock = { getMillis: () => Math.round(performance.now()) };
+  return {
+    ...expo,
+    requireNativeModule: (name) =>
+      name === "MonotonicClock" ? monotonicClock : expo.requireNativeModule(name),
+  };
+});
+
 jest.mock("react-native-maps", () => {
   const { View } = require("react-native");
   return {

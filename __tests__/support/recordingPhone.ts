@@ -9,7 +9,7 @@ import { createFix, START_TIME } from "./flightTracks";
 /** A phone whose clock, lifecycle and disk a test controls, and whose alerts it can read. */
 export async function createRecordingPhone() {
   const base = createMemoryServices();
-  const state = { isDiskFull: false, isForeground: true, now: START_TIME };
+  const state = { clockErrorMillis: 0, isDiskFull: false, isForeground: true, now: START_TIME };
   const rejectWhenFull = (write) => (path, content) =>
     state.isDiskFull ? Promise.reject(new Error("No space left on device")) : write(path, content);
   const alerts = {
@@ -23,7 +23,7 @@ export async function createRecordingPhone() {
     services: {
       ...base,
       alerts,
-      clock: { getTime: () => state.now },
+      clock: { getMonotonicMillis: () => state.now - state.clockErrorMillis - START_TIME, getTime: () => state.now },
       files: {
         ...base.files,
         appendText: rejectWhenFull(base.files.appendText),
@@ -38,6 +38,11 @@ export async function createRecordingPhone() {
         phone.services,
         points.map((point) => createFix(point, overrides))
       );
+    },
+    /** Sets the phone's clock to `errorMillis` ahead of `trueTime`. */
+    setTime(trueTime, errorMillis = 0) {
+      state.clockErrorMillis = errorMillis;
+      state.now = trueTime + errorMillis;
     },
     /** The titles of the notifications that were shown at once, not scheduled. */
     getAlertTitles: () =>

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import {
-  advanceClock,
+  shiftClock,
   getSimulatedTime,
   updateSimulator,
   useSimulatorStore,
@@ -122,7 +122,7 @@ export function setTargetHeight(targetHeightM: number): void {
 /** Changes the phone's clock, and the time of the fixes with it, while no time passes for the balloon. */
 export function shiftPhoneClock(shiftMillis: number): Promise<void> {
   return runExclusively(() => {
-    advanceClock(shiftMillis);
+    shiftClock(shiftMillis);
     receivingSince += shiftMillis;
     useSimulatedBalloonStore.setState(({ position }) => ({
       position: position && shiftTime(position, shiftMillis),

@@ -18,6 +18,8 @@ export interface ClockLag {
 }
 
 export interface ClockContext {
+  /** A change of the phone's clock that the monotonic clock shows and the flight lacks, or 0. */
+  clockJumpMillis: number;
   isAirborne: boolean;
   /** The newest stored fix. */
   lastPoint: TrackPoint | undefined;
@@ -43,11 +45,11 @@ const MIN_DRIFT_SPEED_MS = 1;
 const MIN_DRIFT_MILLIS = 500;
 const MAX_DRIFT_MILLIS = 15_000;
 
-/** Splits `fixes`, in delivery order, wherever their time runs backwards. */
-export function splitAtTimeReversals(fixes: readonly LocationFix[]): LocationFix[][] {
+/** Splits `fixes`, in delivery order, wherever their time runs backwards or has a gap. */
+export function splitAtTimeJumps(fixes: readonly LocationFix[]): LocationFix[][] {
   const runs: LocationFix[][] = [];
   for (const [index, fix] of fixes.entries()) {
-    if (index === 0 || fix.t < fixes[index - 1].t) {
+    if (index === 0 || fix.t < fixes[index - 1].t || isGap(fixes[index - 1], fix)) {
       runs.push([]);
     }
     runs.at(-1)?.push(fix);
@@ -56,11 +58,12 @@ export function splitAtTimeReversals(fixes: readonly LocationFix[]): LocationFix
 }
 
 /** Returns whether `fixes` lie in the future although the phone's clock was not set back. */
-export function isMisdated(fixes: readonly LocationFix[], { lastPoint, now }: ClockContext) {
+export function isMisdated(fixes: readonly LocationFix[], context: ClockContext) {
+  const { clockJumpMillis, lastPoint, now } = context;
   const { first, last } = getEndpoints(fixes);
   const followsTrack =
     lastPoint && (now < lastPoint.t - MAX_CLOCK_SKEW_MILLIS || !isGap(lastPoint, first));
-  return last.t > now + MAX_CLOCK_SKEW_MILLIS && !followsTrack;
+  return last.t > Math.max(now, now - clockJumpMillis) + MAX_CLOCK_SKEW_MILLIS && !followsTrack;
 }
 
 /** Returns the part of the gap before `fix` that a drifting balloon cannot have spent, or 0. */
@@ -75,8 +78,8 @@ function measureForwardJumpMillis(lastPoint: TrackPoint, fix: LocationFix): numb
     : 0;
 }
 
-/** Returns the change of a clock that also dates `fixes`, or 0. */
-function measureJumpMillis(fixes: readonly LocationFix[], context: ClockContext): number {
+/** Returns the change of a clock that also dates `fixes`, or 0, as far as the track alone shows it. */
+function estimateJumpMillis(fixes: readonly LocationFix[], context: ClockContext): number {
   const { isAirborne, lastPoint, now, startedAt } = context;
   const { first, last } = getEndpoints(fixes);
   const latestTime = lastPoint?.t ?? startedAt;
@@ -92,11 +95,15 @@ export function detectClockChange(
   fixes: readonly LocationFix[],
   context: ClockContext
 ): ClockChange {
-  const { lastPoint, now, unconfirmedLag } = context;
+  const { clockJumpMillis, lastPoint, now, unconfirmedLag } = context;
   const { t } = getEndpoints(fixes).last;
   const lagMillis = now - t;
+  const isOnChangedClock = Math.abs(lagMillis) < Math.abs(lagMillis - clockJumpMillis);
+  if (isOnChangedClock) {
+    return { ...NO_CHANGE, flightShiftMillis: clockJumpMillis };
+  }
   if (Math.abs(lagMillis) <= MAX_CLOCK_SKEW_MILLIS) {
-    return { ...NO_CHANGE, flightShiftMillis: measureJumpMillis(fixes, context) };
+    return { ...NO_CHANGE, flightShiftMillis: estimateJumpMillis(fixes, context) };
   }
   if (
     !unconfirmedLag ||

@@ -7,7 +7,7 @@ export function shiftTime<Item extends { t: EpochMillis }>(item: Item, shiftMill
   return { ...item, t: item.t + shiftMillis };
 }
 
-/** An entry that was logged after the clock change already has the new time, so none passes `now`. */
+/** An entry that a restarted app logged after the change already has the new time, so none passes `now`. */
 export function shiftFlightTimes(flight: Flight, shiftMillis: number, now: EpochMillis): Flight {
   const { events, startedAt, takeoffAt, timeOffsetMillis } = flight;
   return {

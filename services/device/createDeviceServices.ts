@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { unavailableBilling } from "@/services/billing";
 import type { Services } from "@/services/services";
 import { createDeviceAlerts } from "./alerts";
+import { deviceClock } from "./clock";
 import { deviceClipboard, deviceLinks, devicePickers, deviceSharing } from "./exchange";
 import { deviceFiles } from "./files";
 import { deviceLifecycle } from "./lifecycle";
@@ -25,7 +26,7 @@ export function createDeviceServices(): Services {
     alerts: createDeviceAlerts(),
     billing: unavailableBilling,
     clipboard: deviceClipboard,
-    clock: { getTime: () => Date.now() },
+    clock: deviceClock,
     createId: randomUUID,
     files: deviceFiles,
     lifecycle: deviceLifecycle,

@@ -6,6 +6,8 @@ import type { EpochMillis } from "@/domain/time/epoch";
 import type { Services } from "@/services/services";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { scheduleReserveAlert } from "./flightAlerts";
+import { getClockOrigin } from "@/services/clockOrigin";
+import { measureClockJumpMillis } from "./flightClock";
 import type { RecordingSession } from "./session";
 
 async function shiftSession(services: Services, session: RecordingSession, shiftMillis: number) {
@@ -33,11 +35,15 @@ export async function applyClockChange(
   const { clockOffsetMillis, startedAt } = recorder.flight;
   const fixes = receivedFixes.map((fix) => shiftTime(fix, clockOffsetMillis));
   const { isAirborne, track } = recorder;
-  const context = { isAirborne, lastPoint: track.at(-1), now, startedAt, unconfirmedLag };
+  const clockJumpMillis = measureClockJumpMillis(services, session);
+  const context = { clockJumpMillis, isAirborne, lastPoint: track.at(-1), now, startedAt, unconfirmedLag };
   const change = detectClockChange(fixes, context);
   session.unconfirmedLag = change.unconfirmedLag;
   if (change.flightShiftMillis !== 0) {
     await shiftSession(services, session, change.flightShiftMillis);
+  }
+  if (change.unconfirmedLag === null) {
+    session.clockOrigin = getClockOrigin(services.clock);
   }
   if (change.fixShiftMillis !== 0) {
     await recorder.updateFlight({ clockOffsetMillis: clockOffsetMillis + change.fixShiftMillis });

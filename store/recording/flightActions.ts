@@ -16,6 +16,7 @@ import { requestLocationPermission } from "@/store/useLocationStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { useWindObservationStore } from "@/store/useWindObservationStore";
 import { cancelAlerts, requestAlertPermission, scheduleReserveAlert } from "./flightAlerts";
+import { getFlightTime } from "./flightClock";
 import { createSession, updateSession, updateSlot } from "./session";
 
 export interface FlightSetup {
@@ -88,8 +89,8 @@ export async function dismissLandingPrompt(services: Services): Promise<void> {
 
 /** Ends the recording. The flight then waits to be saved, discarded or continued. */
 export async function markLanding(services: Services): Promise<void> {
-  await updateSession(services, async ({ recorder }) => {
-    await recorder.markLanding(services.clock.getTime());
+  await updateSession(services, async (session) => {
+    await session.recorder.markLanding(getFlightTime(services, session));
     useRecordingStore.setState({ hazards: [], isSignalPoor: false });
     // The last entry's toast would offer its undo for a flight that has ended.
     dismissToast();

@@ -1,4 +1,4 @@
-import { splitAtTimeReversals } from "@/domain/recording/clockChanges";
+import { splitAtTimeJumps } from "@/domain/recording/clockChanges";
 import {
   BACKGROUND_INTERVAL_MILLIS,
   createTrackPoint,
@@ -56,7 +56,7 @@ export async function recordFixes(
   if (flight.state !== "recording") {
     return;
   }
-  for (const run of splitAtTimeReversals(fixes)) {
+  for (const run of splitAtTimeJumps(fixes)) {
     await storeFixes(services, session, await applyClockChange(services, session, run, receivedAt));
   }
   if (recorder.hasUnsavedData && !hasUnsavedData) {

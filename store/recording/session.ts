@@ -14,6 +14,8 @@ import { useRecordingStore } from "@/store/useRecordingStore";
 
 /** The flight in progress, with what this process has loaded and announced for it. */
 export interface RecordingSession {
+  /** `getClockOrigin` when the flight last agreed with the clock. Null before this process has a fix. */
+  clockOrigin: EpochMillis | null;
   forecastRequestedAt: EpochMillis;
   hazardHistory: HazardHistory;
   isReserveAnnounced: boolean;
@@ -48,6 +50,7 @@ export function getSession(services: Services): RecordingSession | null {
 export function createSession(recorder: FlightRecorder): RecordingSession {
   const { flight, track } = recorder;
   return {
+    clockOrigin: null,
     forecastRequestedAt: 0,
     hazardHistory: {},
     // A crossing before the last stored fix was announced by the process that stored that fix.

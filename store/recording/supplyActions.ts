@@ -12,6 +12,7 @@ import type { Services } from "@/services/services";
 import { getFormatter } from "@/store/usePreferencesStore";
 import { useSupplyEntryStore } from "@/store/useSupplyEntryStore";
 import { checkReserve, raiseAlert, scheduleReserveAlert } from "./flightAlerts";
+import { getFlightTime } from "./flightClock";
 import { type RecordingSession, updateSession } from "./session";
 
 async function replaceEvents(
@@ -34,7 +35,7 @@ export function logSupplyEntry(
     const { events, profile } = session.recorder.flight;
     const before = profile ? getSupplies(profile, events) : [];
     const supply = before.find(({ id }) => id === supplyId);
-    const result = supply ? createSupplyEvent(supply, entry, services.clock.getTime()) : null;
+    const result = supply ? createSupplyEvent(supply, entry, getFlightTime(services, session)) : null;
     if (!(profile && result?.status === "accepted")) {
       return result;
     }

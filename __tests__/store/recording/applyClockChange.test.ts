@@ -2,6 +2,7 @@ import { getEndurance } from "@/domain/consumables/endurance";
 import { getDestination } from "@/domain/geo/geodesy";
 import { shiftTime } from "@/domain/recording/timeShift";
 import { readTrack } from "@/services/flights/trackFile";
+import { markLanding } from "@/store/recording/flightActions";
 import { recordFixes } from "@/store/recording/recordFixes";
 import { updateSession } from "@/store/recording/session";
 import { logSupplyEntry } from "@/store/recording/supplyActions";
@@ -30,7 +31,7 @@ function recordBatch({ services, state }, fixes) {
 /** Delivers each point when it is taken. Both offsets are from the true time. */
 async function deliverEach(phone, points, { phoneMillis = 0, receiverMillis = 0 } = {}) {
   for (const point of points) {
-    phone.state.now = point.t + phoneMillis;
+    phone.setTime(point.t, phoneMillis);
     await recordBatch(phone, [createFix(point, { t: point.t + receiverMillis })]);
   }
 }
@@ -93,16 +94,59 @@ describe.each([
   });
 });
 
-test("a batch that spans the change loses no fix", async () => {
+describe.each([
+  ["back an hour", -HOUR_MILLIS, 600_000],
+  ["back an hour", -HOUR_MILLIS, 2 * HOUR_MILLIS],
+  ["forward an hour", HOUR_MILLIS, 600_000],
+  ["forward an hour", HOUR_MILLIS, 2 * HOUR_MILLIS],
+])("with the clock set %s (%d ms) during a GPS outage of %d ms", (_change, phoneMillis, outageMillis) => {
+  const laterPoints = TRACK.slice(CHANGE_INDEX).map((point) => ({
+    ...shiftTime(point, outageMillis),
+    ...getDestination(point, 90, 1000),
+  }));
+
+  test.each([
+    ["GPS time", 0],
+    ["that clock", phoneMillis],
+  ])("the gap keeps its length when fixes are dated by %s", async (_source, receiverMillis) => {
+    const phone = await startFlight();
+    await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis });
+    expect(await readStoredTimes(phone)).toEqual(
+      getTimes([...TRACK.slice(0, CHANGE_INDEX), ...laterPoints], phoneMillis)
+    );
+  });
+
+  test("a fuel entry from the outage moves once", async () => {
+    const phone = await startFlight();
+    const entryTime = laterPoints[0].t - 60_000;
+    phone.setTime(entryTime, phoneMillis);
+    await logSupplyEntry(phone.services, "tank-1", { mode: "used", value: 2 });
+    await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis: phoneMillis });
+    expect(getState().flight.events.at(-1).t).toBe(entryTime + phoneMillis);
+  });
+});
+
+test.each([-HOUR_MILLIS, HOUR_MILLIS])(
+  "a landing marked without GPS after a clock change of %d ms has the true duration",
+  async (phoneMillis) => {
+    const phone = await startFlight();
+    const landingTime = TRACK[CHANGE_INDEX].t + 600_000;
+    phone.setTime(landingTime, phoneMillis);
+    await markLanding(phone.services);
+    expect(getState().summary.durationMillis).toBe(landingTime - getState().flight.takeoffAt);
+  }
+);
+
+test.each([-HOUR_MILLIS, HOUR_MILLIS])("a batch that spans a change of %d ms loses no fix", async (phoneMillis) => {
   const phone = await startFlight();
-  const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) => shiftTime(point, -HOUR_MILLIS));
-  phone.state.now = laterPoints.at(-1).t;
+  const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) => shiftTime(point, phoneMillis));
+  phone.setTime(TRACK.at(-1).t, phoneMillis);
   const batch = [...TRACK.slice(CHANGE_INDEX, CHANGE_INDEX + 10), ...laterPoints];
   await recordBatch(
     phone,
     batch.map((point) => createFix(point))
   );
-  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, -HOUR_MILLIS));
+  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, phoneMillis));
 });
 
 test("a clock that is set back before the first fix loses no fix", async () => {
