@@ -165,7 +165,7 @@ describe("with a plan, a saved flight and an account", () => {
     ["/fly", "Blue Heron"],
     ["/logbook", "Morning flight"],
     ["/logbook/flight", "Morning flight"],
-    ["/edit-flight?flightId=flight", "Name and notes"],
+    ["/edit-flight?flightId=flight", "Edit flight"],
     ["/account", ACCOUNT.email],
     ["/groups", "Summer meet"],
     ["/groups/group", "Summer meet"],

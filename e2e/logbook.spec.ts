@@ -47,6 +47,22 @@ test("an imported flight is shown in its own time zone, and is not imported twic
   await tapReplayChart(phone, 0.99);
   await expect(getInstrument(phone, "Time")).toHaveAccessibleName("Time: 07:30:00");
   expect(Number(await getReplayLatitude(phone))).toBeCloseTo(35.136, 3);
+
+  await test.step("a corrected landing time counts in the flight, the totals and the CSV", async () => {
+    await phone.tap("Edit flight");
+    await phone.getField("Landing time").fill("6.50");
+    await phone.tap("Save");
+    await expect(phone.getText("Must be after the take-off")).toBeVisible();
+    await phone.getField("Landing time").fill("7.45");
+    await phone.tap("Save");
+    await expect(phone.getText(/07:00 – 07:45 MDT.*Times corrected/s)).toBeVisible();
+    await phone.tap("Back");
+    await expect(getInstrument(phone, "Time aloft")).toHaveAccessibleName("Time aloft: 45 min");
+    await phone.tap("Export logbook as CSV");
+    await expect
+      .poll(async () => (await phone.getOutputs("file")).at(-1)?.content)
+      .toContain('"2025-10-04 07:00","2025-10-04 07:45"');
+  });
 });
 
 test("a flight is renamed, found, exported and deleted", async ({ phone }) => {
@@ -54,7 +70,7 @@ test("a flight is renamed, found, exported and deleted", async ({ phone }) => {
   await phone.run("addSampleFlight", { ageDays: 2, name: "Lake crossing" });
   await phone.run("addSampleFlight", { name: "Checkride" });
   await phone.tap(/Checkride/);
-  await phone.tap("Edit name and notes");
+  await phone.tap("Edit flight");
   await phone.getField("Name").fill("A & B");
   await phone.getField("Notes").fill("=Landed at Müller’s farm");
   await phone.tap("Save");

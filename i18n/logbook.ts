@@ -1,4 +1,5 @@
 import moment from "moment-timezone";
+import { MAX_FLIGHT_DAY_COUNT } from "@/domain/logbook/correctedTimes";
 import { getLaunchTimeZone } from "@/domain/logbook/flightList";
 import type { FlightSummary } from "@/domain/recording/flightSummary";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
@@ -66,6 +67,7 @@ export const logbookText = {
     distance: "Distance",
     highest: "Highest MSL",
     sources: { recorded: null, imported: "Imported", recovered: "Recovered from its track" },
+    corrected: "Times corrected",
     missing: {
       title: "This flight isn’t in your logbook",
       body: "It may have been deleted, or it was recorded on another phone.",
@@ -123,8 +125,23 @@ export const logbookText = {
   showAll: (count: number): string => `Show all ${formatNumber(count)}`,
   notes: { title: "Notes", add: "Add notes", hint: "Passengers, weather, landowner" },
   edit: {
-    title: "Name and notes",
-    action: "Edit name and notes",
+    title: "Edit flight",
+    action: "Edit flight",
+    times: "Times",
+    fields: {
+      takeoffAt: { date: "Take-off date", time: "Take-off time" },
+      landedAt: { date: "Landing date", time: "Landing time" },
+    },
+    timesHint: (zone: string): string =>
+      `Local time at the launch (${zone}). A correction counts in your logbook. The track, its distance and what your groups see stay as recorded.`,
+    restoreTimes: "Use the recorded times",
+    timeErrors: {
+      invalid: "Enter a time, such as 06:45",
+      skipped: "The clocks skip this time on that day",
+      future: "This is in the future",
+      order: "Must be after the take-off",
+      tooLong: `Must be within ${MAX_FLIGHT_DAY_COUNT} days of the take-off`,
+    },
     name: "Name",
     nameHint: "Optional",
     failed: "Your changes aren’t saved yet. The phone may be full: free some space and save again.",

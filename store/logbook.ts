@@ -1,5 +1,9 @@
-import type { Flight } from "@/domain/recording/flight";
-import { deleteFlight, readSavedFlight, updateSavedFlight } from "@/services/flights/savedFlights";
+import {
+  deleteFlight,
+  type FlightEdits,
+  readSavedFlight,
+  updateSavedFlight,
+} from "@/services/flights/savedFlights";
 import type { Services } from "@/services/services";
 import { deleteSharedCopy, renameSharedCopy } from "./account/sharedCopies";
 import { queryClient } from "./queryClient";
@@ -13,10 +17,10 @@ export function refetchLogbook(): Promise<void> {
 export async function editLogbookFlight(
   services: Services,
   flightId: string,
-  { name, notes }: Pick<Flight, "name" | "notes">
+  { correctedTimes, name, notes }: FlightEdits
 ): Promise<void> {
   const previous = await readSavedFlight(services.files, flightId);
-  const changes = { name: name.trim(), notes: notes.trim() };
+  const changes = { correctedTimes, name: name.trim(), notes: notes.trim() };
   await updateSavedFlight(services.files, flightId, changes);
   if (changes.name !== previous?.flight.name) {
     renameSharedCopy(services, flightId);

@@ -23,7 +23,10 @@ export async function createRecordingPhone() {
     services: {
       ...base,
       alerts,
-      clock: { getMonotonicMillis: () => state.now - state.clockErrorMillis - START_TIME, getTime: () => state.now },
+      clock: {
+        getMonotonicMillis: () => state.now - state.clockErrorMillis - START_TIME,
+        getTime: () => state.now,
+      },
       files: {
         ...base.files,
         appendText: rejectWhenFull(base.files.appendText),

@@ -1,10 +1,5 @@
 import pLimit from "p-limit";
-import {
-  shiftClock,
-  getSimulatedTime,
-  updateSimulator,
-  useSimulatorStore,
-} from "@/dev/simulator";
+import { getSimulatedTime, shiftClock, updateSimulator, useSimulatorStore } from "@/dev/simulator";
 import { emitFixes } from "@/dev/standIns/location";
 import { PROFILE_DEFAULTS } from "@/domain/balloon/profileDefaults";
 import { reverseDirection } from "@/domain/geo/angles";

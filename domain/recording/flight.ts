@@ -19,12 +19,19 @@ export interface PlannedFlight {
   track: TimedPosition[];
 }
 
+export interface FlightTimes {
+  landedAt: EpochMillis;
+  takeoffAt: EpochMillis;
+}
+
 /** Everything about a flight except its track, which has a file of its own. */
 export interface Flight {
   /** Added to every GPS altitude, so that the launch point reads its known elevation. */
   altitudeOffsetM: number;
   /** How far the phone's clock is ahead of the receiver's. Added to the time of every new fix. */
   clockOffsetMillis: number;
+  /** The pilot's own times for the logbook, or null for the recorded ones. The track keeps its times. */
+  correctedTimes: FlightTimes | null;
   /** The touchdown, or the end of a recording that had none. Null while recording. */
   endedAt: EpochMillis | null;
   events: ConsumableEvent[];
@@ -65,10 +72,20 @@ export function createPlannedFlight(
   return { altitudeSteps, durationMin, track };
 }
 
+/** Returns the times that delimit the flown part of the track. A flight without an end needs `points`. */
+export function getRecordedTimes(
+  flight: Flight,
+  points: readonly TimedPosition[] = []
+): FlightTimes {
+  const takeoffAt = flight.takeoffAt ?? flight.startedAt;
+  return { landedAt: flight.endedAt ?? points.at(-1)?.t ?? takeoffAt, takeoffAt };
+}
+
 export function createFlight(fields: Pick<Flight, "id" | "startedAt"> & Partial<Flight>): Flight {
   return {
     altitudeOffsetM: 0,
     clockOffsetMillis: 0,
+    correctedTimes: null,
     endedAt: null,
     events: [],
     isPremium: false,

@@ -6,7 +6,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import { forEachInSteps } from "@/domain/tasks/forEachInSteps";
 import { runTask, type Task } from "@/domain/tasks/task";
 import type { EpochMillis } from "@/domain/time/epoch";
-import type { Flight } from "./flight";
+import { type Flight, type FlightTimes, getRecordedTimes } from "./flight";
 import type { TimedPosition } from "./trackPoint";
 import { findIndexAtTime } from "./trackWindow";
 
@@ -16,7 +16,7 @@ export interface FlightSummary {
   balloonType: BalloonType | null;
   /** Along the track. A gap counts as a straight line. */
   distanceM: number;
-  /** From `startedAt` to the touchdown. */
+  /** From `startedAt` to the landing. Both follow the flight's `correctedTimes`. */
   durationMillis: number;
   id: string;
   /** Null for a flight without fixes. */
@@ -72,22 +72,28 @@ function createThumbnail(points: readonly TimedPosition[]): LatLon[] {
   }));
 }
 
+export function summarizeTimes({
+  landedAt,
+  takeoffAt,
+}: FlightTimes): Pick<FlightSummary, "durationMillis" | "startedAt"> {
+  return { durationMillis: Math.max(0, landedAt - takeoffAt), startedAt: takeoffAt };
+}
+
 /** Summarizes the part of `points` between the take-off and the touchdown. */
 export function* createSummaryTask(
   flight: Flight,
   points: readonly TimedPosition[]
 ): Task<FlightSummary> {
-  const startedAt = flight.takeoffAt ?? flight.startedAt;
-  const endedAt = flight.endedAt ?? points.at(-1)?.t ?? startedAt;
+  const recordedTimes = getRecordedTimes(flight, points);
   const flownPoints = points.slice(
-    findIndexAtTime(points, startedAt - 1) + 1,
-    findIndexAtTime(points, endedAt) + 1
+    findIndexAtTime(points, recordedTimes.takeoffAt - 1) + 1,
+    findIndexAtTime(points, recordedTimes.landedAt) + 1
   );
   return {
+    ...summarizeTimes(flight.correctedTimes ?? recordedTimes),
     balloonName: flight.profile?.name ?? null,
     balloonType: flight.profile?.type ?? null,
     distanceM: Math.round(yield* measureDistanceM(flownPoints)),
-    durationMillis: Math.max(0, endedAt - startedAt),
     id: flight.id,
     maxAltitudeM:
       flownPoints.length > 0
@@ -97,7 +103,6 @@ export function* createSummaryTask(
     notes: flight.notes,
     pointCount: points.length,
     source: flight.source,
-    startedAt,
     thumbnail: createThumbnail(flownPoints),
     usedKg: getUsedKg(flight),
   };

@@ -54,7 +54,7 @@ test("flight detail", async ({ phone }) => {
   await tapReplayChart(phone, 0.55);
   await expect(phone.getButton("Undo")).toBeHidden();
   await captureScreen(phone, "logbook-flight");
-  await phone.tap("Edit name and notes");
+  await phone.tap("Edit flight");
   await phone
     .getField("Notes")
     .fill("Calm launch, a good right turn above 500 m. Stand-up landing on stubble.");

@@ -1,3 +1,4 @@
+import { getRecordedTimes } from "@/domain/recording/flight";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import { commonText } from "@/i18n/common";
 import { groupsText } from "@/i18n/groups";
@@ -42,16 +43,17 @@ export async function publishFlight(connection: Connection, flightId: string): P
   const shares = await unwrapResponse(api.GET("/flights/{flightId}/shares", { params }));
   const trackId =
     shares.trackId ?? (await uploadTrack(connection, await readTrack(services.files, flight)));
-  const { balloonName, balloonType, distanceM, durationMillis, maxAltitudeM, name, startedAt } =
-    summary;
+  const { balloonName, balloonType, distanceM, maxAltitudeM, name } = summary;
+  // Members replay the track between these times, so they are never the corrected ones.
+  const { landedAt, takeoffAt } = getRecordedTimes(flight);
   const body = {
     balloonName,
     balloonType,
     distanceM,
-    endedAt: startedAt + durationMillis,
+    endedAt: landedAt,
     maxAltitudeM,
     name,
-    startedAt,
+    startedAt: takeoffAt,
     trackId,
   };
   await unwrapResponse(api.PUT("/flights/{flightId}", { body, params }));

@@ -1,4 +1,5 @@
 import { createReplayTask, type Replay } from "@/domain/logbook/replay";
+import { getRecordedTimes } from "@/domain/recording/flight";
 import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
 import type { SavedFlight } from "./savedFlights";
@@ -7,9 +8,9 @@ import { readTrack } from "./trackFile";
 /** Resolves to null for a flight with fewer than two fixes. */
 export async function readReplay(
   files: FileStore,
-  { flight, summary }: SavedFlight
+  { flight }: SavedFlight
 ): Promise<Replay | null> {
-  const { durationMillis, startedAt } = summary;
   const track = await readTrack(files, flight);
-  return runTaskInSlices(createReplayTask(track, startedAt, startedAt + durationMillis));
+  const { landedAt, takeoffAt } = getRecordedTimes(flight, track);
+  return runTaskInSlices(createReplayTask(track, takeoffAt, landedAt));
 }

@@ -1,7 +1,11 @@
 /** Each saved flight has its own directory. The index repeats their summaries and can be rebuilt. */
 import pLimit from "p-limit";
-import type { Flight } from "@/domain/recording/flight";
-import { createSummaryTask, type FlightSummary } from "@/domain/recording/flightSummary";
+import { type Flight, getRecordedTimes } from "@/domain/recording/flight";
+import {
+  createSummaryTask,
+  type FlightSummary,
+  summarizeTimes,
+} from "@/domain/recording/flightSummary";
 import type { TrackPoint } from "@/domain/recording/trackPoint";
 import type { FileStore } from "@/services/files";
 import { runTaskInSlices } from "@/services/runTaskInSlices";
@@ -19,6 +23,8 @@ export interface SavedFlight {
   flight: Flight;
   summary: FlightSummary;
 }
+
+export type FlightEdits = Pick<Flight, "correctedTimes" | "name" | "notes">;
 
 const FLIGHT_ID_PATTERN = /^[\w-]+$/;
 
@@ -130,16 +136,18 @@ export async function importFlight(
 export function updateSavedFlight(
   files: FileStore,
   flightId: string,
-  changes: Partial<Pick<Flight, "name" | "notes">>
+  changes: Partial<FlightEdits>
 ): Promise<SavedFlight> {
   return runExclusively(async () => {
     const saved = await readSavedFlight(files, flightId);
     if (!saved) {
       throw new Error(`No saved flight has flightId "${flightId}".`);
     }
+    const flight = { ...saved.flight, ...changes };
+    const times = summarizeTimes(flight.correctedTimes ?? getRecordedTimes(flight));
     return writeSavedFlight(files, {
-      flight: { ...saved.flight, ...changes },
-      summary: { ...saved.summary, ...changes },
+      flight,
+      summary: { ...saved.summary, ...times, name: flight.name, notes: flight.notes },
     });
   });
 }

@@ -3,10 +3,10 @@ import { sortFixes } from "@/domain/recording/fixFilter";
 import type { LocationFix } from "@/domain/recording/locationFix";
 import { shiftTime } from "@/domain/recording/timeShift";
 import type { EpochMillis } from "@/domain/time/epoch";
+import { getClockOrigin } from "@/services/clockOrigin";
 import type { Services } from "@/services/services";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { scheduleReserveAlert } from "./flightAlerts";
-import { getClockOrigin } from "@/services/clockOrigin";
 import { measureClockJumpMillis } from "./flightClock";
 import type { RecordingSession } from "./session";
 
@@ -36,7 +36,14 @@ export async function applyClockChange(
   const fixes = receivedFixes.map((fix) => shiftTime(fix, clockOffsetMillis));
   const { isAirborne, track } = recorder;
   const clockJumpMillis = measureClockJumpMillis(services, session);
-  const context = { clockJumpMillis, isAirborne, lastPoint: track.at(-1), now, startedAt, unconfirmedLag };
+  const context = {
+    clockJumpMillis,
+    isAirborne,
+    lastPoint: track.at(-1),
+    now,
+    startedAt,
+    unconfirmedLag,
+  };
   const change = detectClockChange(fixes, context);
   session.unconfirmedLag = change.unconfirmedLag;
   if (change.flightShiftMillis !== 0) {

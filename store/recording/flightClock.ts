@@ -5,7 +5,10 @@ import type { Services } from "@/services/services";
 import type { RecordingSession } from "./session";
 
 /** Returns the change of the phone's clock that the flight has not followed yet, or 0. */
-export function measureClockJumpMillis({ clock }: Services, { clockOrigin }: RecordingSession): number {
+export function measureClockJumpMillis(
+  { clock }: Services,
+  { clockOrigin }: RecordingSession
+): number {
   const jumpMillis = clockOrigin === null ? 0 : getClockOrigin(clock) - clockOrigin;
   return Math.abs(jumpMillis) > MAX_CLOCK_SKEW_MILLIS ? jumpMillis : 0;
 }

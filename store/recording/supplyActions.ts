@@ -35,7 +35,9 @@ export function logSupplyEntry(
     const { events, profile } = session.recorder.flight;
     const before = profile ? getSupplies(profile, events) : [];
     const supply = before.find(({ id }) => id === supplyId);
-    const result = supply ? createSupplyEvent(supply, entry, getFlightTime(services, session)) : null;
+    const result = supply
+      ? createSupplyEvent(supply, entry, getFlightTime(services, session))
+      : null;
     if (!(profile && result?.status === "accepted")) {
       return result;
     }

@@ -4,6 +4,7 @@ import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import { createFlight } from "@/domain/recording/flight";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
 import { INDEX_PATH } from "@/services/flights/paths";
+import { readReplay } from "@/services/flights/readReplay";
 import {
   deleteFlight,
   importFlight,
@@ -58,6 +59,34 @@ test("edited notes reach the flight and the list", async () => {
   await updateSavedFlight(files, "newer", { notes: "Gate code 41" });
   expect((await readSavedFlight(files, "newer")).flight.notes).toBe("Gate code 41");
   expect((await listFlightSummaries(files))[0].notes).toBe("Gate code 41");
+});
+
+describe("corrected times", () => {
+  const correctedTimes = { landedAt: START_TIME - 60_000, takeoffAt: START_TIME - 3_660_000 };
+
+  test("reach the list and its order", async () => {
+    const files = await createLogbook();
+    await updateSavedFlight(files, "newer", { correctedTimes });
+    expect((await listFlightSummaries(files))[1]).toMatchObject({
+      durationMillis: 3_600_000,
+      id: "newer",
+      startedAt: correctedTimes.takeoffAt,
+    });
+  });
+
+  test("leave the replay whole", async () => {
+    const files = await createLogbook();
+    const saved = await updateSavedFlight(files, "newer", { correctedTimes });
+    expect((await readReplay(files, saved)).points).toHaveLength(TRACK.length);
+  });
+
+  test("can be removed", async () => {
+    const files = createMemoryFiles();
+    const flight = createFlight({ endedAt: TRACK.at(-1).t, id: "flight", startedAt: START_TIME });
+    const original = await importFlight(files, flight, TRACK);
+    await updateSavedFlight(files, "flight", { correctedTimes });
+    expect(await updateSavedFlight(files, "flight", { correctedTimes: null })).toEqual(original);
+  });
 });
 
 test("deleting a flight removes its entry and its files", async () => {

@@ -99,32 +99,35 @@ describe.each([
   ["back an hour", -HOUR_MILLIS, 2 * HOUR_MILLIS],
   ["forward an hour", HOUR_MILLIS, 600_000],
   ["forward an hour", HOUR_MILLIS, 2 * HOUR_MILLIS],
-])("with the clock set %s (%d ms) during a GPS outage of %d ms", (_change, phoneMillis, outageMillis) => {
-  const laterPoints = TRACK.slice(CHANGE_INDEX).map((point) => ({
-    ...shiftTime(point, outageMillis),
-    ...getDestination(point, 90, 1000),
-  }));
+])(
+  "with the clock set %s (%d ms) during a GPS outage of %d ms",
+  (_change, phoneMillis, outageMillis) => {
+    const laterPoints = TRACK.slice(CHANGE_INDEX).map((point) => ({
+      ...shiftTime(point, outageMillis),
+      ...getDestination(point, 90, 1000),
+    }));
 
-  test.each([
-    ["GPS time", 0],
-    ["that clock", phoneMillis],
-  ])("the gap keeps its length when fixes are dated by %s", async (_source, receiverMillis) => {
-    const phone = await startFlight();
-    await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis });
-    expect(await readStoredTimes(phone)).toEqual(
-      getTimes([...TRACK.slice(0, CHANGE_INDEX), ...laterPoints], phoneMillis)
-    );
-  });
+    test.each([
+      ["GPS time", 0],
+      ["that clock", phoneMillis],
+    ])("the gap keeps its length when fixes are dated by %s", async (_source, receiverMillis) => {
+      const phone = await startFlight();
+      await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis });
+      expect(await readStoredTimes(phone)).toEqual(
+        getTimes([...TRACK.slice(0, CHANGE_INDEX), ...laterPoints], phoneMillis)
+      );
+    });
 
-  test("a fuel entry from the outage moves once", async () => {
-    const phone = await startFlight();
-    const entryTime = laterPoints[0].t - 60_000;
-    phone.setTime(entryTime, phoneMillis);
-    await logSupplyEntry(phone.services, "tank-1", { mode: "used", value: 2 });
-    await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis: phoneMillis });
-    expect(getState().flight.events.at(-1).t).toBe(entryTime + phoneMillis);
-  });
-});
+    test("a fuel entry from the outage moves once", async () => {
+      const phone = await startFlight();
+      const entryTime = laterPoints[0].t - 60_000;
+      phone.setTime(entryTime, phoneMillis);
+      await logSupplyEntry(phone.services, "tank-1", { mode: "used", value: 2 });
+      await deliverEach(phone, laterPoints, { phoneMillis, receiverMillis: phoneMillis });
+      expect(getState().flight.events.at(-1).t).toBe(entryTime + phoneMillis);
+    });
+  }
+);
 
 test.each([-HOUR_MILLIS, HOUR_MILLIS])(
   "a landing marked without GPS after a clock change of %d ms has the true duration",
@@ -137,17 +140,22 @@ test.each([-HOUR_MILLIS, HOUR_MILLIS])(
   }
 );
 
-test.each([-HOUR_MILLIS, HOUR_MILLIS])("a batch that spans a change of %d ms loses no fix", async (phoneMillis) => {
-  const phone = await startFlight();
-  const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) => shiftTime(point, phoneMillis));
-  phone.setTime(TRACK.at(-1).t, phoneMillis);
-  const batch = [...TRACK.slice(CHANGE_INDEX, CHANGE_INDEX + 10), ...laterPoints];
-  await recordBatch(
-    phone,
-    batch.map((point) => createFix(point))
-  );
-  expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, phoneMillis));
-});
+test.each([-HOUR_MILLIS, HOUR_MILLIS])(
+  "a batch that spans a change of %d ms loses no fix",
+  async (phoneMillis) => {
+    const phone = await startFlight();
+    const laterPoints = TRACK.slice(CHANGE_INDEX + 10).map((point) =>
+      shiftTime(point, phoneMillis)
+    );
+    phone.setTime(TRACK.at(-1).t, phoneMillis);
+    const batch = [...TRACK.slice(CHANGE_INDEX, CHANGE_INDEX + 10), ...laterPoints];
+    await recordBatch(
+      phone,
+      batch.map((point) => createFix(point))
+    );
+    expect(await readStoredTimes(phone)).toEqual(getTimes(TRACK, phoneMillis));
+  }
+);
 
 test("a clock that is set back before the first fix loses no fix", async () => {
   const phone = await createRecordingPhone();

@@ -116,7 +116,11 @@ function FlightDetail({ saved }: { saved: SavedFlight }): ReactNode {
         distanceM={hasTrack ? summary.distanceM : null}
         endedAt={startedAt + durationMillis}
         maxAltitudeM={summary.maxAltitudeM}
-        remarks={[summary.balloonName, text.flight.sources[flight.source]]}
+        remarks={[
+          summary.balloonName,
+          text.flight.sources[flight.source],
+          flight.correctedTimes && text.flight.corrected,
+        ]}
         startedAt={startedAt}
         timeZone={timeZone}
       />
