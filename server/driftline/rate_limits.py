@@ -1,12 +1,14 @@
 """Sliding-window rate limits, kept in memory."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from threading import Lock
 
 from pyrate_limiter import InMemoryBucket, Rate, RateItem
 
 from driftline.clock import DAY_MILLIS, HOUR_MILLIS, MINUTE_MILLIS, Clock, convert_to_millis
-from driftline.errors import RateLimitError
+from driftline.errors import ApiError, RateLimitError
 
 
 @dataclass(frozen=True, eq=False)
@@ -48,14 +50,28 @@ class RateLimiter:
         self._buckets: dict[tuple[RateLimit, str], InMemoryBucket] = {}
         self._lock = Lock()
 
-    def count_request(self, limit: RateLimit, key: str) -> None:
-        """Raise `RateLimitError` when `key` has used up `limit`."""
+    def count_request(self, limit: RateLimit, key: str) -> RateItem:
+        """Return the counted item. Raise `RateLimitError` when `key` has used up `limit`."""
         with self._lock:
             if (limit, key) not in self._buckets:
                 rate = Rate(limit.count * self._factor, limit.window_millis)
                 self._buckets[limit, key] = InMemoryBucket([rate])
-            if not self._buckets[limit, key].put(RateItem(key, convert_to_millis(self._clock()))):
+            item = RateItem(key, convert_to_millis(self._clock()))
+            if not self._buckets[limit, key].put(item):
                 raise RateLimitError("rate_limited", limit.message)
+            return item
+
+    @contextmanager
+    def reserve_request(self, limit: RateLimit, key: str) -> Iterator[None]:
+        """Like `count_request`, but undo the count when the block raises an `ApiError`."""
+        item = self.count_request(limit, key)
+        try:
+            yield
+        except ApiError:
+            # The item can have expired while the block ran.
+            with self._lock, suppress(KeyError, ValueError):
+                self._buckets[limit, key].items.remove(item)
+            raise
 
     def delete_expired_entries(self) -> None:
         with self._lock:

@@ -20,9 +20,12 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
     return hmac.new(key, f"sign-in:{email}:{code}".encode(), "sha256").hexdigest()
 
 
-def issue_code(transaction: Transaction, settings: Settings, email: str) -> Mail:
-    """Replace the address's code and return its mail, whether or not it has an account."""
-    code = f"{secrets.randbelow(1_000_000):06}"
+def generate_code() -> str:
+    return f"{secrets.randbelow(1_000_000):06}"
+
+
+def store_code(transaction: Transaction, settings: Settings, email: str, code: str) -> None:
+    """Replace the address's code, whether or not it has an account."""
     transaction.session.merge(
         SignInCode(
             email=email,
@@ -30,6 +33,9 @@ def issue_code(transaction: Transaction, settings: Settings, email: str) -> Mail
             expires_at=transaction.now + CODE_LIFETIME_MINUTES * MINUTE_MILLIS,
         )
     )
+
+
+def compose_mail(email: str, code: str) -> Mail:
     body = (
         f"Your Driftline sign-in code is {code}.\n\n"
         f"It works once, for the next {CODE_LIFETIME_MINUTES} minutes. "

@@ -32,10 +32,14 @@ async def request_code(
     body: CodeRequest,
 ) -> None:
     """Answer once the mail server has accepted the code, or with 503 when it has not."""
-    rate_limiter.count_request(rate_limits.CODES_PER_ADDRESS, body.email)
-    rate_limiter.count_request(rate_limits.DAILY_CODES_PER_ADDRESS, body.email)
-    mail = await database.write(lambda each: codes.issue_code(each, settings, body.email))
-    await mail_sender.send_mail(mail)
+    code = codes.generate_code()
+    with (
+        rate_limiter.reserve_request(rate_limits.CODES_PER_ADDRESS, body.email),
+        rate_limiter.reserve_request(rate_limits.DAILY_CODES_PER_ADDRESS, body.email),
+    ):
+        await mail_sender.send_mail(codes.compose_mail(body.email, code))
+    # Stored only once mailed: an uncounted request must not create a code that can be guessed.
+    await database.write(lambda each: codes.store_code(each, settings, body.email, code))
 
 
 @public_router.post(

@@ -137,6 +137,41 @@ def test_mail_outage_is_reported(server):
     assert get_error(post_code_request(server, EMAIL)) == (503, "mail_unavailable")
 
 
+def test_requests_during_mail_outage_do_not_count_against_the_address(server):
+    server.mailer.is_down = True
+    for _ in range(25):
+        post_code_request(server, EMAIL)
+    server.mailer.is_down = False
+
+    statuses = [post_code_request(server, EMAIL).status_code for _ in range(6)]
+
+    assert statuses == [204] * 5 + [429]
+
+
+def test_request_during_mail_outage_keeps_the_mailed_code(server):
+    code = server.request_code(EMAIL)
+    server.mailer.is_down = True
+    post_code_request(server, EMAIL)
+
+    assert server.verify_code(EMAIL, code).status_code == 200
+
+
+def test_request_during_mail_outage_leaves_no_code_to_guess(server):
+    server.mailer.is_down = True
+
+    post_code_request(server, EMAIL)
+
+    assert server.count_rows("sign_in_code") == 0
+
+
+def test_requests_during_mail_outage_count_against_the_client(server):
+    server.mailer.is_down = True
+    for _ in range(200):
+        post_code_request(server, EMAIL)
+
+    assert get_error(post_code_request(server, "ben@example.com")) == (429, "rate_limited")
+
+
 def test_mail_outage_is_logged_without_address_or_code(server, caplog):
     server.mailer.is_down = True
 
