@@ -5,7 +5,7 @@ import { getSignedInAccount, useSessionStore } from "@/store/account/useSessionS
 import { useWriteQueueStore } from "@/store/account/writeQueue";
 import { useLiveTrackStore } from "@/store/chase/liveTracks";
 import { createSharedPlan } from "@/store/chase/payloads";
-import { getServerTime } from "@/store/chase/serverClock";
+import { followClockChange, getServerTime } from "@/store/chase/serverClock";
 import { openSocket, sendMessages } from "@/store/chase/transport";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { useGroupFeedStore } from "@/store/chase/useGroupFeedStore";
@@ -24,6 +24,7 @@ const PLAN_SETTLE_MILLIS = 1000;
 
 /** A ping tests the socket. Without a socket it goes over HTTP, whose answer brings the current state. */
 function sendHeartbeat(services: Services): void {
+  followClockChange(services);
   sendMessages(services, [{ id: services.createId(), type: "ping" }]).then(
     () => syncLiveSharing(services),
     () => undefined

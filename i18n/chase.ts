@@ -83,6 +83,7 @@ export const chaseText = {
     landingIn: "Landing in",
     launch: "Launch",
     status: "Status",
+    waiting: "Waiting",
     landed: "Landed",
     altitude: (altitude: string): string => `${altitude} MSL`,
     trendArrows: { climbing: " ↑", descending: " ↓", level: "" },
@@ -96,7 +97,11 @@ export const chaseText = {
     plan: (launchTime: string, duration: string): string =>
       `Planned: launch ${launchTime}, ${duration} in the air.`,
     noPlan: "Your pilot hasn’t shared a plan yet.",
-    landedAt: (coordinates: string): string => `On the ground at ${coordinates}`,
+    noNextPlan: "No new flight is planned yet.",
+    landedAt: (coordinates: string, time: string | null): string =>
+      time ? `On the ground since ${time}, at ${coordinates}` : `On the ground at ${coordinates}`,
+    lastFlight: (time: string | null): string =>
+      time ? `The last flight landed ${time}.` : "The last flight is over.",
     navigate: {
       access: "Navigate to field access",
       field: "Navigate to the field",

@@ -10,7 +10,8 @@ import {
   updateTrackingReasons,
 } from "./chase/audience";
 import { listOutgoingMessages, type OutgoingMessage, type SenderState } from "./chase/outgoing";
-import { getServerTime } from "./chase/serverClock";
+import { receiveFix } from "./chase/positionTime";
+import { followClockChange, getServerTime } from "./chase/serverClock";
 import { sendMessages } from "./chase/transport";
 import { useOutboxStore } from "./chase/useOutboxStore";
 
@@ -66,6 +67,7 @@ async function sendOutgoingMessages(services: Services, sender: SenderState): Pr
 /** Sends whatever the audience has not received. Never rejects: what fails is sent by the next call. */
 export async function syncLiveSharing(services: Services): Promise<void> {
   const sender = getSender(services);
+  followClockChange(services);
   await updateTrackingReasons(services, resolveAudience());
   if (sender.isSending || !getSignedInAccount() || isSharedFlightLoading()) {
     return;
@@ -75,12 +77,15 @@ export async function syncLiveSharing(services: Services): Promise<void> {
   sender.isSending = false;
 }
 
-/** Shares the newest of `fixes`, which are in time order, after the recorder has stored them. */
+/** Shares the newest of `fixes`, after the recorder has stored them. */
 export function shareTrackedFixes(services: Services, fixes: LocationFix[]): Promise<void> {
   const sender = getSender(services);
-  const fix = fixes.filter(({ accuracyM }) => (accuracyM ?? 0) <= MAX_SHARED_ACCURACY_M).at(-1);
-  if (fix && !(sender.fix && sender.fix.t > fix.t && sender.fix.t <= services.clock.getTime())) {
-    sender.fix = fix;
+  const fix = fixes
+    .filter(({ accuracyM }) => (accuracyM ?? 0) <= MAX_SHARED_ACCURACY_M)
+    .sort((first, second) => first.t - second.t)
+    .at(-1);
+  if (fix) {
+    sender.fix = receiveFix(services, fix, sender.fix);
   }
   // Timers do not run in Android's background, so fixes drive the write queue too.
   if (useWriteQueueStore.getState().queuedWrites.length > 0 && !services.lifecycle.isForeground()) {

@@ -1,4 +1,3 @@
-import { sortFixes } from "@/domain/recording/fixFilter";
 import type { LocationFix } from "@/domain/recording/locationFix";
 import type { Services } from "@/services/services";
 import { shareTrackedFixes } from "./liveSharing";
@@ -25,10 +24,7 @@ export async function handleTrackedFixes(services: Services, fixes: LocationFix[
     }
   } finally {
     // These run outside the recorder's queue, so that a slow network never delays a write to disk.
-    await Promise.all([
-      shareTrackedFixes(services, sortFixes(fixes, receivedAt)),
-      refreshLivePredictionIfDue(services),
-    ]);
+    await Promise.all([shareTrackedFixes(services, fixes), refreshLivePredictionIfDue(services)]);
   }
 }
 

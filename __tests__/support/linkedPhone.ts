@@ -23,7 +23,7 @@ export async function createLinkedPhone(account = PILOT, crew = { link: LINK }) 
       events: messages.map(({ id }) => ({
         id,
         refusal: null,
-        serverTime: phone.state.now,
+        serverTime: phone.state.now - phone.state.clockErrorMillis,
         type: "ack",
       })),
     });

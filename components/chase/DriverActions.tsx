@@ -10,6 +10,7 @@ import type { LatLon } from "@/domain/geo/position";
 import { useServices } from "@/hooks/useServices";
 import { chaseText } from "@/i18n/chase";
 import { getPilotView } from "@/store/chase/pilotView";
+import { getServerTime } from "@/store/chase/serverClock";
 import { useChaseStore } from "@/store/chase/useChaseStore";
 import { showToast } from "@/store/useFeedbackStore";
 
@@ -25,18 +26,21 @@ export function DriverActions({
   onDone: () => void;
   pilotName: string;
 }): ReactNode {
-  const { clipboard } = useServices();
+  const services = useServices();
   const coordinates = formatCoordinates(destination);
 
   async function copyCoordinates(): Promise<void> {
-    await clipboard.setText(coordinates);
+    await services.clipboard.setText(coordinates);
     showToast(text.copied);
     onDone();
   }
 
   function downloadMap(): void {
     const chase = useChaseStore.getState();
-    const estimates = [chase.partnerPlan?.estimate, getPilotView(chase).estimate];
+    const estimates = [
+      chase.partnerPlan?.estimate,
+      getPilotView(chase, getServerTime(services)).estimate,
+    ];
     const points = estimates.flatMap((estimate) => [
       ...(estimate?.track ?? []),
       ...(estimate?.calibratedEllipse ? getEllipseOutline(estimate.calibratedEllipse) : []),

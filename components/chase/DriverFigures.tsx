@@ -17,6 +17,7 @@ import {
   formatNumber,
   formatTime,
 } from "@/i18n/formatter";
+import type { SharedPlan } from "@/services/realtime/protocol";
 import { getPilotView } from "@/store/chase/pilotView";
 import { type ChaseState, useChaseStore } from "@/store/chase/useChaseStore";
 import { useLocationStore } from "@/store/useLocationStore";
@@ -24,9 +25,12 @@ import { useLocationStore } from "@/store/useLocationStore";
 const text = chaseText.driver;
 
 function TimeStat({ chase, now }: { chase: ChaseState; now: EpochMillis }): ReactNode {
-  const { estimate, phase } = getPilotView(chase);
+  const { estimate, phase } = getPilotView(chase, now);
   if (phase === "landed") {
     return <Stat color="success" label={text.status} quantity={{ value: text.landed }} />;
+  }
+  if (phase === "waiting") {
+    return <Stat label={text.status} quantity={{ value: text.waiting }} />;
   }
   if (phase === "preparing") {
     const launch = chase.partnerPlan?.launch;
@@ -47,19 +51,33 @@ function TimeStat({ chase, now }: { chase: ChaseState; now: EpochMillis }): Reac
   );
 }
 
+function describePlan(plan: SharedPlan | null): string {
+  return plan
+    ? text.plan(
+        formatTime(plan.launch.t, "weekdayTime", getTimeZone(plan.launch)),
+        formatDuration(plan.durationMin)
+      )
+    : text.noPlan;
+}
+
 function describeBasis(chase: ChaseState, now: EpochMillis): string {
-  const { partnerPlan: plan, partnerPosition, partnerPrediction: prediction } = chase;
-  const { phase } = getPilotView(chase);
-  if (phase === "landed" && partnerPosition) {
-    return text.landedAt(formatCoordinates(partnerPosition));
+  const { partnerPosition: position, partnerPrediction: prediction } = chase;
+  const { phase, plan } = getPilotView(chase, now);
+  const landingTime = position?.landedAt
+    ? formatTime(
+        position.landedAt,
+        phase === "waiting" ? "weekdayTime" : "time",
+        getTimeZone(position)
+      )
+    : null;
+  if (phase === "landed" && position) {
+    return text.landedAt(formatCoordinates(position), landingTime);
+  }
+  if (phase === "waiting") {
+    return `${text.lastFlight(landingTime)} ${plan ? describePlan(plan) : text.noNextPlan}`;
   }
   if (phase === "preparing") {
-    return plan
-      ? text.plan(
-          formatTime(plan.launch.t, "weekdayTime", getTimeZone(plan.launch)),
-          formatDuration(plan.durationMin)
-        )
-      : text.noPlan;
+    return describePlan(plan);
   }
   if (!prediction?.estimate) {
     return text.noPrediction;

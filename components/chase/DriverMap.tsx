@@ -5,6 +5,8 @@ import { MapScaffold } from "@/components/map/MapScaffold";
 import { EllipseLayer } from "@/components/plan/EllipseLayer";
 import { PredictionLayer } from "@/components/plan/PredictionLayer";
 import { getEllipseOutline } from "@/domain/geo/geodesy";
+import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
+import { useServerNow } from "@/hooks/chase/useSignal";
 import { useServices } from "@/hooks/useServices";
 import { useSteadyBounds } from "@/hooks/useSteadyBounds";
 import { chaseText } from "@/i18n/chase";
@@ -24,9 +26,9 @@ export function DriverMap({ link }: { link: ChaseLink }): ReactNode {
   const { lifecycle } = useServices();
   const chase = useChaseStore();
   const fix = useLocationStore((state) => state.fix);
-  const view = getPilotView(chase);
+  const view = getPilotView(chase, useServerNow(MILLIS_PER_MINUTE));
   const { destination, estimate, field, phase } = view;
-  const flightId = chase.partnerPosition?.flightId;
+  const flightId = phase === "waiting" ? null : chase.partnerPosition?.flightId;
   // A plan's calibrated ellipse is so wide that the track would be tiny inside it.
   const ellipse = phase === "flying" ? estimate?.calibratedEllipse : estimate?.nominalEllipse;
   const outline = ellipse ? getEllipseOutline(ellipse, OUTLINE_SEGMENT_COUNT) : [];

@@ -52,7 +52,7 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await flyBalloon(pilot, 200, 6);
   await landBalloon(pilot);
   await pilot.tap("Confirm landing");
-  await expect(driver.getText(/^On the ground at/)).toBeVisible();
+  await expect(driver.getText(/^On the ground since/)).toBeVisible();
   await expect(driver.getText(/“Landing soon”/)).toBeHidden();
   await captureScreen(driver, "chase-landed");
   await driver.setSimulator({ isOffline: true });
@@ -63,7 +63,14 @@ test("chase", async ({ phone: pilot, secondPhone: driver }) => {
   await driver.setSimulator({ position: { ...DRIVER_POSITION, lat: lat + 0.0007, lon } });
   await expect(driver.getButton("Balloon recovered")).toBeVisible();
   await captureScreen(driver, "chase-arrived");
-  await driver.setSimulator({ isOffline: false });
+  await driver.run("advanceTime", 10 * 3_600_000);
+  await driver.setSimulator({ isForeground: false });
+  await driver.setSimulator({ isForeground: true });
+  await expect(driver.getText(/^The last flight landed/)).toBeVisible();
+  await captureScreen(driver, "chase-old-flight");
+  await driver.run("advanceTime", -10 * 3_600_000);
+  await driver.setSimulator({ isForeground: false });
+  await driver.setSimulator({ isForeground: true, isOffline: false });
   await driver.tap("Balloon recovered");
   await confirmDialog(driver, "Balloon recovered");
   await expect(driver.getText(/clock is .* fast/)).toBeVisible();

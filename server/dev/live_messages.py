@@ -11,7 +11,9 @@ from driftline.realtime.payloads import Position
 def create_position_message(
     point: TrackPoint, phase: Phase, flight_id: str | None, group_id: str
 ) -> PositionMessage:
-    position = Position(**dict(point), vertical_speed_ms=None, phase=phase, flight_id=flight_id)
+    position = Position(
+        **dict(point), vertical_speed_ms=None, phase=phase, flight_id=flight_id, landed_at=None
+    )
     return PositionMessage(
         type="position", id=f"position-{point.t}", position=position, group_ids=[group_id]
     )

@@ -28,9 +28,9 @@ function getActiveLinkId(link: ChaseLink | null): string | null {
 function resolveSharedFlight(previous: SharedFlight | null): SharedFlight | null {
   const { flight, loadStatus } = useRecordingStore.getState();
   if (flight) {
-    const { altitudeOffsetM, id, takeoffAt } = flight;
+    const { altitudeOffsetM, endedAt, id, takeoffAt } = flight;
     // The viewer orders the track by time, so its times must not follow a change of the clock.
-    return { altitudeOffsetM, hasTakenOff: takeoffAt !== null, id, timeOffsetMillis: 0 };
+    return { altitudeOffsetM, endedAt, hasTakenOff: takeoffAt !== null, id, timeOffsetMillis: 0 };
   }
   return loadStatus !== "loaded" || previous?.hasTakenOff ? previous : null;
 }

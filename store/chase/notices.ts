@@ -6,6 +6,7 @@ import type { ChaseLink } from "@/services/realtime/protocol";
 import type { Services } from "@/services/services";
 import { getFormatter, usePreferencesStore } from "@/store/usePreferencesStore";
 import { getPilotView } from "./pilotView";
+import { getServerTime } from "./serverClock";
 import { type ChaseState, useChaseStore } from "./useChaseStore";
 
 /** A driver has to change the route for a move of this size. */
@@ -104,7 +105,7 @@ function announcePhaseChange(services: Services, state: ChaseState, previous: Ch
 }
 
 function announceLandingMove(services: Services, state: ChaseState): void {
-  const { destination, phase } = getPilotView(state);
+  const { destination, phase } = getPilotView(state, getServerTime(services));
   if (!destination || destination.kind === "balloon" || phase !== "flying") {
     return;
   }

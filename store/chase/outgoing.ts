@@ -1,4 +1,3 @@
-import type { LocationFix } from "@/domain/recording/locationFix";
 import type { ApiSchemas } from "@/services/api/client";
 import { readTrackPage } from "@/services/flights/trackFile";
 import type { ClientMessage, SharedPlan } from "@/services/realtime/protocol";
@@ -8,7 +7,7 @@ import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
 import { type Audience, hasAudience } from "./audience";
 import { createPosition, createSharedPrediction, pickTimedPosition } from "./payloads";
-import { convertFixTime } from "./serverClock";
+import type { ReceivedFix } from "./positionTime";
 import { useChaseStore } from "./useChaseStore";
 import { useOutboxStore } from "./useOutboxStore";
 
@@ -24,7 +23,7 @@ export interface OutgoingMessage {
 /** The latest values of this process, and the sources of what the server has acknowledged. */
 export interface SenderState {
   deliveredSources: Record<string, unknown[] | undefined>;
-  fix: LocationFix | null;
+  fix: ReceivedFix | null;
   /** Undefined until the planner has run, as in the background task. */
   plan: SharedPlan | null | undefined;
 }
@@ -50,24 +49,19 @@ function listPosition(
   sender: SenderState,
   { groupIds, isDriver, linkId }: Audience
 ): OutgoingMessage[] {
-  const position = createPosition(
-    sender.fix,
-    isDriver,
-    isDriver ? null : (useOutboxStore.getState().flight?.id ?? null)
-  );
-  return position
-    ? listIfChanged(
-        sender,
-        "position",
-        [linkId, groupIds.join(), position.t, position.phase, position.flightId],
-        () => ({
-          groupIds,
-          id: services.createId(),
-          position: { ...position, t: convertFixTime(services, position.t) },
-          type: "position",
-        })
-      )
-    : [];
+  const sharedFlight = isDriver ? null : useOutboxStore.getState().flight;
+  const latest = createPosition(services, sender.fix, isDriver, sharedFlight);
+  if (!latest) {
+    return [];
+  }
+  const { position, sourceTime } = latest;
+  const sources = [linkId, groupIds.join(), sourceTime, position.phase, position.flightId];
+  return listIfChanged(sender, "position", sources, () => ({
+    groupIds,
+    id: services.createId(),
+    position,
+    type: "position",
+  }));
 }
 
 function listPrediction(

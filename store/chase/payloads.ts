@@ -2,7 +2,6 @@ import type { LandingPrediction } from "@/domain/landing/predictLanding";
 import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { Flight } from "@/domain/recording/flight";
-import type { LocationFix } from "@/domain/recording/locationFix";
 import type { TimedPosition } from "@/domain/recording/trackPoint";
 import type { EpochMillis } from "@/domain/time/epoch";
 import type { ApiSchemas } from "@/services/api/client";
@@ -11,7 +10,9 @@ import type { Services } from "@/services/services";
 import { useIntendedFieldStore } from "@/store/useIntendedFieldStore";
 import { useLivePredictionStore } from "@/store/useLivePredictionStore";
 import { useRecordingStore } from "@/store/useRecordingStore";
-import { convertFixTime, getServerTime } from "./serverClock";
+import { convertFixTime, convertFlightTime, type ReceivedFix } from "./positionTime";
+import { convertPhoneTime, getServerTime } from "./serverClock";
+import type { SharedFlight } from "./useOutboxStore";
 
 const MAX_SHARED_TRACK_POINT_COUNT = 40;
 /** The server refuses an outline of more than 500 points. */
@@ -60,7 +61,7 @@ export function createSharedPrediction(services: Services): SharedPrediction {
   const estimate = landing && createEstimate(landing.prediction, landing.assessment !== null);
   const startTime = landing?.request.start.t;
   const computedAt =
-    startTime === undefined ? getServerTime(services) : convertFixTime(services, startTime);
+    startTime === undefined ? getServerTime(services) : convertFlightTime(services, startTime);
   const shiftMillis = computedAt - (startTime ?? computedAt);
   return {
     basis: SHARED_BASES[landing?.basis ?? "assumedNow"],
@@ -87,43 +88,53 @@ function getPilotPhase(
   return sharedFlightId ? "landed" : "preparing";
 }
 
-/** Returns the smoothed instruments while a flight is recording, and otherwise `fix`. `t` is not converted. */
+/**
+ * Returns the smoothed instruments while a flight is recording, and otherwise `fix`.
+ * `sourceTime` is the position's time before the conversion, which identifies it.
+ */
 export function createPosition(
-  fix: LocationFix | null,
+  services: Services,
+  fix: ReceivedFix | null,
   isDriver: boolean,
-  flightId: string | null
-): LivePosition | null {
+  sharedFlight: SharedFlight | null
+): { position: LivePosition; sourceTime: EpochMillis } | null {
   const { flight, reading } = useRecordingStore.getState();
+  const flightId = sharedFlight?.id ?? null;
   const phase = isDriver ? "driving" : getPilotPhase(flight, flightId);
   if (flight?.state === "recording" && reading) {
     const { accuracyM, altM, groundSpeedMs, headingDeg, lat, lon, t, verticalSpeedMs } = reading;
-    return {
+    const position = {
       accuracyM,
       altM,
       flightId,
       headingDeg,
+      landedAt: null,
       lat,
       lon,
       phase,
       speedMs: groundSpeedMs,
-      t,
+      t: convertFlightTime(services, t),
       verticalSpeedMs,
     };
+    return { position, sourceTime: t };
   }
   if (!fix) {
     return null;
   }
   const { accuracyM, headingDeg, lat, lon, speedMs, t } = fix;
-  return {
+  const endedAt = phase === "landed" ? sharedFlight?.endedAt : null;
+  const position = {
     accuracyM,
     altM: null,
     flightId,
     headingDeg,
+    landedAt: endedAt ? convertPhoneTime(endedAt) : null,
     lat,
     lon,
     phase,
     speedMs,
-    t,
+    t: convertFixTime(services, fix),
     verticalSpeedMs: null,
   };
+  return { position, sourceTime: t };
 }

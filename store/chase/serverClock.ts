@@ -1,12 +1,16 @@
 import type { EpochMillis } from "@/domain/time/epoch";
+import { getClockOrigin } from "@/services/clockOrigin";
 import type { Services } from "@/services/services";
 import { useChaseStore } from "./useChaseStore";
 
 /** A smaller difference is as likely to be network delay as a wrong clock. */
-const MIN_CLOCK_OFFSET_MILLIS = 10_000;
+export const MIN_CLOCK_OFFSET_MILLIS = 10_000;
 
-export function updateServerOffset({ clock }: Services, serverTime: EpochMillis): void {
-  const offsetMillis = serverTime - clock.getTime();
+/** The clock origin for which the stored offset holds. */
+const clockOrigins = new WeakMap<Services, EpochMillis>();
+
+function setServerOffset(services: Services, offsetMillis: number): void {
+  clockOrigins.set(services, getClockOrigin(services.clock));
   const changeMillis = offsetMillis - useChaseStore.getState().serverOffsetMillis;
   if (Math.abs(changeMillis) >= MIN_CLOCK_OFFSET_MILLIS) {
     useChaseStore.setState({
@@ -15,17 +19,22 @@ export function updateServerOffset({ clock }: Services, serverTime: EpochMillis)
   }
 }
 
-export function getServerTime({ clock }: Services): EpochMillis {
-  return Math.round(clock.getTime() + useChaseStore.getState().serverOffsetMillis);
+export function updateServerOffset(services: Services, serverTime: EpochMillis): void {
+  setServerOffset(services, serverTime - services.clock.getTime());
 }
 
-/**
- * Returns `fixTime` on the server's clock. A receiver uses either the phone's clock or satellite
- * time, so the result is the later of both interpretations that is not in the future.
- */
-export function convertFixTime(services: Services, fixTime: EpochMillis): EpochMillis {
-  const correctedTime = fixTime + useChaseStore.getState().serverOffsetMillis;
-  const laterTime = Math.max(fixTime, correctedTime);
-  const isInFuture = laterTime > getServerTime(services) + MIN_CLOCK_OFFSET_MILLIS;
-  return Math.round(isInFuture ? Math.min(fixTime, correctedTime) : laterTime);
+/** Keeps the server's time right when the phone's clock is set while the server does not answer. */
+export function followClockChange(services: Services): void {
+  const origin = getClockOrigin(services.clock);
+  const changeMillis = origin - (clockOrigins.get(services) ?? origin);
+  setServerOffset(services, useChaseStore.getState().serverOffsetMillis - changeMillis);
+}
+
+/** Returns `phoneTime` on the server's clock. */
+export function convertPhoneTime(phoneTime: EpochMillis): EpochMillis {
+  return Math.round(phoneTime + useChaseStore.getState().serverOffsetMillis);
+}
+
+export function getServerTime({ clock }: Services): EpochMillis {
+  return convertPhoneTime(clock.getTime());
 }

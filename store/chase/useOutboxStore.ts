@@ -1,8 +1,11 @@
+import type { EpochMillis } from "@/domain/time/epoch";
 import type { ApiSchemas } from "@/services/api/client";
 import type { TrackOwner } from "@/services/flights/trackFile";
 import { createPersistedStore } from "@/store/persistence";
 
 export interface SharedFlight extends TrackOwner {
+  /** Null while recording. */
+  endedAt: EpochMillis | null;
   hasTakenOff: boolean;
 }
 

@@ -73,6 +73,22 @@ describe("the pilot's phone", () => {
     expect(await phone.services.location.isTracking()).toBe(false);
   });
 
+  test("keeps sending the landing time after the flight is saved and the app restarted", async () => {
+    const { getMessages, phone } = await createLinkedPhone();
+    await phone.start();
+    await phone.deliverPoints(TRACK);
+    await markLanding(phone.services);
+    await syncLiveSharing(phone.services);
+    const { endedAt } = useRecordingStore.getState().flight;
+    await saveRecording(phone.services, { name: "", notes: "" });
+    phone.killProcess();
+    await phone.deliverPoints([{ ...TRACK.at(-1), t: endedAt + 36_000_000 }]);
+    expect(getMessages("position").at(-1).position).toMatchObject({
+      landedAt: endedAt,
+      phase: "landed",
+    });
+  });
+
   test("leaves a group out at once, while the request to stop still waits", async () => {
     const { getMessages, phone } = await createLinkedPhone(PILOT, {
       shares: [createShare("club"), createShare("event")],

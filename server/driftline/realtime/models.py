@@ -34,6 +34,7 @@ class LivePosition(Table, table=True):
     accuracy_m: float | None
     phase: Phase = Field(sa_type=AutoString)
     flight_id: str | None
+    landed_at: int | None
     group_ids: list[str] = Field(sa_type=JSON)
     # `fixed_at` is by the phone's clock. `t` is the same, but never later than `received_at`.
     fixed_at: int

@@ -24,6 +24,7 @@ class Position(LatLon):
     accuracy_m: float | None
     phase: Phase
     flight_id: Id | None
+    landed_at: EpochMillis | None
 
 
 class Ellipse(LatLon):

@@ -127,6 +127,7 @@ def upgrade() -> None:
         sa.Column("accuracy_m", sa.Float(), nullable=True),
         sa.Column("phase", sa.String(), nullable=False),
         sa.Column("flight_id", sa.String(), nullable=True),
+        sa.Column("landed_at", sa.Integer(), nullable=True),
         sa.Column("group_ids", sa.JSON(), nullable=False),
         sa.Column("fixed_at", sa.Integer(), nullable=False),
         sa.Column("t", sa.Integer(), nullable=False),

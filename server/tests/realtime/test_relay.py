@@ -50,6 +50,12 @@ def test_http_response_carries_partner_position(pilot, driver):
     assert state["partnerPosition"]["lat"] == 36
 
 
+def test_landing_time_is_stored_with_position(pilot, driver, link_id):
+    pilot.send_messages(create_position_message(phase="landed", landedAt=1_000))
+
+    assert driver.get_json("/chase")["partnerPosition"]["landedAt"] == 1_000
+
+
 def test_late_viewer_gets_current_state(pilot, driver, link_id):
     position, plan = create_position_message(), bodies.create_plan_message()
     prediction = bodies.create_prediction_message()

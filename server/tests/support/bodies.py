@@ -63,6 +63,7 @@ def create_position_message(t=START_TIME, group_ids=(), **overrides):
         "accuracyM": 5,
         "phase": "flying",
         "flightId": "flight",
+        "landedAt": None,
     }
     return create_message("position", position=position | overrides, groupIds=list(group_ids))
 
