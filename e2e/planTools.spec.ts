@@ -30,6 +30,20 @@ test("a launch time from the window becomes the plan's", async ({ phone }) => {
   await expect(phone.getText("Before you fly")).toBeVisible();
 });
 
+test("offline, the launch window asks for a connection, and opens when there is one", async ({
+  phone,
+}) => {
+  await phone.start({ isPremium: true, route: "/plan/window" });
+  await phone.setSimulator({ isOffline: true });
+  await phone.run("addSamplePlan");
+  await expect(phone.getText(/Connect to Wi-Fi or mobile data/)).toBeVisible();
+  await phone.run("updatePlanDraft", { launchTime: null });
+  await phone.run("addSampleWinds", { kind: "pibal", rows: [[100, 200, 2]] });
+  await expect(phone.getText(/Connect to Wi-Fi or mobile data/)).toBeVisible();
+  await phone.setSimulator({ isOffline: false });
+  await expect(phone.getButton(/^Launch \w+ \d\d:\d\d/)).toBeVisible({ timeout: 60_000 });
+});
+
 test("the solved altitudes bring the plan to its target", async ({ phone }) => {
   const target = await startWithPlan(phone);
   await phone.run("updatePlanDraft", { altitudeSteps: [{ altitudeM: 900, fromMin: 0 }] });

@@ -11,7 +11,7 @@ import { useWindInputs } from "./useWindInputs";
 
 interface LaunchWindow {
   /** Why there can be no launch times. */
-  problem: "needsForecast" | "noForecast" | "tooShort" | null;
+  problem: "noForecast" | "tooShort" | null;
   /** In time order; empty until the tracks are in. */
   variants: PlanVariant[];
 }
@@ -38,11 +38,8 @@ export function useLaunchWindow(plan: FlightPlan, inputs: PlanInputs): LaunchWin
   }, [forecast, openedAt, plan]);
   const variants = usePlanVariants(plans, { ...inputs, windField: windField ?? inputs.windField });
 
-  if (windSource === "manual") {
-    return { problem: "needsForecast", variants };
-  }
   if (!forecast) {
-    return { problem: planWinds.isFetching ? null : "noForecast", variants };
+    return { problem: "noForecast", variants };
   }
   return { problem: plans.length === 0 ? "tooShort" : null, variants };
 }

@@ -68,8 +68,15 @@ export const windowText = {
   },
   noForecast: {
     title: "No forecast for this launch",
-    body: "Your plan is using measured winds only, which say nothing about later hours.",
-    action: "Open Winds",
+    body: "The forecast doesn’t cover this place and time. Choose another launch time.",
+  },
+  offline: {
+    title: "No connection",
+    body: "The launch window needs a forecast, and this phone has none stored for this launch. Connect to Wi-Fi or mobile data, and it loads by itself.",
+  },
+  unreachable: {
+    title: "Can’t get the forecast",
+    body: "The launch window needs a forecast, and the server isn’t answering. Check your connection and try again.",
   },
   tooShort: {
     title: "The forecast is too short for this flight",

@@ -7,7 +7,6 @@ import { Column } from "@/components/ui/Stacks";
 import { usePlanResult } from "@/hooks/usePlanResult";
 import { commonText } from "@/i18n/common";
 import { planText } from "@/i18n/plan";
-import { windowText } from "@/i18n/planTools";
 import { windsText } from "@/i18n/winds";
 import { usePlanDraftStore } from "@/store/usePlanDraftStore";
 
@@ -48,15 +47,13 @@ export function MissingWindNotice(): ReactNode {
   );
 }
 
-/** `MissingWindNotice` as a whole screen. Typed winds are not offered where only a forecast will do. */
-export function MissingWindState({ needsForecast }: { needsForecast: boolean }): ReactNode {
+/** `MissingWindNotice` as a whole screen. */
+export function MissingWindState(): ReactNode {
   const problem = useWindProblem();
   if (!problem) {
     return <LoadingState label={planText.result.simulating} />;
   }
-  return needsForecast ? (
-    <EmptyState {...problem} body={windowText.needsForecast.body} icon="weather-windy" />
-  ) : (
+  return (
     <EmptyState {...problem} icon="weather-windy">
       <Button {...TYPE_WINDS} variant="secondary" />
     </EmptyState>

@@ -21,7 +21,8 @@ interface PlanToolGateProps {
   /** What the tool gives, for a pilot without Premium. */
   description: string;
   icon: IconName;
-  needsForecast?: boolean;
+  /** Replaces the explanation of a plan without wind. */
+  missingWind?: ReactNode;
   renderTool: (props: PlanToolProps) => ReactNode;
   title: string;
 }
@@ -30,7 +31,7 @@ interface PlanToolGateProps {
 export function PlanToolGate({
   description,
   icon,
-  needsForecast = false,
+  missingWind,
   renderTool,
   title,
 }: PlanToolGateProps): ReactNode {
@@ -56,8 +57,6 @@ export function PlanToolGate({
     return renderTool({ inputs, plan });
   }
   return (
-    <Screen title={title}>
-      {plan ? <MissingWindState needsForecast={needsForecast} /> : <NoPlanState />}
-    </Screen>
+    <Screen title={title}>{plan ? (missingWind ?? <MissingWindState />) : <NoPlanState />}</Screen>
   );
 }

@@ -21,6 +21,7 @@ import { ToolSheet } from "../ToolSheet";
 import { VariantChecks } from "../VariantChecks";
 import { describeDrift, getVariantStatus } from "../variantStatus";
 import { LaunchStrip } from "./LaunchStrip";
+import { MissingForecastState } from "./MissingForecastState";
 import { WindowLayer } from "./WindowLayer";
 import { WindowOverview } from "./WindowOverview";
 
@@ -80,27 +81,21 @@ function WindowMap({
 }
 
 function LaunchWindow({ inputs, plan }: PlanToolProps): ReactNode {
-  const updateDraft = usePlanDraftStore((state) => state.updateDraft);
   const { problem, variants } = useLaunchWindow(plan, inputs);
   if (problem === null && variants.length > 0) {
     return <WindowMap initialTime={plan.launchTime} variants={variants} />;
   }
-  const fixes = {
-    needsForecast: () => updateDraft({ windSource: "forecast" }),
-    noForecast: () => router.push("/winds"),
-    tooShort: () => router.push("/plan/steps"),
+  const changeDuration = {
+    label: windowText.tooShort.action,
+    onPress: () => router.push("/plan/steps"),
   };
   return (
     <Screen title={windowText.title}>
-      {problem ? (
-        <EmptyState
-          {...windowText[problem]}
-          action={{ label: windowText[problem].action, onPress: fixes[problem] }}
-          icon={ICON}
-        />
-      ) : (
-        <LoadingState label={planToolsText.working} />
-      )}
+      {problem === "noForecast" ? <MissingForecastState /> : null}
+      {problem === "tooShort" ? (
+        <EmptyState {...windowText.tooShort} action={changeDuration} icon={ICON} />
+      ) : null}
+      {problem === null ? <LoadingState label={planToolsText.working} /> : null}
     </Screen>
   );
 }
@@ -110,7 +105,7 @@ export function LaunchWindowScreen(): ReactNode {
     <PlanToolGate
       description={windowText.description}
       icon={ICON}
-      needsForecast
+      missingWind={<MissingForecastState />}
       renderTool={(props) => <LaunchWindow {...props} />}
       title={windowText.title}
     />
