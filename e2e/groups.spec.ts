@@ -1,9 +1,12 @@
 import {
   addMember,
   callServer,
+  confirmDialog,
   createGroup,
+  createUser,
   getDate,
   pickDate,
+  requestMembership,
   signIn,
   signInWithCode,
 } from "./support/account";
@@ -138,4 +141,29 @@ test("a 401 returns to sign-in and keeps the queued change", async ({ phone }) =
   await signInWithCode(phone, user.account.email);
   await expect(phone.getText("Second name")).toBeVisible();
   await expect(phone.getText(/^Active$/)).toBeVisible();
+});
+
+test("Approve all works offline, and leaves out a request that it did not count", async ({
+  phone,
+}) => {
+  await phone.start({ isPremium: true });
+  const owner = await signIn(phone, "Test Organiser");
+  const group = await createGroup(owner, "Autumn meet", { type: "event" });
+  for (let index = 0; index < 7; index += 1) {
+    await requestMembership(await createUser(`Test Pilot ${index}`), group);
+  }
+  await phone.openTab("Groups");
+  await phone.tap(/Autumn meet/);
+  await phone.tap("Approve all 7");
+  await requestMembership(await createUser("Late Pilot"), group);
+  await expect(phone.getText("8 requests")).toBeAttached();
+  await phone.setSimulator({ isOffline: true });
+  await confirmDialog(phone, "Approve all 7");
+  await expect(phone.getText("8 members")).toBeVisible();
+
+  await phone.restart();
+  await phone.setSimulator({ isOffline: false });
+  await expect
+    .poll(() => callServer(owner.token, "GET", `/groups/${group.id}`))
+    .toMatchObject({ memberCount: 8, requestCount: 1 });
 });

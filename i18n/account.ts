@@ -68,6 +68,7 @@ export const accountText = {
     inviteByEmail: "The invitation wasn’t sent",
     transferGroup: "The group wasn’t handed over",
     approveMember: "The request wasn’t approved",
+    approveMembers: "The requests weren’t approved",
     removeMember: "The member wasn’t removed",
     changeRole: "The role wasn’t changed",
     shareFlight: "The flight wasn’t shared",

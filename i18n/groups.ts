@@ -1,5 +1,5 @@
 import moment from "moment";
-import { formatCount } from "./formatter";
+import { formatCount, formatNumber } from "./formatter";
 
 function formatDate(date: string): string {
   return moment.utc(date).format("D MMM YYYY");
@@ -105,6 +105,10 @@ export const groupsText = {
       removed: "Removed",
     },
     approve: (name: string): string => `Approve ${name}`,
+    approveAll: (count: number): string => `Approve all ${formatNumber(count)}`,
+    approveAllTitle: (count: number): string => `Approve ${formatCount(count, "request")}?`,
+    approveAllBody:
+      "They all become members, and see the group’s shared flights and live positions. Requests that arrive from now on still wait for you.",
     reject: (name: string): string => `Reject ${name}`,
     rejectTitle: (name: string): string => `Reject ${name}?`,
     rejectBody: "They can ask again with the invite code.",

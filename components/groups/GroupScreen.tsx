@@ -18,6 +18,7 @@ import { useCrew } from "@/hooks/chase/useCrew";
 import { goBack } from "@/hooks/navigation";
 import { groupsText } from "@/i18n/groups";
 import { requestConfirmation } from "@/store/useFeedbackStore";
+import { ApproveAllButton } from "./ApproveAllButton";
 import { ExtendSheet } from "./ExtendSheet";
 import { GroupAvatar } from "./GroupAvatar";
 import { GroupBadge } from "./GroupBadge";
@@ -155,6 +156,7 @@ export function GroupScreen({ group }: GroupScreenProps): ReactNode {
               <MemberRow group={group} key={member.userId} member={member} />
             ))}
           </ListGroup>
+          <ApproveAllButton group={group} members={requests} />
         </Section>
       ) : null}
       <ListGroup>

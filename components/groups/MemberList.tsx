@@ -16,12 +16,14 @@ import type { Member } from "@/services/account/applyWrites";
 const text = groupsText.members;
 
 interface MemberListProps {
+  /** Applies to the whole list, so it is hidden during a search. */
+  action?: ReactNode;
   renderMember: (member: Member) => ReactElement;
   source: ServerData<Member[]>;
 }
 
 /** A search box above the members that match it. */
-export function MemberList({ renderMember, source }: MemberListProps): ReactNode {
+export function MemberList({ action, renderMember, source }: MemberListProps): ReactNode {
   const [search, setSearch] = useState("");
   return (
     <>
@@ -35,6 +37,7 @@ export function MemberList({ renderMember, source }: MemberListProps): ReactNode
           placeholder={text.search}
           value={search}
         />
+        {search === "" ? action : null}
       </Column>
       <ServerDataView source={source}>
         {(data) => (

@@ -23,7 +23,10 @@ export function MemberRow({ group, member, onPress }: MemberRowProps): ReactNode
   const { displayName, isDriver, role, state, userId } = member;
   const isSelf = useSessionStore((session) => session.account?.id === userId);
   const isPending = useIsPending(
-    (write) => "userId" in write && write.userId === userId && write.groupId === group.id
+    (write) =>
+      (("userId" in write && write.userId === userId) ||
+        ("userIds" in write && write.userIds.includes(userId))) &&
+      write.groupId === group.id
   );
   const canAnswer = state === "requested" && group.status === "active";
   const roleBadge = role === "member" ? null : <Badge label={groupsText.roles[role]} />;

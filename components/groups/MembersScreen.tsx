@@ -3,6 +3,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useMembers } from "@/hooks/account/useGroups";
 import { groupsText } from "@/i18n/groups";
 import type { Member } from "@/services/account/applyWrites";
+import { ApproveAllButton } from "./ApproveAllButton";
 import type { GroupScreenProps } from "./GroupGate";
 import { MemberList } from "./MemberList";
 import { MemberRow } from "./MemberRow";
@@ -14,6 +15,7 @@ export function MembersScreen({ group }: GroupScreenProps): ReactNode {
   return (
     <Screen scroll="none" title={groupsText.detail.members}>
       <MemberList
+        action={<ApproveAllButton group={group} members={members.data ?? []} />}
         renderMember={(member) => (
           <MemberRow
             group={group}

@@ -90,6 +90,7 @@ test("groups", async ({ phone, secondPhone }) => {
   await addMember(owner, group, await signIn(secondPhone, "Second Pilot"));
   await addMember(owner, group, await createUser("Test Driver", "driver"));
   await requestMembership(await createUser("Student Pilot"), group);
+  await requestMembership(await createUser("Weekend Driver", "driver"), group);
   await shareSampleFlight(secondPhone, { ageDays: 3, bearingDeg: 50, name: "Training flight" });
   await secondPhone.page.close();
   await shareSampleFlight(phone, { name: "Lake crossing" });

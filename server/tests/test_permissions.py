@@ -81,6 +81,7 @@ TABLE = [
     create_row(
         f"POST {GROUP}/members/{{userId}}/approve", ADMIN_WRITE, {"userId": "{requesterId}"}
     ),
+    create_row(f"POST {GROUP}/approvals", ADMIN_WRITE, json={"userIds": ["unknown"]}),
     create_row(f"PATCH {GROUP}/members/{{userId}}", OWNER_WRITE, json={"role": "admin"}),
     create_row(f"DELETE {GROUP}/members/{{userId}}", ADMIN_WRITE),
     create_row(f"GET {GROUP}/flights", MEMBER_READ),

@@ -85,10 +85,22 @@ function applyWriteToMember(member: Member, write: Write): Member[] {
   return write.kind === "approveMember" ? [{ ...member, state: "active" }] : [];
 }
 
+function approveMembers(members: Member[], userIds: string[]): Member[] {
+  const approvedIds = new Set(userIds);
+  return members.map((member) =>
+    member.state === "requested" && approvedIds.has(member.userId)
+      ? { ...member, state: "active" }
+      : member
+  );
+}
+
 export function applyWriteToMembers(members: Member[], write: Write, groupId: string): Member[] {
-  return "groupId" in write && write.groupId === groupId
-    ? members.flatMap((member) => applyWriteToMember(member, write))
-    : members;
+  if (!("groupId" in write) || write.groupId !== groupId) {
+    return members;
+  }
+  return write.kind === "approveMembers"
+    ? approveMembers(members, write.userIds)
+    : members.flatMap((member) => applyWriteToMember(member, write));
 }
 
 /** `groupIds` are the groups with which `flightId` is shared. */

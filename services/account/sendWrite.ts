@@ -64,6 +64,13 @@ export async function sendWrite(
       return unwrapResponse(
         api.POST("/groups/{groupId}/members/{userId}/approve", getOptions(write))
       );
+    case "approveMembers":
+      return unwrapResponse(
+        api.POST("/groups/{groupId}/approvals", {
+          ...getOptions(write),
+          body: { userIds: write.userIds },
+        })
+      );
     case "removeMember":
       return unwrapResponse(api.DELETE("/groups/{groupId}/members/{userId}", getOptions(write)));
     case "changeRole":

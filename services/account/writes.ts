@@ -12,6 +12,7 @@ export type Write =
   | { kind: "inviteByEmail"; groupId: string; email: string }
   | { kind: "transferGroup"; groupId: string; owner: ApiSchemas["Person"] }
   | { kind: "approveMember" | "removeMember"; groupId: string; userId: string }
+  | { kind: "approveMembers"; groupId: string; userIds: string[] }
   | { kind: "changeRole"; groupId: string; userId: string; role: ApiSchemas["RoleChange"]["role"] }
   | { kind: "shareFlight" | "unshareFlight"; groupId: string; flightId: string }
   | { kind: "deleteFlight" | "renameFlight"; flightId: string }

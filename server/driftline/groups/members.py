@@ -1,6 +1,6 @@
 """How users enter a group, and their roles in it."""
 
-from sqlmodel import func, select
+from sqlmodel import col, func, select, update
 
 from driftline.errors import ConflictError, NotFoundError
 from driftline.groups.access import (
@@ -11,13 +11,11 @@ from driftline.groups.access import (
 )
 from driftline.groups.events import notify_admins, notify_members, notify_users
 from driftline.groups.invitation_mail import delete_mail, store_mail
-from driftline.groups.models import Group, Membership, MembershipState, Role
+from driftline.groups.models import MAX_MEMBERSHIP_COUNT, Group, Membership, MembershipState, Role
 from driftline.subscriptions.entitlement import require_premium_unless_driver
 from driftline.transaction import Transaction
 from driftline.users.models import User
 from driftline.users.service import get_or_create_user
-
-MAX_MEMBERSHIP_COUNT = 15_000
 
 
 def join_group(transaction: Transaction, user: User, group: Group) -> None:
@@ -65,6 +63,22 @@ def approve_request(transaction: Transaction, user: User, group_id: str, member_
     if membership.state == "requested":
         activate_membership(transaction, group, membership)
         notify_users(transaction, group, [member_id], "approved")
+
+
+def approve_requests(
+    transaction: Transaction, user: User, group_id: str, member_ids: list[str]
+) -> None:
+    group = require_writable_group(transaction, user, group_id, "admin")
+    approval = (
+        update(Membership)
+        .filter_by(group_id=group.id, state="requested")
+        .where(col(Membership.user_id).in_(member_ids))
+        .values(state="active")
+        .returning(col(Membership.user_id))
+    )
+    if approved_ids := transaction.session.exec(approval).scalars().all():
+        notify_members(transaction, group, "members")
+        notify_users(transaction, group, approved_ids, "approved")
 
 
 def change_role(

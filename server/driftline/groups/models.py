@@ -9,6 +9,8 @@ GroupType = Literal["team", "event"]
 Role = Literal["owner", "admin", "member"]
 MembershipState = Literal["invited", "requested", "active", "removed"]
 
+MAX_MEMBERSHIP_COUNT = 15_000
+
 
 class Group(Table, table=True):
     id: str = Field(primary_key=True)

@@ -138,6 +138,17 @@ def approve_request(
     members.approve_request(transaction, user, group_id, member_id)
 
 
+@router.post("/{groupId}/approvals", status_code=204)
+def approve_requests(
+    transaction: TransactionDependency,
+    user: CurrentUser,
+    group_id: GroupId,
+    body: schemas.Approvals,
+) -> None:
+    """Approve the listed users' requests. A user without an open request is skipped."""
+    members.approve_requests(transaction, user, group_id, body.user_ids)
+
+
 @router.patch("/{groupId}/members/{userId}", status_code=204)
 def change_role(
     transaction: TransactionDependency,

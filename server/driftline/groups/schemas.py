@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field
 
 from driftline.field_types import EmailAddress, Id, SingleLine
-from driftline.groups.models import GroupType, MembershipState, Role
+from driftline.groups.models import MAX_MEMBERSHIP_COUNT, GroupType, MembershipState, Role
 from driftline.paging import PageQuery
 from driftline.schema import Schema
 from driftline.users.schemas import Person
@@ -96,6 +96,10 @@ class MemberQuery(PageQuery):
 
 class Invitation(Schema):
     email: EmailAddress
+
+
+class Approvals(Schema):
+    user_ids: list[Id] = Field(min_length=1, max_length=MAX_MEMBERSHIP_COUNT)
 
 
 class RoleChange(Schema):
