@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import type { BalloonProfile } from "@/domain/balloon/balloonProfile";
 import { getSupplies, type Supply } from "@/domain/consumables/supplies";
 import { getSupplyUnit, type SupplyUnit } from "@/domain/consumables/supplyUnits";
@@ -10,7 +11,7 @@ import { useFormatter } from "./useFormatter";
 /** Returns a function that gives the unit in which the pilot reads and logs a supply. */
 export function useSupplyUnit(): (supply: Supply) => SupplyUnit {
   const { units } = useFormatter();
-  const fuelUnit = useSupplyEntryStore((state) => state.fuelUnit);
+  const fuelUnit = useDeferredValue(useSupplyEntryStore((state) => state.fuelUnit));
   return (supply) => getSupplyUnit(supply, units, fuelUnit);
 }
 

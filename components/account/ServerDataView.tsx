@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import type { ServerData } from "@/hooks/account/useAccountQuery";
 import { accountText } from "@/i18n/account";
@@ -10,8 +11,7 @@ interface ServerDataViewProps<Data> {
   source: ServerData<Data>;
 }
 
-/** Shows progress or the failure until `source` has data. */
-export function ServerDataView<Data>({ children, source }: ServerDataViewProps<Data>): ReactNode {
+function renderState<Data>({ children, source }: ServerDataViewProps<Data>): ReactNode {
   if (source.data !== undefined) {
     return children(source.data);
   }
@@ -26,4 +26,9 @@ export function ServerDataView<Data>({ children, source }: ServerDataViewProps<D
     );
   }
   return <LoadingState />;
+}
+
+/** Shows progress or the failure until `source` has data. */
+export function ServerDataView<Data>(props: ServerDataViewProps<Data>): ReactNode {
+  return <DeferredUpdate>{renderState(props)}</DeferredUpdate>;
 }

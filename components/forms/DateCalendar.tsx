@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { type ReactNode, startTransition } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar, type CalendarProps } from "react-native-calendars";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Stacks";
 import { Space } from "@/constants/Layout";
@@ -31,7 +32,7 @@ function CalendarHeader({ addMonth, month }: CalendarHeaderProps): ReactNode {
           color="primary"
           icon="chevron-left"
           label={previousMonth}
-          onPress={() => addMonth(-1)}
+          onPress={() => startTransition(() => addMonth(-1))}
         />
         <AppText role="heading" variant="subheading">
           {month.toString("MMMM yyyy")}
@@ -40,7 +41,7 @@ function CalendarHeader({ addMonth, month }: CalendarHeaderProps): ReactNode {
           color="primary"
           icon="chevron-right"
           label={nextMonth}
-          onPress={() => addMonth(1)}
+          onPress={() => startTransition(() => addMonth(1))}
         />
       </Row>
       <Row aria-hidden gap="xs" testID="compact-text">
@@ -63,32 +64,35 @@ function CalendarHeader({ addMonth, month }: CalendarHeaderProps): ReactNode {
 
 export function DateCalendar({ onChange, value, ...limits }: DateCalendarProps): ReactNode {
   const colors = useColors();
-  // Calendar reads its theme once, so a change of scheme has to remount it.
+  // Calendar reads `theme` and `current` once, so a change of scheme or month has to remount it.
   const scheme = useColorScheme();
+  const month = value.slice(0, "YYYY-MM".length);
   return (
     <Card style={styles.card}>
-      <Calendar
-        customHeader={CalendarHeader}
-        disableAllTouchEventsForDisabledDays
-        firstDay={1}
-        hideExtraDays
-        initialDate={value}
-        key={scheme}
-        markedDates={{ [value]: { selected: true } }}
-        onDayPress={(day) => onChange(day.dateString)}
-        testID="calendar"
-        theme={{
-          calendarBackground: colors.surface,
-          dayTextColor: colors.text,
-          selectedDayBackgroundColor: colors.primary,
-          selectedDayTextColor: colors.onAccent,
-          textDayFontFamily: FontFamily.regular,
-          textDayFontWeight: "normal",
-          textDisabledColor: colors.outlineStrong,
-          todayTextColor: colors.primary,
-        }}
-        {...limits}
-      />
+      <DeferredUpdate>
+        <Calendar
+          current={value}
+          customHeader={CalendarHeader}
+          disableAllTouchEventsForDisabledDays
+          firstDay={1}
+          hideExtraDays
+          key={`${scheme}/${month}`}
+          markedDates={{ [value]: { selected: true } }}
+          onDayPress={(day) => onChange(day.dateString)}
+          testID="calendar"
+          theme={{
+            calendarBackground: colors.surface,
+            dayTextColor: colors.text,
+            selectedDayBackgroundColor: colors.primary,
+            selectedDayTextColor: colors.onAccent,
+            textDayFontFamily: FontFamily.regular,
+            textDayFontWeight: "normal",
+            textDisabledColor: colors.outlineStrong,
+            todayTextColor: colors.primary,
+          }}
+          {...limits}
+        />
+      </DeferredUpdate>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 import { ServerDataView } from "@/components/account/ServerDataView";
 import { SignInPrompt } from "@/components/account/SignInPrompt";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useGroups } from "@/hooks/account/useGroups";
@@ -24,7 +25,11 @@ export function GroupGate({
   const groups = useGroups();
   const group = groups.data?.find(({ id, state }) => id === groupId && state === "active");
   if (group) {
-    return <GroupScreen group={group} />;
+    return (
+      <DeferredUpdate>
+        <GroupScreen group={group} />
+      </DeferredUpdate>
+    );
   }
   const { action, body, title } = groupsText.missing;
   const missingState = (

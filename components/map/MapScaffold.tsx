@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { DeferredMount } from "@/components/ui/DeferredMount";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { FloatingChip } from "@/components/ui/FloatingChip";
 import { IconButton } from "@/components/ui/IconButton";
 import { LocationNotice } from "@/components/ui/LocationNotice";
@@ -74,22 +75,24 @@ export function MapScaffold({
   return (
     <View onLayout={handleScreenLayout} style={styles.screen}>
       <DeferredMount>
-        <MapCanvas
-          bottomInset={sheetHeight}
-          focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
-          focusPadding={{
-            bottom: Space.xxl + Space.lg,
-            left: Space.xxl,
-            right: CONTROL_MARGIN,
-            top: insets.top + Math.max(CONTROL_MARGIN + Space.sm, statusMargin),
-          }}
-          onViewportChange={saveLastBounds}
-          ref={canvasRef}
-          {...canvasProps}
-        >
-          {isUserPositionHidden ? null : <UserPositionLayer />}
-          {children}
-        </MapCanvas>
+        <DeferredUpdate>
+          <MapCanvas
+            bottomInset={sheetHeight}
+            focusBounds={focusBounds ?? (hasHadFocus ? null : startBounds)}
+            focusPadding={{
+              bottom: Space.xxl + Space.lg,
+              left: Space.xxl,
+              right: CONTROL_MARGIN,
+              top: insets.top + Math.max(CONTROL_MARGIN + Space.sm, statusMargin),
+            }}
+            onViewportChange={saveLastBounds}
+            ref={canvasRef}
+            {...canvasProps}
+          >
+            {isUserPositionHidden ? null : <UserPositionLayer />}
+            {children}
+          </MapCanvas>
+        </DeferredUpdate>
       </DeferredMount>
       <View
         style={[
@@ -132,7 +135,9 @@ export function MapScaffold({
         </View>
       </View>
       <View onLayout={handleSheetLayout} style={styles.sheet}>
-        <DeferredMount>{sheet}</DeferredMount>
+        <DeferredMount>
+          <DeferredUpdate>{sheet}</DeferredUpdate>
+        </DeferredMount>
       </View>
       {isLayersSheetOpen ? (
         <LayersSheet

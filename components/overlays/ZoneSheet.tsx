@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, startTransition, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -63,7 +63,7 @@ export function ZoneSheet({ onClose, selection }: ZoneSheetProps): ReactNode {
             <Button
               icon="pencil-outline"
               label={overlayText.zone.edit}
-              onPress={() => setIsEditing(true)}
+              onPress={() => startTransition(() => setIsEditing(true))}
               variant="secondary"
             />
           ) : null}

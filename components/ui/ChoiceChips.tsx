@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, startTransition } from "react";
 import { StyleSheet } from "react-native";
 import { Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
@@ -26,7 +26,7 @@ export function ChoiceChips<Value extends string | number>({
           <Touchable
             aria-checked={isSelected}
             key={option.value}
-            onPress={() => onChange(option.value)}
+            onPress={() => startTransition(() => onChange(option.value))}
             role="radio"
             style={[styles.chip, fill]}
           >

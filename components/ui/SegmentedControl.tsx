@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, startTransition } from "react";
 import { StyleSheet, View } from "react-native";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
 import { useColors } from "@/hooks/useColors";
@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             onPress={() => {
               alerts.playHaptic("selection");
-              onChange(option.value);
+              startTransition(() => onChange(option.value));
             }}
             role="radio"
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, startTransition, useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { PremiumLock } from "@/components/ui/PremiumLock";
 import { Section } from "@/components/ui/Section";
@@ -75,7 +75,9 @@ export function WindProfile({
       field={field}
       heightsAglM={heightsAglM}
       hours={getTableHours(inputs.forecast.times, timeZone)}
-      onSelect={(hour) => setSelectedHour(hour === selectedHour ? null : hour)}
+      onSelect={(hour) =>
+        startTransition(() => setSelectedHour(hour === selectedHour ? null : hour))
+      }
       selectedTime={time}
     />
   ) : null;
@@ -100,7 +102,7 @@ export function WindProfile({
         <LayerList groundM={site.groundM} layers={layers} />
         <Button
           label={includesHighLevels ? windsText.table.hideHigher : windsText.table.showHigher}
-          onPress={() => setIncludesHighLevels(!includesHighLevels)}
+          onPress={() => startTransition(() => setIncludesHighLevels(!includesHighLevels))}
           variant="text"
         />
       </Section>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListGroup } from "@/components/ui/ListGroup";
 import { ListRow } from "@/components/ui/ListRow";
@@ -78,11 +79,14 @@ function WindsContent({ context }: { context: WindContext }): ReactNode {
           <WindStatusBadge status={winds.status} />
         ) : null}
       </Row>
-      {view === "forecast" ? (
-        <ForecastView context={context} onEnterWinds={() => setIsAdding(true)} winds={winds} />
-      ) : null}
-      {view === "manual" ? <SoundingView context={context} winds={winds} /> : null}
-      {view === "measured" ? <MeasuredView context={context} /> : null}
+      <DeferredUpdate>
+        {" "}
+        {view === "forecast" ? (
+          <ForecastView context={context} onEnterWinds={() => setIsAdding(true)} winds={winds} />
+        ) : null}
+        {view === "manual" ? <SoundingView context={context} winds={winds} /> : null}
+        {view === "measured" ? <MeasuredView context={context} /> : null}
+      </DeferredUpdate>
       <ModalSheet isVisible={isAdding} onClose={() => setIsAdding(false)} title={windsText.add}>
         <ListGroup>
           {ENTRIES.map((entry) => (

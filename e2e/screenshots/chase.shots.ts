@@ -95,6 +95,7 @@ test("fiesta", async ({ phone }) => {
   const pilot = await signIn(phone, "Test Pilot");
   const group = await createGroup(pilot, "Autumn fiesta", { type: "event" });
   await phone.openRoute(`/groups/${group.id}/map`);
+  await expect(phone.getText("No shared flights yet")).toBeVisible();
   // The server's empty answers can still be on their way, and replace the sample.
   await expect(async () => {
     await phone.run("showSampleFiesta", { groupId: group.id, pilotCount: 550 });

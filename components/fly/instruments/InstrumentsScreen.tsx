@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SharingCard } from "@/components/chase/SharingStatus";
 import { ActionPair } from "@/components/fly/ActionPair";
 import { LandingPrompt } from "@/components/fly/LandingPrompt";
@@ -15,6 +15,7 @@ import { findSupplyInUse, getSupplies } from "@/domain/consumables/supplies";
 import type { Flight } from "@/domain/recording/flight";
 import { getPendingTouchdown } from "@/domain/recording/flightPhase";
 import { isMoving } from "@/domain/recording/instruments";
+import { useLayoutSize } from "@/hooks/useLayoutSize";
 import { useServices } from "@/hooks/useServices";
 import { flyText } from "@/i18n/fly";
 import { supplyText } from "@/i18n/supplies";
@@ -30,8 +31,9 @@ import { TabletInstrumentCards } from "./TabletInstrumentCards";
 
 export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const services = useServices();
-  const [isLandscape, setIsLandscape] = useState(false);
-  const [isTablet, setIsTablet] = useState(false);
+  const { handleLayout, height, width } = useLayoutSize();
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= MAX_CONTENT_WIDTH;
   const touchdown = useRecordingStore((state) => getPendingTouchdown(state.phase));
   const [openSupplyId, setOpenSupplyId] = useState<string | null>(null);
   const { events, profile } = flight;
@@ -44,13 +46,6 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
     const isStillFlying = hasTakenOff && reading !== null && isMoving(reading);
     if (!isStillFlying || (await requestConfirmation(flyText.stopQuestion))) {
       await markLanding(services);
-    }
-  }
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width > 0) {
-      setIsLandscape(layout.width > layout.height);
-      setIsTablet(Math.min(layout.width, layout.height) >= MAX_CONTENT_WIDTH);
     }
   }
 

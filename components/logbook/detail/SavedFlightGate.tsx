@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { DeferredUpdate } from "@/components/ui/DeferredUpdate";
 import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useSavedFlight } from "@/hooks/logbook/useLogbook";
@@ -20,7 +21,7 @@ interface SavedFlightGateProps {
 export function SavedFlightGate({ children, flightId }: SavedFlightGateProps): ReactNode {
   const { data: saved, isError, isPending, refetch } = useSavedFlight(flightId);
   if (saved) {
-    return children(saved);
+    return <DeferredUpdate>{children(saved)}</DeferredUpdate>;
   }
   return (
     <Screen title={text.title}>

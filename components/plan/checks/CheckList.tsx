@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, startTransition, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, IconTile } from "@/components/ui/Icon";
 import { ListGroup } from "@/components/ui/ListGroup";
@@ -59,7 +59,7 @@ export function CheckList({ bounds, checks, plan }: CheckListProps): ReactNode {
     if (href) {
       router.push(href);
     } else {
-      setOpenKind(check.kind);
+      startTransition(() => setOpenKind(check.kind));
     }
   }
 

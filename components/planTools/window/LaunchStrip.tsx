@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from "react";
+import { memo, type ReactNode, useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { CHECK_ICONS, CHECK_STATUS_TONES } from "@/components/plan/checks/checkAppearance";
 import { AppText } from "@/components/ui/AppText";
@@ -28,7 +28,7 @@ interface LaunchSlotProps extends PlanVariant {
   onSelect: (index: number) => void;
 }
 
-function LaunchSlot({
+function LaunchSlotCard({
   index,
   isSelected,
   landing,
@@ -84,6 +84,9 @@ function LaunchSlot({
   );
 }
 
+/** The list renders all of its cells whenever it mounts further ones. */
+const LaunchSlot = memo(LaunchSlotCard);
+
 interface LaunchStripProps {
   onSelect: (index: number) => void;
   selectedIndex: number;
@@ -109,6 +112,7 @@ export function LaunchStrip({ onSelect, selectedIndex, variants }: LaunchStripPr
         horizontal
         initialScrollIndex={Math.max(0, selectedIndex - 1)}
         keyExtractor={({ plan }) => String(plan.launchTime)}
+        maxToRenderPerBatch={2}
         ref={listRef}
         renderItem={({ index, item }) => (
           <LaunchSlot

@@ -76,6 +76,11 @@ function SoundingForm(props: SoundingFormProps): ReactNode {
     onSubmit: submitSounding,
     validationSchema: soundingSchema,
   });
+  // Read apart from `form`, so that a keystroke does not render the controls again.
+  const {
+    setFieldValue,
+    values: { conventions },
+  } = form;
   const saveAndClose = useSaveObservation(form.values.rows !== initialValues.rows);
 
   function submitSounding(values: SoundingValues): void {
@@ -96,10 +101,8 @@ function SoundingForm(props: SoundingFormProps): ReactNode {
       <Screen footer={<SubmitButton label={save} />} kind="modal" title={title}>
         <ConventionControls
           declinationDeg={declinationDeg}
-          onChange={(changes) =>
-            form.setFieldValue("conventions", { ...form.values.conventions, ...changes })
-          }
-          values={form.values.conventions}
+          onChange={(changes) => setFieldValue("conventions", { ...conventions, ...changes })}
+          values={conventions}
         />
         <SoundingRows />
         <AppText color="secondaryText" variant="caption">
