@@ -1,11 +1,10 @@
+import { createContext, use } from "react";
 import { type ColorScheme, Colors, type Palette } from "@/constants/Colors";
-import { usePreferencesStore } from "@/store/usePreferencesStore";
-import { useSystemSchemeStore } from "@/store/useSystemSchemeStore";
+
+export const ColorSchemeContext = createContext<ColorScheme>("light");
 
 export function useColorScheme(): ColorScheme {
-  const preference = usePreferencesStore((state) => state.theme);
-  const systemScheme = useSystemSchemeStore((state) => (state.isDark ? "dark" : "light"));
-  return preference === "system" ? systemScheme : preference;
+  return use(ColorSchemeContext);
 }
 
 export function useColors(): Palette {

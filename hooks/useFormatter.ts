@@ -1,14 +1,9 @@
-import { useMemo } from "react";
-import { getDisplayUnits } from "@/domain/units/units";
-import { createFormatter, type Formatter } from "@/i18n/formatter";
-import { usePreferencesStore } from "@/store/usePreferencesStore";
+import { createContext, use } from "react";
+import type { Formatter } from "@/i18n/formatter";
+import { getFormatter } from "@/store/usePreferencesStore";
+
+export const FormatterContext = createContext<Formatter>(getFormatter());
 
 export function useFormatter(): Formatter {
-  const unitSystem = usePreferencesStore((state) => state.unitSystem);
-  const altitudeUnit = usePreferencesStore((state) => state.altitudeUnit);
-  const speedUnit = usePreferencesStore((state) => state.speedUnit);
-  return useMemo(
-    () => createFormatter(getDisplayUnits({ altitudeUnit, speedUnit, unitSystem })),
-    [altitudeUnit, speedUnit, unitSystem]
-  );
+  return use(FormatterContext);
 }

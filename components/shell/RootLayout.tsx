@@ -1,18 +1,15 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { Stack, ThemeProvider } from "expo-router";
-import { StatusBar } from "expo-status-bar";
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { ThemeProvider as PaperThemeProvider } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 import { PlanResultProvider } from "@/components/plan/PlanResultProvider";
 import { DeferredMount } from "@/components/ui/DeferredMount";
 import { FeedbackHost } from "@/components/ui/FeedbackHost";
-import { createNavigationTheme, createPaperTheme } from "@/constants/themes";
 import { useAppReadiness } from "@/hooks/useAppReadiness";
-import { useColorScheme } from "@/hooks/useColors";
 import { queryClient } from "@/store/queryClient";
+import { DisplayProvider } from "./DisplayProvider";
 import { StartupTasks } from "./StartupTasks";
 
 /** The navigator renders in one block, so a screen's modules and frame follow in slices. */
@@ -26,34 +23,28 @@ function renderScreen({ children, route }: { children: ReactNode; route: { name:
 
 export function RootLayout(): ReactNode {
   const isReady = useAppReadiness();
-  const scheme = useColorScheme();
   const isMotionReduced = useReducedMotion();
   if (!isReady) {
     return null;
   }
   return (
     <GestureHandlerRootView style={styles.root}>
-      <PaperThemeProvider
-        theme={{ ...createPaperTheme(scheme), animation: { scale: isMotionReduced ? 0 : 1 } }}
-      >
-        <ThemeProvider value={createNavigationTheme(scheme)}>
-          <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-          <QueryClientProvider client={queryClient}>
-            <PlanResultProvider>
-              <Stack
-                screenLayout={renderScreen}
-                screenOptions={({ route }) => ({
-                  animation: isMotionReduced ? "none" : "default",
-                  headerShown: false,
-                  // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
-                  presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
-                })}
-              />
-              <StartupTasks />
-            </PlanResultProvider>
-          </QueryClientProvider>
-        </ThemeProvider>
-      </PaperThemeProvider>
+      <DisplayProvider>
+        <QueryClientProvider client={queryClient}>
+          <PlanResultProvider>
+            <Stack
+              screenLayout={renderScreen}
+              screenOptions={({ route }) => ({
+                animation: isMotionReduced ? "none" : "default",
+                headerShown: false,
+                // A page sheet would offset the keyboard from the form by a distance that iOS does not report.
+                presentation: route.name.startsWith("(modals)/") ? "fullScreenModal" : undefined,
+              })}
+            />
+            <StartupTasks />
+          </PlanResultProvider>
+        </QueryClientProvider>
+      </DisplayProvider>
     </GestureHandlerRootView>
   );
 }
