@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useBatchedCount } from "@/hooks/useBatchedCount";
 
 const ROW_BATCH_SIZE = 2;
@@ -11,7 +11,11 @@ interface RecyclingListProps<Item> extends FlashListProps<Item> {
 }
 
 /** A FlashList that gets its first rows in batches, because it would mount them in one block. */
-export function RecyclingList<Item>({ data, ...listProps }: RecyclingListProps<Item>): ReactNode {
+export function RecyclingList<Item>(props: RecyclingListProps<Item>): ReactNode {
+  // FlashList changes its layouts while it renders, and throws if a row is measured between the
+  // slices of a background render. An effect hands it new props in a render that is not sliced.
+  const [{ data, ...listProps }, setCommittedProps] = useState(props);
+  useEffect(() => setCommittedProps(props), [props]);
   const rowCount = useBatchedCount(Math.min(data.length, MAX_BATCHED_ROW_COUNT), ROW_BATCH_SIZE);
   return (
     <FlashList
