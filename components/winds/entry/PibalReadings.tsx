@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
-import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from "react-native";
 import { NumberField } from "@/components/forms/TextField";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -28,13 +28,65 @@ const FIELD_NAMES = ["azimuth", "elevation"] as const;
 /** Fits "20:00" at the standard text size. */
 const TIME_COLUMN_WIDTH = 48;
 
+function useTimeColumnStyle(): ViewStyle {
+  const { fontScale } = useWindowDimensions();
+  return { width: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE.large) };
+}
+
+interface ReadingProps {
+  /** Undefined, like `windText`, while the reading is incomplete. */
+  directionDeg: number | undefined;
+  index: number;
+  isCalm: boolean;
+  time: string;
+  windText: string | undefined;
+}
+
+function Reading({ directionDeg, index, isCalm, time, windText }: ReadingProps): ReactNode {
+  const timeColumn = useTimeColumnStyle();
+  return (
+    <Column gap="sm" style={styles.reading}>
+      <Row gap="sm" style={styles.fields}>
+        <Row style={[timeColumn, styles.time]}>
+          <AppText
+            maxFontSizeMultiplier={MAX_FONT_SCALE.large}
+            testID="compact-text"
+            variant="bodyStrong"
+          >
+            {time}
+          </AppText>
+        </Row>
+        {FIELD_NAMES.map((name) => (
+          <Fill key={name}>
+            <NumberField
+              isLabelHidden
+              label={text.fieldAt(text[name], time)}
+              name={`readings[${index}].${name}`}
+              unit="°"
+            />
+          </Fill>
+        ))}
+      </Row>
+      {directionDeg === undefined ? null : (
+        <Row gap="sm">
+          <WindArrow directionDeg={directionDeg} isCalm={isCalm} />
+          <Fill>
+            <AppText variant="captionStrong">{windText}</AppText>
+          </Fill>
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const ReadingRow = memo(Reading);
+
 /** A row for each reading, with the wind that it gives as soon as it is complete. */
 export function PibalReadings({ declinationDeg }: { declinationDeg: number }): ReactNode {
   const { setFieldValue, values } = useFormikContext<PibalValues>();
   const format = useFormatter();
   const sense = useWindPreferencesStore((state) => state.directionSense);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.large);
-  const timeColumn = { width: TIME_COLUMN_WIDTH * fontScale };
+  const timeColumn = useTimeColumnStyle();
   const ascent = convertPibalValues(values, declinationDeg);
   const layers = ascent ? getPibalLayers({ ...ascent, groundM: 0, releasedAt: 0 }) : [];
   const rows = values.readings.map((_, index) => {
@@ -60,39 +112,17 @@ export function PibalReadings({ declinationDeg }: { declinationDeg: number }): R
         ))}
       </Row>
       {rows.map(({ index, layer, time }) => (
-        <Column gap="sm" key={time} style={styles.reading}>
-          <Row gap="sm" style={styles.fields}>
-            <Row style={[timeColumn, styles.time]}>
-              <AppText
-                maxFontSizeMultiplier={MAX_FONT_SCALE.large}
-                testID="compact-text"
-                variant="bodyStrong"
-              >
-                {time}
-              </AppText>
-            </Row>
-            {FIELD_NAMES.map((name) => (
-              <Fill key={name}>
-                <NumberField
-                  isLabelHidden
-                  label={text.fieldAt(text[name], time)}
-                  name={`readings[${index}].${name}`}
-                  unit="°"
-                />
-              </Fill>
-            ))}
-          </Row>
-          {layer ? (
-            <Row gap="sm">
-              <WindArrow directionDeg={layer.directionDeg} isCalm={layer.speedMs < CALM_SPEED_MS} />
-              <Fill>
-                <AppText variant="captionStrong">
-                  {`${windsText.agl(format.altitude(layer.altitudeM).text)}: ${describeWind(layer, sense, format)}`}
-                </AppText>
-              </Fill>
-            </Row>
-          ) : null}
-        </Column>
+        <ReadingRow
+          directionDeg={layer?.directionDeg}
+          index={index}
+          isCalm={layer !== undefined && layer.speedMs < CALM_SPEED_MS}
+          key={time}
+          time={time}
+          windText={
+            layer &&
+            `${windsText.agl(format.altitude(layer.altitudeM).text)}: ${describeWind(layer, sense, format)}`
+          }
+        />
       ))}
       <Button
         icon="plus"

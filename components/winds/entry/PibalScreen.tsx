@@ -54,6 +54,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
     onSubmit: submitPibal,
     validationSchema: pibalSchema,
   });
+  const { setFieldValue } = form;
   const { intervalSeconds, north, readings } = form.values;
   const hasReadings = readings.some(isTaken);
   const saveAndClose = useSaveObservation(hasReadings || Boolean(timer?.isRunning));
@@ -86,7 +87,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
 
   function addDueReadings(dueCount: number): void {
     const length = Math.min(MAX_READING_COUNT, Math.max(dueCount, readings.length));
-    form.setFieldValue(
+    setFieldValue(
       "readings",
       Array.from({ length }, (_, index) => readings[index] ?? EMPTY_READING)
     );
@@ -133,7 +134,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
               </AppText>
               <SegmentedControl
                 label={text.interval}
-                onChange={(value) => form.setFieldValue("intervalSeconds", value)}
+                onChange={(value) => setFieldValue("intervalSeconds", value)}
                 options={INTERVAL_OPTIONS}
                 value={intervalSeconds}
               />
@@ -141,7 +142,7 @@ function PibalForm({ context }: { context: WindContext }): ReactNode {
             <ConventionControls
               declinationDeg={declinationDeg}
               keys={["north"]}
-              onChange={(changes) => form.setFieldValue("north", changes.north)}
+              onChange={(changes) => setFieldValue("north", changes.north)}
               values={{ north }}
             />
           </>

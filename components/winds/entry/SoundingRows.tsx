@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { NumberField } from "@/components/forms/TextField";
 import { AppText } from "@/components/ui/AppText";
@@ -13,19 +13,60 @@ import { MAX_FORM_ROWS, type RowValues, type SoundingValues } from "./soundingVa
 const text = windEntryText.sounding;
 const FIELD_NAMES = ["height", "direction", "speed"] as const;
 
+interface LevelProps {
+  conventions: SoundingValues["conventions"];
+  index: number;
+  isRemovable: boolean;
+  onRemove: (index: number) => void;
+}
+
+function Level({ conventions, index, isRemovable, onRemove }: LevelProps): ReactNode {
+  const headers = text.getHeaders(conventions);
+  return (
+    <Row gap="sm" style={styles.row}>
+      {FIELD_NAMES.map((name) => (
+        <Fill key={name}>
+          <NumberField
+            isLabelHidden
+            isSigned={name === "height" && conventions.altitudeReference === "msl"}
+            label={`${headers[name].label} ${index + 1}, ${headers[name].unit}`}
+            name={`rows[${index}].${name}`}
+          />
+        </Fill>
+      ))}
+      <View style={styles.action}>
+        <IconButton
+          color="secondaryText"
+          icon="close"
+          isDisabled={!isRemovable}
+          label={text.removeRow(index + 1)}
+          onPress={() => onRemove(index)}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const LevelRow = memo(Level);
+
 export function SoundingRows(): ReactNode {
-  const { setFieldValue, setTouched, values } = useFormikContext<SoundingValues>();
+  const { setTouched, setValues, values } = useFormikContext<SoundingValues>();
   const { conventions, rows } = values;
   const headers = text.getHeaders(conventions);
 
-  function setRows(newRows: RowValues[]): void {
+  // It does not depend on `rows`, so that a keystroke leaves the other rows as they are.
+  function updateRows(update: (previous: RowValues[]) => RowValues[]): void {
     setTouched({}, false);
-    setFieldValue("rows", newRows);
+    setValues((previous) => ({ ...previous, rows: update(previous.rows) }));
   }
 
   function addRow(): void {
     const key = Math.max(...rows.map((row) => row.key)) + 1;
-    setRows([...rows, { direction: "", height: "", key, speed: "" }]);
+    updateRows((previous) => [...previous, { direction: "", height: "", key, speed: "" }]);
+  }
+
+  function removeRow(index: number): void {
+    updateRows((previous) => previous.filter((_, rowIndex) => rowIndex !== index));
   }
 
   return (
@@ -42,27 +83,13 @@ export function SoundingRows(): ReactNode {
         <View style={styles.action} />
       </Row>
       {rows.map((row, index) => (
-        <Row gap="sm" key={row.key} style={styles.row}>
-          {FIELD_NAMES.map((name) => (
-            <Fill key={name}>
-              <NumberField
-                isLabelHidden
-                isSigned={name === "height" && conventions.altitudeReference === "msl"}
-                label={`${headers[name].label} ${index + 1}, ${headers[name].unit}`}
-                name={`rows[${index}].${name}`}
-              />
-            </Fill>
-          ))}
-          <View style={styles.action}>
-            <IconButton
-              color="secondaryText"
-              icon="close"
-              isDisabled={rows.length === 1}
-              label={text.removeRow(index + 1)}
-              onPress={() => setRows(rows.filter((other) => other !== row))}
-            />
-          </View>
-        </Row>
+        <LevelRow
+          conventions={conventions}
+          index={index}
+          isRemovable={rows.length > 1}
+          key={row.key}
+          onRemove={removeRow}
+        />
       ))}
       <Button
         icon="plus"
