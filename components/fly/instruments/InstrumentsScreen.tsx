@@ -42,8 +42,9 @@ export function InstrumentsScreen({ flight }: { flight: Flight }): ReactNode {
   const isAirborne = hasTakenOff && !touchdown;
 
   async function handleEnd(): Promise<void> {
-    const { reading } = useRecordingStore.getState();
-    const isStillFlying = hasTakenOff && reading !== null && isMoving(reading);
+    // The screen can lag a moment behind the recording.
+    const { flight: current, reading } = useRecordingStore.getState();
+    const isStillFlying = current?.takeoffAt !== null && reading !== null && isMoving(reading);
     if (!isStillFlying || (await requestConfirmation(flyText.stopQuestion))) {
       await markLanding(services);
     }

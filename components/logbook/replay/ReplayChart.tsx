@@ -44,6 +44,9 @@ export function ReplayChart({
     onSeek(scales.x.invert(nativeEvent.locationX) - replay.startedAt);
   }
 
+  if (width === 0) {
+    return <View onLayout={handleLayout} style={styles.chart} />;
+  }
   return (
     <View
       accessible
@@ -58,30 +61,28 @@ export function ReplayChart({
       role="img"
       style={styles.chart}
     >
-      {width > 0 ? (
-        <View style={styles.drawing}>
-          <ReplayPlot
-            eventTimes={eventTimes}
-            plannedTrack={plannedTrack}
-            replay={replay}
-            scales={scales}
+      <View style={styles.drawing}>
+        <ReplayPlot
+          eventTimes={eventTimes}
+          plannedTrack={plannedTrack}
+          replay={replay}
+          scales={scales}
+        />
+        <View style={[styles.cursor, { backgroundColor: colors.outlineStrong, left: cursorX }]} />
+        {frame.isInGap ? null : (
+          <View
+            style={[
+              styles.dot,
+              {
+                backgroundColor: colors.balloon,
+                borderColor: colors.background,
+                left: cursorX - DOT_SIZE / 2,
+                top: scales.y(frame.altM) - DOT_SIZE / 2,
+              },
+            ]}
           />
-          <View style={[styles.cursor, { backgroundColor: colors.outlineStrong, left: cursorX }]} />
-          {frame.isInGap ? null : (
-            <View
-              style={[
-                styles.dot,
-                {
-                  backgroundColor: colors.balloon,
-                  borderColor: colors.background,
-                  left: cursorX - DOT_SIZE / 2,
-                  top: scales.y(frame.altM) - DOT_SIZE / 2,
-                },
-              ]}
-            />
-          )}
-        </View>
-      ) : null}
+        )}
+      </View>
     </View>
   );
 }
