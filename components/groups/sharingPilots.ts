@@ -15,9 +15,9 @@ export function getSharingPilots(
   const people = tracks
     .map(({ flight }) => flight.pilot)
     .sort((first, second) => (first.displayName < second.displayName ? -1 : 1));
-  for (const person of people) {
-    if (!pilots.has(person.id)) {
-      pilots.set(person.id, { ...person, color: seriesColors[pilots.size % seriesColors.length] });
+  for (const { displayName, id } of people) {
+    if (!pilots.has(id)) {
+      pilots.set(id, { color: seriesColors[pilots.size % seriesColors.length], displayName, id });
     }
   }
   return pilots;

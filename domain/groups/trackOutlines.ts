@@ -4,7 +4,7 @@ import { sampleTrack } from "@/domain/planning/trackSampling";
 import type { Task } from "@/domain/tasks/task";
 
 const MAX_DRAWN_POINT_COUNT = 8000;
-const MIN_POINTS_PER_TRACK = 8;
+const MIN_POINTS_PER_TRACK = 4;
 
 /** Returns how many points of each track are drawn, so that an event's map stays light. */
 export function getPointsPerTrack(trackCount: number): number {

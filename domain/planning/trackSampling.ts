@@ -8,7 +8,11 @@ const MAX_MARK_INTERVAL_COUNT = 4;
 export function sampleTrack<Point>(track: readonly Point[], maxCount: number): Point[] {
   const count = Math.min(track.length, maxCount);
   const stride = (track.length - 1) / Math.max(1, count - 1);
-  return Array.from({ length: count }, (_, index) => track[Math.round(index * stride)]);
+  const points: Point[] = [];
+  for (let index = 0; index < count; index += 1) {
+    points.push(track[Math.round(index * stride)]);
+  }
+  return points;
 }
 
 /** Returns the point nearest to `time` in a non-empty track whose points are evenly spaced in time. */
