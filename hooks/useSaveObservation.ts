@@ -2,7 +2,6 @@ import type { WindObservation } from "@/domain/wind/observation";
 import { windEntryText } from "@/i18n/windEntry";
 import { showToast } from "@/store/useFeedbackStore";
 import { saveObservation } from "@/store/windInputs";
-import { goBack } from "./navigation";
 import { useServices } from "./useServices";
 import { useUnsavedChangesGuard } from "./useUnsavedChangesGuard";
 
@@ -13,13 +12,12 @@ export function useSaveObservation(
   hasUnsavedChanges: boolean
 ): (observation: NewObservation) => void {
   const { createId } = useServices();
-  const allowClosing = useUnsavedChangesGuard(hasUnsavedChanges);
+  const closeScreen = useUnsavedChangesGuard(hasUnsavedChanges);
   return (observation) => {
     saveObservation({ ...observation, id: observation.id ?? createId() });
     showToast(
       observation.kind === "sounding" ? windEntryText.soundingSaved : windEntryText.measurementSaved
     );
-    allowClosing();
-    goBack();
+    closeScreen();
   };
 }

@@ -3,12 +3,15 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { formText } from "@/i18n/common";
 import { requestConfirmation } from "@/store/useFeedbackStore";
+import { goBack } from "./navigation";
 
 /**
  * Asks before the screen closes with unsaved input, by any means.
- * Call the returned function after saving, so that the screen can close without the question.
+ * After saving, call the returned function, which closes the screen without the question.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(
+  hasUnsavedChanges: boolean
+): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isSaved = useRef<boolean>(false);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
@@ -26,7 +29,11 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
       navigation.dispatch(data.action);
     }
   });
-  return () => {
-    isSaved.current = true;
+  return (navigate = goBack) => {
+    if (!isSaved.current) {
+      isSaved.current = true;
+      // The saved data and the navigator each render in one block, so they get a task each.
+      setTimeout(navigate);
+    }
   };
 }

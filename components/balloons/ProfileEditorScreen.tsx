@@ -50,11 +50,10 @@ export function ProfileEditorScreen({ profile }: { profile: BalloonProfile | nul
       if (values.tankUnit !== initialValues.tankUnit && fuelUnit !== "%") {
         useSupplyEntryStore.setState({ fuelUnit: values.tankUnit });
       }
-      allowClosing();
-      goBack();
+      closeScreen();
     },
   });
-  const allowClosing = useUnsavedChangesGuard(form.dirty);
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
 
   async function confirmDeletion({ id, name }: BalloonProfile): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -65,8 +64,7 @@ export function ProfileEditorScreen({ profile }: { profile: BalloonProfile | nul
     });
     if (isConfirmed) {
       deleteProfile(id);
-      allowClosing();
-      goBack();
+      closeScreen();
     }
   }
 

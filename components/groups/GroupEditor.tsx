@@ -15,7 +15,6 @@ import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { addDays, getCalendarDate } from "@/domain/groups/groupDates";
 import { useEnqueueWrite } from "@/hooks/account/useAccountQuery";
-import { goBack } from "@/hooks/navigation";
 import { useServices } from "@/hooks/useServices";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { commonText } from "@/i18n/common";
@@ -65,24 +64,23 @@ export function GroupEditor({ group }: { group?: Group }): ReactNode {
     validationSchema: groupSchema,
   });
   const { dirty, errors, setFieldValue, setValues, touched, values } = form;
-  const allowClosing = useUnsavedChangesGuard(dirty);
+  const closeScreen = useUnsavedChangesGuard(dirty);
 
   function saveGroup(savedValues: GroupValues): void {
     if (savedValues.imageId && savedValues.imageId !== group?.imageId) {
       enqueueWrite({ imageId: savedValues.imageId, kind: "uploadImage" });
     }
-    allowClosing();
     if (group) {
       enqueueWrite({
         changes: getChanges(savedValues, group),
         groupId: group.id,
         kind: "updateGroup",
       });
-      goBack();
+      closeScreen();
     } else {
       const id = services.createId();
       enqueueWrite({ group: { ...savedValues, id, timeZone }, kind: "createGroup" });
-      router.replace(`/groups/${id}`);
+      closeScreen(() => router.replace(`/groups/${id}`));
     }
   }
 

@@ -110,20 +110,15 @@ export function PlaceEditorScreen({ coordinates = "", place }: PlaceEditorScreen
       const parsedPlace = parsePlace(values);
       if (parsedPlace) {
         savePlace({ ...parsedPlace, id: place?.id ?? createId() });
-        closeEditor();
+        closeScreen();
       }
     },
   });
-  const allowClosing = useUnsavedChangesGuard(form.dirty);
-
-  function closeEditor(): void {
-    allowClosing();
-    goBack();
-  }
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
 
   function deleteWithUndo(deletedPlace: PilotPlace): void {
     deletePlace(deletedPlace.id);
-    closeEditor();
+    closeScreen();
     showToast(placesText.deleted(deletedPlace.name), {
       label: commonText.undo,
       onPress: () => savePlace(deletedPlace),

@@ -16,7 +16,6 @@ import {
 import { getLaunchTimeZone } from "@/domain/logbook/flightList";
 import { getRecordedTimes, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@/domain/recording/flight";
 import { MILLIS_PER_MINUTE } from "@/domain/time/epoch";
-import { goBack } from "@/hooks/navigation";
 import { useNow } from "@/hooks/useNow";
 import { useServices } from "@/hooks/useServices";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
@@ -48,7 +47,7 @@ function FlightEditor({ saved: { flight, summary } }: { saved: SavedFlight }): R
         : {};
     },
   });
-  const markSaved = useUnsavedChangesGuard(form.dirty);
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
   const entryResult = parseTimeEntries(form.values, context);
   const times =
     entryResult.status === "accepted" ? (entryResult.correctedTimes ?? recordedTimes) : null;
@@ -62,10 +61,7 @@ function FlightEditor({ saved: { flight, summary } }: { saved: SavedFlight }): R
     if (result.status === "accepted") {
       const { correctedTimes } = result;
       await editLogbookFlight(services, flight.id, { correctedTimes, name, notes }).then(
-        () => {
-          markSaved();
-          goBack();
-        },
+        () => closeScreen(),
         () => setHasSaveFailed(true)
       );
     }

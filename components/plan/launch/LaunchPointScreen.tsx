@@ -12,7 +12,6 @@ import { getBounds } from "@/domain/geo/bounds";
 import { formatCoordinates, parseCoordinates } from "@/domain/geo/coordinates";
 import { createLaunchAt, findSameSite, type LaunchPoint } from "@/domain/planning/launchSite";
 import { isPreciseElevation } from "@/domain/terrain/terrain";
-import { goBack } from "@/hooks/navigation";
 import { useFormatter } from "@/hooks/useFormatter";
 import { useGroundData } from "@/hooks/useGroundData";
 import { useNow } from "@/hooks/useNow";
@@ -93,12 +92,11 @@ export function LaunchPointScreen(): ReactNode {
       }
     },
   });
-  const allowClosing = useUnsavedChangesGuard(form.dirty);
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
 
   function applyLaunch(point: LaunchPoint): void {
     setLaunch(point);
-    allowClosing();
-    goBack();
+    closeScreen();
   }
 
   /** The stored elevation and name belong to the stored coordinates, so they are dropped with them. */

@@ -9,7 +9,6 @@ import type { FlightPlan } from "@/domain/planning/flightPlan";
 import { getZonedTime, parseClockTime, suggestLaunchTimes } from "@/domain/planning/launchTime";
 import { type EpochMillis, MILLIS_PER_MINUTE } from "@/domain/time/epoch";
 import { getLocalMoment } from "@/domain/time/timeZone";
-import { goBack } from "@/hooks/navigation";
 import { useNow } from "@/hooks/useNow";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
 import { formatTime } from "@/i18n/formatter";
@@ -35,12 +34,11 @@ function LaunchTimeForm({ plan }: { plan: FlightPlan }): ReactNode {
     onSubmit: ({ date, time }) =>
       applyTime(getZonedTime(date, parseClockTime(time) ?? "", timeZone)),
   });
-  const allowClosing = useUnsavedChangesGuard(form.dirty);
+  const closeScreen = useUnsavedChangesGuard(form.dirty);
 
   function applyTime(launchTime: EpochMillis | null): void {
     updateDraft({ launchTime });
-    allowClosing();
-    goBack();
+    closeScreen();
   }
 
   const shortcuts = suggestLaunchTimes(plan, now).map(({ kind, time }) => ({
