@@ -1,6 +1,7 @@
 import { randomLcg, randomNormal } from "d3-random";
 import { RADIANS_PER_DEGREE } from "@/domain/geo/angles";
 import type { SimulatedPoint } from "@/domain/simulation/driftStep";
+import { isPreciseElevation } from "@/domain/terrain/terrain";
 import { MILLIS_PER_SECOND } from "@/domain/time/epoch";
 import type { Offset } from "./offset";
 
@@ -13,8 +14,12 @@ export const DIRECTION_VARIATION_DEG = 10;
 export const DESCENT_START_VARIATION_SECONDS = 90;
 export const DESCENT_RATE_VARIATION = 0.3;
 
+/** Nine in ten values of a normal distribution lie within this many standard deviations. */
+const SIGMAS_PER_UNCERTAINTY = 1.645;
+
 /** The points of the unperturbed track that determine where every run ends. */
 export interface RunBasis {
+  descentRateMs: number;
   /** Null when the altitudes are known, so that the descent does not vary. */
   descentStart: SimulatedPoint | null;
   landing: SimulatedPoint;
@@ -68,6 +73,14 @@ function varyDescent(random: Random, { descentStart, landing, start }: RunBasis)
   };
 }
 
+/** Returns the standard deviation of the descent's duration that coarse terrain causes, or 0. */
+function getGroundErrorSeconds({ descentRateMs, descentStart, landing }: RunBasis): number {
+  const uncertaintyM = landing.groundUncertaintyM;
+  return descentStart && uncertaintyM !== null && !isPreciseElevation({ uncertaintyM })
+    ? uncertaintyM / SIGMAS_PER_UNCERTAINTY / descentRateMs
+    : 0;
+}
+
 /**
  * Returns the end of each calibrated run, relative to `basis.landing`. The wind error is Gaussian,
  * so its sum over the track is too, and one draw with that sum's variance replaces a draw per step.
@@ -75,8 +88,15 @@ function varyDescent(random: Random, { descentStart, landing, start }: RunBasis)
 export function drawCalibratedOffsets(basis: RunBasis, seed: number): Offset[] {
   const random = randomLcg(seed);
   const drawErrorM = randomNormal.source(random)(0, Math.sqrt(basis.landing.driftVarianceM2));
+  const groundErrorSeconds = getGroundErrorSeconds(basis);
+  const drawExtraSeconds = randomNormal.source(random)(0, groundErrorSeconds);
   return Array.from({ length: CALIBRATED_RUN_COUNT }, () => {
     const drift = varyDescent(random, basis);
+    if (groundErrorSeconds > 0) {
+      const extraSeconds = drawExtraSeconds();
+      drift.eastM += basis.landing.wind.eastMs * extraSeconds;
+      drift.northM += basis.landing.wind.northMs * extraSeconds;
+    }
     const offset = perturbDrift(random, basis.landing, drift.eastM, drift.northM);
     offset.eastM += drawErrorM();
     offset.northM += drawErrorM();

@@ -38,7 +38,7 @@ export function* createPredictionTask(
   yield;
   const { descentIndex, landing, track } = flight;
   const descentStart = request.end.kind === "stopAfter" ? null : track[descentIndex];
-  const basis = { descentStart, landing, start: track[0] };
+  const basis = { descentRateMs: request.descentRateMs, descentStart, landing, start: track[0] };
   return {
     ...flight,
     calibrated: createSpread(landing, drawCalibratedOffsets(basis, seed)),

@@ -16,6 +16,6 @@ export interface Terrain {
 const MAX_PRECISE_UNCERTAINTY_M = 20;
 
 /** Returns whether a height above `sample` can be shown as a figure rather than as an estimate. */
-export function isPreciseElevation(sample: ElevationSample): boolean {
+export function isPreciseElevation(sample: Pick<ElevationSample, "uncertaintyM">): boolean {
   return sample.uncertaintyM <= MAX_PRECISE_UNCERTAINTY_M;
 }

@@ -3,6 +3,7 @@ import {
   createField,
   createLayers,
   createRequest,
+  createTerrain,
   createTurningForecast,
   START,
   TURNING_WIND,
@@ -71,6 +72,38 @@ describe("the calibrated ellipse", () => {
     expect(getRadiusM({ ...descent, windField: measuredField })).toBeLessThan(
       0.7 * getRadiusM({ ...descent, windField })
     );
+  });
+
+  describe("for a descent now in a wind of 10 m/s", () => {
+    const predictOver = (terrain) =>
+      predictLanding(
+        createRequest({
+          end: { kind: "descendAfter", startMin: 0 },
+          start: { ...START, altM: 370 },
+          steps: [],
+          terrain,
+          windField: createField(
+            createLayers(
+              [
+                [100, 270, 10],
+                [500, 270, 10],
+              ],
+              "measured"
+            )
+          ),
+        })
+      );
+
+    it("holds the landing on ground that is 140 m above the coarse terrain", () => {
+      const { ellipse } = predictOver(createTerrain(() => 100, 140)).calibrated;
+      expect(isInsideEllipse(ellipse, predictOver(createTerrain(() => 240)).landing)).toBe(true);
+    });
+
+    it("does not depend on the uncertainty of precise terrain", () => {
+      expect(predictOver(createTerrain(() => 100, 20)).calibrated).toEqual(
+        predictOver(createTerrain(() => 100, 0)).calibrated
+      );
+    });
   });
 
   it("is longer along the wind when the descent is only intended", () => {
