@@ -22,6 +22,10 @@ const SUFFICIENT_MISS_SHARE = 0.007;
 const REACHED_MISS_SHARE = 0.02;
 const REACHED_MISS_M = 150;
 const REFINED_PROFILE_COUNT = 4;
+/** A miss between these shares of the distance can be a local minimum, and gets a wider search. */
+const MIN_NEAR_MISS_SHARE = 0.015;
+const MAX_NEAR_MISS_SHARE = 0.06;
+const WIDE_REFINED_PROFILE_COUNT = 32;
 const MAX_SIMULATION_COUNT = 4;
 const MAX_TERRAIN_RETRY_COUNT = 2;
 const TERRAIN_CLEARANCE_M = 100;
@@ -48,7 +52,7 @@ function getExtendedProfiles(space: SearchSpace, { durationMin, steps }: Altitud
 }
 
 /** Tries ever less simple profiles, first at the planned duration, until one is close enough. */
-function* findProfile(space: SearchSpace, aim: Offset) {
+function* findProfile(space: SearchSpace, aim: Offset, refinedCount: number) {
   const { maxDurationMin, minDurationMin } = space;
   const fullDuration = { ...space, minDurationMin: maxDurationMin };
   const durationsMin = getGridValues(minDurationMin, maxDurationMin, 8, 1);
@@ -68,7 +72,7 @@ function* findProfile(space: SearchSpace, aim: Offset) {
       break;
     }
     const profiles = [best, ...getProfiles(best)];
-    const found = yield* searchProfiles(stageSpace, aim, profiles, REFINED_PROFILE_COUNT);
+    const found = yield* searchProfiles(stageSpace, aim, profiles, refinedCount);
     // One more step or an earlier landing has to gain more than the search's own tolerance.
     if (found.missM <= sufficientMissM || found.missM < best.missM - sufficientMissM / 2) {
       best = found;
@@ -91,13 +95,17 @@ function* simulateProfile(
 }
 
 /** Searches on estimated drifts, and shifts the aim by what each simulation shows them to be off. */
-function* solveWithinLimits(request: SolverRequest, target: LatLon): Task<TargetSolution> {
-  const targetGround = request.terrain?.getElevation(target.lat, target.lon);
-  const space = yield* createSearchSpace(
-    request,
-    targetGround?.elevationM ?? request.fallbackGroundM
+function* searchSolution(
+  request: SolverRequest,
+  target: LatLon,
+  space: SearchSpace,
+  refinedCount: number
+): Task<TargetSolution> {
+  const { profile, profileSpace } = yield* findProfile(
+    space,
+    getOffset(request.start, target),
+    refinedCount
   );
-  const { profile, profileSpace } = yield* findProfile(space, getOffset(request.start, target));
   let solution = yield* simulateProfile(request, target, profile);
   let best = solution;
   for (let count = 1; count < MAX_SIMULATION_COUNT; count += 1) {
@@ -109,11 +117,26 @@ function* solveWithinLimits(request: SolverRequest, target: LatLon): Task<Target
     const aim = { eastM: drift.eastM + error.eastM, northM: drift.northM + error.northM };
     const refined = yield* refineProfile(profileSpace, aim, solution);
     const isStuck = refined.missM > SUFFICIENT_MISS_SHARE * best.flight.distanceM && count === 1;
-    const corrected = isStuck ? (yield* findProfile(space, aim)).profile : refined;
+    const corrected = isStuck ? (yield* findProfile(space, aim, refinedCount)).profile : refined;
     solution = yield* simulateProfile(request, target, corrected);
     best = solution.missM < best.missM ? solution : best;
   }
   return best;
+}
+
+function* solveWithinLimits(request: SolverRequest, target: LatLon): Task<TargetSolution> {
+  const targetGround = request.terrain?.getElevation(target.lat, target.lon);
+  const space = yield* createSearchSpace(
+    request,
+    targetGround?.elevationM ?? request.fallbackGroundM
+  );
+  const solution = yield* searchSolution(request, target, space, REFINED_PROFILE_COUNT);
+  const missShare = solution.missM / solution.flight.distanceM;
+  if (!(missShare > MIN_NEAR_MISS_SHARE && missShare < MAX_NEAR_MISS_SHARE)) {
+    return solution;
+  }
+  const widerSolution = yield* searchSolution(request, target, space, WIDE_REFINED_PROFILE_COUNT);
+  return widerSolution.missM < solution.missM ? widerSolution : solution;
 }
 
 /** Returns the highest ground that the cruise of `flight` runs into, or null if it stays clear. */

@@ -110,6 +110,25 @@ describe("fly to a target", () => {
     expect(runTask(createTargetTask(request, landing)).missM).toBeLessThan(0.02 * distanceM);
   });
 
+  it("reaches a target that the four most promising profiles narrowly miss", () => {
+    const windField = createField(
+      createLayers([
+        [100, 341, 5],
+        [500, 219, 1],
+        [900, 76, 2],
+        [1300, 318, 1],
+      ])
+    );
+    const request = createSolverRequest({ durationMin: 46, windField });
+    const steps = [
+      { altitudeM: 902, fromMin: 0 },
+      { altitudeM: 250, fromMin: 23 },
+    ];
+    const { distanceM, landing } = flyProfile(request, { durationMin: 46, steps });
+
+    expect(runTask(createTargetTask(request, landing)).missM).toBeLessThan(0.02 * distanceM);
+  });
+
   it("lands early for a near target", () => {
     const request = createSolverRequest({ windField: createRequest().windField });
     const solution = runTask(createTargetTask(request, getDestination(START, 90, 6000)));
