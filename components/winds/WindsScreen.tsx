@@ -80,7 +80,6 @@ function WindsContent({ context }: { context: WindContext }): ReactNode {
         ) : null}
       </Row>
       <DeferredUpdate>
-        {" "}
         {view === "forecast" ? (
           <ForecastView context={context} onEnterWinds={() => setIsAdding(true)} winds={winds} />
         ) : null}
