@@ -83,8 +83,10 @@ class EndpointJourney:
         self._call_anonymously("GET /invites/{code}", path={"code": INVITE_CODE})
         call("POST /invites/{code}/join", path={"code": INVITE_CODE})
         call_as_owner = partial(self._call_as_owner, path={"userId": user_id})
-        call_as_owner("POST /groups/{groupId}/members/{userId}/approve")
         self._call_as_owner("POST /groups/{groupId}/approvals", json={"userIds": [user_id]})
+        call_as_owner("DELETE /groups/{groupId}/members/{userId}")
+        call("POST /invites/{code}/join", path={"code": INVITE_CODE})
+        call_as_owner("POST /groups/{groupId}/members/{userId}/approve")
         call_as_owner("PATCH /groups/{groupId}/members/{userId}", json={"role": "admin"})
 
     def _browse_event(self, call: CallEndpoint) -> None:
