@@ -55,8 +55,23 @@ export function drawNominalOffsets(landing: SimulatedPoint, seed: number): Offse
   );
 }
 
-/** Returns the drift of a flight whose descent starts earlier or later, and is slower or faster. */
-function varyDescent(random: Random, { descentStart, landing, start }: RunBasis): Offset {
+/** Returns the standard deviation of the descent's duration that coarse terrain causes, or 0. */
+function getGroundErrorSeconds({ descentRateMs, descentStart, landing }: RunBasis): number {
+  const uncertaintyM = landing.groundUncertaintyM;
+  return descentStart && uncertaintyM !== null && !isPreciseElevation({ uncertaintyM })
+    ? uncertaintyM / SIGMAS_PER_UNCERTAINTY / descentRateMs
+    : 0;
+}
+
+/**
+ * Returns the drift of a flight whose descent starts earlier or later, and is slower or faster.
+ * Lower ground lengthens the descent by `groundSeconds`, and higher ground shortens it.
+ */
+function varyDescent(
+  random: Random,
+  { descentStart, landing, start }: RunBasis,
+  groundSeconds: number
+): Offset {
   if (!descentStart) {
     return { eastM: landing.driftEastM, northM: landing.driftNorthM };
   }
@@ -66,19 +81,14 @@ function varyDescent(random: Random, { descentStart, landing, start }: RunBasis)
     (start.t - t) / MILLIS_PER_SECOND
   );
   const rateFactor = 1 + DESCENT_RATE_VARIATION * drawSigned(random);
+  // The ground cannot lie above the balloon.
+  const extraSeconds = Math.max(groundSeconds, (t - landing.t) / MILLIS_PER_SECOND);
+  const descentEastM = landing.driftEastM - driftEastM + landing.wind.eastMs * extraSeconds;
+  const descentNorthM = landing.driftNorthM - driftNorthM + landing.wind.northMs * extraSeconds;
   return {
-    eastM: driftEastM + wind.eastMs * delaySeconds + (landing.driftEastM - driftEastM) / rateFactor,
-    northM:
-      driftNorthM + wind.northMs * delaySeconds + (landing.driftNorthM - driftNorthM) / rateFactor,
+    eastM: driftEastM + wind.eastMs * delaySeconds + descentEastM / rateFactor,
+    northM: driftNorthM + wind.northMs * delaySeconds + descentNorthM / rateFactor,
   };
-}
-
-/** Returns the standard deviation of the descent's duration that coarse terrain causes, or 0. */
-function getGroundErrorSeconds({ descentRateMs, descentStart, landing }: RunBasis): number {
-  const uncertaintyM = landing.groundUncertaintyM;
-  return descentStart && uncertaintyM !== null && !isPreciseElevation({ uncertaintyM })
-    ? uncertaintyM / SIGMAS_PER_UNCERTAINTY / descentRateMs
-    : 0;
 }
 
 /**
@@ -89,14 +99,9 @@ export function drawCalibratedOffsets(basis: RunBasis, seed: number): Offset[] {
   const random = randomLcg(seed);
   const drawErrorM = randomNormal.source(random)(0, Math.sqrt(basis.landing.driftVarianceM2));
   const groundErrorSeconds = getGroundErrorSeconds(basis);
-  const drawExtraSeconds = randomNormal.source(random)(0, groundErrorSeconds);
+  const drawGroundSeconds = randomNormal.source(random)(0, groundErrorSeconds);
   return Array.from({ length: CALIBRATED_RUN_COUNT }, () => {
-    const drift = varyDescent(random, basis);
-    if (groundErrorSeconds > 0) {
-      const extraSeconds = drawExtraSeconds();
-      drift.eastM += basis.landing.wind.eastMs * extraSeconds;
-      drift.northM += basis.landing.wind.northMs * extraSeconds;
-    }
+    const drift = varyDescent(random, basis, groundErrorSeconds > 0 ? drawGroundSeconds() : 0);
     const offset = perturbDrift(random, basis.landing, drift.eastM, drift.northM);
     offset.eastM += drawErrorM();
     offset.northM += drawErrorM();

@@ -75,11 +75,11 @@ describe("the calibrated ellipse", () => {
   });
 
   describe("for a descent now in a wind of 10 m/s", () => {
-    const predictOver = (terrain) =>
+    const predictOver = (terrain, altM = 370) =>
       predictLanding(
         createRequest({
           end: { kind: "descendAfter", startMin: 0 },
-          start: { ...START, altM: 370 },
+          start: { ...START, altM },
           steps: [],
           terrain,
           windField: createField(
@@ -97,6 +97,17 @@ describe("the calibrated ellipse", () => {
     it("holds the landing on ground that is 140 m above the coarse terrain", () => {
       const { ellipse } = predictOver(createTerrain(() => 100, 140)).calibrated;
       expect(isInsideEllipse(ellipse, predictOver(createTerrain(() => 240)).landing)).toBe(true);
+    });
+
+    it("lands no run far upwind from 30 m above coarse terrain", () => {
+      const { runs } = predictOver(
+        createTerrain(() => 100, 140),
+        130
+      ).calibrated;
+      const upwindRuns = runs.filter(
+        (run) => run.lon < START.lon && getDistanceM(START, run) > 100
+      );
+      expect(upwindRuns).toEqual([]);
     });
 
     it("does not depend on the uncertainty of precise terrain", () => {
