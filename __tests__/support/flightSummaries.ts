@@ -11,6 +11,7 @@ export function createSummary(fields = {}) {
     name: "",
     notes: "",
     pointCount: 1800,
+    recordedTimes: { landedAt: START_TIME + 3_600_000, takeoffAt: START_TIME },
     source: "recorded",
     startedAt: START_TIME,
     thumbnail: [LAUNCH],

@@ -24,6 +24,8 @@ export interface FlightSummary {
   name: string;
   notes: string;
   pointCount: number;
+  /** The times of the track, which a correction leaves as they are. */
+  recordedTimes: FlightTimes;
   source: Flight["source"];
   /** The take-off, or the start of a recording that had none. */
   startedAt: EpochMillis;
@@ -102,6 +104,7 @@ export function* createSummaryTask(
     name: flight.name,
     notes: flight.notes,
     pointCount: points.length,
+    recordedTimes,
     source: flight.source,
     thumbnail: createThumbnail(flownPoints),
     usedKg: getUsedKg(flight),

@@ -33,7 +33,7 @@ async function findDuplicate(
 ): Promise<FlightSummary | null> {
   const { first, last } = getEndpoints(points);
   const simultaneous = summaries.filter(
-    ({ durationMillis, startedAt }) => startedAt <= last.t && startedAt + durationMillis >= first.t
+    ({ recordedTimes: { landedAt, takeoffAt } }) => takeoffAt <= last.t && landedAt >= first.t
   );
   for (const summary of simultaneous) {
     const saved = await readSavedFlight(files, summary.id);

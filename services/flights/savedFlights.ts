@@ -66,13 +66,20 @@ export async function listFlightSummaries(files: FileStore): Promise<FlightSumma
   return (await readIndex(files)) ?? rebuildIndex(files);
 }
 
-/** The index still has the name, the notes and the figures, unless it is damaged too. */
+/** The index still has the name, the notes, the times and the figures, unless it is damaged too. */
 async function recoverSavedFlight(files: FileStore, track: StoredTrack): Promise<SavedFlight> {
   const flight = await recoverFinishedFlight(track);
   const summary =
     (await readIndex(files))?.find(({ id }) => id === flight.id) ??
     (await runTaskInSlices(createSummaryTask(flight, track.points)));
-  return { flight: { ...flight, name: summary.name, notes: summary.notes }, summary };
+  const { durationMillis, name, notes, startedAt } = summary;
+  const times = { landedAt: startedAt + durationMillis, takeoffAt: startedAt };
+  const { landedAt, takeoffAt } = getRecordedTimes(flight);
+  const isCorrected = times.landedAt !== landedAt || times.takeoffAt !== takeoffAt;
+  return {
+    flight: { ...flight, correctedTimes: isCorrected ? times : null, name, notes },
+    summary,
+  };
 }
 
 /**

@@ -1,6 +1,10 @@
 import { createMemoryServices } from "@/dev/createMemoryServices";
 import { importGpxFile } from "@/services/flights/importGpx";
-import { listFlightSummaries, readSavedFlight } from "@/services/flights/savedFlights";
+import {
+  listFlightSummaries,
+  readSavedFlight,
+  updateSavedFlight,
+} from "@/services/flights/savedFlights";
 import { createTrack, DESCENT_LEG, LAUNCH_LEGS, START_TIME } from "../../support/flightTracks";
 import { createPickedFile, writeGpx } from "../../support/gpxFiles";
 
@@ -82,4 +86,12 @@ test("a cancelled import adds nothing", async () => {
     signal: controller.signal,
   });
   expect(await listFlightSummaries(services.files)).toEqual([]);
+});
+
+test("a flight with corrected times is not imported twice", async () => {
+  const services = createMemoryServices();
+  const { added } = await importTrack(services);
+  const correctedTimes = { landedAt: START_TIME - 3_600_000, takeoffAt: START_TIME - 7_200_000 };
+  await updateSavedFlight(services.files, added[0].id, { correctedTimes });
+  expect((await importTrack(services)).added).toEqual([]);
 });

@@ -3,7 +3,7 @@ import path from "node:path";
 import { createMemoryFiles } from "@/dev/standIns/memoryFiles";
 import { createFlight } from "@/domain/recording/flight";
 import { FlightRecorder } from "@/services/flights/FlightRecorder";
-import { INDEX_PATH } from "@/services/flights/paths";
+import { getFlightPath, INDEX_PATH } from "@/services/flights/paths";
 import { readReplay } from "@/services/flights/readReplay";
 import {
   deleteFlight,
@@ -78,6 +78,14 @@ describe("corrected times", () => {
     const files = await createLogbook();
     const saved = await updateSavedFlight(files, "newer", { correctedTimes });
     expect((await readReplay(files, saved)).points).toHaveLength(TRACK.length);
+  });
+
+  test("survive an edit of a flight whose record is damaged", async () => {
+    const files = await createLogbook();
+    await updateSavedFlight(files, "newer", { correctedTimes });
+    await files.write(getFlightPath("newer"), "{");
+    const { summary } = await updateSavedFlight(files, "newer", { notes: "Calm" });
+    expect(summary.startedAt).toBe(correctedTimes.takeoffAt);
   });
 
   test("can be removed", async () => {
