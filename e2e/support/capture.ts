@@ -54,6 +54,8 @@ function restoreText() {
 
 async function waitForTiles(page) {
   await page.waitForTimeout(SETTLE_MILLIS);
+  // A new theme or size is rendered in slices, which keep the thread busy until they are committed.
+  await page.evaluate(() => window.scheduler.postTask(() => undefined, { priority: "background" }));
   await expect(page.getByTestId("map-loading").filter({ visible: true })).toHaveCount(0);
   await expect(page.locator(".leaflet-tile:not(.leaflet-tile-loaded)")).toHaveCount(0);
 }
