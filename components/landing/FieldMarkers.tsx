@@ -42,7 +42,7 @@ export function FieldMarkers({
     return (
       <Fragment key={field.id}>
         <FieldOutline color={color} isEmphasized={isSelected} outline={outline} />
-        {spacedPositions.includes(field) ? (
+        {isSelected || spacedPositions.includes(field) ? (
           <DiscMarker
             color={color}
             content={rank}

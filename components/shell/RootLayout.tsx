@@ -1,6 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
@@ -13,7 +13,13 @@ import { DisplayProvider } from "./DisplayProvider";
 import { StartupTasks } from "./StartupTasks";
 
 /** The navigator renders in one block, so a screen's modules and frame follow in slices. */
-function renderScreen({ children, route }: { children: ReactNode; route: { name: string } }) {
+function renderScreen({
+  children,
+  route,
+}: {
+  children: ReactNode;
+  route: { name: string };
+}): ReactElement {
   return (
     <FeedbackHost>
       {route.name === "(tabs)" ? children : <DeferredMount>{children}</DeferredMount>}

@@ -32,9 +32,9 @@ function createPolygonIndex({ coordinates: rings }: Polygon): PolygonIndex {
       x: normalizeLongitude(position[0] - originLon),
       y: position[1],
     }));
-    const edgeCount = Math.ceil(ring.length / TARGET_CHAIN_COUNT);
-    for (let start = 0; start < ring.length - 1; start += edgeCount) {
-      chains.push(vertices.slice(start, start + edgeCount + 1));
+    const edgesPerChain = Math.ceil(ring.length / TARGET_CHAIN_COUNT);
+    for (let start = 0; start < ring.length - 1; start += edgesPerChain) {
+      chains.push(vertices.slice(start, start + edgesPerChain + 1));
     }
   }
   const tree = new Flatbush(chains.length);

@@ -43,3 +43,7 @@ test("the selected field's disc displaces a better one", () => {
 test("no disc covers a reserved position", () => {
   expect(listDrawnRanks({ reservedPositions: [ORIGIN] })).toEqual([3]);
 });
+
+test("the selected field keeps its disc beside a reserved position", () => {
+  expect(listDrawnRanks({ reservedPositions: [ORIGIN], selectedId: "field-1" })).toEqual([1, 3]);
+});

@@ -77,12 +77,17 @@ export function ReplayCard({
       plan?.track.map((point) => ({ ...point, t: startedAt + point.t - plan.track[0].t })) ?? [],
     [plan, startedAt]
   );
-  const timePattern = durationMillis > MILLIS_PER_DAY ? "ddd HH:mm" : "HH:mm:ss";
+  const hasWeekday = durationMillis > MILLIS_PER_DAY;
+  const timePattern = hasWeekday ? "ddd HH:mm" : "HH:mm:ss";
   return (
     <Card style={styles.card}>
       <ReplayMap plannedTrack={plannedTrack} position={frame} replay={replay} />
       <Column gap="sm" style={styles.controls}>
-        <ReplayReadout frame={frame} time={formatLocalTime(frame.t, timePattern, timeZone)} />
+        <ReplayReadout
+          frame={frame}
+          hasWeekday={hasWeekday}
+          time={formatLocalTime(frame.t, timePattern, timeZone)}
+        />
         <View>
           <ReplayChart
             eventTimes={eventTimes}
