@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { FloatingChip } from "@/components/ui/FloatingChip";
@@ -75,11 +75,13 @@ export function PartnerMessage({ isNameHidden = false }: { isNameHidden?: boolea
 export function PartnerMessageChip(): ReactNode {
   const message = usePartnerMessage();
   return message ? (
-    <FloatingChip
-      icon={message.isUrgent ? "alert-octagon-outline" : "message-text-outline"}
-      label={text.quoted(message.label, message.age)}
-      tone={message.isUrgent ? "error" : "primary"}
-    />
+    <View style={styles.chip}>
+      <FloatingChip
+        icon={message.isUrgent ? "alert-octagon-outline" : "message-text-outline"}
+        label={text.quoted(message.label, message.age)}
+        tone={message.isUrgent ? "error" : "primary"}
+      />
+    </View>
   ) : null;
 }
 
@@ -132,4 +134,6 @@ export function MessageButtons({ linkId }: { linkId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, minWidth: "45%", paddingHorizontal: Space.xs },
+  // The text takes two lines before the chip takes a row of its own.
+  chip: { flexBasis: 160, flexGrow: 1, pointerEvents: "box-none" },
 });

@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     alignSelf: "flex-start",
     borderRadius: TouchTarget.standard / 2,
     flexDirection: "row",
-    flexShrink: 1,
     gap: Space.sm,
     maxWidth: "100%",
     minHeight: TouchTarget.standard,

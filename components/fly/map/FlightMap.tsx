@@ -32,7 +32,7 @@ function FlightStatus({ flight }: { flight: Flight }): ReactNode {
   return (
     <>
       {warning ? <WarningNotice isBrief warning={warning} /> : null}
-      <Row gap="sm" isWrapping={!warning} style={styles.chips}>
+      <Row gap="sm" isWrapping style={styles.chips}>
         {warning ? null : (
           <FloatingChip
             icon="record"
