@@ -6,7 +6,14 @@ import { formText } from "@/i18n/common";
 
 /** Submits the enclosing form. It says so when a field, which may be out of view, has an error. */
 export function SubmitButton({ label }: { label: string }): ReactNode {
-  const { isSubmitting, isValid, submitCount, submitForm } = useFormikContext();
+  const { isSubmitting, isValid, setSubmitting, submitCount, submitForm } = useFormikContext();
+
+  /** The busy state is shown first. Validating and saving follow in a task of their own. */
+  function handlePress(): void {
+    setSubmitting(true);
+    setTimeout(submitForm);
+  }
+
   return (
     <>
       {submitCount > 0 && !isValid ? (
@@ -14,7 +21,7 @@ export function SubmitButton({ label }: { label: string }): ReactNode {
           {formText.fixFields}
         </AppText>
       ) : null}
-      <Button isBusy={isSubmitting} label={label} onPress={submitForm} />
+      <Button isBusy={isSubmitting} label={label} onPress={handlePress} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import type { SharingPilot } from "./sharingPilots";
 
 const MAX_BOLD_TRACK_COUNT = 30;
 /** Mounting an event's tracks in one render would block the JavaScript thread. */
-const MOUNT_BATCH_SIZE = 50;
+const MOUNT_BATCH_SIZE = 25;
 
 interface TrackLineProps {
   color: string | undefined;

@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { RecyclingList } from "@/components/ui/RecyclingList";
 import { Row } from "@/components/ui/Stacks";
 import { Touchable } from "@/components/ui/Touchable";
 import { Radius, Space, TouchTarget } from "@/constants/Layout";
@@ -10,6 +9,7 @@ import { groupsText } from "@/i18n/groups";
 import { PilotSearch } from "./PilotSearch";
 
 const MIN_SEARCHABLE_COUNT = 6;
+const CHIP_BATCH_SIZE = 4;
 
 interface PilotChipProps {
   color: string | null;
@@ -19,7 +19,7 @@ interface PilotChipProps {
   onSelect: (pilotId: string | null) => void;
 }
 
-function PilotChip({ color, displayName, id, isSelected, onSelect }: PilotChipProps): ReactNode {
+function Chip({ color, displayName, id, isSelected, onSelect }: PilotChipProps): ReactNode {
   const colors = useColors();
   const fill = {
     backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
@@ -40,6 +40,8 @@ function PilotChip({ color, displayName, id, isSelected, onSelect }: PilotChipPr
   );
 }
 
+const PilotChip = memo(Chip);
+
 interface PilotFilterProps {
   onSelect: (pilotId: string | null) => void;
   pilots: { color: string | null; displayName: string; id: string }[];
@@ -55,15 +57,19 @@ export function PilotFilter({ onSelect, pilots, selectedPilotId }: PilotFilterPr
         <PilotSearch onSelect={onSelect} pilots={pilots} />
       ) : null}
       <View aria-label={groupsText.flights.pilotFilter} role="radiogroup" style={styles.row}>
-        <RecyclingList
+        {/* FlashList would measure the chips within the render that also draws the map. */}
+        <FlatList
           data={options}
           extraData={selectedPilotId}
           horizontal
+          initialNumToRender={CHIP_BATCH_SIZE}
           keyExtractor={({ id }) => id ?? ""}
+          maxToRenderPerBatch={CHIP_BATCH_SIZE}
           renderItem={({ item }) => (
             <PilotChip {...item} isSelected={item.id === selectedPilotId} onSelect={onSelect} />
           )}
           showsHorizontalScrollIndicator={false}
+          windowSize={3}
         />
       </View>
     </Row>

@@ -1,6 +1,7 @@
 import { type ReactNode, startTransition, useEffect, useState } from "react";
 import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import Svg from "react-native-svg";
+import { DeferredMount } from "@/components/ui/DeferredMount";
 import { getBoundsCenter } from "@/domain/geo/bounds";
 import type { Bounds } from "@/domain/geo/position";
 import { getTileBounds, type Tile } from "@/domain/geo/tiles";
@@ -97,12 +98,13 @@ export function TileBackdrop({ bounds, renderShapes, style }: TileBackdropProps)
       style={[styles.frame, { backgroundColor: colors.overview }, style]}
     >
       {viewport ? (
-        <>
+        // A list reuses its rows. The key clears the old picture, and the new one renders in slices.
+        <DeferredMount key={JSON.stringify(bounds)}>
           <TileImages viewport={viewport} />
           <Svg {...size} style={StyleSheet.absoluteFill}>
             {renderShapes(viewport)}
           </Svg>
-        </>
+        </DeferredMount>
       ) : null}
     </View>
   );
