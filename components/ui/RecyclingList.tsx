@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useState } from "react";
 import { useBatchedCount } from "@/hooks/useBatchedCount";
 
-const ROW_BATCH_SIZE = 2;
+const ROW_BATCH_SIZE = 1;
 /** Fills a tablet's screen and the list's draw distance. Later rows are mounted by scrolling. */
 const MAX_BATCHED_ROW_COUNT = 30;
 

@@ -3,7 +3,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { RecyclingList } from "@/components/ui/RecyclingList";
 
-const MAX_BATCH_COUNT = 20;
+const MAX_BATCH_COUNT = 40;
 
 function createList(rowCount) {
   const data = Array.from({ length: rowCount }, (_, index) => `Row ${index}`);
@@ -23,7 +23,7 @@ afterEach(() => jest.useRealTimers());
 
 test("a long list starts with one batch of rows", () => {
   render(createList(500));
-  expect(getRowCount()).toBe(2);
+  expect(getRowCount()).toBe(1);
 });
 
 test.each([0, 7, 30, 500])("a list of %i rows ends with all of them", async (rowCount) => {
