@@ -34,10 +34,13 @@ export function usePurchase(): Purchase {
     savePurchase(entitlement);
     alerts.playHaptic("success");
     showToast(paywallText.purchased);
-    // The store can answer after the user has closed the Paywall.
-    if (navigation.isFocused()) {
-      closePaywallAndResume();
-    }
+    // The unlocked screens and the navigator each render in one block, so they get a task each.
+    setTimeout(() => {
+      // The store can answer after the user has closed the Paywall.
+      if (navigation.isFocused()) {
+        closePaywallAndResume();
+      }
+    });
   }
 
   const purchase = useMutation({

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { PartnerMessage } from "@/components/chase/CrewMessages";
 import { SharingCard } from "@/components/chase/SharingStatus";
+import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { FlightHeader } from "@/components/logbook/detail/FlightHeader";
 import { MapThumbnail } from "@/components/map/MapThumbnail";
@@ -78,12 +79,12 @@ export function LandedScreen({ flight }: { flight: Flight }): ReactNode {
       initialValues={{ name: flight.name, notes: flight.notes }}
       onSubmit={handleSave}
     >
-      {({ isSubmitting, submitForm, values }) => (
+      {({ values }) => (
         <Screen
           footer={
             <>
               {hasSaveFailed ? <Notice tone="error" {...text.saveFailed} /> : null}
-              <Button isBusy={isSubmitting} isLarge label={text.save} onPress={submitForm} />
+              <SubmitButton isLarge label={text.save} />
             </>
           }
           kind="tab"

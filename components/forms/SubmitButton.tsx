@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { formText } from "@/i18n/common";
 
 /** Submits the enclosing form. It says so when a field, which may be out of view, has an error. */
-export function SubmitButton({ label }: { label: string }): ReactNode {
+export function SubmitButton({ isLarge, label }: { isLarge?: boolean; label: string }): ReactNode {
   const { isSubmitting, isValid, setSubmitting, submitCount, submitForm } = useFormikContext();
 
   /** The busy state is shown first. Validating and saving follow in a task of their own. */
@@ -21,7 +21,7 @@ export function SubmitButton({ label }: { label: string }): ReactNode {
           {formText.fixFields}
         </AppText>
       ) : null}
-      <Button isBusy={isSubmitting} label={label} onPress={handlePress} />
+      <Button isBusy={isSubmitting} isLarge={isLarge} label={label} onPress={handlePress} />
     </>
   );
 }
